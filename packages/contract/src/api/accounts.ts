@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { endpoint } from '../endpoint';
+import { CodeInput, DayInput, NationalIdInput, PhoneInput } from '../input';
+import { Doctor, Instant, Language, Person, Relation, Role } from '../model';
+
+export const User = z.object({
+  id: z.string(),
+  phone: z.string(),
+  role: Role,
+  identified: z.boolean(),
+  personId: z.string().nullable(),
+  pushToken: z.string().nullable(),
+  deletionRequestedAt: Instant.nullable(),
+});
+export type User = z.infer<typeof User>;
+
+export const Me = User.extend({
+  /** The server's clock, which "today" and date presets follow. */
+  now: Instant,
+  person: Person.nullable(),
+  associations: z.array(z.object({ relation: Relation, person: Person })),
+  doctor: Doctor.nullable(),
+  emergencyNumber: z.string(),
+});
+export type Me = z.infer<typeof Me>;
+
+export const SignedIn = z.object({
+  accessToken: z.string(),
+  /** Left out when the client asked for the cookie. */
+  refreshToken: z.string().optional(),
+  user: User,
+});
+export type SignedIn = z.infer<typeof SignedIn>;
+
+/** Without `refreshToken`, the cookie is read. */
+const refreshBody = z.object({ refreshToken: z.string().max(200).optional() });
+
+export const accountsApi = {
+  sendCode: endpoint({
+    method: 'POST',
+    path: '/auth/otp',
+    audience: 'public',
+    summary: 'Send a one-time code by SMS',
+    body: z.object({ phone: PhoneInput }),
+    reply: z.object({ resendInSeconds: z.int() }),
+  }),
+  verifyCode: endpoint({
+    method: 'POST',
+    path: '/auth/verify',
+    audience: 'public',
+    summary: 'Sign in with the code',
+    body: z.object({ phone: PhoneInput, code: CodeInput, cookie: z.boolean().default(false) }),
+    reply: SignedIn,
+  }),
+  refresh: endpoint({
+    method: 'POST',
+    path: '/auth/refresh',
+    audience: 'public',
+    summary: 'Exchange a refresh token for new tokens',
+    body: refreshBody,
+    reply: SignedIn,
+  }),
+  signOut: endpoint({
+    method: 'POST',
+    path: '/auth/sign-out',
+    audience: 'public',
+    summary: 'End this device’s sign-in',
+    body: refreshBody,
+  }),
+  identify: endpoint({
+    method: 'POST',
+    path: '/identify',
+    audience: 'account',
+    summary: 'Match the caller with the national record',
+    body: z.object({ nationalId: NationalIdInput, birthDate: DayInput }),
+    reply: Person,
+  }),
+  getMe: endpoint({
+    method: 'GET',
+    path: '/me',
+    audience: 'account',
+    summary: 'The caller, and the people they act for',
+    reply: Me,
+  }),
+  updateMe: endpoint({
+    method: 'PUT',
+    path: '/me',
+    audience: 'account',
+    summary: 'Save the language of text messages, or the push token',
+    body: z.object({
+      language: Language.optional(),
+      pushToken: z
+        .string()
+        .regex(/^[\x21-\x7e]{1,200}$/)
+        .nullable()
+        .optional(),
+    }),
+  }),
+};

@@ -1,0 +1,35 @@
+import { accountsApi } from './accounts';
+import { billingApi } from './billing';
+import { complaintsApi } from './complaints';
+import { consentApi } from './consent';
+import { covidApi } from './covid';
+import { directoryApi } from './directory';
+import { erasureApi } from './erasure';
+import { inboxApi } from './inbox';
+import { recordApi } from './record';
+import { visitsApi } from './visits';
+
+export * from './accounts';
+export * from './billing';
+export * from './complaints';
+export * from './consent';
+export * from './covid';
+export * from './directory';
+export * from './erasure';
+export * from './inbox';
+export * from './record';
+export * from './visits';
+
+/** The route table: every endpoint of the API, by name. */
+export const api = {
+  ...accountsApi,
+  ...billingApi,
+  ...complaintsApi,
+  ...consentApi,
+  ...covidApi,
+  ...directoryApi,
+  ...erasureApi,
+  ...inboxApi,
+  ...recordApi,
+  ...visitsApi,
+};

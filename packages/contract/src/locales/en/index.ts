@@ -1,0 +1,45 @@
+import { accountNotices } from './account-notices';
+import { booking } from './booking';
+import { common } from './common';
+import { complaint } from './complaint';
+import { consent } from './consent';
+import { consentNotices } from './consent-notices';
+import { covid } from './covid';
+import { directory } from './directory';
+import { doctor } from './doctor';
+import { errors } from './errors';
+import { home } from './home';
+import { inbox } from './inbox';
+import { input } from './input';
+import { paymentNotices } from './payment-notices';
+import { payments } from './payments';
+import { profile } from './profile';
+import { record } from './record';
+import { resultNotices } from './result-notices';
+import { signIn } from './sign-in';
+import { visitNotices } from './visit-notices';
+import { visits } from './visits';
+
+export const en = {
+  accountNotices,
+  booking,
+  common,
+  complaint,
+  consent,
+  consentNotices,
+  covid,
+  directory,
+  doctor,
+  errors,
+  home,
+  inbox,
+  input,
+  paymentNotices,
+  payments,
+  profile,
+  record,
+  resultNotices,
+  signIn,
+  visitNotices,
+  visits,
+};

@@ -1,0 +1,11 @@
+/** The app's addresses that the server and the sandbox link to. */
+export const screens = {
+  home: '/',
+  signIn: '/sign-in',
+  bookings: '/bookings',
+  records: '/records',
+  profile: '/profile',
+  consents: '/consents',
+  visit: (id: string) => `/visits/${id}` as const,
+  invoice: (id: string) => `/invoices/${id}` as const,
+} as const;
