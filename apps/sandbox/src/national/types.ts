@@ -1,0 +1,86 @@
+import type { Resource } from '@medplum/fhirtypes';
+import type { Facility, Relation, Service, ServiceType, Sex } from '@portal/contract';
+import type { Settings } from '@portal/server/platform/settings';
+import type { FastifyInstance } from 'fastify';
+
+/** What someone types to sign in and identify. */
+export interface Credentials {
+  phone: string;
+  nationalId: string;
+  birthDate: string;
+}
+
+export interface SandboxPatient extends Credentials {
+  personId: string;
+  name: string;
+}
+
+export interface SandboxDoctor extends Credentials {
+  doctorId: string;
+  facilityId: string;
+  name: string;
+  roundTheClock: boolean;
+}
+
+/** Whatever is left out is invented. */
+export interface NewPatient {
+  firstName?: string;
+  lastName?: string;
+  birthDate?: string;
+  sex?: Sex;
+  /** False leaves the record without a phone; the returned one is then only a spare number. */
+  phoneOnFile?: boolean;
+  physicianId?: string;
+  /** Adds diagnoses, a penicillin allergy, past visits, COVID tests, doses and a certificate. */
+  withHistory?: boolean;
+}
+
+export interface NewDoctor {
+  firstName?: string;
+  lastName?: string;
+  specialty?: string;
+  facilityId?: string;
+}
+
+export interface NewSlot {
+  doctorId: string;
+  start: Date;
+  /** 30 by default. */
+  minutes?: number;
+  /** An online consultation by default. */
+  serviceType?: ServiceType;
+  service?: Service;
+  /** 5,000 AMD by default, and free for primary care. */
+  price?: number;
+}
+
+/** Stands in for the national system. The portal sees a change to it after its next sync. */
+export interface NationalSystem {
+  settings(origin: string): Settings['ehealth'];
+  /** The token endpoint and FHIR R4, to which the national system's faults apply. */
+  api(app: FastifyInstance): Promise<void>;
+  /** `GET /sandbox/people` and `POST /sandbox/records`. */
+  pages(app: FastifyInstance): Promise<void>;
+
+  /** Adds the demo's people if they are missing, and tops its slots up to 14 days ahead. */
+  keepDemoStocked(): Promise<void>;
+  demoPeople(): { patients: SandboxPatient[]; doctors: SandboxDoctor[] };
+
+  addFacility(facility?: Partial<Omit<Facility, 'id'>>): Promise<Facility>;
+  addDoctor(doctor?: NewDoctor): Promise<SandboxDoctor>;
+  addPatient(patient?: NewPatient): Promise<SandboxPatient>;
+  /** Gives the slot's id. */
+  addSlot(slot: NewSlot): Promise<string>;
+  associate(guardian: SandboxPatient, personId: string, relation: Relation): Promise<void>;
+
+  endAssociation(guardian: SandboxPatient, personId: string): Promise<void>;
+  setPhone(personId: string, phone: string | null): Promise<void>;
+  updateDoctor(doctorId: string, changes: { active?: boolean; facilityId?: string }): Promise<void>;
+  updateSlot(
+    slotId: string,
+    changes: { withdrawn?: boolean; start?: Date; price?: number },
+  ): Promise<void>;
+
+  /** Reads what the system holds, as in `search('Consent?patient=Patient/p1')`. */
+  search<Found extends Resource>(query: string): Promise<Found[]>;
+}

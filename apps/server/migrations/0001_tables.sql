@@ -1,0 +1,154 @@
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"phone" text NOT NULL,
+	"role" text NOT NULL,
+	"person_id" text,
+	"doctor_id" text,
+	"language" text NOT NULL,
+	"push_token" text,
+	"last_seen_at" timestamp (3) with time zone NOT NULL,
+	"deletion_requested_at" timestamp (3) with time zone,
+	CONSTRAINT "users_phone_unique" UNIQUE("phone"),
+	CONSTRAINT "users_personId_unique" UNIQUE("person_id"),
+	CONSTRAINT "users_doctorId_unique" UNIQUE("doctor_id")
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"visit_id" uuid NOT NULL,
+	"person_id" text NOT NULL,
+	"amount_amd" integer NOT NULL,
+	"status" text NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"failed_at" timestamp (3) with time zone,
+	"voided_at" timestamp (3) with time zone,
+	"refund" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invoices_visitId_unique" UNIQUE("visit_id")
+);
+--> statement-breakpoint
+CREATE TABLE "complaints" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"visit_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"duration_days" integer NOT NULL,
+	"severity" integer NOT NULL,
+	"icd_codes" text[] NOT NULL,
+	CONSTRAINT "complaints_visitId_unique" UNIQUE("visit_id")
+);
+--> statement-breakpoint
+CREATE TABLE "consents" (
+	"person_id" text NOT NULL,
+	"grantee_type" text NOT NULL,
+	"grantee_id" text NOT NULL,
+	"granted" boolean NOT NULL,
+	"until" date,
+	"version" integer NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "consents_person_id_grantee_type_grantee_id_pk" PRIMARY KEY("person_id","grantee_type","grantee_id")
+);
+--> statement-breakpoint
+CREATE TABLE "doctors" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"specialty" text NOT NULL,
+	"specialty_code" text,
+	"facility_id" text NOT NULL,
+	"active" boolean NOT NULL,
+	"phones" text[] NOT NULL,
+	"search_text" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "facilities" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"city" text NOT NULL,
+	"address" text NOT NULL,
+	"search_text" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "slots" (
+	"id" text PRIMARY KEY NOT NULL,
+	"provider_id" text NOT NULL,
+	"service_type" text NOT NULL,
+	"service_code" text,
+	"service_name" text,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"price" integer NOT NULL,
+	"taken" boolean DEFAULT false NOT NULL,
+	"withdrawn" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"person_id" text,
+	"kind" text NOT NULL,
+	"key" text NOT NULL,
+	"params" jsonb NOT NULL,
+	"target_route" text NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "associations" (
+	"guardian_person_id" text NOT NULL,
+	"person_id" text NOT NULL,
+	"relation" text NOT NULL,
+	"ends_at" timestamp (3) with time zone,
+	CONSTRAINT "associations_guardian_person_id_person_id_pk" PRIMARY KEY("guardian_person_id","person_id")
+);
+--> statement-breakpoint
+CREATE TABLE "persons" (
+	"id" text PRIMARY KEY NOT NULL,
+	"national_id" text,
+	"first_name" text NOT NULL,
+	"last_name" text NOT NULL,
+	"birth_date" date,
+	"sex" text NOT NULL,
+	"address" text NOT NULL,
+	"phones" text[] NOT NULL,
+	"enrolled_physician_id" text,
+	"refreshed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "visits" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"person_id" text NOT NULL,
+	"slot_id" text NOT NULL,
+	"doctor_id" text NOT NULL,
+	"facility_id" text NOT NULL,
+	"service_type" text NOT NULL,
+	"service_code" text,
+	"service_name" text,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"status" text NOT NULL,
+	"price_amd" integer NOT NULL,
+	"booked_by_user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_person_id_persons_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."persons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_person_id_persons_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."persons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "complaints" ADD CONSTRAINT "complaints_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consents" ADD CONSTRAINT "consents_person_id_persons_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."persons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doctors" ADD CONSTRAINT "doctors_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slots" ADD CONSTRAINT "slots_provider_id_doctors_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "associations" ADD CONSTRAINT "associations_guardian_person_id_persons_id_fk" FOREIGN KEY ("guardian_person_id") REFERENCES "public"."persons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "associations" ADD CONSTRAINT "associations_person_id_persons_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."persons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_person_id_persons_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."persons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_slot_id_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."slots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "doctors_facility_id_index" ON "doctors" USING btree ("facility_id");--> statement-breakpoint
+CREATE INDEX "slots_free" ON "slots" USING btree ("provider_id","service_type","start") WHERE not taken and not withdrawn;--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "associations_person_id_index" ON "associations" USING btree ("person_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "visits_one_per_slot" ON "visits" USING btree ("slot_id") WHERE status <> 'cancelled';--> statement-breakpoint
+CREATE INDEX "visits_person_id_start_index" ON "visits" USING btree ("person_id","start");--> statement-breakpoint
+CREATE INDEX "visits_doctor_id_start_index" ON "visits" USING btree ("doctor_id","start");

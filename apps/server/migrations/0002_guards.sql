@@ -1,0 +1,1 @@
+-- Rules that the table definitions cannot express.

@@ -1,0 +1,41 @@
+import type { Relation, Sex } from '@portal/contract';
+import { date, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+
+/**
+ * A short-lived copy of the national record. Erasure blanks the details and keeps the row, which
+ * visits and consents refer to. Whatever changes a person's visits, invoices or consents locks it first.
+ */
+export const persons = pgTable('persons', {
+  id: text().primaryKey(),
+  nationalId: text(),
+  firstName: text().notNull(),
+  lastName: text().notNull(),
+  birthDate: date(),
+  sex: text().$type<Sex>().notNull(),
+  address: text().notNull(),
+  /** E.164 mobile numbers on file in the national record. */
+  phones: text().array().notNull(),
+  enrolledPhysicianId: text(),
+  refreshedAt: instant().notNull(),
+});
+export type PersonRow = typeof persons.$inferSelect;
+
+export const associations = pgTable(
+  'associations',
+  {
+    guardianPersonId: text()
+      .notNull()
+      .references(() => persons.id),
+    personId: text()
+      .notNull()
+      .references(() => persons.id),
+    relation: text().$type<Relation>().notNull(),
+    /** A child's 18th birthday, or the end of the recorded period. */
+    endsAt: instant(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.guardianPersonId, table.personId] }),
+    index().on(table.personId),
+  ],
+);

@@ -1,0 +1,36 @@
+import type { Role } from '@portal/contract';
+import type { Logger } from 'pino';
+import type { Db } from '../db/database';
+import type { BankGateway } from '../gateways/bank';
+import type { EhealthGateway } from '../gateways/ehealth';
+import type { SmsGateway } from '../gateways/sms';
+import type { Settings } from './settings';
+import type { Transact } from './transaction';
+
+/** All that an operation may reach. Inside `transact`, use neither `db` nor a gateway. */
+export interface Context {
+  db: Db;
+  transact: Transact;
+  ehealth: EhealthGateway;
+  bank: BankGateway;
+  sms: SmsGateway;
+  settings: Settings;
+  log: Logger;
+}
+
+/** Whose access token came with a request. */
+export interface Caller {
+  deviceId: string;
+  userId: string;
+  phone: string;
+  role: Role;
+  personId: string | null;
+  doctorId: string | null;
+  /** When the copy of the caller's details and associations was made. */
+  personRefreshedAt: Date | null;
+  deletionRequestedAt: Date | null;
+  tokenExpiresAt: Date;
+}
+
+export type PatientCaller = Caller & { role: 'patient'; personId: string };
+export type DoctorCaller = Caller & { role: 'doctor'; doctorId: string };

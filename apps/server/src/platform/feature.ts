@@ -1,0 +1,21 @@
+import type { FastifyInstance } from 'fastify';
+import type { Context } from './context';
+import type { JobHandlers, RecurringJob } from './jobs';
+import type { Route } from './route';
+
+export interface Gauge {
+  name: string;
+  help: string;
+  read(context: Context): Promise<number>;
+}
+
+/** All that a feature adds to the server. */
+export interface Feature {
+  routes?: Route[];
+  /** Public HTML pages, which are not part of the API's contract. */
+  pages?: (app: FastifyInstance, context: Context) => void;
+  jobs?: JobHandlers;
+  recurring?: RecurringJob[];
+  /** Figures for the operator's metrics. */
+  gauges?: Gauge[];
+}

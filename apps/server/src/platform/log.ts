@@ -1,0 +1,34 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+import { Outage, Refusal, rootCause } from './errors';
+
+/** An error's message can quote a query's values or a reply, so only its kind and place are kept. */
+function describeError(error: unknown): object {
+  if (error instanceof Outage)
+    return { type: 'Outage', system: error.system, reason: error.reason };
+  if (error instanceof Refusal) return { type: 'Refusal', code: error.code };
+  if (!(error instanceof Error)) return { type: typeof error };
+  const stack = error.stack ?? '';
+  const messageAt = stack.indexOf(error.message);
+  const frames = messageAt < 0 ? '' : stack.slice(messageAt + error.message.length);
+  return { type: error.constructor.name, ...rootCause(error), frames: frames.match(/at .+/g) };
+}
+
+export function createLog(level: string, destination?: DestinationStream): Logger {
+  return pino(
+    {
+      level,
+      serializers: { err: describeError, req: () => undefined, res: () => undefined },
+      hooks: {
+        // Fastify passes an error's own message as the line's text.
+        logMethod([details, ...rest], write) {
+          const error: unknown = details instanceof Error ? details : Object(details).err;
+          const quotesError =
+            error instanceof Error && [undefined, error.message].includes(rest[0]);
+          if (quotesError) write.call(this, details, 'failed');
+          else write.call(this, details, ...rest);
+        },
+      },
+    },
+    destination,
+  );
+}

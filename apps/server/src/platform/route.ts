@@ -1,0 +1,115 @@
+import {
+  API_PREFIX,
+  ApiError,
+  type Audience,
+  type Endpoint,
+  type Language,
+  type ParsedRequestOf,
+  type ReplyOf,
+} from '@portal/contract';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Caller, Context, DoctorCaller, PatientCaller } from './context';
+import { Refusal } from './errors';
+import { languageOf } from './language';
+
+interface CallerOf {
+  public: null;
+  account: Caller;
+  identified: PatientCaller | DoctorCaller;
+  patient: PatientCaller;
+  doctor: DoctorCaller;
+}
+
+export type Call<E extends Endpoint> = ParsedRequestOf<E> & {
+  caller: CallerOf[E['audience']];
+  language: Language;
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+export interface Route {
+  endpoint: Endpoint;
+  handle(context: Context, call: never): Promise<unknown>;
+}
+
+export type Authenticate = (context: Context, accessToken: string) => Promise<Caller | null>;
+
+/** Pairs an endpoint of the contract with its handler, which gets clean input and a checked caller. */
+export function route<E extends Endpoint>(
+  endpoint: E,
+  handle: (context: Context, call: Call<E>) => Promise<ReplyOf<E>>,
+): Route {
+  return { endpoint, handle };
+}
+
+export function bearerToken(request: FastifyRequest): string | null {
+  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? null;
+}
+
+/** The allowed origin that the caller came by, for addresses that must lead back to it. */
+export function originOf({ settings }: Context, request: FastifyRequest): string {
+  const origin = settings.origins.find((allowed) => new URL(allowed).host === request.host);
+  return origin ?? String(settings.origins[0]);
+}
+
+function admit(audience: Audience, caller: Caller | null): Caller {
+  if (!caller) throw new Refusal('unauthorized');
+  if (audience === 'account') return caller;
+  if (caller.deletionRequestedAt) throw new Refusal('deletion_pending');
+  if (!caller.personId && !caller.doctorId) throw new Refusal('not_identified');
+  if (audience !== 'identified' && audience !== caller.role) throw new Refusal('forbidden');
+  return caller;
+}
+
+export function mountRoutes(
+  app: FastifyInstance,
+  context: Context,
+  routes: Route[],
+  authenticate: Authenticate,
+): void {
+  app.decorateRequest('caller', null);
+  for (const { endpoint, handle } of routes) {
+    const { method, path, audience, summary, params, query, body, reply: replySchema } = endpoint;
+    app.route({
+      method,
+      url: API_PREFIX + path,
+      exposeHeadRoute: false,
+      schema: {
+        summary,
+        description: `Audience: ${audience}.`,
+        security: audience === 'public' ? [] : [{ bearer: [] }],
+        ...(params && { params }),
+        ...(query && { querystring: query }),
+        // A call whose fields are all optional may come with no body.
+        ...(body && { body: z.preprocess((given) => given ?? {}, body) }),
+        response: {
+          ...(replySchema ? { 200: replySchema } : { 204: z.undefined() }),
+          default: ApiError,
+        },
+      },
+      // Before parsing, so that a stranger learns nothing from validation.
+      async onRequest(request) {
+        if (audience === 'public') return;
+        const token = bearerToken(request);
+        const caller = token ? await authenticate(context, token) : null;
+        request.setDecorator('caller', admit(audience, caller));
+      },
+      async handler(request, reply) {
+        const result = await handle(context, {
+          caller: request.getDecorator('caller'),
+          params: request.params,
+          query: request.query,
+          body: request.body,
+          language: languageOf(request),
+          request,
+          reply,
+        } as never);
+        return reply
+          .code(replySchema ? 200 : 204)
+          .header('cache-control', 'no-store')
+          .send(result);
+      },
+    });
+  }
+}

@@ -1,0 +1,34 @@
+/** What the portal needs to know, once it has been read from the environment or set by the demo. */
+export interface Settings {
+  /** Keys the hashes of codes and tokens. Changing it signs everyone out. */
+  secret: string;
+  /** Where users reach the portal. The first is used for a caller that came by none of them. */
+  origins: string[];
+  /** Whether users reach the portal over TLS: everywhere but in the demo. */
+  secure: boolean;
+  /** Addresses of the proxies whose forwarding headers are believed. */
+  trustedProxies: string[];
+  identifyWithoutPhone: boolean;
+  emergencyNumber: string;
+  limits: {
+    requestsPerAddressPerMinute: number;
+    codesPerAddressPerHour: number;
+    foreignCodesPerHour: number;
+  };
+  ehealth: {
+    baseUrl: string;
+    tokenUrl: string;
+    clientId: string;
+    clientSecret: string;
+    nationalIdSystem: string;
+  };
+  bank: {
+    baseUrl: string;
+    userName: string;
+    password: string;
+    /** The second login, which the bank issues for paying with saved cards. */
+    bindingUserName: string;
+    bindingPassword: string;
+  };
+  sms: { url: string; userName: string; password: string; sender: string };
+}

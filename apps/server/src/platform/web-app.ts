@@ -1,0 +1,28 @@
+import staticFiles from '@fastify/static';
+import { API_PREFIX } from '@portal/contract';
+import type { FastifyInstance } from 'fastify';
+import { Refusal } from './errors';
+
+/** Serves the web build, if there is one. Every page address is the app's; the app routes it. */
+export async function serveWebApp(app: FastifyInstance, folder?: string): Promise<void> {
+  if (folder) {
+    await app.register(staticFiles, {
+      root: folder,
+      wildcard: false,
+      index: false,
+      preCompressed: true,
+      schemaHide: true,
+      // Every file but the page itself has its content's hash in its name.
+      immutable: true,
+      maxAge: '1y',
+    });
+  }
+  app.setNotFoundHandler((request, reply) => {
+    const isPage =
+      request.method === 'GET' &&
+      !request.url.startsWith(`${API_PREFIX}/`) &&
+      (request.url === '/' || request.headers.accept?.includes('text/html'));
+    if (!folder || !isPage) throw new Refusal('not_found');
+    return reply.sendFile('index.html', { immutable: false, maxAge: 0 });
+  });
+}

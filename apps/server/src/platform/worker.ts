@@ -1,0 +1,128 @@
+import { after, MINUTE_MS, SECOND_MS } from '@portal/contract';
+import { Logger, run, runOnce, type RunnerOptions, type Task } from 'graphile-worker';
+import type pg from 'pg';
+import type { Context } from './context';
+import { Outage } from './errors';
+import type { Feature } from './feature';
+import { addJobs, queuedJob } from './job-queue';
+import type { RecurringJob } from './jobs';
+
+const CONCURRENCY = 8;
+const POLL_MS = 500;
+const MAX_RETRY_DELAY_MS = MINUTE_MS;
+/** Longer than any one job takes; the library alone would wait four hours for a killed worker. */
+const ABANDONED_AFTER_MS = 2 * MINUTE_MS;
+
+interface Retry {
+  failures?: number;
+}
+
+export interface Worker {
+  /** Runs jobs as they fall due, until stopped. It holds a connection. */
+  runForever(): Promise<{ stop(): Promise<void> }>;
+  /** Runs the jobs that are due now. For the embedded database, and for a clock that is stepped. */
+  runDue(): Promise<void>;
+  /** Runs every sync and sweep once, in the features' order. */
+  runRecurring(): Promise<void>;
+  /** Makes sure that each recurring job is waiting for its next turn. */
+  scheduleRecurring(): Promise<void>;
+  /** Frees the jobs of workers that have held one since before `moment`. */
+  freeAbandoned(moment: Date): Promise<void>;
+}
+
+export function createWorker(context: Context, pool: pg.Pool, features: Feature[]): Worker {
+  const recurring = features.flatMap((feature) => feature.recurring ?? []);
+  const handlers = features.flatMap((feature) => Object.entries(feature.jobs ?? {}));
+
+  /** The library's own retries back off for hours and then stop; money and consent cannot wait. */
+  function retrying(handle: (context: Context, payload: never) => Promise<void>): Task {
+    return async (payload, helpers) => {
+      try {
+        await handle(context, payload as never);
+      } catch (err) {
+        const job = helpers.job.task_identifier;
+        context.log[err instanceof Outage ? 'warn' : 'error']({ err, job }, 'job will be retried');
+        const { failures = 0, ...given } = payload as Retry;
+        const delay = Math.min(SECOND_MS * 2 ** failures, MAX_RETRY_DELAY_MS);
+        // Its own key, so that it neither displaces a newer job nor piles up during an outage.
+        const retry = queuedJob(
+          job,
+          { ...given, failures: failures + 1 },
+          { at: after(Date.now(), delay), key: `retry:${JSON.stringify(given)}` },
+        );
+        await addJobs(pool, [{ ...retry, queue_name: await helpers.getQueueName() }]);
+      }
+    };
+  }
+
+  async function runLogged(job: RecurringJob): Promise<void> {
+    await job.run(context).catch((err: unknown) => {
+      const level = err instanceof Outage ? 'warn' : 'error';
+      context.log[level]({ err, job: job.name }, 'recurring job failed');
+    });
+  }
+
+  async function schedule(jobs: RecurringJob[], at: (job: RecurringJob) => Date): Promise<void> {
+    const turns = jobs.map((job) => ({
+      ...queuedJob(job.name, {}, { at: at(job), key: at(job).toISOString() }),
+      queue_name: job.name,
+    }));
+    await addJobs(pool, turns);
+  }
+
+  // Every server works out the same moment, and so the same key.
+  const nextTurn = ({ everyMs }: RecurringJob): Date =>
+    new Date((Math.floor(Date.now() / everyMs) + 1) * everyMs);
+
+  const options: RunnerOptions = {
+    pgPool: pool,
+    concurrency: CONCURRENCY,
+    pollInterval: POLL_MS,
+    noHandleSignals: true,
+    parsedCronItems: [],
+    // The library's messages quote errors, which can hold personal data.
+    logger: new Logger(() => (level) => {
+      if (level === 'error') context.log.warn('the job queue reported an error');
+    }),
+    preset: { worker: { useNodeTime: true } },
+    taskList: Object.fromEntries([
+      ...handlers.map(([name, handle]) => [
+        name,
+        retrying(handle as Parameters<typeof retrying>[0]),
+      ]),
+      ...recurring.map((job) => [job.name, () => runLogged(job)]),
+    ]),
+  };
+
+  const worker: Worker = {
+    async runForever() {
+      await schedule(recurring, () => new Date());
+      const runner = await run(options);
+      const upkeep = setInterval(() => {
+        Promise.all([
+          worker.scheduleRecurring(),
+          worker.freeAbandoned(after(Date.now(), -ABANDONED_AFTER_MS)),
+        ]).catch((err: unknown) => context.log.warn({ err }, 'job upkeep failed'));
+      }, 10 * SECOND_MS);
+      return {
+        stop() {
+          clearInterval(upkeep);
+          return runner.stop();
+        },
+      };
+    },
+    runDue: () => runOnce(options),
+    async runRecurring() {
+      for (const job of recurring) await runLogged(job);
+    },
+    scheduleRecurring: () => schedule(recurring, nextTurn),
+    async freeAbandoned(moment) {
+      await pool.query(
+        `select graphile_worker.force_unlock_workers(array(
+          select distinct locked_by from graphile_worker.jobs where locked_at <= $1))`,
+        [moment],
+      );
+    },
+  };
+  return worker;
+}
