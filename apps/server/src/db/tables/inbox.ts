@@ -1,5 +1,6 @@
 import type { NotificationKind } from '@portal/contract';
-import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
 import { instant } from './columns';
 
@@ -17,8 +18,18 @@ export const notifications = pgTable(
     key: text().notNull(),
     params: jsonb().$type<Record<string, string | number>>().notNull(),
     targetRoute: text().notNull(),
+    /** An account gets at most one notice with the same value. */
+    once: text(),
     read: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.userId, table.createdAt)],
+  (table) => [
+    index().on(table.userId, table.createdAt, table.id),
+    index('notifications_unread_index')
+      .on(table.userId, table.createdAt, table.id)
+      .where(sql`not ${table.read}`),
+    uniqueIndex()
+      .on(table.userId, table.once)
+      .where(sql`${table.once} is not null`),
+  ],
 );
