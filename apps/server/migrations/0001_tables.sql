@@ -88,6 +88,7 @@ CREATE TABLE "notifications" (
 	"key" text NOT NULL,
 	"params" jsonb NOT NULL,
 	"target_route" text NOT NULL,
+	"once" text,
 	"read" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -147,7 +148,9 @@ ALTER TABLE "visits" ADD CONSTRAINT "visits_doctor_id_doctors_id_fk" FOREIGN KEY
 ALTER TABLE "visits" ADD CONSTRAINT "visits_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "doctors_facility_id_index" ON "doctors" USING btree ("facility_id");--> statement-breakpoint
 CREATE INDEX "slots_free" ON "slots" USING btree ("provider_id","service_type","start") WHERE not taken and not withdrawn;--> statement-breakpoint
-CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","created_at","id") WHERE not "notifications"."read";--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_user_id_once_index" ON "notifications" USING btree ("user_id","once") WHERE "notifications"."once" is not null;--> statement-breakpoint
 CREATE INDEX "associations_person_id_index" ON "associations" USING btree ("person_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_one_per_slot" ON "visits" USING btree ("slot_id") WHERE status <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "visits_person_id_start_index" ON "visits" USING btree ("person_id","start");--> statement-breakpoint
