@@ -67,6 +67,18 @@ CREATE TABLE "facilities" (
 	"search_text" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "offerings" (
+	"provider_id" text NOT NULL,
+	"service_type" text NOT NULL,
+	"service_code" text NOT NULL,
+	"service_name" text,
+	"service_search_text" text NOT NULL,
+	"specialty_key" text DEFAULT '' NOT NULL,
+	"search_text" text DEFAULT '' NOT NULL,
+	"first_free_at" timestamp (3) with time zone,
+	CONSTRAINT "offerings_provider_id_service_type_service_code_pk" PRIMARY KEY("provider_id","service_type","service_code")
+);
+--> statement-breakpoint
 CREATE TABLE "slots" (
 	"id" text PRIMARY KEY NOT NULL,
 	"provider_id" text NOT NULL,
@@ -77,7 +89,13 @@ CREATE TABLE "slots" (
 	"end" timestamp (3) with time zone NOT NULL,
 	"price" integer NOT NULL,
 	"taken" boolean DEFAULT false NOT NULL,
+	"ever_taken" boolean DEFAULT false NOT NULL,
 	"withdrawn" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sync_marks" (
+	"feed" text PRIMARY KEY NOT NULL,
+	"mark" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -138,7 +156,6 @@ ALTER TABLE "invoices" ADD CONSTRAINT "invoices_person_id_persons_id_fk" FOREIGN
 ALTER TABLE "complaints" ADD CONSTRAINT "complaints_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consents" ADD CONSTRAINT "consents_person_id_persons_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."persons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "doctors" ADD CONSTRAINT "doctors_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "slots" ADD CONSTRAINT "slots_provider_id_doctors_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "associations" ADD CONSTRAINT "associations_guardian_person_id_persons_id_fk" FOREIGN KEY ("guardian_person_id") REFERENCES "public"."persons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "associations" ADD CONSTRAINT "associations_person_id_persons_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."persons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -147,7 +164,13 @@ ALTER TABLE "visits" ADD CONSTRAINT "visits_slot_id_slots_id_fk" FOREIGN KEY ("s
 ALTER TABLE "visits" ADD CONSTRAINT "visits_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "doctors_facility_id_index" ON "doctors" USING btree ("facility_id");--> statement-breakpoint
-CREATE INDEX "slots_free" ON "slots" USING btree ("provider_id","service_type","start") WHERE not taken and not withdrawn;--> statement-breakpoint
+CREATE INDEX "doctors_search" ON "doctors" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "facilities_search" ON "facilities" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "offerings_earliest" ON "offerings" USING btree ("service_type","first_free_at","provider_id","service_code") WHERE first_free_at is not null;--> statement-breakpoint
+CREATE INDEX "offerings_by_specialty" ON "offerings" USING btree ("service_type","specialty_key","first_free_at","provider_id","service_code") WHERE first_free_at is not null;--> statement-breakpoint
+CREATE INDEX "offerings_search" ON "offerings" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "slots_free" ON "slots" USING btree ("provider_id","service_type","start","id") WHERE not taken and not withdrawn;--> statement-breakpoint
+CREATE INDEX "slots_unused" ON "slots" USING btree ("end") WHERE not taken and not ever_taken;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","created_at","id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_user_id_once_index" ON "notifications" USING btree ("user_id","once") WHERE "notifications"."once" is not null;--> statement-breakpoint

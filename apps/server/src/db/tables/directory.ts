@@ -1,15 +1,20 @@
 import type { ServiceType } from '@portal/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
-export const facilities = pgTable('facilities', {
-  id: text().primaryKey(),
-  name: text().notNull(),
-  city: text().notNull(),
-  address: text().notNull(),
-  searchText: text().notNull(),
-});
+export const facilities = pgTable(
+  'facilities',
+  {
+    id: text().primaryKey(),
+    name: text().notNull(),
+    city: text().notNull(),
+    address: text().notNull(),
+    searchText: text().notNull(),
+  },
+  (table) => [index('facilities_search').using('gin', table.searchText.op('gin_trgm_ops'))],
+);
+export type FacilityRow = typeof facilities.$inferSelect;
 
 export const doctors = pgTable(
   'doctors',
@@ -27,16 +32,19 @@ export const doctors = pgTable(
     phones: text().array().notNull(),
     searchText: text().notNull(),
   },
-  (table) => [index().on(table.facilityId)],
+  (table) => [
+    index().on(table.facilityId),
+    index('doctors_search').using('gin', table.searchText.op('gin_trgm_ops')),
+  ],
 );
+export type DoctorRow = typeof doctors.$inferSelect;
 
 export const slots = pgTable(
   'slots',
   {
     id: text().primaryKey(),
-    providerId: text()
-      .notNull()
-      .references(() => doctors.id),
+    /** Not a foreign key: a slot that arrives before its doctor waits here, unlisted. */
+    providerId: text().notNull(),
     serviceType: text().$type<ServiceType>().notNull(),
     serviceCode: text(),
     serviceName: text(),
@@ -45,13 +53,62 @@ export const slots = pgTable(
     price: integer().notNull(),
     /** Held by a visit, or by a doctor's cancellation. The sync never changes it. */
     taken: boolean().notNull().default(false),
+    /** A visit may still name it, so it is never swept. */
+    everTaken: boolean().notNull().default(false),
     /** The national system no longer offers it. */
     withdrawn: boolean().notNull().default(false),
   },
   (table) => [
     index('slots_free')
-      .on(table.providerId, table.serviceType, table.start)
+      .on(table.providerId, table.serviceType, table.start, table.id)
       .where(sql`not taken and not withdrawn`),
+    index('slots_unused')
+      .on(table.end)
+      .where(sql`not taken and not ever_taken`),
   ],
 );
 export type SlotRow = typeof slots.$inferSelect;
+
+/**
+ * One row for each service of each doctor, so that listing providers never scans their slots.
+ * It only orders and filters the list: the times and prices shown are read from `slots`.
+ */
+export const offerings = pgTable(
+  'offerings',
+  {
+    providerId: text().notNull(),
+    serviceType: text().$type<ServiceType>().notNull(),
+    /** Empty unless the service is a named test or scan. */
+    serviceCode: text().notNull(),
+    serviceName: text(),
+    serviceSearchText: text().notNull(),
+    /** The doctor's specialty: its code, or its name where it has none. */
+    specialtyKey: text().notNull().default(''),
+    /** The service's words with those of the doctor and the facility. */
+    searchText: text().notNull().default(''),
+    /** No slot is free before it; null when none is. A booking leaves it to the next refresh. */
+    firstFreeAt: instant(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.providerId, table.serviceType, table.serviceCode] }),
+    index('offerings_earliest')
+      .on(table.serviceType, table.firstFreeAt, table.providerId, table.serviceCode)
+      .where(sql`first_free_at is not null`),
+    index('offerings_by_specialty')
+      .on(
+        table.serviceType,
+        table.specialtyKey,
+        table.firstFreeAt,
+        table.providerId,
+        table.serviceCode,
+      )
+      .where(sql`first_free_at is not null`),
+    index('offerings_search').using('gin', table.searchText.op('gin_trgm_ops')),
+  ],
+);
+
+/** How far each of the national system's change feeds has been read. */
+export const syncMarks = pgTable('sync_marks', {
+  feed: text().$type<'facilities' | 'doctors' | 'slots'>().primaryKey(),
+  mark: text().notNull(),
+});

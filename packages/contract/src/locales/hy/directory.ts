@@ -1,1 +1,1 @@
-export const directory = {};
+export const directory = { specialties: {}, services: {} };

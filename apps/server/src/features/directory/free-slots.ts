@@ -1,0 +1,17 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { doctors, offerings, slots } from '../../db/tables';
+
+/** Spelled like the predicate of the `slots_free` index, so that a prepared plan can use it. */
+export const slotIsFree = sql`not ${slots.taken} and not ${slots.withdrawn}`;
+
+export function doctorIsActive(doctorId: SQLWrapper): SQL {
+  return sql`exists (select from ${doctors} where ${doctors.id} = ${doctorId} and ${doctors.active})`;
+}
+
+/** The free slots of the enclosing query's offering that start after `moment`. */
+export function freeInOffering(moment: SQLWrapper | Date): SQL {
+  return sql`${slots.providerId} = ${offerings.providerId}
+    and ${slots.serviceType} = ${offerings.serviceType}
+    and coalesce(${slots.serviceCode}, '') = ${offerings.serviceCode}
+    and ${slots.start} > ${moment} and ${slotIsFree}`;
+}

@@ -1,0 +1,115 @@
+import type { Facility } from '@portal/contract';
+import { sql } from 'drizzle-orm';
+import { doctors, facilities, offerings, slots, type SlotRow } from '../../db/tables';
+import type { NationalDoctor, NationalSlot } from '../../gateways/ehealth';
+import type { Tx } from '../../platform/transaction';
+import { presentDoctor, presentFacility } from './present';
+import { namesOf, searchTextOf } from './search-text';
+import { upsertChanged } from './upsert';
+
+declare module '../../platform/jobs' {
+  interface JobPayloads {
+    /** A taken slot was withdrawn, retimed or given to another doctor. */
+    'directory.slotChanged': { slotId: string };
+    /** A doctor was deactivated, or moved to another facility. */
+    'directory.doctorChanged': { doctorId: string };
+  }
+}
+
+export async function storeFacilities(tx: Tx, items: Facility[]): Promise<void> {
+  const rows = items.map((facility) => ({
+    ...presentFacility(facility),
+    searchText: searchTextOf(facility.name, facility.city),
+  }));
+  await upsertChanged(tx, facilities, rows);
+}
+
+export async function storeDoctors(tx: Tx, items: NationalDoctor[]): Promise<void> {
+  // A facility that its own feed has not brought yet must not hold up a doctor's deactivation.
+  const unnamed = { name: '', city: '', address: '', searchText: '' };
+  await tx.db
+    .insert(facilities)
+    .values(items.map(({ facilityId }) => ({ id: facilityId, ...unnamed })))
+    .onConflictDoNothing();
+
+  const rows = items.map((doctor) => ({
+    ...presentDoctor(doctor),
+    active: doctor.active,
+    phones: doctor.phones,
+    searchText: searchTextOf(
+      doctor.name,
+      doctor.specialty,
+      ...namesOf('specialties', doctor.specialtyCode),
+    ),
+  }));
+  for (const { before, after } of await upsertChanged(tx, doctors, rows)) {
+    if (before && ((before.active && !after.active) || before.facilityId !== after.facilityId)) {
+      tx.enqueue('directory.doctorChanged', { doctorId: after.id }, { key: after.id });
+    }
+  }
+}
+
+/** Never writes `taken`: which slots are held is the portal's to say. */
+export async function storeSlots(tx: Tx, items: NationalSlot[]): Promise<void> {
+  const rows = items.map((slot) => ({
+    id: slot.id,
+    providerId: slot.providerId,
+    serviceType: slot.serviceType,
+    serviceCode: slot.service?.code ?? null,
+    serviceName: slot.service?.name ?? null,
+    start: slot.start,
+    end: slot.end,
+    price: slot.price,
+    withdrawn: slot.withdrawn,
+  }));
+  const written = await upsertChanged(tx, slots, rows);
+  for (const { before, after } of written) {
+    // `after` was read under the row's lock, so it knows of a booking that raced with this write.
+    if (before && after.taken && (after.withdrawn || isRescheduled(before, after))) {
+      tx.enqueue('directory.slotChanged', { slotId: after.id }, { key: after.id });
+    }
+  }
+  await addOfferings(
+    tx,
+    written.map(({ after }) => after),
+  );
+}
+
+function isRescheduled(before: SlotRow, after: SlotRow): boolean {
+  return (
+    before.providerId !== after.providerId ||
+    before.start.getTime() !== after.start.getTime() ||
+    before.end.getTime() !== after.end.getTime()
+  );
+}
+
+async function addOfferings(tx: Tx, written: SlotRow[]): Promise<void> {
+  const oneOfEach = new Map(
+    written.map((slot) => [
+      `${slot.providerId} ${slot.serviceType} ${slot.serviceCode ?? ''}`,
+      slot,
+    ]),
+  );
+  if (oneOfEach.size === 0) return;
+  const rows = [...oneOfEach.values()].map(
+    ({ providerId, serviceType, serviceCode, serviceName }) => ({
+      providerId,
+      serviceType,
+      serviceCode: serviceCode ?? '',
+      serviceName,
+      serviceSearchText: searchTextOf(serviceName ?? '', ...namesOf('services', serviceCode)),
+    }),
+  );
+  await tx.db
+    .insert(offerings)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: [offerings.providerId, offerings.serviceType, offerings.serviceCode],
+      set: {
+        serviceName: sql`excluded.service_name`,
+        serviceSearchText: sql`excluded.service_search_text`,
+      },
+      setWhere: sql`(offerings.service_name, offerings.service_search_text)
+        is distinct from (excluded.service_name, excluded.service_search_text)`,
+    });
+}
