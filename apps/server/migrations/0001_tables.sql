@@ -37,15 +37,39 @@ CREATE TABLE "complaints" (
 	CONSTRAINT "complaints_visitId_unique" UNIQUE("visit_id")
 );
 --> statement-breakpoint
+CREATE TABLE "access_log" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "access_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"person_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"actor_person_id" text,
+	"guardian_name" text,
+	"grantee_type" text NOT NULL,
+	"grantee_id" text NOT NULL,
+	"grantee_name" text NOT NULL,
+	"facility_name" text,
+	"visit_id" uuid,
+	"until" date,
+	"repeat_of" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "access_requests" (
+	"visit_id" uuid PRIMARY KEY NOT NULL,
+	"person_id" text NOT NULL,
+	"status" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "consents" (
 	"person_id" text NOT NULL,
 	"grantee_type" text NOT NULL,
 	"grantee_id" text NOT NULL,
-	"granted" boolean NOT NULL,
+	"state" text NOT NULL,
 	"until" date,
+	"expiry_logged" boolean DEFAULT false NOT NULL,
 	"version" integer NOT NULL,
 	"changed_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "consents_person_id_grantee_type_grantee_id_pk" PRIMARY KEY("person_id","grantee_type","grantee_id")
+	CONSTRAINT "consents_person_id_grantee_type_grantee_id_pk" PRIMARY KEY("person_id","grantee_type","grantee_id"),
+	CONSTRAINT "consents_only_grants_end" CHECK (state = 'granted' or until is null)
 );
 --> statement-breakpoint
 CREATE TABLE "doctors" (
@@ -154,6 +178,8 @@ ALTER TABLE "users" ADD CONSTRAINT "users_doctor_id_doctors_id_fk" FOREIGN KEY (
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_person_id_persons_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."persons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "complaints" ADD CONSTRAINT "complaints_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_requests" ADD CONSTRAINT "access_requests_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_requests" ADD CONSTRAINT "access_requests_person_id_persons_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."persons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consents" ADD CONSTRAINT "consents_person_id_persons_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."persons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "doctors" ADD CONSTRAINT "doctors_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -163,6 +189,10 @@ ALTER TABLE "visits" ADD CONSTRAINT "visits_person_id_persons_id_fk" FOREIGN KEY
 ALTER TABLE "visits" ADD CONSTRAINT "visits_slot_id_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."slots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "access_log_lines" ON "access_log" USING btree ("person_id","at","id") WHERE repeat_of is null;--> statement-breakpoint
+CREATE INDEX "access_log_repeats" ON "access_log" USING btree ("repeat_of") WHERE repeat_of is not null;--> statement-breakpoint
+CREATE INDEX "access_log_visits" ON "access_log" USING btree ("person_id","at") WHERE visit_id is not null;--> statement-breakpoint
+CREATE INDEX "access_requests_open" ON "access_requests" USING btree ("person_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "doctors_facility_id_index" ON "doctors" USING btree ("facility_id");--> statement-breakpoint
 CREATE INDEX "doctors_search" ON "doctors" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "facilities_search" ON "facilities" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
