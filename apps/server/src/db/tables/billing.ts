@@ -1,24 +1,160 @@
-import type { InvoiceStatus, RefundStatus } from '@portal/contract';
-import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type {
+  CardLabel,
+  FailureReason,
+  InvoiceStatus,
+  Language,
+  RefundStatus,
+} from '@portal/contract';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  numeric,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { persons } from './people';
 import { visits } from './visits';
 
-export const invoices = pgTable('invoices', {
-  id: uuid().primaryKey(),
-  visitId: uuid()
-    .notNull()
-    .unique()
-    .references(() => visits.id),
-  personId: text()
-    .notNull()
-    .references(() => persons.id),
-  amountAmd: integer().notNull(),
-  status: text().$type<InvoiceStatus>().notNull(),
-  paidAt: instant(),
-  failedAt: instant(),
-  voidedAt: instant(),
-  refund: text().$type<RefundStatus>(),
-  createdAt: instant().notNull(),
-});
+export const invoices = pgTable(
+  'invoices',
+  {
+    id: uuid().primaryKey(),
+    visitId: uuid()
+      .notNull()
+      .unique()
+      .references(() => visits.id),
+    personId: text()
+      .notNull()
+      .references(() => persons.id),
+    amountAmd: integer().notNull(),
+    /** Read it through `invoiceStatusAt`, which turns `failed` back into `unpaid`. */
+    status: text().$type<InvoiceStatus>().notNull(),
+    paidAt: instant(),
+    failedAt: instant(),
+    voidedAt: instant(),
+    refund: text().$type<RefundStatus>(),
+    /** When the patient was told that it is still unpaid. */
+    remindedAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.personId, table.createdAt, table.id),
+    index('invoices_due')
+      .on(table.personId, table.createdAt, table.id)
+      .where(sql`status <> 'paid' and voided_at is null`),
+    index('invoices_to_remind')
+      .on(table.createdAt)
+      .where(sql`status <> 'paid' and voided_at is null and reminded_at is null`),
+  ],
+);
 export type InvoiceRow = typeof invoices.$inferSelect;
+
+/**
+ * How far the user's attempt has come. The first four are open: `starting` cannot take money yet,
+ * `charging` was sent with a saved card, `on_page` waits for the user, and `undecided` timed out
+ * inside the bank. An attempt that is `failed`, `interrupted` or `dropped` may still be approved.
+ */
+export type AttemptState =
+  | 'starting'
+  | 'charging'
+  | 'on_page'
+  | 'undecided'
+  | 'failed'
+  | 'interrupted'
+  | 'dropped'
+  | 'charged';
+
+/** What a charge turned out to be: the invoice's payment, too late for it, or one too many. */
+export type ChargeKind = 'payment' | 'late' | 'surplus';
+
+/** One attempt to pay, and the order that stands for it at the bank. Written before the bank hears of it. */
+export const bankOrders = pgTable(
+  'bank_orders',
+  {
+    id: uuid().primaryKey(),
+    invoiceId: uuid()
+      .notNull()
+      .references(() => invoices.id),
+    /** Not a foreign key: a refund outlives an erased account. */
+    userId: uuid().notNull(),
+    /** Whom the account was linked to. */
+    payerPersonId: text().notNull(),
+    /** Null for a new card. It also tells which of the bank's two logins owns the order. */
+    cardId: uuid(),
+    origin: text().notNull(),
+    language: text().$type<Language>().notNull(),
+    createdAt: instant().notNull(),
+
+    state: text().$type<AttemptState>().notNull(),
+    /** A server is starting this order at the bank, and no other should until then. */
+    busyUntil: instant(),
+    bankOrderId: text(),
+    pageUrl: text(),
+    /** The form that opens the card issuer's 3-D Secure page. */
+    challenge: jsonb().$type<{ url: string; fields: Record<string, string> }>(),
+    failure: text().$type<FailureReason>(),
+    /** When it failed or was interrupted. */
+    endedAt: instant(),
+
+    chargeKind: text().$type<ChargeKind>(),
+    chargedAt: instant(),
+    chargedAmd: numeric({ mode: 'number' }),
+    card: jsonb().$type<CardLabel>(),
+    reference: text(),
+    refundOwedAt: instant(),
+    refundedAt: instant(),
+
+    /** When the bank is next asked about it. Null once nothing more can happen or is owed. */
+    nextCheckAt: instant(),
+  },
+  (table) => [
+    index().on(table.invoiceId),
+    uniqueIndex('bank_orders_one_payment')
+      .on(table.invoiceId)
+      .where(sql`charge_kind = 'payment'`),
+    uniqueIndex('bank_orders_one_open_attempt')
+      .on(table.invoiceId, table.userId)
+      .where(sql`state in ('starting', 'charging', 'on_page', 'undecided')`),
+    index('bank_orders_unsettled')
+      .on(table.nextCheckAt)
+      .where(sql`next_check_at is not null`),
+  ],
+);
+export type OrderRow = typeof bankOrders.$inferSelect;
+
+/** A card belongs to an account only while that account is linked to `personId`. */
+export const cards = pgTable(
+  'cards',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid().notNull(),
+    personId: text().notNull(),
+    mask: text().notNull(),
+    brand: text().notNull(),
+    expiry: text().notNull(),
+    /** The bank's binding, and the client id that it was made under. Neither leaves the server. */
+    token: text().notNull(),
+    clientId: text().notNull(),
+    isDefault: boolean().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    uniqueIndex('cards_listed_once').on(table.userId, table.personId, table.mask, table.expiry),
+    uniqueIndex('cards_one_default')
+      .on(table.userId, table.personId)
+      .where(sql`is_default`),
+  ],
+);
+export type CardRow = typeof cards.$inferSelect;
+
+/** Tokens of cards that are gone here, kept only until the bank has forgotten them too. */
+export const discardedTokens = pgTable('discarded_tokens', {
+  id: uuid().primaryKey(),
+  token: text().notNull(),
+});
