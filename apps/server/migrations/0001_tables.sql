@@ -13,6 +13,50 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_doctorId_unique" UNIQUE("doctor_id")
 );
 --> statement-breakpoint
+CREATE TABLE "bank_orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"payer_person_id" text NOT NULL,
+	"card_id" uuid,
+	"origin" text NOT NULL,
+	"language" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"state" text NOT NULL,
+	"busy_until" timestamp (3) with time zone,
+	"bank_order_id" text,
+	"page_url" text,
+	"challenge" jsonb,
+	"failure" text,
+	"ended_at" timestamp (3) with time zone,
+	"charge_kind" text,
+	"charged_at" timestamp (3) with time zone,
+	"charged_amd" numeric,
+	"card" jsonb,
+	"reference" text,
+	"refund_owed_at" timestamp (3) with time zone,
+	"refunded_at" timestamp (3) with time zone,
+	"next_check_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "cards" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"person_id" text NOT NULL,
+	"mask" text NOT NULL,
+	"brand" text NOT NULL,
+	"expiry" text NOT NULL,
+	"token" text NOT NULL,
+	"client_id" text NOT NULL,
+	"is_default" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "discarded_tokens" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "invoices" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"visit_id" uuid NOT NULL,
@@ -23,6 +67,7 @@ CREATE TABLE "invoices" (
 	"failed_at" timestamp (3) with time zone,
 	"voided_at" timestamp (3) with time zone,
 	"refund" text,
+	"reminded_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "invoices_visitId_unique" UNIQUE("visit_id")
 );
@@ -175,6 +220,7 @@ CREATE TABLE "visits" (
 --> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_person_id_persons_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."persons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_orders" ADD CONSTRAINT "bank_orders_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_person_id_persons_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."persons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "complaints" ADD CONSTRAINT "complaints_visit_id_visits_id_fk" FOREIGN KEY ("visit_id") REFERENCES "public"."visits"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -189,6 +235,15 @@ ALTER TABLE "visits" ADD CONSTRAINT "visits_person_id_persons_id_fk" FOREIGN KEY
 ALTER TABLE "visits" ADD CONSTRAINT "visits_slot_id_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."slots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "bank_orders_invoice_id_index" ON "bank_orders" USING btree ("invoice_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "bank_orders_one_payment" ON "bank_orders" USING btree ("invoice_id") WHERE charge_kind = 'payment';--> statement-breakpoint
+CREATE UNIQUE INDEX "bank_orders_one_open_attempt" ON "bank_orders" USING btree ("invoice_id","user_id") WHERE state in ('starting', 'charging', 'on_page', 'undecided');--> statement-breakpoint
+CREATE INDEX "bank_orders_unsettled" ON "bank_orders" USING btree ("next_check_at") WHERE next_check_at is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "cards_listed_once" ON "cards" USING btree ("user_id","person_id","mask","expiry");--> statement-breakpoint
+CREATE UNIQUE INDEX "cards_one_default" ON "cards" USING btree ("user_id","person_id") WHERE is_default;--> statement-breakpoint
+CREATE INDEX "invoices_person_id_created_at_id_index" ON "invoices" USING btree ("person_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invoices_due" ON "invoices" USING btree ("person_id","created_at","id") WHERE status <> 'paid' and voided_at is null;--> statement-breakpoint
+CREATE INDEX "invoices_to_remind" ON "invoices" USING btree ("created_at") WHERE status <> 'paid' and voided_at is null and reminded_at is null;--> statement-breakpoint
 CREATE INDEX "access_log_lines" ON "access_log" USING btree ("person_id","at","id") WHERE repeat_of is null;--> statement-breakpoint
 CREATE INDEX "access_log_repeats" ON "access_log" USING btree ("repeat_of") WHERE repeat_of is not null;--> statement-breakpoint
 CREATE INDEX "access_log_visits" ON "access_log" USING btree ("person_id","at") WHERE visit_id is not null;--> statement-breakpoint
