@@ -1,9 +1,51 @@
+CREATE TABLE "access_tokens" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"device_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "code_tallies" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"signed_in_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "identification_failures" (
+	"key" text NOT NULL,
+	"locks" boolean NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"device_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"first_used_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"phone_hash" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"guesses" integer DEFAULT 0 NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"phone" text NOT NULL,
 	"role" text NOT NULL,
 	"person_id" text,
 	"doctor_id" text,
+	"linked_without_phone" boolean DEFAULT false NOT NULL,
+	"unlinked_at" timestamp (3) with time zone,
 	"language" text NOT NULL,
 	"push_token" text,
 	"last_seen_at" timestamp (3) with time zone NOT NULL,
@@ -198,7 +240,9 @@ CREATE TABLE "persons" (
 	"address" text NOT NULL,
 	"phones" text[] NOT NULL,
 	"enrolled_physician_id" text,
-	"refreshed_at" timestamp (3) with time zone NOT NULL
+	"active" boolean DEFAULT true NOT NULL,
+	"refreshed_at" timestamp (3) with time zone NOT NULL,
+	"erased_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "visits" (
@@ -218,6 +262,9 @@ CREATE TABLE "visits" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "access_tokens" ADD CONSTRAINT "access_tokens_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_person_id_persons_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."persons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_orders" ADD CONSTRAINT "bank_orders_invoice_id_invoices_id_fk" FOREIGN KEY ("invoice_id") REFERENCES "public"."invoices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -235,6 +282,18 @@ ALTER TABLE "visits" ADD CONSTRAINT "visits_person_id_persons_id_fk" FOREIGN KEY
 ALTER TABLE "visits" ADD CONSTRAINT "visits_slot_id_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."slots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "access_tokens_device_id_index" ON "access_tokens" USING btree ("device_id");--> statement-breakpoint
+CREATE INDEX "access_tokens_expires_at_index" ON "access_tokens" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "code_tallies_expires_at_index" ON "code_tallies" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "devices_expires_at_index" ON "devices" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "identification_failures_key_index" ON "identification_failures" USING btree ("key");--> statement-breakpoint
+CREATE INDEX "identification_failures_expires_at_index" ON "identification_failures" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_device_id_index" ON "refresh_tokens" USING btree ("device_id");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_expires_at_index" ON "refresh_tokens" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_phone_hash_sent_at_index" ON "sign_in_codes" USING btree ("phone_hash","sent_at");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_sent_at_index" ON "sign_in_codes" USING btree ("sent_at");--> statement-breakpoint
+CREATE INDEX "users_linked_by_last_use" ON "users" USING btree ("last_seen_at") WHERE person_id is not null or doctor_id is not null;--> statement-breakpoint
 CREATE INDEX "bank_orders_invoice_id_index" ON "bank_orders" USING btree ("invoice_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "bank_orders_one_payment" ON "bank_orders" USING btree ("invoice_id") WHERE charge_kind = 'payment';--> statement-breakpoint
 CREATE UNIQUE INDEX "bank_orders_one_open_attempt" ON "bank_orders" USING btree ("invoice_id","user_id") WHERE state in ('starting', 'charging', 'on_page', 'undecided');--> statement-breakpoint
@@ -260,6 +319,7 @@ CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USIN
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","created_at","id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_user_id_once_index" ON "notifications" USING btree ("user_id","once") WHERE "notifications"."once" is not null;--> statement-breakpoint
 CREATE INDEX "associations_person_id_index" ON "associations" USING btree ("person_id");--> statement-breakpoint
+CREATE INDEX "associations_ends_at_index" ON "associations" USING btree ("ends_at") WHERE ends_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_one_per_slot" ON "visits" USING btree ("slot_id") WHERE status <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "visits_person_id_start_index" ON "visits" USING btree ("person_id","start");--> statement-breakpoint
 CREATE INDEX "visits_doctor_id_start_index" ON "visits" USING btree ("doctor_id","start");

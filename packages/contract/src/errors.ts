@@ -58,5 +58,7 @@ export const ApiError = z.object({
   lockedUntil: Instant.optional(),
   /** When a limited call may be made again. */
   retryAt: Instant.optional(),
+  /** With `identification_locked`: this very attempt was a mismatch, and set the lock. */
+  mismatch: z.boolean().optional(),
 });
 export type ApiError = z.infer<typeof ApiError>;

@@ -36,6 +36,7 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
     field: details.field,
     lockedUntil: details.lockedUntil?.toISOString(),
     retryAt: details.retryAt?.toISOString(),
+    mismatch: details.mismatch,
   };
   void reply.code(status).header('cache-control', 'no-store').send(body);
 }

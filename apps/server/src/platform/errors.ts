@@ -5,6 +5,7 @@ export interface RefusalDetails {
   problem?: InputProblem;
   lockedUntil?: Date;
   retryAt?: Date;
+  mismatch?: boolean;
 }
 
 /** The one error that reaches a client as itself. Thrown in a transaction, it rolls it back. */

@@ -1,5 +1,6 @@
 import type { Relation, Sex } from '@portal/contract';
-import { date, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, date, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
 /**
@@ -17,7 +18,11 @@ export const persons = pgTable('persons', {
   /** E.164 mobile numbers on file in the national record. */
   phones: text().array().notNull(),
   enrolledPhysicianId: text(),
+  /** False once the national record is closed or gone. */
+  active: boolean().notNull().default(true),
   refreshedAt: instant().notNull(),
+  /** While set, a refresh stores nothing. Only identifying as this person clears it. */
+  erasedAt: instant(),
 });
 export type PersonRow = typeof persons.$inferSelect;
 
@@ -37,5 +42,8 @@ export const associations = pgTable(
   (table) => [
     primaryKey({ columns: [table.guardianPersonId, table.personId] }),
     index().on(table.personId),
+    index()
+      .on(table.endsAt)
+      .where(sql`ends_at is not null`),
   ],
 );

@@ -1,3 +1,7 @@
+import { MINUTE_MS } from '@portal/contract';
 import type { Feature } from '../../platform/feature';
+import { sweepEndedAssociations } from './associations';
 
-export const peopleFeature: Feature = {};
+export const peopleFeature: Feature = {
+  recurring: [{ name: 'people.sweep', everyMs: MINUTE_MS, run: sweepEndedAssociations }],
+};

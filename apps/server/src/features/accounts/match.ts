@@ -1,0 +1,48 @@
+import type { Facility, Person } from '@portal/contract';
+import type { NationalDoctor } from '../../gateways/ehealth';
+import type { Context } from '../../platform/context';
+import type { NationalReading } from '../people/save-copy';
+
+export interface Claim {
+  nationalId: string;
+  birthDate: string;
+  /** Verified by a code. */
+  phone: string;
+}
+
+export type Match =
+  | { role: 'doctor'; person: Person; doctor: NationalDoctor; facility: Facility }
+  | ({ role: 'patient'; byPhone: boolean } & NationalReading);
+
+function doctorAsPerson({ id, name }: NationalDoctor, { nationalId, birthDate }: Claim): Person {
+  const [firstName = '', ...rest] = name.split(' ');
+  const unrecorded = { sex: 'unknown', address: '', enrolledPhysicianId: null } as const;
+  return { id, nationalId, birthDate, firstName, lastName: rest.join(' '), ...unrecorded };
+}
+
+/**
+ * Who the national system says the claimant is. An ID spells out its holder's birth date, so the
+ * phone is part of the match. Every mismatch makes the same calls.
+ */
+export async function matchClaim(
+  { ehealth, settings }: Context,
+  claim: Claim,
+): Promise<Match | null> {
+  const askedAt = new Date();
+  const [person, practitioner] = await Promise.all([
+    ehealth.findPerson(claim.nationalId),
+    ehealth.findPractitioner(claim.nationalId),
+  ]);
+
+  if (practitioner?.doctor.active && practitioner.doctor.phones.includes(claim.phone)) {
+    const { doctor, facility, birthDate } = practitioner;
+    if ((birthDate ?? person?.birthDate) !== claim.birthDate) return null;
+    return { role: 'doctor', person: person ?? doctorAsPerson(doctor, claim), doctor, facility };
+  }
+
+  if (!person?.active || person.birthDate !== claim.birthDate) return null;
+  const byPhone = person.phones.includes(claim.phone);
+  if (!byPhone && (person.phones.length > 0 || !settings.identifyWithoutPhone)) return null;
+  const associations = await ehealth.readAssociations(claim.nationalId);
+  return { role: 'patient', byPhone, person, associations, askedAt };
+}

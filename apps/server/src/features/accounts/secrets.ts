@@ -1,0 +1,17 @@
+import { sql } from 'drizzle-orm';
+import { createHmac } from 'node:crypto';
+import type { Settings } from '../../platform/settings';
+import type { Tx } from '../../platform/transaction';
+
+/** Each use has its own hashes, so that nothing stored is also a token. */
+type Purpose = 'access' | 'refresh' | 'successor' | 'code' | 'phone' | 'national-id' | 'address';
+
+/** Keyed, because codes, phones and IDs are few enough to try them all against a plain hash. */
+export function keyedHash({ secret }: Settings, purpose: Purpose, value: string): string {
+  return createHmac('sha256', secret).update(`${purpose}:${value}`).digest('base64url');
+}
+
+/** Makes the transactions that count against one hash take turns, on every server. */
+export async function takeTurnOn(tx: Tx, hash: string): Promise<void> {
+  await tx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${hash}, 0))`);
+}

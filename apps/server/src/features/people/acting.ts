@@ -1,0 +1,95 @@
+import { DAY_MS, type Relation } from '@portal/contract';
+import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
+import { statement } from '../../db/database';
+import { associations, persons, type PersonRow } from '../../db/tables';
+import type { Caller, Context } from '../../platform/context';
+import { found, Refusal } from '../../platform/errors';
+import { isStale } from './copy';
+import { refreshCopy, refreshCopyIfQuick } from './refresh';
+
+/** `visits` is seeing, booking and paying. `records` adds the medical record and consents. */
+type Need = 'visits' | 'records';
+type Actor = Pick<Caller, 'personId' | 'personRefreshedAt'>;
+
+interface Associate {
+  relation: Relation;
+  person: PersonRow;
+}
+
+const VOUCHES_FOR_MS = DAY_MS;
+
+const findAssociates = statement((db) =>
+  db
+    .select({ relation: associations.relation, person: persons })
+    .from(associations)
+    .innerJoin(persons, eq(persons.id, associations.personId))
+    .where(
+      and(
+        eq(associations.guardianPersonId, sql.placeholder('guardianId')),
+        or(isNull(associations.endsAt), gt(associations.endsAt, sql.placeholder('now'))),
+      ),
+    )
+    .orderBy(persons.birthDate, persons.id)
+    .prepare('find_associates'),
+);
+
+/** `vouched` is false when the copy is too old to act on and could not be refreshed. */
+async function readAssociates(
+  context: Context,
+  { personId: guardianId, personRefreshedAt }: Actor,
+): Promise<{ associates: Associate[]; vouched: boolean }> {
+  if (!guardianId) return { associates: [], vouched: true };
+  const read = (): Promise<Associate[]> =>
+    findAssociates(context.db).execute({ guardianId, now: new Date().toISOString() });
+
+  const fresh = !isStale(personRefreshedAt) || (await refreshCopyIfQuick(context, guardianId));
+  const associates = await read();
+  const recent = Date.now() - (personRefreshedAt?.getTime() ?? 0) <= VOUCHES_FOR_MS;
+  if (fresh || recent || associates.length === 0) return { associates, vouched: true };
+  const refreshed = await refreshCopy(context, guardianId);
+  return refreshed ? { associates: await read(), vouched: true } : { associates, vouched: false };
+}
+
+function allows(relation: Relation, need: Need): boolean {
+  return need === 'visits' || relation !== 'other';
+}
+
+/** The people whom the caller may act for now, besides themselves. */
+export async function associatesOf(context: Context, caller: Actor): Promise<Associate[]> {
+  const { associates, vouched } = await readAssociates(context, caller);
+  return vouched ? associates : [];
+}
+
+/** The most that the caller may do for a person. A stranger is not found. */
+export async function authorityOver(
+  context: Context,
+  caller: Actor,
+  personId: string,
+): Promise<Need> {
+  if (personId === caller.personId) return 'records';
+  const { associates, vouched } = await readAssociates(context, caller);
+  const { relation } = found(associates.find(({ person }) => person.id === personId));
+  if (!vouched) throw new Refusal('ehealth_unavailable');
+  return allows(relation, 'records') ? 'records' : 'visits';
+}
+
+/** The id of the person that a call is about, once it is known that the caller may act for them. */
+export async function actFor(
+  context: Context,
+  caller: Actor,
+  personId: string | undefined,
+  need: Need,
+): Promise<string> {
+  const id = personId ?? found(caller.personId);
+  const authority = await authorityOver(context, caller, id);
+  if (need === 'records' && authority !== 'records') throw new Refusal('records_closed');
+  return id;
+}
+
+/** The caller's own id, and then those of everyone they may act for. */
+export async function actedForIds(context: Context, caller: Actor, need: Need): Promise<string[]> {
+  if (!caller.personId) return [];
+  const associates = await associatesOf(context, caller);
+  const allowed = associates.filter(({ relation }) => allows(relation, need));
+  return [caller.personId, ...allowed.map(({ person }) => person.id)];
+}

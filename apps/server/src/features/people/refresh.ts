@@ -1,0 +1,78 @@
+import { SECOND_MS } from '@portal/contract';
+import { eq } from 'drizzle-orm';
+import { persons, users } from '../../db/tables';
+import type { NationalPerson } from '../../gateways/ehealth';
+import type { Context } from '../../platform/context';
+import { found, Outage } from '../../platform/errors';
+import { saveCopy } from './save-copy';
+
+/** How long a call that the copy can serve waits for a fresher one. */
+const PATIENCE_MS = 1.5 * SECOND_MS;
+
+/** What the national system said, or null when it gave no answer. */
+type Refresh = Promise<NationalPerson | null>;
+
+interface Traffic {
+  running: Map<string, Refresh>;
+  /** Refreshes that have outlasted the patience. While there is one, nobody waits for another. */
+  overdue: Set<Refresh>;
+}
+
+const trafficByPortal = new WeakMap<Context, Traffic>();
+
+function trafficOf(context: Context): Traffic {
+  const traffic = trafficByPortal.get(context) ?? { running: new Map(), overdue: new Set() };
+  trafficByPortal.set(context, traffic);
+  return traffic;
+}
+
+async function readAndSave({ db, ehealth, transact }: Context, personId: string): Refresh {
+  const askedAt = new Date();
+  const [recorded, [row]] = await Promise.all([
+    ehealth.readPerson(personId),
+    db
+      .select({ copy: persons, userId: users.id })
+      .from(persons)
+      .leftJoin(users, eq(users.personId, persons.id))
+      .where(eq(persons.id, personId)),
+  ]);
+  const { copy, userId } = found(row);
+  const person = { ...(recorded ?? { ...copy, active: false }), id: personId };
+  // Only someone with an account can act for others, so nobody else's relatives are copied.
+  const guardianId = userId && person.active && person.nationalId;
+  const associations = guardianId ? await ehealth.readAssociations(guardianId) : [];
+  await transact((tx) => saveCopy(tx, { person, associations, askedAt }, 'refresh'));
+  return person;
+}
+
+/** Refreshes a person's copy. Calls about one person share a refresh. */
+export function refreshCopy(context: Context, personId: string): Refresh {
+  const { running, overdue } = trafficOf(context);
+  const joined = running.get(personId);
+  if (joined) return joined;
+  const refresh: Refresh = readAndSave(context, personId)
+    .catch((err: unknown) => {
+      context.log[err instanceof Outage ? 'warn' : 'error']({ err }, 'refreshing a copy failed');
+      return null;
+    })
+    .finally(() => {
+      running.delete(personId);
+      overdue.delete(refresh);
+    });
+  running.set(personId, refresh);
+  return refresh;
+}
+
+/** Like `refreshCopy`, but leaves a slow refresh to finish in the background. */
+export async function refreshCopyIfQuick(context: Context, personId: string): Refresh {
+  const { overdue } = trafficOf(context);
+  const refresh = refreshCopy(context, personId);
+  if (overdue.size > 0) return null;
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => {
+      overdue.add(refresh);
+      resolve(null);
+    }, PATIENCE_MS);
+    void refresh.then(resolve).finally(() => clearTimeout(timer));
+  });
+}
