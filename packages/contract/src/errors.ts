@@ -45,6 +45,7 @@ export const errorStatus = {
   consent_stale: 409,
   end_date_past: 422,
   already_requested: 409,
+  has_access: 409,
   ehealth_unavailable: 503,
 } as const;
 

@@ -1,3 +1,71 @@
+import {
+  api,
+  parseConsentId,
+  type Consent,
+  type ConsentChoice,
+  type ConsentKey,
+} from '@portal/contract';
+import type { Context, PatientCaller } from '../../platform/context';
+import { found } from '../../platform/errors';
 import type { Feature } from '../../platform/feature';
+import { route } from '../../platform/route';
+import { actFor } from '../people/acting';
+import { lockPerson } from '../people/lock';
+import { declineRequest, readRequestState, requestAccess } from './access-requests';
+import { announceVisitEnd } from './attempt-read';
+import { changeConsent } from './change-consent';
+import { expireConsent, warnOfEnd } from './end-dates';
+import { listAccessLog } from './list-access-log';
+import { listConsents } from './list-consents';
+import { reportConsent } from './report';
+import { searchGrantees } from './search-grantees';
 
-export const consentFeature: Feature = {};
+async function setConsent(
+  context: Context,
+  caller: PatientCaller,
+  key: ConsentKey,
+  choice: ConsentChoice,
+): Promise<Consent> {
+  await actFor(context, caller, key.personId, 'records');
+  return context.transact(async (tx) => {
+    await lockPerson(tx, key.personId, 'update');
+    return changeConsent(tx, caller, key, choice);
+  });
+}
+
+export const consentFeature: Feature = {
+  routes: [
+    route(api.listConsents, async (context, { caller, query }) =>
+      listConsents(context.db, await actFor(context, caller, query.personId, 'records')),
+    ),
+    route(api.setConsent, (context, { caller, query, body }) => {
+      const { personId = query.personId ?? caller.personId, granteeType, granteeId } = body;
+      return setConsent(context, caller, { personId, granteeType, granteeId }, body);
+    }),
+    route(api.updateConsent, (context, { caller, params, body }) =>
+      setConsent(context, caller, found(parseConsentId(params.id)), body),
+    ),
+    route(api.searchGrantees, async (context, { caller, query }) =>
+      searchGrantees(context.db, await actFor(context, caller, query.personId, 'records'), query.q),
+    ),
+    route(api.listAccessLog, async (context, { caller, query }) => {
+      const personId = await actFor(context, caller, query.personId, 'records');
+      return listAccessLog(context.db, caller.personId, { ...query, personId });
+    }),
+    route(api.getAccessRequest, ({ db }, { caller, params }) =>
+      readRequestState(db, caller, params.id),
+    ),
+    route(api.requestAccess, (context, { caller, params }) =>
+      requestAccess(context, caller, params.id),
+    ),
+    route(api.declineAccessRequest, (context, { caller, params }) =>
+      declineRequest(context, caller, params.id),
+    ),
+  ],
+  jobs: {
+    'consent.report': reportConsent,
+    'consent.warnOfEnd': warnOfEnd,
+    'consent.expire': expireConsent,
+    'consent.visitAccessEnds': announceVisitEnd,
+  },
+};

@@ -42,5 +42,6 @@ export const errors = {
   consent_stale: 'This consent was changed meanwhile. Check it and try again.',
   end_date_past: 'The end date has passed. Choose today or later.',
   already_requested: 'Access has already been asked for this visit.',
+  has_access: 'You already have access to this record.',
   ehealth_unavailable: 'The national health system is not answering. Try again in a moment.',
 };

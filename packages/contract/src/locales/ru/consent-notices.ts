@@ -1,1 +1,22 @@
-export const consentNotices = {};
+export const consentNotices = {
+  requested: {
+    title: 'Врач просит доступ',
+    body: '{{doctor}} просит доступ к медкарте ({{patient}}) для визита {{start, dayMonth}}.',
+  },
+  ending: {
+    title: 'Согласие скоро закончится',
+    body: '{{grantee}} видит медкарту ({{patient}}) по {{until, date}} включительно. Срок можно продлить.',
+  },
+  granted: {
+    title: 'Опекун открыл доступ',
+    body: '{{guardian}}: доступ к медкарте ({{patient}}) открыт бессрочно. Кому: {{grantee}}.',
+  },
+  grantedUntil: {
+    title: 'Опекун открыл доступ',
+    body: '{{guardian}}: доступ к медкарте ({{patient}}) открыт по {{until, date}} включительно. Кому: {{grantee}}.',
+  },
+  revoked: {
+    title: 'Опекун отозвал доступ',
+    body: '{{guardian}}: доступ к медкарте ({{patient}}) отозван. У кого: {{grantee}}.',
+  },
+};

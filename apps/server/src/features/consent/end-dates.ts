@@ -1,0 +1,79 @@
+import {
+  addToDay,
+  after,
+  consentId,
+  endOfDay,
+  HOUR_MS,
+  screens,
+  startOfDay,
+  type ConsentKey,
+} from '@portal/contract';
+import { consents } from '../../db/tables';
+import type { Context } from '../../platform/context';
+import type { Tx } from '../../platform/transaction';
+import { notifyPerson } from '../inbox/notify';
+import { lockPerson } from '../people/lock';
+import { announceChange } from './announce';
+import { findChoice, isLive } from './decide';
+import { hasKey, keyOf } from './report';
+import { loadStanding, type Entry } from './standing';
+import { logEvents } from './write-log';
+
+declare module '../../platform/jobs' {
+  interface JobPayloads {
+    'consent.warnOfEnd': ConsentKey & { until: string };
+    'consent.expire': ConsentKey;
+  }
+}
+
+const WARNING_DAYS = 3;
+const WARNING_TIME_OF_DAY_MS = 9 * HOUR_MS;
+
+/** Access ends by the clock alone. These jobs only tell people and write the log. */
+export function scheduleEnd(tx: Tx, entry: Entry, now: Date): void {
+  const { until } = entry;
+  if (until === null) return;
+  const key = consentId(entry);
+  tx.enqueue('consent.expire', keyOf(entry), { at: endOfDay(until), key });
+  const at = after(startOfDay(addToDay(until, -WARNING_DAYS, 'day')), WARNING_TIME_OF_DAY_MS);
+  if (at > now) tx.enqueue('consent.warnOfEnd', { ...keyOf(entry), until }, { at, key });
+}
+
+export async function warnOfEnd(
+  context: Context,
+  { until, ...key }: ConsentKey & { until: string },
+): Promise<void> {
+  await context.transact(async (tx) => {
+    await lockPerson(tx, key.personId, 'share');
+    const { entries, now } = await loadStanding(tx.db, key.personId);
+    const entry = findChoice(entries, key.granteeType, key.granteeId);
+    if (entry?.until !== until || !isLive(entry, now)) return;
+    await notifyPerson(tx, key.personId, {
+      kind: 'consent',
+      key: 'consentNotices.ending',
+      params: { grantee: entry.grantee.name, until },
+      targetRoute: screens.consents,
+      once: `consent-ending:${consentId(key)}:${until}`,
+    });
+  });
+}
+
+/** Logs a grant's expiry once, at the instant it happened. False when there is none to log. */
+export async function logExpiry(tx: Tx, entry: Entry, now: Date): Promise<boolean> {
+  const { personId, grantee, until } = entry;
+  if (until === null || entry.expiryLogged || isLive(entry, now)) return false;
+  await tx.db.update(consents).set({ expiryLogged: true }).where(hasKey(entry));
+  await logEvents(tx, personId, [{ kind: 'expired', at: endOfDay(until), grantee, until }]);
+  return true;
+}
+
+export async function expireConsent(context: Context, key: ConsentKey): Promise<void> {
+  await context.transact(async (tx) => {
+    await lockPerson(tx, key.personId, 'update');
+    const standing = await loadStanding(tx.db, key.personId);
+    const entry = findChoice(standing.entries, key.granteeType, key.granteeId);
+    if (entry && (await logExpiry(tx, entry, standing.now))) {
+      await announceChange(tx, standing, entry.grantee);
+    }
+  });
+}
