@@ -19,7 +19,12 @@ declare module '../../platform/jobs' {
 }
 
 export function logRefusal(tx: Tx, visit: VisitRow, doctor: Logged, at: Date): Promise<void> {
-  return logAttempt(tx, visit.personId, { kind: 'refused', at, grantee: doctor, visitId: visit.id });
+  return logAttempt(tx, visit.personId, {
+    kind: 'refused',
+    at,
+    grantee: doctor,
+    visitId: visit.id,
+  });
 }
 
 /**

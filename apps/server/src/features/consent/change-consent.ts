@@ -1,4 +1,10 @@
-import { dayOf, screens, type Consent, type ConsentChoice, type ConsentKey } from '@portal/contract';
+import {
+  dayOf,
+  screens,
+  type Consent,
+  type ConsentChoice,
+  type ConsentKey,
+} from '@portal/contract';
 import { inArray, sql } from 'drizzle-orm';
 import { accessRequests, consents } from '../../db/tables';
 import type { PatientCaller } from '../../platform/context';
@@ -85,7 +91,13 @@ async function recordChange(tx: Tx, plan: Plan, actor: Actor): Promise<void> {
   await logEvents(
     tx,
     personId,
-    changed.map(({ state, grantee, until }) => ({ kind: state, at: now, grantee, until, ...actor })),
+    changed.map(({ state, grantee, until }) => ({
+      kind: state,
+      at: now,
+      grantee,
+      until,
+      ...actor,
+    })),
   );
   for (const entry of changed) {
     enqueueReport(tx, entry);

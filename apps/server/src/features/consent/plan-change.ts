@@ -51,6 +51,8 @@ export function planChange(standing: Standing, grantee: Grantee, choice: Consent
     }));
 
   const written = [entry, ...withdrawn];
-  const kept = entries.filter((old) => !written.some((own) => sameGrantee(own.grantee, old.grantee)));
+  const kept = entries.filter(
+    (old) => !written.some((own) => sameGrantee(own.grantee, old.grantee)),
+  );
   return { entry, differs, withdrawn, outcome: { ...standing, entries: [...kept, ...written] } };
 }
