@@ -3,7 +3,6 @@ import { eq, sql } from 'drizzle-orm';
 import { statement } from '../../../db/database';
 import { complaints } from '../../../db/tables';
 import type { Context } from '../../../platform/context';
-import { termName } from '../complaints/terms';
 
 const complaintOfVisit = statement((db) =>
   db
@@ -17,11 +16,11 @@ const complaintOfVisit = statement((db) =>
 export async function composeRecord(
   { db, ehealth }: Context,
   { personId, visitId }: { personId: string; visitId?: string },
-  language: Language,
+  _language: Language,
 ): Promise<MedicalRecord> {
   const summary = await ehealth.readRecordSummary(personId);
   const [complaint] = visitId ? await complaintOfVisit(db).execute({ visitId }) : [];
   if (!complaint) return { ...summary, complaint: null };
-  const terms = complaint.icdCodes.map((code) => ({ code, name: termName(code, language) }));
+  const terms = complaint.icdCodes.map((code) => ({ code, name: code }));
   return { ...summary, complaint: { ...complaint, terms } };
 }
