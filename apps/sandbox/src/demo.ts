@@ -2,6 +2,7 @@ import { API_PREFIX } from '@portal/contract';
 import { openPostgres, type Database } from '@portal/server/db/database';
 import { openEmbedded } from '@portal/server/db/embedded';
 import { migrate } from '@portal/server/db/migrate';
+import { claimDatabase } from '@portal/server/db/purpose';
 import { createLog } from '@portal/server/platform/log';
 import type { Settings } from '@portal/server/platform/settings';
 import { createPortal, type Portal } from '@portal/server/portal';
@@ -85,6 +86,7 @@ async function assemble(
     : await openEmbedded(dataFolder && join(dataFolder, 'database'));
   onClose(database.close);
   await migrate(database);
+  await claimDatabase(database, 'demo');
   const standIns = await startStandIns(dataFolder);
   onClose(standIns.close);
 

@@ -1,6 +1,8 @@
 import { migrate as applyMigrations } from 'drizzle-orm/node-postgres/migrator';
 import { Logger, runMigrations } from 'graphile-worker';
 import { fileURLToPath } from 'node:url';
+import { rootCause } from '../platform/errors';
+import { StartupProblem } from '../platform/startup-problem';
 import { dbOn, type Database } from './database';
 
 const MIGRATION_LOCK = 374_001;
@@ -14,9 +16,14 @@ const migrationsFolder = fileURLToPath(
   ),
 );
 
+function explainUnreachable(error: Error): never {
+  const cause = error.message || rootCause(error).code;
+  throw new StartupProblem(`The database at DATABASE_URL cannot be opened: ${cause}`);
+}
+
 /** Brings the portal's tables and the job queue up to date. Servers may start it at the same time. */
 export async function migrate({ pool, embedded }: Database): Promise<void> {
-  const lockHolder = embedded ? null : await pool.connect();
+  const lockHolder = embedded ? null : await pool.connect().catch(explainUnreachable);
   try {
     await lockHolder?.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await runMigrations({ pgPool: pool, logger: new Logger(() => () => undefined) });

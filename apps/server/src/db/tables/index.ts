@@ -5,4 +5,5 @@ export * from './consent';
 export * from './directory';
 export * from './inbox';
 export * from './people';
+export * from './platform';
 export * from './visits';

@@ -1,0 +1,62 @@
+import { after, DAY_MS } from '@portal/contract';
+import { createLog } from '@portal/server/platform/log';
+import { ApiClient } from '../api-client';
+import { startDemo, type Demo, type DemoOptions } from '../demo';
+import type { NewDoctor, NewPatient, NewSlot } from '../national';
+import { signIn, signInAndIdentify } from '../signed-in-client';
+
+const ERROR_LEVEL = 50;
+
+function describeWorld(demo: Demo, logLines: string[]) {
+  const { national, sms, bank, faults } = demo.standIns;
+  const origin = demo.doctorOrigin;
+  return {
+    demo,
+    origin,
+    national,
+    sms,
+    bank,
+    faults,
+    logLines,
+    db: demo.portal.context.db,
+    anonymous: new ApiClient(origin),
+    settle: demo.jobs.settle,
+    sync: demo.jobs.sync,
+    advanceTo: demo.jobs.advanceTo,
+    advance: (ms: number) => demo.jobs.advanceTo(after(Date.now(), ms)),
+    signIn: (phone: string) => signIn(origin, sms, phone),
+
+    /** A new person in the national system, signed in and identified. */
+    async patient(details?: NewPatient) {
+      const person = await national.addPatient(details);
+      return Object.assign(await signInAndIdentify(origin, sms, person), person);
+    },
+    async doctor(details?: NewDoctor) {
+      const doctor = await national.addDoctor(details);
+      await demo.jobs.sync();
+      return Object.assign(await signInAndIdentify(origin, sms, doctor), doctor);
+    },
+    /** A free slot that the portal knows, by default a paid consultation in two days. */
+    async slot(slot: Partial<NewSlot> & Pick<NewSlot, 'doctorId'>) {
+      const id = await national.addSlot({ start: after(Date.now(), 2 * DAY_MS), ...slot });
+      await demo.jobs.sync();
+      return id;
+    },
+  };
+}
+
+export type World = ReturnType<typeof describeWorld>;
+export type TestPatient = Awaited<ReturnType<World['patient']>>;
+export type TestDoctor = Awaited<ReturnType<World['doctor']>>;
+
+/** A demo in this process, with the means to people it and to move its clock. */
+export async function openWorld(options: Partial<DemoOptions>) {
+  const logLines: string[] = [];
+  const log = createLog('info', {
+    write(line) {
+      logLines.push(line);
+      if (JSON.parse(line).level >= ERROR_LEVEL) process.stderr.write(line);
+    },
+  });
+  return describeWorld(await startDemo({ port: 0, log, ...options }), logLines);
+}

@@ -1,0 +1,40 @@
+import { openPostgres } from './db/database';
+import { migrate } from './db/migrate';
+import { claimDatabase } from './db/purpose';
+import type { Environment } from './platform/environment';
+import { createLog } from './platform/log';
+import { createMetricsServer } from './platform/metrics';
+import { explainListenFailure } from './platform/startup-problem';
+import { createPortal, features } from './portal';
+
+/** The production server: the API, the web app, the jobs and the metrics, on PostgreSQL. */
+export async function serve(
+  environment: Environment,
+  webFolder: string | undefined,
+): Promise<{ stop(): Promise<void> }> {
+  const { settings, certificate } = environment;
+  const log = createLog(environment.logLevel);
+  const database = openPostgres(environment.databaseUrl, environment.poolSize);
+  await migrate(database);
+  await claimDatabase(database, 'production');
+
+  const portal = await createPortal({ settings, database, log, webFolder, certificate });
+  const metrics = createMetricsServer(portal.app, portal.context, features);
+  await metrics
+    .listen(environment.metricsAddress)
+    .catch((error: Error) => explainListenFailure(error, 'Set METRICS_PORT and METRICS_HOST.'));
+  await portal.app
+    .listen(environment.address)
+    .catch((error: Error) => explainListenFailure(error, 'Set PORT and HOST.'));
+  const jobs = await portal.worker.runForever();
+  log.info('ready');
+
+  return {
+    async stop() {
+      log.info('stopping');
+      await Promise.all([portal.app.close(), jobs.stop()]);
+      await metrics.close();
+      await database.close();
+    },
+  };
+}

@@ -1,0 +1,23 @@
+#!/usr/bin/env node
+import { StartupProblem } from '@portal/server/platform/startup-problem';
+import { parseCommandLine, USAGE } from './command-line';
+
+// Each command loads only what it needs: `serve` never loads the sandbox.
+async function main(): Promise<void> {
+  const command = parseCommandLine(process.argv.slice(2));
+  switch (command.name) {
+    case 'demo':
+      return (await import('./demo')).runDemo(command);
+    case 'serve':
+      return (await import('./serve')).runServe();
+    case 'migrate':
+      return (await import('./migrate')).runMigrate();
+    case 'help':
+      return console.log(USAGE);
+  }
+}
+
+main().catch((error: unknown) => {
+  console.error(error instanceof StartupProblem ? error.message : error);
+  process.exit(1);
+});

@@ -1,0 +1,97 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { noFaults } from '@portal/sandbox/faults';
+import { lastCode } from '@portal/sandbox/signed-in-client';
+import { openWorld, type World } from '@portal/sandbox/testing/open-world';
+import { resolve } from 'node:path';
+
+export { inspect } from './inspect';
+export { expect };
+
+interface DeviceOptions extends BrowserContextOptions {
+  /** Signs in first, through the API, as the holder of this number. */
+  as?: { phone: string };
+  path?: string;
+}
+
+interface Fixtures {
+  /** Opens the app in a browser of its own. The test fails if it throws or leaves loopback. */
+  device(options?: DeviceOptions): Promise<Page>;
+}
+
+export const test = base.extend<Fixtures, { world: World }>({
+  world: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async ({}, provide) => {
+      const world = await openWorld({ webFolder: resolve('dist/web') });
+      await provide(world);
+      await world.demo.close();
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
+  device: async ({ browser, world }, provide) => {
+    const contexts: BrowserContext[] = [];
+    const troubles: string[] = [];
+
+    await provide(async ({ as, path = '/', ...options } = {}) => {
+      const context = await browser.newContext({ baseURL: world.origin, ...options });
+      contexts.push(context);
+      context.on('weberror', (thrown) => troubles.push(`uncaught: ${thrown.error().stack}`));
+      context.on('request', (request) => {
+        const outside = /^https?:\/\/(?!(localhost|127\.0\.0\.1):)/.test(request.url());
+        if (outside) troubles.push(`left loopback: ${request.url()}`);
+      });
+      if (as) {
+        const { phone } = as;
+        await expect(await context.request.post('/api/auth/otp', { data: { phone } })).toBeOK();
+        const data = { phone, code: lastCode(world.sms, phone), cookie: true };
+        await expect(await context.request.post('/api/auth/verify', { data })).toBeOK();
+      }
+      const page = await context.newPage();
+      await page.goto(path);
+      return page;
+    });
+
+    Object.assign(world.faults, noFaults());
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(troubles).toEqual([]);
+  },
+});
+
+/** Doubles every text, as a phone's largest text setting does, and leaves the rest its size. */
+export async function enlargeText(page: Page) {
+  await page.evaluate(() => {
+    const enlarged = new WeakSet<Element>();
+    const enlarge = () => {
+      const fresh = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')]
+        .filter((element) => !enlarged.has(element) && !element.closest('[aria-hidden="true"]'))
+        .map((element) => {
+          const { fontSize, lineHeight } = getComputedStyle(element);
+          return { element, size: parseFloat(fontSize), line: parseFloat(lineHeight) };
+        });
+      for (const { element, size, line } of fresh) {
+        enlarged.add(element);
+        element.style.fontSize = `${size * 2}px`;
+        if (line) element.style.lineHeight = `${line * 2}px`;
+      }
+    };
+    enlarge();
+    new MutationObserver(enlarge).observe(document.body, { childList: true, subtree: true });
+  });
+}
+
+/** Presses Tab until `target` has the focus, and then Enter. */
+export async function pressByKeyboard(page: Page, target: ReturnType<Page['locator']>) {
+  await expect(target).toBeEnabled();
+  const hasFocus = () => target.evaluate((element) => element === document.activeElement);
+  for (let presses = 0; presses < 150 && !(await hasFocus()); presses++)
+    await page.keyboard.press('Tab');
+  await expect(target).toBeFocused();
+  await page.keyboard.press('Enter');
+}

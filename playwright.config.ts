@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { browserPath } from './e2e/support/browser';
+
+export default defineConfig({
+  testDir: 'e2e',
+  // Each worker has a demo of its own, so a test may move the clock or start a fault.
+  workers: '50%',
+  timeout: process.env.SCREENSHOTS ? 600_000 : 180_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Asia/Yerevan',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: browserPath() },
+  },
+});
