@@ -245,6 +245,11 @@ CREATE TABLE "persons" (
 	"erased_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "database_purpose" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"purpose" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "visits" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"person_id" text NOT NULL,
