@@ -12,6 +12,7 @@ import { join } from 'node:path';
 import type { Logger } from 'pino';
 import { installClock } from './clock';
 import { controlRoutes } from './control';
+import { guardSandbox } from './control/guard';
 import { enrolDemoPeople } from './enrol-demo-people';
 import { injectFaults } from './faults';
 import { driveJobs, type JobDriver } from './job-driver';
@@ -120,6 +121,7 @@ async function assemble(
     if (url === '/health' && !ready) return 'down';
     return url === '/health' || url.startsWith(API_PREFIX) ? standIns.faults.portal : null;
   });
+  guardSandbox(app);
   await app.register(standIns.pages);
   await app.register((scope) => controlRoutes(scope, () => demo));
   await jobs.sync();
