@@ -15,3 +15,22 @@ export function freeInOffering(moment: SQLWrapper | Date): SQL {
     and coalesce(${slots.serviceCode}, '') = ${offerings.serviceCode}
     and ${slots.start} > ${moment} and ${slotIsFree}`;
 }
+
+/** The free slots that a request asks for, in a prepared query. `wanted` gives its values. */
+export const slotIsWanted = sql`${slots.providerId} = ${sql.placeholder('providerId')}
+  and ${slots.serviceType} = ${sql.placeholder('serviceType')}
+  and coalesce(${slots.serviceCode} = ${sql.placeholder('serviceCode')},
+    ${sql.placeholder('serviceCode')}::text is null)
+  and coalesce(${slots.price} = ${sql.placeholder('price')}, true)
+  and ${slotIsFree}`;
+
+interface SlotFilter {
+  serviceType: string;
+  serviceCode?: string;
+  price?: number;
+}
+
+export function wanted(providerId: string, filter: SlotFilter): Record<string, unknown> {
+  const { serviceType, serviceCode, price = null } = filter;
+  return { providerId, serviceType, serviceCode: serviceCode || null, price };
+}

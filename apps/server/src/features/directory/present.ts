@@ -1,4 +1,12 @@
-import type { Doctor, Facility, Slot } from '@portal/contract';
+import type {
+  Doctor,
+  DoctorAtFacility,
+  Facility,
+  Moment,
+  Service,
+  ServiceType,
+  Slot,
+} from '@portal/contract';
 import type { SlotRow } from '../../db/tables';
 
 export function presentDoctor(row: Doctor): Doctor {
@@ -10,14 +18,37 @@ export function presentFacility({ id, name, city, address }: Facility): Facility
   return { id, name, city, address };
 }
 
-export function presentSlot(row: Omit<SlotRow, 'everTaken' | 'serviceCode' | 'serviceName'>): Slot {
+export function presentDoctorAt(doctor: Doctor, facility: Facility): DoctorAtFacility {
+  return { ...presentDoctor(doctor), facility: presentFacility(facility) };
+}
+
+export function presentService(code: string | null, name: string | null): Service | null {
+  return code ? { code, name: name ?? code } : null;
+}
+
+/** What tells one free slot of a provider's service from another. */
+export interface FreeSlot {
+  id: string;
+  start: Moment;
+  end: Moment;
+  price: number;
+}
+
+export function presentFreeSlot(row: FreeSlot, providerId: string, serviceType: ServiceType): Slot {
   return {
     id: row.id,
-    providerId: row.providerId,
-    start: row.start.toISOString(),
-    end: row.end.toISOString(),
-    serviceType: row.serviceType,
+    providerId,
+    start: new Date(row.start).toISOString(),
+    end: new Date(row.end).toISOString(),
+    serviceType,
     price: row.price,
+    free: true,
+  };
+}
+
+export function presentSlot(row: SlotRow): Slot {
+  return {
+    ...presentFreeSlot(row, row.providerId, row.serviceType),
     free: !row.taken && !row.withdrawn,
   };
 }

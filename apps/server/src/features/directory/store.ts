@@ -1,5 +1,5 @@
 import type { Facility } from '@portal/contract';
-import { sql } from 'drizzle-orm';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import { doctors, facilities, offerings, slots, type SlotRow } from '../../db/tables';
 import type { NationalDoctor, NationalSlot } from '../../gateways/ehealth';
 import type { Tx } from '../../platform/transaction';
@@ -45,12 +45,18 @@ export async function storeDoctors(tx: Tx, items: NationalDoctor[]): Promise<voi
   for (const { before, after } of await upsertChanged(tx, doctors, rows)) {
     if (before && ((before.active && !after.active) || before.facilityId !== after.facilityId)) {
       tx.enqueue('directory.doctorChanged', { doctorId: after.id }, { key: after.id });
+      // An open record page blanks, and its access is decided again.
+      tx.disconnect([`doctor:${after.id}`]);
     }
   }
 }
 
 /** Never writes `taken`: which slots are held is the portal's to say. */
 export async function storeSlots(tx: Tx, items: NationalSlot[]): Promise<void> {
+  const bookedHere = await idsBookedHere(
+    tx,
+    items.filter((slot) => slot.busy),
+  );
   const rows = items.map((slot) => ({
     id: slot.id,
     providerId: slot.providerId,
@@ -60,7 +66,7 @@ export async function storeSlots(tx: Tx, items: NationalSlot[]): Promise<void> {
     start: slot.start,
     end: slot.end,
     price: slot.price,
-    withdrawn: slot.withdrawn,
+    withdrawn: slot.withdrawn || (slot.busy && !bookedHere.has(slot.id)),
   }));
   const written = await upsertChanged(tx, slots, rows);
   for (const { before, after } of written) {
@@ -73,6 +79,17 @@ export async function storeSlots(tx: Tx, items: NationalSlot[]): Promise<void> {
     tx,
     written.map(({ after }) => after),
   );
+}
+
+/** A busy slot is normally the echo of the portal's own report. Any other was booked elsewhere. */
+async function idsBookedHere(tx: Tx, busy: NationalSlot[]): Promise<Set<string>> {
+  if (busy.length === 0) return new Set();
+  const ids = busy.map(({ id }) => id);
+  const rows = await tx.db
+    .select({ id: slots.id })
+    .from(slots)
+    .where(and(inArray(slots.id, ids), or(eq(slots.taken, true), eq(slots.everTaken, true))));
+  return new Set(rows.map(({ id }) => id));
 }
 
 function isRescheduled(before: SlotRow, after: SlotRow): boolean {

@@ -1,1 +1,40 @@
-export const directory = { specialties: {}, services: {} };
+/** Specialties and services are keyed by SNOMED CT code. Others keep the national system’s name. */
+export const directory = {
+  serviceTypes: {
+    primary: 'Primary care visit',
+    consultation: 'Online consultation',
+    lab: 'Lab test',
+    instrumental: 'Instrumental diagnostic',
+  },
+  specialties: {
+    '419772000': 'Family medicine',
+    '394814009': 'General practice',
+    '419192003': 'Internal medicine',
+    '394537008': 'Paediatrics',
+    '394579002': 'Cardiology',
+    '394582007': 'Dermatology',
+    '394591006': 'Neurology',
+    '394583002': 'Endocrinology',
+    '394584008': 'Gastroenterology',
+    '394586005': 'Gynaecology',
+    '394587001': 'Psychiatry',
+    '394594003': 'Ophthalmology',
+    '418960008': 'Otolaryngology',
+    '418112009': 'Pulmonology',
+    '394612005': 'Urology',
+    '394915009': 'Laboratory medicine',
+    '394914008': 'Radiology',
+  },
+  services: {
+    '26604007': 'Complete blood count',
+    '16254007': 'Lipid panel',
+    '43396009': 'HbA1c',
+    '61167004': 'Thyroid test (TSH)',
+    '27171005': 'Urinalysis',
+    '45036003': 'Abdominal ultrasound',
+    '399208008': 'Chest X-ray',
+    '29303009': 'ECG',
+    '40701008': 'Echocardiogram',
+    '816077007': 'Brain MRI',
+  },
+};
