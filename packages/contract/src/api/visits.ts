@@ -1,1 +1,228 @@
-export const visitsApi = {};
+import { z } from 'zod';
+import { endpoint, pageOf, pageQuery } from '../endpoint';
+import { DayInput } from '../input';
+import {
+  Day,
+  Doctor,
+  Facility,
+  idParams,
+  Instant,
+  InvoiceStatus,
+  NationalRef,
+  personQuery,
+  PortalId,
+  RefundStatus,
+  Service,
+  ServiceType,
+  Sex,
+  Slot,
+  VisitStatus,
+} from '../model';
+import { VisitAccess } from './consent';
+
+export const IDEMPOTENCY_HEADER = 'idempotency-key';
+
+export const CancelReason = z.enum([
+  'patient',
+  'doctor',
+  'unpaid',
+  'slot_withdrawn',
+  'doctor_inactive',
+  'not_held',
+  'no_contact',
+]);
+export type CancelReason = z.infer<typeof CancelReason>;
+
+/** A doctor gets nothing about the invoice or the complaint, and no reminders. */
+export const Visit = z.object({
+  id: z.string(),
+  personId: z.string(),
+  slotId: z.string(),
+  doctorId: z.string(),
+  serviceType: ServiceType,
+  service: Service.nullable(),
+  status: VisitStatus,
+  cancelReason: CancelReason.nullable(),
+  start: Instant,
+  end: Instant,
+  priceAmd: z.int(),
+  invoiceId: z.string().nullable(),
+  complaintId: z.string().nullable(),
+  createdAt: Instant,
+  patient: z.object({ name: z.string(), age: z.int().nullable(), sex: Sex }),
+  doctor: Doctor,
+  /** Where it was booked, even if the doctor has since moved. */
+  facility: Facility,
+  invoice: z
+    .object({
+      id: z.string(),
+      status: InvoiceStatus,
+      refund: RefundStatus.nullable(),
+      voidedAt: Instant.nullable(),
+    })
+    .nullable(),
+  /** Set while the visit is booked and not paid. */
+  payBy: Instant.nullable(),
+  blocked: z.boolean(),
+  /** Whether the caller can cancel now. A patient who can cancel can also move. */
+  canCancel: z.boolean(),
+  /** Null for a caller who has no deadline: the doctor, or someone who may not cancel at all. */
+  cancelUntil: Instant.nullable(),
+  /** The moments at which a booked visit is reminded of. */
+  reminders: z.array(Instant),
+  /** What the visit's doctor can do now, and from when. Null for everybody else. */
+  doctorActions: z
+    .object({
+      canCall: z.boolean(),
+      canComplete: z.boolean(),
+      completeFrom: Instant,
+      canMarkNoShow: z.boolean(),
+      noShowFrom: Instant,
+    })
+    .nullable(),
+});
+export type Visit = z.infer<typeof Visit>;
+
+const forPatient = {
+  /** The caller's own number, where it is the one that the doctor would call. */
+  callNumber: z.string().nullable(),
+  /** The doctor's access at the visit. Null for a caller who may not see the patient's consents. */
+  access: VisitAccess.nullable(),
+};
+
+export const VisitDetail = Visit.extend({
+  ...forPatient,
+  /** Whether the caller can fill in or change the complaint now. */
+  canDescribeComplaint: z.boolean(),
+});
+export type VisitDetail = z.infer<typeof VisitDetail>;
+
+/** What a patient agrees to by confirming a slot. */
+export const BookingTerms = z.object({
+  patient: z.object({ id: z.string(), name: z.string() }),
+  slot: Slot,
+  service: Service.nullable(),
+  doctor: Doctor,
+  facility: Facility,
+  cancelUntil: Instant,
+  /** False for a slot so near that the visit could not be cancelled. */
+  canCancel: z.boolean(),
+  /** Null when there is nothing to pay: a free slot, or the move of a paid visit. */
+  payBy: Instant.nullable(),
+  mustPayNow: z.boolean(),
+  ...forPatient,
+});
+export type BookingTerms = z.infer<typeof BookingTerms>;
+
+export const DoctorDays = z.object({
+  today: Day,
+  /** The days around today that have visits. */
+  days: z.array(z.object({ day: Day, booked: z.int(), completed: z.int() })),
+  /** The first booked visit after the day that was asked about. */
+  nextVisit: z.object({ id: z.string(), start: Instant }).nullable(),
+});
+export type DoctorDays = z.infer<typeof DoctorDays>;
+
+const slotChoice = {
+  slotId: NationalRef,
+  /** Lets the doctor see the record through the visit's day, only if the call succeeds. */
+  allowAccess: z.boolean().optional(),
+};
+
+export const visitsApi = {
+  readBookingTerms: endpoint({
+    method: 'GET',
+    path: '/booking-terms',
+    audience: 'patient',
+    summary: 'What booking a slot, or moving a visit to it, would mean',
+    query: z.object({ slotId: NationalRef, moveVisitId: PortalId.optional(), ...personQuery }),
+    reply: BookingTerms,
+  }),
+  bookVisit: endpoint({
+    method: 'POST',
+    path: '/visits',
+    audience: 'patient',
+    summary: 'Book a slot. A repeat with the same Idempotency-Key header returns the same visit',
+    body: z.object({
+      ...slotChoice,
+      ...personQuery,
+      /** The price that the patient saw. */
+      priceAmd: z.int().min(0).optional(),
+    }),
+    reply: Visit,
+  }),
+  listVisits: endpoint({
+    method: 'GET',
+    path: '/visits',
+    audience: 'identified',
+    summary: 'Visits of a person or of the calling doctor: a day or upcoming ones earliest first, others latest first',
+    query: z.object({
+      /** A visit of any status is upcoming until its slot ends. */
+      when: z.enum(['upcoming', 'past']).optional(),
+      status: VisitStatus.optional(),
+      day: DayInput.optional(),
+      ...personQuery,
+      ...pageQuery,
+    }),
+    reply: pageOf(Visit),
+  }),
+  readVisit: endpoint({
+    method: 'GET',
+    path: '/visits/:id',
+    audience: 'identified',
+    summary: 'One visit',
+    params: idParams,
+    reply: VisitDetail,
+  }),
+  cancelVisit: endpoint({
+    method: 'POST',
+    path: '/visits/:id/cancel',
+    audience: 'identified',
+    summary: 'Cancel with a full refund: the patient until 2 hours before, the doctor at any time',
+    params: idParams,
+    reply: Visit,
+  }),
+  moveVisit: endpoint({
+    method: 'POST',
+    path: '/visits/:id/move',
+    audience: 'patient',
+    summary: 'Move a visit to another slot of the same provider, service and price',
+    params: idParams,
+    body: z.object(slotChoice),
+    reply: Visit,
+  }),
+  completeVisit: endpoint({
+    method: 'POST',
+    path: '/visits/:id/complete',
+    audience: 'doctor',
+    summary: 'Mark a visit completed',
+    params: idParams,
+    reply: Visit,
+  }),
+  markNoShow: endpoint({
+    method: 'POST',
+    path: '/visits/:id/no-show',
+    audience: 'doctor',
+    summary: 'Mark that the patient did not come or answer',
+    params: idParams,
+    reply: Visit,
+  }),
+  readCallNumber: endpoint({
+    method: 'GET',
+    path: '/visits/:id/call-number',
+    audience: 'doctor',
+    summary: 'The number to call now for an online consultation; null when nobody can take it',
+    params: idParams,
+    reply: z.object({
+      contact: z.object({ phone: z.string(), name: z.string(), isPatient: z.boolean() }).nullable(),
+    }),
+  }),
+  readDoctorDays: endpoint({
+    method: 'GET',
+    path: '/visit-days',
+    audience: 'doctor',
+    summary: 'The calling doctor’s days with their counts, and the next visit after a day',
+    query: z.object({ day: DayInput.optional() }),
+    reply: DoctorDays,
+  }),
+};

@@ -1,4 +1,4 @@
-import type { ServiceType, VisitStatus } from '@portal/contract';
+import type { CancelReason, ServiceType, VisitStatus } from '@portal/contract';
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
@@ -28,17 +28,25 @@ export const visits = pgTable(
     start: instant().notNull(),
     end: instant().notNull(),
     status: text().$type<VisitStatus>().notNull(),
+    cancelReason: text().$type<CancelReason>(),
     priceAmd: integer().notNull(),
     /** Not a foreign key: the visit outlives an erased account. */
     bookedByUserId: uuid().notNull(),
+    idempotencyKey: text(),
     createdAt: instant().notNull(),
+    /** The last move. Reminders whose moment had passed by then, or by booking, are skipped. */
+    movedAt: instant(),
   },
   (table) => [
     uniqueIndex('visits_one_per_slot')
       .on(table.slotId)
       .where(sql`status <> 'cancelled'`),
-    index().on(table.personId, table.start),
-    index().on(table.doctorId, table.start),
+    uniqueIndex('visits_one_per_request')
+      .on(table.bookedByUserId, table.idempotencyKey)
+      .where(sql`idempotency_key is not null`),
+    index().on(table.personId, table.start, table.id),
+    index().on(table.personId, table.status, table.start, table.id),
+    index().on(table.doctorId, table.start, table.id),
   ],
 );
 export type VisitRow = typeof visits.$inferSelect;
