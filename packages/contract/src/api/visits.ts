@@ -155,7 +155,8 @@ export const visitsApi = {
     method: 'GET',
     path: '/visits',
     audience: 'identified',
-    summary: 'Visits of a person or of the calling doctor: a day or upcoming ones earliest first, others latest first',
+    summary:
+      'Visits of a person or of the calling doctor: a day or upcoming ones earliest first, others latest first',
     query: z.object({
       /** A visit of any status is upcoming until its slot ends. */
       when: z.enum(['upcoming', 'past']).optional(),

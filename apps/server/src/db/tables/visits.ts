@@ -2,7 +2,7 @@ import type { CancelReason, ServiceType, VisitStatus } from '@portal/contract';
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
-import { doctors, facilities, slots } from './directory';
+import { doctors, facilities } from './directory';
 import { persons } from './people';
 
 /** A visit keeps the time, place, service and price that it was booked with. */
@@ -13,9 +13,8 @@ export const visits = pgTable(
     personId: text()
       .notNull()
       .references(() => persons.id),
-    slotId: text()
-      .notNull()
-      .references(() => slots.id),
+    /** Not a foreign key, which would scan this table for each unused slot that is swept away. */
+    slotId: text().notNull(),
     doctorId: text()
       .notNull()
       .references(() => doctors.id),
