@@ -262,9 +262,12 @@ CREATE TABLE "visits" (
 	"start" timestamp (3) with time zone NOT NULL,
 	"end" timestamp (3) with time zone NOT NULL,
 	"status" text NOT NULL,
+	"cancel_reason" text,
 	"price_amd" integer NOT NULL,
 	"booked_by_user_id" uuid NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"idempotency_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"moved_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 ALTER TABLE "access_tokens" ADD CONSTRAINT "access_tokens_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -284,7 +287,6 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "associations" ADD CONSTRAINT "associations_guardian_person_id_persons_id_fk" FOREIGN KEY ("guardian_person_id") REFERENCES "public"."persons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "associations" ADD CONSTRAINT "associations_person_id_persons_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."persons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_person_id_persons_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."persons"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "visits" ADD CONSTRAINT "visits_slot_id_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."slots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_tokens_device_id_index" ON "access_tokens" USING btree ("device_id");--> statement-breakpoint
@@ -326,5 +328,7 @@ CREATE UNIQUE INDEX "notifications_user_id_once_index" ON "notifications" USING 
 CREATE INDEX "associations_person_id_index" ON "associations" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "associations_ends_at_index" ON "associations" USING btree ("ends_at") WHERE ends_at is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_one_per_slot" ON "visits" USING btree ("slot_id") WHERE status <> 'cancelled';--> statement-breakpoint
-CREATE INDEX "visits_person_id_start_index" ON "visits" USING btree ("person_id","start");--> statement-breakpoint
-CREATE INDEX "visits_doctor_id_start_index" ON "visits" USING btree ("doctor_id","start");
+CREATE UNIQUE INDEX "visits_one_per_request" ON "visits" USING btree ("booked_by_user_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
+CREATE INDEX "visits_person_id_start_id_index" ON "visits" USING btree ("person_id","start","id");--> statement-breakpoint
+CREATE INDEX "visits_person_id_status_start_id_index" ON "visits" USING btree ("person_id","status","start","id");--> statement-breakpoint
+CREATE INDEX "visits_doctor_id_start_id_index" ON "visits" USING btree ("doctor_id","start","id");
