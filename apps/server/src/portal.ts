@@ -74,7 +74,7 @@ export async function createPortal(options: PortalOptions): Promise<Portal> {
   const context: Context = {
     db: dbOn(database.pool),
     transact: createTransact(database.pool, live, onJobsAdded),
-    ehealth: createEhealthGateway(settings.ehealth),
+    ehealth: createEhealthGateway(settings.ehealth, log),
     bank: createBankGateway(settings.bank),
     sms: createSmsGateway(settings.sms),
     settings,

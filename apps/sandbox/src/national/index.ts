@@ -1,13 +1,38 @@
+import { parseSearchRequest } from '@medplum/core';
+import type { Resource } from '@medplum/fhirtypes';
+import { loadDefinitions } from './definitions';
+import { openDemoStock } from './demo-stock';
+import { acceptFhirJson, fhirApi, fhirSettings, sendFhir } from './fhir-api';
+import { inventor } from './identities';
+import { loadRecords } from './load-records';
+import { createRegistry } from './registry';
+import { Store } from './store';
 import type { NationalSystem } from './types';
 
 export type * from './types';
 
-export async function createNationalSystem(_folder: string | undefined): Promise<NationalSystem> {
+const MAX_BUNDLE_BYTES = 20 * 1024 * 1024;
+
+export async function createNationalSystem(folder: string | undefined): Promise<NationalSystem> {
+  loadDefinitions();
+  const store = await Store.open(folder);
+  const registry = createRegistry(store, inventor(folder, store));
+  const stock = openDemoStock(folder, registry);
+
   return {
-    settings: (origin: string) => ({ baseUrl: origin }),
-    api: async () => undefined,
-    pages: async () => undefined,
-    keepDemoStocked: async () => undefined,
-    demoPeople: () => ({ patients: [], doctors: [] }),
-  } as unknown as NationalSystem;
+    ...registry,
+    settings: fhirSettings,
+    api: (app) => fhirApi(app, store, stock.replaceIfUnclaimed),
+    async pages(app) {
+      acceptFhirJson(app);
+      app.get('/sandbox/people', stock.people);
+      app.post('/sandbox/records', { bodyLimit: MAX_BUNDLE_BYTES }, async ({ body }, reply) =>
+        sendFhir(reply, await loadRecords(store, body)),
+      );
+    },
+    keepDemoStocked: stock.keepStocked,
+    demoPeople: stock.people,
+    search: <Found extends Resource>(query: string) =>
+      store.searchResources(parseSearchRequest<Found>(query)),
+  };
 }

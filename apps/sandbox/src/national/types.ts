@@ -1,5 +1,5 @@
 import type { Resource } from '@medplum/fhirtypes';
-import type { Facility, Relation, Service, ServiceType, Sex } from '@portal/contract';
+import type { CovidTest, Facility, Relation, Service, ServiceType, Sex } from '@portal/contract';
 import type { Settings } from '@portal/server/platform/settings';
 import type { FastifyInstance } from 'fastify';
 
@@ -13,6 +13,10 @@ export interface Credentials {
 export interface SandboxPatient extends Credentials {
   personId: string;
   name: string;
+  /** The record lists no phone, so any number can identify with these details. */
+  unclaimed: boolean;
+  /** What a demo person is good for showing. */
+  about?: string;
 }
 
 export interface SandboxDoctor extends Credentials {
@@ -24,6 +28,7 @@ export interface SandboxDoctor extends Credentials {
 
 /** Whatever is left out is invented. */
 export interface NewPatient {
+  id?: string;
   firstName?: string;
   lastName?: string;
   birthDate?: string;
@@ -36,13 +41,16 @@ export interface NewPatient {
 }
 
 export interface NewDoctor {
+  id?: string;
   firstName?: string;
   lastName?: string;
+  sex?: Sex;
   specialty?: string;
   facilityId?: string;
 }
 
 export interface NewSlot {
+  id?: string;
   doctorId: string;
   start: Date;
   /** 30 by default. */
@@ -53,6 +61,9 @@ export interface NewSlot {
   /** 5,000 AMD by default, and free for primary care. */
   price?: number;
 }
+
+/** A negative PCR test taken now, by default. Giving an `id` again replaces that test. */
+export type NewCovidTest = Partial<Omit<CovidTest, 'personId'>>;
 
 /** Stands in for the national system. The portal sees a change to it after its next sync. */
 export interface NationalSystem {
@@ -66,12 +77,16 @@ export interface NationalSystem {
   keepDemoStocked(): Promise<void>;
   demoPeople(): { patients: SandboxPatient[]; doctors: SandboxDoctor[] };
 
-  addFacility(facility?: Partial<Omit<Facility, 'id'>>): Promise<Facility>;
+  addFacility(facility?: Partial<Facility>): Promise<Facility>;
   addDoctor(doctor?: NewDoctor): Promise<SandboxDoctor>;
   addPatient(patient?: NewPatient): Promise<SandboxPatient>;
   /** Gives the slot's id. */
   addSlot(slot: NewSlot): Promise<string>;
   associate(guardian: SandboxPatient, personId: string, relation: Relation): Promise<void>;
+  /** Gives the test's id. */
+  addCovidTest(personId: string, test?: NewCovidTest): Promise<string>;
+  /** Stores a resource as it is, however odd. */
+  put(resource: Resource): Promise<void>;
 
   endAssociation(guardian: SandboxPatient, personId: string): Promise<void>;
   setPhone(personId: string, phone: string | null): Promise<void>;

@@ -1,8 +1,46 @@
+import type { Logger } from 'pino';
+import { Outage } from '../../platform/errors';
 import type { Settings } from '../../platform/settings';
+import { FhirClient } from './client';
+import { changedCovidResults, readCertificate, readCovidTests } from './covid';
+import { changedDoctors, changedFacilities, findPractitioner } from './doctors';
+import { findPerson, readAssociations, readPerson } from './people';
+import { readRecordSummary } from './record';
+import { toAppointment, toConsent, toInvoice } from './reports';
+import { changedSlots } from './slots';
 import type { EhealthGateway } from './types';
 
 export type * from './types';
 
-export function createEhealthGateway(settings: Settings['ehealth']): EhealthGateway {
-  return { settings } as unknown as EhealthGateway;
+export function createEhealthGateway(settings: Settings['ehealth'], log: Logger): EhealthGateway {
+  const client = new FhirClient(settings, log);
+
+  /** A resource that is not shaped like FHIR is one more kind of unusable answer. */
+  function lookUp<Found>(
+    read: (client: FhirClient, key: string) => Promise<Found>,
+  ): (key: string) => Promise<Found> {
+    return (key) =>
+      read(client, key).catch((err: unknown) => {
+        if (err instanceof Outage) throw err;
+        log.warn({ err }, 'a resource could not be read');
+        throw new Outage('ehealth', 'a resource is malformed');
+      });
+  }
+
+  return {
+    findPerson: lookUp(findPerson),
+    readPerson: lookUp(readPerson),
+    readAssociations: lookUp(readAssociations),
+    findPractitioner: lookUp(findPractitioner),
+    readRecordSummary: lookUp(readRecordSummary),
+    readCovidTests: lookUp(readCovidTests),
+    readCertificate: lookUp(readCertificate),
+    changedFacilities: (mark) => changedFacilities(client, mark),
+    changedDoctors: (mark) => changedDoctors(client, mark),
+    changedSlots: (mark) => changedSlots(client, mark),
+    changedCovidResults: (mark) => changedCovidResults(client, mark),
+    reportVisit: (visit) => client.put(toAppointment(visit)),
+    reportConsent: (consent) => client.put(toConsent(consent)),
+    reportInvoice: (invoice) => client.put(toInvoice(invoice)),
+  };
 }

@@ -1,4 +1,6 @@
 import type {
+  Certificate,
+  CovidTest,
   Doctor,
   Facility,
   GranteeType,
@@ -40,6 +42,8 @@ export interface NationalSlot {
   end: Date;
   price: number;
   withdrawn: boolean;
+  /** The national system holds a booking for it, normally the portal's own. */
+  busy: boolean;
 }
 
 /** One page of what changed. Passing the last `mark` seen resumes after it. */
@@ -53,6 +57,13 @@ export interface RecordSummary {
   diagnoses: { name: string; code: string | null; since: string | null }[];
   allergies: { name: string; severe: boolean; reactions: string[] }[];
   recentVisits: { date: string | null; title: string; facility: string | null }[];
+}
+
+/** That a test has a result, without the result itself. */
+export interface CovidResultNews {
+  testId: string;
+  personId: string;
+  issuedAt: Date;
 }
 
 export interface VisitReport {
@@ -103,6 +114,11 @@ export interface EhealthGateway {
   changedSlots(mark: string | null): AsyncIterable<Changes<NationalSlot>>;
 
   readRecordSummary(personId: string): Promise<RecordSummary>;
+  /** Newest first. */
+  readCovidTests(personId: string): Promise<CovidTest[]>;
+  readCertificate(personId: string): Promise<Certificate>;
+  /** Starts from the present when `mark` is null. */
+  changedCovidResults(mark: string | null): AsyncIterable<Changes<CovidResultNews>>;
 
   /** A report replaces the last one about the same object. */
   reportVisit(visit: VisitReport): Promise<void>;

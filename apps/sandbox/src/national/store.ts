@@ -1,0 +1,113 @@
+import {
+  evalFhirPath,
+  getSearchParameter,
+  matchesSearchRequest,
+  Operator,
+  type Filter,
+  type SearchRequest,
+  type SortRule,
+  type WithId,
+} from '@medplum/core';
+import { MemoryRepository } from '@medplum/fhir-router';
+import type { Bundle, Resource } from '@medplum/fhirtypes';
+import { openJournal, type Journal } from '../journal';
+
+type Kept = WithId<Resource>;
+
+const INDEXED = new Set(['_id', 'identifier', 'subject', 'patient', 'practitioner']);
+
+/** Every reference and plain value in a resource: its identifiers and phones among them. */
+function keysOf(resource: Kept): string[] {
+  const found = JSON.stringify(resource).matchAll(/"(?:reference|value)":"([^"]+)"/g);
+  return [resource.id, ...Array.from(found, ([, key = '']) => key)];
+}
+
+function sortKey(resource: Kept, code: string): string {
+  if (code === '_id') return resource.id;
+  if (code === '_lastUpdated') return resource.meta?.lastUpdated ?? '';
+  const expression = getSearchParameter(resource.resourceType, code)?.expression;
+  return expression ? JSON.stringify(evalFhirPath(expression, resource)) : '';
+}
+
+function sorted(resources: Kept[], rules: SortRule[] = []): Kept[] {
+  return rules.reduceRight((list, { code, descending }) => {
+    const keyed = list.map((resource) => ({ resource, key: sortKey(resource, code) }));
+    keyed.sort((a, b) => (Number(a.key > b.key) - Number(a.key < b.key)) * (descending ? -1 : 1));
+    return keyed.map(({ resource }) => resource);
+  }, resources);
+}
+
+function isSince({ code, operator }: Filter): boolean {
+  return code === '_lastUpdated' && operator === Operator.GREATER_THAN_OR_EQUALS;
+}
+
+/**
+ * Medplum's repository, kept across restarts. Its own search evaluates FHIRPath on every resource
+ * of a type, so this one first narrows them by plain lookups.
+ */
+export class Store extends MemoryRepository {
+  private readonly byType = new Map<string, Map<string, Kept>>();
+  private readonly idsByKey = new Map<string, Set<string>>();
+
+  private constructor(private readonly journal: Journal<Kept>) {
+    super();
+  }
+
+  static async open(folder: string | undefined): Promise<Store> {
+    const store = new Store(openJournal(folder, 'national'));
+    for (const resource of store.journal.past.splice(0)) await store.keep(resource);
+    return store;
+  }
+
+  /** Every write ends here, and is stamped anew whatever stamp it came with. */
+  override async createResource<T extends Resource>(resource: T): Promise<WithId<T>> {
+    const meta = { ...resource.meta, versionId: undefined, lastUpdated: undefined };
+    const kept = await this.keep({ ...resource, meta });
+    this.journal.append(kept);
+    return structuredClone(kept);
+  }
+
+  /** Whether any resource has ever held this identifier, phone or reference. */
+  mentions(key: string): boolean {
+    return this.idsByKey.has(key);
+  }
+
+  override async search<T extends Resource>(request: SearchRequest<T>): Promise<Bundle<WithId<T>>> {
+    const { filters = [], offset = 0, count = Infinity } = request;
+    const sinceFilter = filters.find(isSince);
+    const since = sinceFilter ? new Date(sinceFilter.value).toISOString() : '';
+    const rest = { ...request, filters: filters.filter((filter) => filter !== sinceFilter) };
+    const matches = this.candidates(request)
+      .filter((resource) => sortKey(resource, '_lastUpdated') >= since)
+      .filter((resource) => matchesSearchRequest(resource, rest));
+    const page = sorted(matches, request.sortRules).slice(offset, offset + count);
+    return {
+      resourceType: 'Bundle',
+      type: 'searchset',
+      total: matches.length,
+      entry: page.map((resource) => ({ resource: structuredClone(resource) as WithId<T> })),
+    };
+  }
+
+  private candidates({ resourceType, filters = [] }: SearchRequest): Kept[] {
+    const all = this.byType.get(resourceType) ?? new Map<string, Kept>();
+    const exact = filters.find(
+      ({ code, operator }) => INDEXED.has(code) && operator === Operator.EQUALS,
+    );
+    if (!exact) return [...all.values()];
+    const ids = exact.value
+      .split(',')
+      .flatMap((value) => [...(this.idsByKey.get(value.replace(/.*\|/, '')) ?? [])]);
+    return [...new Set(ids)].flatMap((id) => all.get(id) ?? []);
+  }
+
+  private async keep<T extends Resource>(resource: T): Promise<WithId<T>> {
+    const kept = await super.createResource(resource);
+    const ofType = this.byType.get(kept.resourceType) ?? new Map<string, Kept>();
+    this.byType.set(kept.resourceType, ofType.set(kept.id, kept));
+    for (const key of keysOf(kept)) {
+      this.idsByKey.set(key, (this.idsByKey.get(key) ?? new Set<string>()).add(kept.id));
+    }
+    return kept;
+  }
+}
