@@ -1,0 +1,3 @@
+import type { Route } from '../../../platform/route';
+
+export const complaintRoutes: Route[] = [];
