@@ -331,4 +331,5 @@ CREATE UNIQUE INDEX "visits_one_per_slot" ON "visits" USING btree ("slot_id") WH
 CREATE UNIQUE INDEX "visits_one_per_request" ON "visits" USING btree ("booked_by_user_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE INDEX "visits_person_id_start_id_index" ON "visits" USING btree ("person_id","start","id");--> statement-breakpoint
 CREATE INDEX "visits_person_id_status_start_id_index" ON "visits" USING btree ("person_id","status","start","id");--> statement-breakpoint
-CREATE INDEX "visits_doctor_id_start_id_index" ON "visits" USING btree ("doctor_id","start","id");
+CREATE INDEX "visits_doctor_id_start_id_index" ON "visits" USING btree ("doctor_id","start","id");--> statement-breakpoint
+CREATE INDEX "visits_person_id_doctor_id_index" ON "visits" USING btree ("person_id","doctor_id");

@@ -46,6 +46,7 @@ export const visits = pgTable(
     index().on(table.personId, table.start, table.id),
     index().on(table.personId, table.status, table.start, table.id),
     index().on(table.doctorId, table.start, table.id),
+    index().on(table.personId, table.doctorId),
   ],
 );
 export type VisitRow = typeof visits.$inferSelect;

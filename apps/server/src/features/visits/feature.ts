@@ -1,3 +1,46 @@
+import { api } from '@portal/contract';
 import type { Feature } from '../../platform/feature';
+import { route } from '../../platform/route';
+import { bookVisit } from './book';
+import { readCallNumber } from './call-number';
+import { cancelOnRequest } from './cancel';
+import { concludeVisit } from './conclude';
+import { followDoctor, followSlot } from './directory-changes';
+import { readDoctorDays } from './doctor-days';
+import { runDue } from './due';
+import { listVisits } from './list-visits';
+import { moveVisit } from './move';
+import { readVisit } from './read-visit';
+import { reportVisit } from './report';
+import { readBookingTerms } from './terms';
 
-export const visitsFeature: Feature = {};
+export const visitsFeature: Feature = {
+  routes: [
+    route(api.readBookingTerms, readBookingTerms),
+    route(api.bookVisit, bookVisit),
+    route(api.listVisits, listVisits),
+    route(api.readVisit, (context, { caller, params }) => readVisit(context, caller, params.id)),
+    route(api.moveVisit, moveVisit),
+    route(api.cancelVisit, (context, { caller, params }) =>
+      cancelOnRequest(context, caller, params.id),
+    ),
+    route(api.completeVisit, (context, { caller, params }) =>
+      concludeVisit(context, caller, params.id, 'completed'),
+    ),
+    route(api.markNoShow, (context, { caller, params }) =>
+      concludeVisit(context, caller, params.id, 'no_show'),
+    ),
+    route(api.readCallNumber, (context, { caller, params }) =>
+      readCallNumber(context, caller, params.id),
+    ),
+    route(api.readDoctorDays, (context, { caller, query }) =>
+      readDoctorDays(context, caller, query.day),
+    ),
+  ],
+  jobs: {
+    'visits.due': runDue,
+    'visits.report': reportVisit,
+    'directory.slotChanged': followSlot,
+    'directory.doctorChanged': followDoctor,
+  },
+};

@@ -1,1 +1,50 @@
-export const visitNotices = {};
+export const visitNotices = {
+  dayBefore: {
+    title: 'Այցը 24 ժամից է',
+    body: '{{patient}}․ այց {{start, dayMonthTime}}, բժիշկ՝ {{doctor}}։',
+  },
+  dayBeforeUnpaid: {
+    title: 'Այցը 24 ժամից է և դեռ վճարված չէ',
+    body: '{{patient}}․ այց {{start, dayMonthTime}}, բժիշկ՝ {{doctor}}։ Վճարեք {{price, amd}} մինչև {{payBy, dayMonthTime}}, այլապես այցը կարգելափակվի։',
+  },
+  hourBefore: {
+    title: 'Այցը 1 ժամից է',
+    body: '{{patient}}․ այց {{start, dayMonthTime}}, բժիշկ՝ {{doctor}}։',
+  },
+  blocked: {
+    title: '1 ժամից կայանալիք այցն արգելափակված է մինչև վճարումը',
+    body: '{{patient}}․ այց {{start, dayMonthTime}}, բժիշկ՝ {{doctor}}։ Վճարեք {{price, amd}} հիմա, որպեսզի այն կայանա։',
+  },
+  moved: {
+    title: 'Այցը տեղափոխվել է',
+    body: '{{patient}}․ այցի նոր ժամն է {{start, dayMonthTime}}, բժիշկ՝ {{doctor}}։',
+  },
+  cancelled: {
+    title: 'Այցը չեղարկվել է',
+    body: '{{patient}}․ {{start, dayMonthTime}}-ի այցը չեղարկվել է, բժիշկ՝ {{doctor}}։ Վճարված գումարն ամբողջությամբ կվերադարձվի։',
+  },
+  cancelledByDoctor: {
+    title: 'Բժիշկը չեղարկել է այցը',
+    body: '{{patient}}․ բժիշկը ({{doctor}}) չեղարկել է {{start, dayMonthTime}}-ի այցը։ Վճարված գումարն ամբողջությամբ կվերադարձվի։',
+  },
+  cancelledByClinic: {
+    title: 'Կլինիկան չեղարկել է այցը',
+    body: '{{patient}}․ {{start, dayMonthTime}}-ի ընդունելությունն այլևս հնարավոր չէ, բժիշկ՝ {{doctor}}։ Ամրագրեք այլ ժամ։ Վճարված գումարն ամբողջությամբ կվերադարձվի։',
+  },
+  cancelledUnpaid: {
+    title: 'Չվճարված այցը չեղարկվել է',
+    body: '{{patient}}․ {{start, dayMonthTime}}-ի այցը չի վճարվել և չեղարկվել է, բժիշկ՝ {{doctor}}։ Պարտք չունեք։',
+  },
+  cancelledNotHeld: {
+    title: 'Խորհրդատվությունը չեղարկվել է',
+    body: '{{patient}}․ բժիշկը ({{doctor}}) չի հաստատել, որ {{start, dayMonthTime}}-ի խորհրդատվությունը կայացել է։ Վճարված գումարն ամբողջությամբ կվերադարձվի։',
+  },
+  completed: {
+    title: 'Այցն ավարտված է',
+    body: '{{patient}}․ բժիշկը ({{doctor}}) {{start, dayMonthTime}}-ի այցը նշել է որպես ավարտված։',
+  },
+  noShow: {
+    title: 'Այցը բաց է թողնվել',
+    body: '{{patient}}․ բժիշկը ({{doctor}}) {{start, dayMonthTime}}-ի այցի համար նշել է չներկայանալը։',
+  },
+};

@@ -1,1 +1,50 @@
-export const visitNotices = {};
+export const visitNotices = {
+  dayBefore: {
+    title: 'Визит через 24 часа',
+    body: '{{patient}}: визит {{start, dayMonthTime}}, врач — {{doctor}}.',
+  },
+  dayBeforeUnpaid: {
+    title: 'Визит через 24 часа, ещё не оплачен',
+    body: '{{patient}}: визит {{start, dayMonthTime}}, врач — {{doctor}}. Оплатите {{price, amd}} до {{payBy, dayMonthTime}}, иначе визит будет заблокирован.',
+  },
+  hourBefore: {
+    title: 'Визит через 1 час',
+    body: '{{patient}}: визит {{start, dayMonthTime}}, врач — {{doctor}}.',
+  },
+  blocked: {
+    title: 'Визит через 1 час заблокирован до оплаты',
+    body: '{{patient}}: визит {{start, dayMonthTime}}, врач — {{doctor}}. Оплатите {{price, amd}} сейчас, чтобы он состоялся.',
+  },
+  moved: {
+    title: 'Визит перенесён',
+    body: '{{patient}}: новое время визита — {{start, dayMonthTime}}, врач — {{doctor}}.',
+  },
+  cancelled: {
+    title: 'Визит отменён',
+    body: '{{patient}}: визит {{start, dayMonthTime}} отменён, врач — {{doctor}}. Всё оплаченное вернётся полностью.',
+  },
+  cancelledByDoctor: {
+    title: 'Врач отменил визит',
+    body: '{{patient}}: врач ({{doctor}}) отменил визит {{start, dayMonthTime}}. Всё оплаченное вернётся полностью.',
+  },
+  cancelledByClinic: {
+    title: 'Клиника отменила визит',
+    body: '{{patient}}: приём {{start, dayMonthTime}} больше невозможен, врач — {{doctor}}. Запишитесь на другое время. Всё оплаченное вернётся полностью.',
+  },
+  cancelledUnpaid: {
+    title: 'Неоплаченный визит отменён',
+    body: '{{patient}}: визит {{start, dayMonthTime}} не был оплачен и отменён, врач — {{doctor}}. Задолженности нет.',
+  },
+  cancelledNotHeld: {
+    title: 'Консультация отменена',
+    body: '{{patient}}: врач ({{doctor}}) не подтвердил, что консультация {{start, dayMonthTime}} состоялась. Всё оплаченное вернётся полностью.',
+  },
+  completed: {
+    title: 'Визит завершён',
+    body: '{{patient}}: врач ({{doctor}}) отметил визит {{start, dayMonthTime}} как завершённый.',
+  },
+  noShow: {
+    title: 'Визит пропущен',
+    body: '{{patient}}: врач ({{doctor}}) отметил неявку на визит {{start, dayMonthTime}}.',
+  },
+};

@@ -1,0 +1,100 @@
+import { IDEMPOTENCY_HEADER, type api, type Visit } from '@portal/contract';
+import { and, eq, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { visits, type VisitRow } from '../../db/tables';
+import type { Context, PatientCaller } from '../../platform/context';
+import { Refusal } from '../../platform/errors';
+import type { Call } from '../../platform/route';
+import { issueInvoice } from '../billing/issue';
+import { allowThroughDay } from '../consent/allow-through-day';
+import { freshPerson } from '../people/copy';
+import { lockPerson } from '../people/lock';
+import { claimSlot } from './claim-slot';
+import { awaitFirstDue } from './due';
+import { readOffer } from './offer';
+import { presentVisit } from './present';
+import { insertVisit } from './save';
+import { viewStatement } from './view';
+import { viewerFor } from './viewer';
+
+type Booking = Call<typeof api.bookVisit>;
+
+const IdempotencyKey = z.string().max(255).optional();
+
+const viewByRequest = viewStatement('view_visit_by_request', (query) =>
+  query.where(
+    and(
+      eq(visits.bookedByUserId, sql.placeholder('userId')),
+      eq(visits.idempotencyKey, sql.placeholder('key')),
+    ),
+  ),
+);
+
+async function bookAnew(
+  context: Context,
+  caller: PatientCaller,
+  { slotId, personId = caller.personId, priceAmd, allowAccess }: Booking['body'],
+  idempotencyKey: string | null,
+): Promise<Visit> {
+  const viewer = await viewerFor(context, caller, personId);
+  const { slot: offered, doctor, facility } = await readOffer(context.db, slotId);
+  if (offered.taken) throw new Refusal('slot_taken');
+  // Only primary care depends on the enrolment, which is worth a call to the national system.
+  if (offered.serviceType === 'primary') await freshPerson(context, personId);
+
+  return context.transact(async (tx) => {
+    const patient = await lockPerson(tx, personId, 'update');
+    const now = new Date();
+    const slot = await claimSlot(tx, { patient, slotId, doctorId: doctor.id }, now);
+    if (priceAmd !== undefined && priceAmd !== slot.price) throw new Refusal('price_changed');
+
+    const visit: VisitRow = {
+      id: randomUUID(),
+      personId,
+      slotId,
+      doctorId: doctor.id,
+      facilityId: facility.id,
+      serviceType: slot.serviceType,
+      serviceCode: slot.serviceCode,
+      serviceName: slot.serviceName,
+      start: slot.start,
+      end: slot.end,
+      status: 'booked',
+      cancelReason: null,
+      priceAmd: slot.price,
+      bookedByUserId: caller.userId,
+      idempotencyKey,
+      createdAt: now,
+      movedAt: null,
+    };
+    await insertVisit(tx, visit);
+    const invoice = visit.priceAmd > 0 ? await issueInvoice(tx, visit) : null;
+    if (allowAccess) await allowThroughDay(tx, caller, visit);
+    awaitFirstDue(tx, { visit, invoice });
+    const view = { visit, invoice, patient, doctor, facility, complaintId: null };
+    return presentVisit(view, viewer, now);
+  });
+}
+
+/**
+ * A repeat always fails as a new booking, on the slot or on the key's unique index. Looking for the
+ * first visit only then saves every ordinary booking a query, and covers repeats that race.
+ */
+export async function bookVisit(
+  context: Context,
+  { caller, body, request }: Booking,
+): Promise<Visit> {
+  const header = IdempotencyKey.safeParse(request.headers[IDEMPOTENCY_HEADER]);
+  if (!header.success) throw new Refusal('invalid_input', { field: IDEMPOTENCY_HEADER });
+  const key = header.data || null;
+  try {
+    return await bookAnew(context, caller, body, key);
+  } catch (error) {
+    const [first] = key
+      ? await viewByRequest(context.db).execute({ userId: caller.userId, key })
+      : [];
+    if (!first) throw error;
+    return presentVisit(first, await viewerFor(context, caller, first.visit.personId));
+  }
+}

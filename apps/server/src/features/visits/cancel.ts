@@ -1,0 +1,59 @@
+import type { CancelReason, Visit } from '@portal/contract';
+import type { Context } from '../../platform/context';
+import { Refusal } from '../../platform/errors';
+import type { Tx } from '../../platform/transaction';
+import { closeInvoiceOfCancelledVisit } from '../billing/cancel';
+import { freeSlot } from '../directory/slot-holding';
+import { tellPatient, type VisitNotice } from './notices';
+import { presentVisit } from './present';
+import { updateVisit } from './save';
+import { isOpenToChange } from './schedule';
+import { lockView, readView, type VisitView } from './view';
+import { mayChange, openVisit, type Party } from './viewer';
+
+const noticeOf: Record<CancelReason, VisitNotice> = {
+  patient: 'cancelled',
+  doctor: 'cancelledByDoctor',
+  unpaid: 'cancelledUnpaid',
+  slot_withdrawn: 'cancelledByClinic',
+  doctor_inactive: 'cancelledByClinic',
+  not_held: 'cancelledNotHeld',
+  no_contact: 'cancelled',
+};
+
+/** Every cancellation ends here, with a booked visit read under its person's lock. */
+export async function cancelVisit(
+  tx: Tx,
+  view: VisitView,
+  reason: CancelReason,
+  byUserId?: string,
+): Promise<void> {
+  const { visit } = view;
+  await updateVisit(tx, visit, { status: 'cancelled', cancelReason: reason });
+  // A doctor who cancels cannot see anybody else at that time either.
+  if (reason !== 'doctor') await freeSlot(tx, visit.slotId);
+  if (view.invoice) await closeInvoiceOfCancelledVisit(tx, visit.id);
+  await tellPatient(tx, view, noticeOf[reason], { exceptUserId: byUserId });
+}
+
+export async function cancelOnRequest(
+  context: Context,
+  caller: Party,
+  visitId: string,
+): Promise<Visit> {
+  const opened = await openVisit(context, caller, visitId);
+  if (!mayChange(opened.viewer, opened.view.visit)) throw new Refusal('forbidden');
+
+  const cancelled = await context.transact(async (tx) => {
+    const view = await lockView(tx, opened.view.visit);
+    const { status, start } = view.visit;
+    if (status === 'cancelled') return view;
+    if (status !== 'booked') throw new Refusal('visit_closed');
+    if (caller.role === 'patient' && !isOpenToChange(start, new Date())) {
+      throw new Refusal('cancel_closed');
+    }
+    await cancelVisit(tx, view, caller.role, caller.userId);
+    return readView(tx.db, visitId);
+  });
+  return presentVisit(cancelled, opened.viewer);
+}

@@ -1,0 +1,53 @@
+import { after, MAX_FUTURE_VISITS } from '@portal/contract';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { statement } from '../../db/database';
+import { visits, type PersonRow, type SlotRow } from '../../db/tables';
+import type { Tx } from '../../platform/transaction';
+import { Refusal } from '../../platform/errors';
+import { takeSlot } from '../directory/slot-holding';
+import { LONGEST_VISIT_MS } from './schedule';
+
+const findHeld = statement((db) =>
+  db
+    .select({ id: visits.id, start: visits.start, end: visits.end })
+    .from(visits)
+    .where(
+      and(
+        eq(visits.personId, sql.placeholder('personId')),
+        eq(visits.status, 'booked'),
+        gt(visits.start, sql.placeholder('since')),
+      ),
+    )
+    .prepare('find_held_visits'),
+);
+
+interface Claim {
+  /** Locked for update, so that no other booking of theirs can slip past the checks. */
+  patient: PersonRow;
+  slotId: string;
+  /** The slot's provider as last read. A slot given to another doctor since is not the one chosen. */
+  doctorId: string;
+  movedVisitId?: string;
+}
+
+/** Takes a slot under the rules that booking and moving share. A refusal rolls the taking back. */
+export async function claimSlot(tx: Tx, claim: Claim, now: Date): Promise<SlotRow> {
+  const { patient, movedVisitId } = claim;
+  const slot = await takeSlot(tx, claim.slotId);
+  if (slot?.providerId !== claim.doctorId) throw new Refusal('slot_taken');
+  if (slot.start <= now) throw new Refusal('slot_past');
+  if (slot.serviceType === 'primary' && slot.providerId !== patient.enrolledPhysicianId) {
+    throw new Refusal('not_enrolled_physician');
+  }
+
+  const since = after(now, -LONGEST_VISIT_MS).toISOString();
+  const held = await findHeld(tx.db).execute({ personId: patient.id, since });
+  const others = held.filter(({ id }) => id !== movedVisitId);
+  if (others.filter(({ start }) => start > now).length >= MAX_FUTURE_VISITS) {
+    throw new Refusal('visit_limit');
+  }
+  if (others.some(({ start, end }) => start < slot.end && slot.start < end)) {
+    throw new Refusal('visit_overlap');
+  }
+  return slot;
+}

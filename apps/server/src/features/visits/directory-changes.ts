@@ -1,0 +1,57 @@
+import { after, type CancelReason } from '@portal/contract';
+import { and, eq, gt, ne, type SQL } from 'drizzle-orm';
+import { slots, visits, type SlotRow, type VisitRow } from '../../db/tables';
+import type { Context } from '../../platform/context';
+import type { Tx } from '../../platform/transaction';
+import { cancelVisit } from './cancel';
+import { LONGEST_VISIT_MS } from './schedule';
+import { lockView, type VisitView } from './view';
+
+/** A visit that has ended may well have taken place, so it is left for its doctor to mark. */
+async function cancelAffected(
+  context: Context,
+  candidates: SQL | undefined,
+  reason: CancelReason,
+  isAffected: (tx: Tx, view: VisitView) => Promise<boolean>,
+): Promise<void> {
+  const found = await context.db
+    .select({ id: visits.id, personId: visits.personId })
+    .from(visits)
+    .where(and(candidates, eq(visits.status, 'booked'), gt(visits.end, new Date())));
+  for (const visit of found) {
+    await context.transact(async (tx) => {
+      const view = await lockView(tx, visit);
+      if (view.visit.status !== 'booked' || !(await isAffected(tx, view))) return;
+      await cancelVisit(tx, view, reason);
+    });
+  }
+}
+
+function stillServes(slot: SlotRow, visit: VisitRow): boolean {
+  return (
+    !slot.withdrawn &&
+    slot.providerId === visit.doctorId &&
+    slot.start.getTime() === visit.start.getTime() &&
+    slot.end.getTime() === visit.end.getTime()
+  );
+}
+
+export function followSlot(context: Context, { slotId }: { slotId: string }): Promise<void> {
+  // Worded like the partial index on the slot.
+  const holder = and(eq(visits.slotId, slotId), ne(visits.status, 'cancelled'));
+  return cancelAffected(context, holder, 'slot_withdrawn', async (tx, { visit }) => {
+    const [slot] = await tx.db.select().from(slots).where(eq(slots.id, visit.slotId));
+    return slot !== undefined && !stillServes(slot, visit);
+  });
+}
+
+export function followDoctor(context: Context, { doctorId }: { doctorId: string }): Promise<void> {
+  const since = after(Date.now(), -LONGEST_VISIT_MS);
+  const theirs = and(eq(visits.doctorId, doctorId), gt(visits.start, since));
+  return cancelAffected(
+    context,
+    theirs,
+    'doctor_inactive',
+    async (_tx, view) => !view.doctor.active,
+  );
+}

@@ -1,0 +1,99 @@
+import {
+  after,
+  endOfDay,
+  PortalId,
+  startOfDay,
+  type api,
+  type Page,
+  type Visit,
+} from '@portal/contract';
+import { and, asc, desc, eq, gt, gte, lt, lte, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Db } from '../../db/database';
+import { visits } from '../../db/tables';
+import type { Context } from '../../platform/context';
+import { Refusal } from '../../platform/errors';
+import { CursorInstant, readCursor, toPage } from '../../platform/paging';
+import type { Call } from '../../platform/route';
+import { presentVisit } from './present';
+import { LONGEST_VISIT_MS } from './schedule';
+import { viewStatement, type ViewStatement } from './view';
+import { viewerFor, type Viewer } from './viewer';
+
+type Listing = Call<typeof api.listVisits>;
+
+const Cursor = z.tuple([CursorInstant, PortalId]);
+const ANY_ID = '00000000-0000-0000-0000-000000000000';
+const value = sql.placeholder;
+const statements = new Map<string, (db: Db) => ViewStatement>();
+
+/** One prepared statement for each shape of list, so that each is planned along its own index. */
+function pageStatement(
+  owner: 'personId' | 'doctorId',
+  ascending: boolean,
+  byStatus: boolean,
+): (db: Db) => ViewStatement {
+  const name = `list_visits_${owner}_${ascending}_${byStatus}`;
+  const direction = ascending ? asc : desc;
+  const beyond = ascending ? gt : lt;
+  const prepared =
+    statements.get(name) ??
+    viewStatement(name, (query) =>
+      query
+        .where(
+          and(
+            eq(visits[owner], value('ownerId')),
+            byStatus ? eq(visits.status, value('status')) : undefined,
+            gte(visits.start, value('startsFrom')),
+            lt(visits.start, value('startsBefore')),
+            gt(visits.end, value('endsAfter')),
+            lte(visits.end, value('endsBy')),
+            beyond(sql`(${visits.start}, ${visits.id})`, sql`(${value('start')}, ${value('id')})`),
+          ),
+        )
+        .orderBy(direction(visits.start), direction(visits.id))
+        .limit(value('limit')),
+    );
+  statements.set(name, prepared);
+  return prepared;
+}
+
+function boundsOf({ when, day }: Listing['query'], now: Date): Record<string, Date | string> {
+  const earliestStart = when === 'upcoming' ? after(now, -LONGEST_VISIT_MS) : '-infinity';
+  const latestStart = when === 'past' ? now : 'infinity';
+  return {
+    startsFrom: day ? startOfDay(day) : earliestStart,
+    startsBefore: day ? endOfDay(day) : latestStart,
+    endsAfter: when === 'upcoming' ? now : '-infinity',
+    endsBy: when === 'past' ? now : 'infinity',
+  };
+}
+
+async function ownerOf(
+  context: Context,
+  { caller, query }: Listing,
+): Promise<{ ownerId: string; viewer: Viewer }> {
+  if (caller.role === 'patient') {
+    const ownerId = query.personId ?? caller.personId;
+    return { ownerId, viewer: await viewerFor(context, caller, ownerId) };
+  }
+  if (query.personId) throw new Refusal('not_found');
+  return { ownerId: caller.doctorId, viewer: { side: 'doctor', userId: caller.userId } };
+}
+
+export async function listVisits(context: Context, listing: Listing): Promise<Page<Visit>> {
+  const { when, day, status, cursor, limit } = listing.query;
+  const { ownerId, viewer } = await ownerOf(context, listing);
+  const owner = viewer.side === 'doctor' ? 'doctorId' : 'personId';
+  const ascending = when === 'upcoming' || day !== undefined;
+  const [start, id] = readCursor(cursor, Cursor) ?? [ascending ? '-infinity' : 'infinity', ANY_ID];
+  const now = new Date();
+  const page = pageStatement(owner, ascending, status !== undefined)(context.db);
+  const bounds = boundsOf(listing.query, now);
+  return toPage(
+    await page.execute({ ...bounds, ownerId, status, start, id, limit: limit + 1 }),
+    limit,
+    ({ visit }) => [visit.start, visit.id],
+    (view) => presentVisit(view, viewer, now),
+  );
+}

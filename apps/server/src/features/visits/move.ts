@@ -1,0 +1,59 @@
+import type { api, Visit } from '@portal/contract';
+import type { SlotRow, VisitRow } from '../../db/tables';
+import type { Context } from '../../platform/context';
+import { Refusal } from '../../platform/errors';
+import type { Call } from '../../platform/route';
+import { allowThroughDay } from '../consent/allow-through-day';
+import { freeSlot } from '../directory/slot-holding';
+import { lockPerson } from '../people/lock';
+import { claimSlot } from './claim-slot';
+import { awaitFirstDue } from './due';
+import { tellPatient } from './notices';
+import { readOffer } from './offer';
+import { presentVisit } from './present';
+import { updateVisit } from './save';
+import { isOpenToChange } from './schedule';
+import { readView } from './view';
+import { mayChange, openVisit } from './viewer';
+
+export function requireSameService(visit: VisitRow, slot: SlotRow): void {
+  const same =
+    slot.providerId === visit.doctorId &&
+    slot.serviceType === visit.serviceType &&
+    slot.serviceCode === visit.serviceCode &&
+    slot.price === visit.priceAmd;
+  if (!same) throw new Refusal('move_mismatch');
+}
+
+/** The visit keeps its id, and with it its invoice and its complaint. */
+export async function moveVisit(
+  context: Context,
+  { caller, params, body: { slotId, allowAccess } }: Call<typeof api.moveVisit>,
+): Promise<Visit> {
+  const { view: opened, viewer } = await openVisit(context, caller, params.id);
+  if (!mayChange(viewer, opened.visit)) throw new Refusal('forbidden');
+  const offer = await readOffer(context.db, slotId);
+
+  const moved = await context.transact(async (tx) => {
+    const patient = await lockPerson(tx, opened.visit.personId, 'update');
+    const before = await readView(tx.db, params.id);
+    const { id, doctorId, status, start } = before.visit;
+    const now = new Date();
+    if (status !== 'booked') throw new Refusal('visit_closed');
+    if (before.visit.slotId === slotId) return before;
+    if (!isOpenToChange(start, now)) throw new Refusal('move_closed');
+    requireSameService(before.visit, offer.slot);
+
+    const slot = await claimSlot(tx, { patient, slotId, doctorId, movedVisitId: id }, now);
+    // The national system may have repriced the slot since it was read.
+    requireSameService(before.visit, slot);
+    const time = { slotId, start: slot.start, end: slot.end, movedAt: now };
+    const view = { ...before, visit: await updateVisit(tx, before.visit, time) };
+    await freeSlot(tx, before.visit.slotId);
+    if (allowAccess) await allowThroughDay(tx, caller, view.visit);
+    await tellPatient(tx, view, 'moved', { exceptUserId: caller.userId });
+    awaitFirstDue(tx, view);
+    return view;
+  });
+  return presentVisit(moved, viewer);
+}

@@ -1,0 +1,74 @@
+import { eq, sql } from 'drizzle-orm';
+import { statement } from '../../db/database';
+import { visits, type VisitRow } from '../../db/tables';
+import type { Tx } from '../../platform/transaction';
+import { enqueueReport } from './report';
+
+const value = (name: keyof VisitRow): ReturnType<typeof sql.placeholder> => sql.placeholder(name);
+
+const insert = statement((db) =>
+  db
+    .insert(visits)
+    .values({
+      id: value('id'),
+      personId: value('personId'),
+      slotId: value('slotId'),
+      doctorId: value('doctorId'),
+      facilityId: value('facilityId'),
+      serviceType: value('serviceType'),
+      serviceCode: value('serviceCode'),
+      serviceName: value('serviceName'),
+      start: value('start'),
+      end: value('end'),
+      status: value('status'),
+      priceAmd: value('priceAmd'),
+      bookedByUserId: value('bookedByUserId'),
+      idempotencyKey: value('idempotencyKey'),
+      createdAt: value('createdAt'),
+    })
+    .prepare('insert_visit'),
+);
+
+const update = statement((db) =>
+  db
+    .update(visits)
+    .set({
+      status: sql`${value('status')}`,
+      cancelReason: sql`${value('cancelReason')}`,
+      slotId: sql`${value('slotId')}`,
+      start: sql`${value('start')}`,
+      end: sql`${value('end')}`,
+      movedAt: sql`${value('movedAt')}`,
+    })
+    .where(eq(visits.id, value('id')))
+    .prepare('update_visit'),
+);
+
+export function publishVisit(tx: Tx, { id, personId, doctorId }: VisitRow): void {
+  tx.publish([`person:${personId}`, `doctor:${doctorId}`], { kind: 'visit', id });
+}
+
+/** A visit gives its doctor access, so the consents that the patient sees change with it. */
+function announce(tx: Tx, visit: VisitRow): void {
+  enqueueReport(tx, visit.id);
+  publishVisit(tx, visit);
+  tx.publish([`person:${visit.personId}`], { kind: 'consent', id: visit.personId });
+}
+
+export async function insertVisit(tx: Tx, visit: VisitRow): Promise<void> {
+  await insert(tx.db).execute(visit);
+  announce(tx, visit);
+}
+
+type Changes = Partial<
+  Pick<VisitRow, 'status' | 'cancelReason' | 'slotId' | 'start' | 'end' | 'movedAt'>
+>;
+
+/** `visit` must have been read under its person's lock. */
+export async function updateVisit(tx: Tx, visit: VisitRow, changes: Changes): Promise<VisitRow> {
+  const changed = { ...visit, ...changes };
+  await update(tx.db).execute(changed);
+  announce(tx, changed);
+  tx.publish([`doctor:${visit.doctorId}`], { kind: 'record', id: visit.id });
+  return changed;
+}

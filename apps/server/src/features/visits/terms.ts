@@ -1,0 +1,89 @@
+import {
+  cancelDeadline,
+  fullName,
+  payDeadline,
+  type api,
+  type BookingTerms,
+} from '@portal/contract';
+import type { Context, PatientCaller } from '../../platform/context';
+import type { Call } from '../../platform/route';
+import { accessForVisit } from '../consent/visit-access';
+import { presentDoctor, presentService, presentSlot } from '../directory/present';
+import { freshPerson } from '../people/copy';
+import { requireSameService } from './move';
+import { readOffer, type Offer } from './offer';
+import { ownCallNumber } from './read-visit';
+import { awaitsPayment, isOpenToChange } from './schedule';
+import { openVisit, viewerFor, type Viewer } from './viewer';
+
+/** What differs between a new booking and a move. */
+interface Basis extends Pick<BookingTerms, 'patient' | 'facility' | 'callNumber'> {
+  viewer: Viewer;
+  owesPayment: boolean;
+}
+
+async function ofBooking(
+  context: Context,
+  caller: PatientCaller,
+  { slot, facility }: Offer,
+  personId = caller.personId,
+): Promise<Basis> {
+  const viewer = await viewerFor(context, caller, personId);
+  return {
+    viewer,
+    patient: { id: personId, name: fullName(await freshPerson(context, personId)) },
+    facility,
+    callNumber: slot.serviceType === 'consultation' ? caller.phone : null,
+    owesPayment: slot.price > 0,
+  };
+}
+
+async function ofMove(
+  context: Context,
+  caller: PatientCaller,
+  { slot }: Offer,
+  visitId: string,
+): Promise<Basis> {
+  const { view, viewer } = await openVisit(context, caller, visitId);
+  requireSameService(view.visit, slot);
+  return {
+    viewer,
+    patient: { id: view.visit.personId, name: fullName(view.patient) },
+    facility: view.facility,
+    callNumber: await ownCallNumber(context, caller, view.visit),
+    owesPayment: awaitsPayment(view),
+  };
+}
+
+/** Answers for a taken slot too: an open sheet stays as it is, and Confirm is what gets refused. */
+export async function readBookingTerms(
+  context: Context,
+  { caller, query }: Call<typeof api.readBookingTerms>,
+): Promise<BookingTerms> {
+  const offer = await readOffer(context.db, query.slotId);
+  const { viewer, owesPayment, ...basis } = query.moveVisitId
+    ? await ofMove(context, caller, offer, query.moveVisitId)
+    : await ofBooking(context, caller, offer, query.personId);
+  const { slot, doctor } = offer;
+  const { start, end } = slot;
+  const parties = {
+    personId: basis.patient.id,
+    doctorId: doctor.id,
+    facilityId: basis.facility.id,
+  };
+  const now = new Date();
+  return {
+    ...basis,
+    slot: presentSlot(slot),
+    service: presentService(slot.serviceCode, slot.serviceName),
+    doctor: presentDoctor(doctor),
+    cancelUntil: cancelDeadline(start).toISOString(),
+    canCancel: isOpenToChange(start, now),
+    payBy: owesPayment ? payDeadline(start).toISOString() : null,
+    mustPayNow: owesPayment && now >= payDeadline(start),
+    access:
+      viewer.side === 'patient'
+        ? await accessForVisit(context.db, { ...parties, status: 'booked', start, end })
+        : null,
+  };
+}

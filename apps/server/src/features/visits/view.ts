@@ -1,0 +1,105 @@
+import { eq, sql } from 'drizzle-orm';
+import { statement, type Db } from '../../db/database';
+import {
+  complaints,
+  doctors,
+  facilities,
+  invoices,
+  persons,
+  visits,
+  type InvoiceRow,
+  type PersonRow,
+  type VisitRow,
+} from '../../db/tables';
+import type { Doctor, Facility } from '@portal/contract';
+import type { PgSelect } from 'drizzle-orm/pg-core';
+import { found } from '../../platform/errors';
+import type { Tx } from '../../platform/transaction';
+import { lockPerson } from '../people/lock';
+
+/** A visit with all that is shown beside it. */
+export interface VisitView {
+  visit: VisitRow;
+  patient: Pick<PersonRow, 'firstName' | 'lastName' | 'birthDate' | 'sex'>;
+  doctor: Doctor & { active: boolean };
+  facility: Facility;
+  invoice: Pick<InvoiceRow, 'id' | 'status' | 'paidAt' | 'failedAt' | 'voidedAt' | 'refund'> | null;
+  complaintId: string | null;
+}
+
+export const doctorColumns = {
+  id: doctors.id,
+  name: doctors.name,
+  specialty: doctors.specialty,
+  specialtyCode: doctors.specialtyCode,
+  facilityId: doctors.facilityId,
+  active: doctors.active,
+};
+
+export const facilityColumns = {
+  id: facilities.id,
+  name: facilities.name,
+  city: facilities.city,
+  address: facilities.address,
+};
+
+export interface ViewStatement {
+  execute(values: Record<string, unknown>): Promise<VisitView[]>;
+}
+
+/** A prepared read of visits, which `narrow` gives its conditions and order. */
+export function viewStatement(
+  name: string,
+  narrow: (query: PgSelect) => unknown,
+): (db: Db) => ViewStatement {
+  return statement((db) => {
+    const query = db
+      .select({
+        visit: visits,
+        patient: {
+          firstName: persons.firstName,
+          lastName: persons.lastName,
+          birthDate: persons.birthDate,
+          sex: persons.sex,
+        },
+        doctor: doctorColumns,
+        facility: facilityColumns,
+        invoice: {
+          id: invoices.id,
+          status: invoices.status,
+          paidAt: invoices.paidAt,
+          failedAt: invoices.failedAt,
+          voidedAt: invoices.voidedAt,
+          refund: invoices.refund,
+        },
+        complaintId: complaints.id,
+      })
+      .from(visits)
+      .innerJoin(persons, eq(persons.id, visits.personId))
+      .innerJoin(doctors, eq(doctors.id, visits.doctorId))
+      .innerJoin(facilities, eq(facilities.id, visits.facilityId))
+      .leftJoin(invoices, eq(invoices.visitId, visits.id))
+      .leftJoin(complaints, eq(complaints.visitId, visits.id))
+      .$dynamic();
+    narrow(query);
+    return query.prepare(name);
+  });
+}
+
+const viewById = viewStatement('view_visit', (query) =>
+  query.where(eq(visits.id, sql.placeholder('visitId'))),
+);
+
+export async function readView(db: Db, visitId: string): Promise<VisitView> {
+  const [view] = await viewById(db).execute({ visitId });
+  return found(view);
+}
+
+/** Reads a visit again under its person's lock, which keeps it and its invoice as they are. */
+export async function lockView(
+  tx: Tx,
+  { id, personId }: Pick<VisitRow, 'id' | 'personId'>,
+): Promise<VisitView> {
+  await lockPerson(tx, personId, 'update');
+  return readView(tx.db, id);
+}
