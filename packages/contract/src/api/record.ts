@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { idParams, personQuery, PortalId } from '../model';
+import { Complaint } from './complaints';
 
 /** `YYYY`, `YYYY-MM` or `YYYY-MM-DD`, as precisely as the national record has it. */
 const RecordDate = z.string().nullable();
@@ -15,17 +16,7 @@ export const MedicalRecord = z.object({
   recentVisits: z.array(
     z.object({ date: RecordDate, title: z.string(), facility: z.string().nullable() }),
   ),
-  complaint: z
-    .object({
-      id: z.string(),
-      visitId: z.string(),
-      text: z.string(),
-      durationDays: z.int(),
-      severity: z.int(),
-      icdCodes: z.array(z.string()),
-      terms: z.array(z.object({ code: z.string(), name: z.string() })),
-    })
-    .nullable(),
+  complaint: Complaint.nullable(),
 });
 export type MedicalRecord = z.infer<typeof MedicalRecord>;
 

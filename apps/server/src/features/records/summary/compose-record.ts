@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import { statement } from '../../../db/database';
 import { complaints } from '../../../db/tables';
 import type { Context } from '../../../platform/context';
+import { presentComplaint } from '../complaints/complaint';
 
 const complaintOfVisit = statement((db) =>
   db
@@ -16,11 +17,9 @@ const complaintOfVisit = statement((db) =>
 export async function composeRecord(
   { db, ehealth }: Context,
   { personId, visitId }: { personId: string; visitId?: string },
-  _language: Language,
+  language: Language,
 ): Promise<MedicalRecord> {
   const summary = await ehealth.readRecordSummary(personId);
   const [complaint] = visitId ? await complaintOfVisit(db).execute({ visitId }) : [];
-  if (!complaint) return { ...summary, complaint: null };
-  const terms = complaint.icdCodes.map((code) => ({ code, name: code }));
-  return { ...summary, complaint: { ...complaint, terms } };
+  return { ...summary, complaint: complaint ? presentComplaint(complaint, language) : null };
 }
