@@ -30,6 +30,9 @@ export const users = pgTable(
     index('users_linked_by_last_use')
       .on(table.lastSeenAt)
       .where(sql`person_id is not null or doctor_id is not null`),
+    index('users_unlinked_by_last_use')
+      .on(table.lastSeenAt)
+      .where(sql`person_id is null and doctor_id is null`),
   ],
 );
 export type UserRow = typeof users.$inferSelect;

@@ -21,7 +21,7 @@ export const persons = pgTable('persons', {
   /** False once the national record is closed or gone. */
   active: boolean().notNull().default(true),
   refreshedAt: instant().notNull(),
-  /** While set, a refresh stores nothing. Only identifying as this person clears it. */
+  /** While set, the details are blank and a refresh stores nothing. */
   erasedAt: instant(),
 });
 export type PersonRow = typeof persons.$inferSelect;

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
 import { persons, type PersonRow } from '../../db/tables';
 import { found } from '../../platform/errors';
@@ -29,4 +29,14 @@ export async function lockPerson(
 ): Promise<PersonRow> {
   const rows = await locks(tx.db)[mode]?.execute({ personId });
   return found(rows?.[0]);
+}
+
+/** Locks several for update, in the order of their ids, since two people can act for each other. */
+export function lockPeople(tx: Tx, personIds: string[]): Promise<PersonRow[]> {
+  return tx.db
+    .select()
+    .from(persons)
+    .where(inArray(persons.id, personIds))
+    .orderBy(persons.id)
+    .for(strengths.update);
 }

@@ -4,7 +4,7 @@ import { persons, users } from '../../db/tables';
 import type { NationalPerson } from '../../gateways/ehealth';
 import type { Context } from '../../platform/context';
 import { found, Outage } from '../../platform/errors';
-import { saveCopy } from './save-copy';
+import { saveCopy, saveDetails } from './save-copy';
 
 /** How long a call that the copy can serve waits for a fresher one. */
 const PATIENCE_MS = 1.5 * SECOND_MS;
@@ -38,9 +38,13 @@ async function readAndSave({ db, ehealth, transact }: Context, personId: string)
   ]);
   const { copy, userId } = found(row);
   const person = { ...(recorded ?? { ...copy, active: false }), id: personId };
-  // Only someone with an account can act for others, so nobody else's relatives are copied.
-  const guardianId = userId && person.active && person.nationalId;
-  const associations = guardianId ? await ehealth.readAssociations(guardianId) : [];
+  if (!userId) {
+    // Only an account needs phones and relatives, so nobody else's are copied.
+    await saveDetails(db, copy, person, askedAt);
+    return person;
+  }
+  const { active, nationalId } = person;
+  const associations = active && nationalId ? await ehealth.readAssociations(nationalId) : [];
   await transact((tx) => saveCopy(tx, { person, associations, askedAt }, 'refresh'));
   return person;
 }

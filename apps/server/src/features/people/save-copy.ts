@@ -1,8 +1,10 @@
-import { eq, inArray } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Db } from '../../db/database';
 import { persons, type PersonRow } from '../../db/tables';
 import type { NationalAssociation, NationalPerson } from '../../gateways/ehealth';
 import type { Tx } from '../../platform/transaction';
 import { currentOf, replaceAssociations } from './associations';
+import { lockPeople } from './lock';
 
 /** What the national system said of a person. */
 export interface NationalReading {
@@ -32,8 +34,8 @@ async function saveRow(
 }
 
 /**
- * Stores a reading, unless a later one is stored. Only an identification brings back an erased
- * person's copy.
+ * Stores an account holder's reading, unless a later one is stored. An erased copy comes back only
+ * when an account needs it: the person identifies again, or a guardian acts for them.
  */
 export async function saveCopy(
   tx: Tx,
@@ -41,13 +43,7 @@ export async function saveCopy(
   cause: 'refresh' | 'identification',
 ): Promise<void> {
   const current = currentOf(person.id, associations);
-  // In the order of their ids, since two people can act for each other.
-  const held = await tx.db
-    .select()
-    .from(persons)
-    .where(inArray(persons.id, [person.id, ...current.map((other) => other.person.id)]))
-    .orderBy(persons.id)
-    .for('no key update');
+  const held = await lockPeople(tx, [person.id, ...current.map((other) => other.person.id)]);
   const before = held.find(({ id }) => id === person.id);
   if (cause === 'refresh' && before && (before.erasedAt || before.refreshedAt > askedAt)) return;
 
@@ -56,7 +52,7 @@ export async function saveCopy(
   await saveRow(tx, person.id, own, own);
   // Their phones and `refreshedAt` belong to their own refresh, which vouches for their account.
   for (const other of current.toSorted((a, b) => a.person.id.localeCompare(b.person.id))) {
-    const details = detailsOf(other.person);
+    const details = { ...detailsOf(other.person), erasedAt: null };
     await saveRow(tx, other.person.id, { ...details, phones: [], refreshedAt: askedAt }, details);
   }
   await replaceAssociations(tx, person.id, current);
@@ -64,6 +60,20 @@ export async function saveCopy(
   if (before && (!active || String(before.phones) !== String(phones))) {
     tx.enqueue('accounts.reviewLink', { personId: person.id }, { key: person.id });
   }
+}
+
+/** Stores the details of someone with no account, unless `copy` was changed or erased meanwhile. */
+export async function saveDetails(
+  db: Db,
+  copy: PersonRow,
+  person: NationalPerson,
+  askedAt: Date,
+): Promise<void> {
+  const unchanged = and(eq(persons.refreshedAt, copy.refreshedAt), isNull(persons.erasedAt));
+  await db
+    .update(persons)
+    .set({ ...detailsOf(person), refreshedAt: askedAt })
+    .where(and(eq(persons.id, copy.id), unchanged));
 }
 
 /** Blanks a person's details and forgets whom they act for. Their row must be locked. */

@@ -7,6 +7,7 @@ import { consentNotices } from './consent-notices';
 import { covid } from './covid';
 import { directory } from './directory';
 import { doctor } from './doctor';
+import { erasure } from './erasure';
 import { errors } from './errors';
 import { home } from './home';
 import { inbox } from './inbox';
@@ -30,6 +31,7 @@ export const hy = {
   covid,
   directory,
   doctor,
+  erasure,
   errors,
   home,
   inbox,

@@ -1,0 +1,15 @@
+import { eq } from 'drizzle-orm';
+import { associations } from '../../db/tables';
+import type { Tx } from '../../platform/transaction';
+import { lockPeople } from '../people/lock';
+
+/** Locks a person and everyone they act for, and gives their ids. A doctor's account has nobody. */
+export async function lockHousehold(tx: Tx, personId: string | null): Promise<string[]> {
+  if (!personId) return [];
+  const actedFor = await tx.db
+    .select({ id: associations.personId })
+    .from(associations)
+    .where(eq(associations.guardianPersonId, personId));
+  const locked = await lockPeople(tx, [personId, ...actedFor.map(({ id }) => id)]);
+  return locked.map(({ id }) => id);
+}

@@ -1,0 +1,45 @@
+export const erasure = {
+  title: 'Delete my data',
+  lead: 'Your data in this app will be erased on <b>{{erasesAt, date}}</b>. Until then you can sign in and withdraw the request.',
+  atOnce: {
+    title: 'Right away',
+    signedOut: 'You are signed out on every device.',
+    notifications: 'Notifications and reminders stop.',
+    consultations:
+      'Online consultations are cancelled and refunded, unless another account can take the doctor’s call.',
+  },
+  erased: {
+    title: 'Erased after 14 days',
+    account: 'Your account, phone number and the app’s copy of your personal details',
+    cards: 'Your saved cards, also at the bank',
+    inbox: 'Your notifications and the complaints you described',
+  },
+  kept: {
+    title: 'Stays in the national record',
+    records: 'Medical records, visits and payments. Refunds still reach your card.',
+    consents: 'Consents and the list of who looked. Access that you revoked stays revoked.',
+  },
+  visits: {
+    title: 'Future visits',
+    hint: 'Visits at a clinic stay booked. Cancel any that will not be needed.',
+    of: 'Visits of {{name}}',
+    none: 'No future visits.',
+    cancel: 'Cancel',
+    cancelLabel: 'Cancel the visit with {{doctor}}, {{when}}',
+    tooLate: 'Too close to its start to cancel',
+  },
+  request: 'Request data deletion',
+  confirm: {
+    title: 'Delete your data?',
+    message: 'You will be signed out now, and your data will be erased on {{erasesAt, date}}.',
+    delete: 'Delete my data',
+    keep: 'Keep my account',
+  },
+  pending: {
+    title: 'Your data will be erased',
+    message:
+      'You asked for this on {{requestedAt, date}}. It happens on {{erasesAt, date}}. To use the app again, withdraw the request. Cancelled consultations stay cancelled.',
+    withdraw: 'Withdraw the request',
+    signOut: 'Sign out',
+  },
+};
