@@ -9,7 +9,7 @@ export async function everyRow({ demo }: { demo: Demo }) {
   );
   const { rows } = await pool.query<{ line: string }>(
     tables
-      .map(({ name }) => `select '${name} ' || to_jsonb(t) as line from ${name} t`)
+      .map(({ name }) => `select '${name} ' || to_jsonb(t)::text as line from ${name} t`)
       .join(' union all '),
   );
   const lines = rows.map(({ line }) => line);

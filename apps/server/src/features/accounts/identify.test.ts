@@ -48,7 +48,10 @@ describe('matching', () => {
       await claim(user, { nationalId: '0000000001', birthDate: user.birthDate }),
       await claim(await world.signIn(newPhone()), user),
     ];
-    const body = { code: 'identity_mismatch', message: 'Details do not match the national record.' };
+    const body = {
+      code: 'identity_mismatch',
+      message: 'Details do not match the national record.',
+    };
     for (const answer of answers) expect([answer.status, answer.body]).toEqual([422, body]);
   });
 
@@ -68,7 +71,9 @@ describe('matching', () => {
     const minor = await unidentified({ birthDate: addToDay(birthDate, 2, 'day') });
     expect((await claim(adult, adult)).status).toBe(200);
     expect((await claim(minor, minor)).body.code).toBe('under_age');
-    expect((await claim(await world.signIn(newPhone()), minor)).body.code).toBe('identity_mismatch');
+    expect((await claim(await world.signIn(newPhone()), minor)).body.code).toBe(
+      'identity_mismatch',
+    );
   });
 });
 
@@ -224,7 +229,10 @@ describe('doctors', () => {
     const patient = await world.national.addPatient({ birthDate: work.birthDate });
     const [record] = await world.national.search(`Patient?_id=${patient.personId}`);
     const system = world.demo.portal.context.settings.ehealth.nationalIdSystem;
-    await world.national.put({ ...record, identifier: [{ system, value: work.nationalId }] } as never);
+    await world.national.put({
+      ...record,
+      identifier: [{ system, value: work.nationalId }],
+    } as never);
 
     const [atWork, atHome] = [await world.signIn(work.phone), await world.signIn(patient.phone)];
     expect((await fail(atWork, work)).status).toBe(422);

@@ -16,7 +16,8 @@ const ask = (phone: string, headers?: Record<string, string>) =>
   world.anonymous.send(api.sendCode, { body: { phone }, headers });
 const verify = (phone: string, code = lastCode(world.sms, phone)) =>
   world.anonymous.send(api.verifyCode, { body: { phone, code } });
-const wrongCode = (phone: string) => (lastCode(world.sms, phone) === '000000' ? '1' : '0').repeat(6);
+const wrongCode = (phone: string) =>
+  (lastCode(world.sms, phone) === '000000' ? '1' : '0').repeat(6);
 const refresh = (refreshToken?: string) =>
   world.anonymous.send(api.refresh, { body: { refreshToken } });
 const statusWith = async (accessToken?: string) =>
@@ -149,7 +150,12 @@ describe('tokens', () => {
     const phone = newPhone();
     await ask(phone);
     const stored = await everyRow(world);
-    for (const secret of [accessToken, refreshToken, successor, `"${lastCode(world.sms, phone)}"`]) {
+    for (const secret of [
+      accessToken,
+      refreshToken,
+      successor,
+      `"${lastCode(world.sms, phone)}"`,
+    ]) {
       expect(stored).not.toContain(secret);
     }
     expect(await statusWith(refreshToken)).toBe(401);
@@ -212,7 +218,9 @@ describe('tokens', () => {
     const clients = await times(8, () => world.signIn(newPhone()));
     const strangers = times(3, () => statusWith('unknown'));
     const answers = await Promise.all([...clients, ...clients].map((one) => one.call(api.getMe)));
-    expect(answers.map(({ id }) => id)).toEqual([...clients, ...clients].map(({ user }) => user.id));
+    expect(answers.map(({ id }) => id)).toEqual(
+      [...clients, ...clients].map(({ user }) => user.id),
+    );
     expect(await strangers).toEqual([401, 401, 401]);
   });
 

@@ -45,7 +45,8 @@ export function erase(context: Context, { userId, personId }: Erasure): Promise<
   return context.transact(async (tx) => {
     const household = await lockHousehold(tx, personId);
     const [user] = await tx.db.select().from(users).where(eq(users.id, userId)).for('update');
-    if (!user?.deletionRequestedAt || erasureDeadline(user.deletionRequestedAt) > new Date()) return;
+    if (!user?.deletionRequestedAt || erasureDeadline(user.deletionRequestedAt) > new Date())
+      return;
 
     await deleteAccount(tx, userId);
     if (!personId || (await hasAccount(tx, personId))) return;

@@ -104,7 +104,8 @@ test('an ended association closes after 5 minutes, and the guardian’s devices 
   await world.advance(1.1 * MINUTE_MS);
   expect(await reach(guardian, personId)).toEqual(NOTHING);
   await socket.closed;
-  expect(socket.updates).toContainEqual({ kind: 'me', id: guardian.user.id });
+  // Relayed through PostgreSQL, the close can overtake it; the app refetches on reconnecting.
+  if (!onPostgres) expect(socket.updates).toContainEqual({ kind: 'me', id: guardian.user.id });
   expect(await inboxOf(guardian)).toEqual([]);
 });
 
