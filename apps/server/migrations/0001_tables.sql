@@ -301,6 +301,7 @@ CREATE INDEX "refresh_tokens_expires_at_index" ON "refresh_tokens" USING btree (
 CREATE INDEX "sign_in_codes_phone_hash_sent_at_index" ON "sign_in_codes" USING btree ("phone_hash","sent_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_sent_at_index" ON "sign_in_codes" USING btree ("sent_at");--> statement-breakpoint
 CREATE INDEX "users_linked_by_last_use" ON "users" USING btree ("last_seen_at") WHERE person_id is not null or doctor_id is not null;--> statement-breakpoint
+CREATE INDEX "users_unlinked_by_last_use" ON "users" USING btree ("last_seen_at") WHERE person_id is null and doctor_id is null;--> statement-breakpoint
 CREATE INDEX "bank_orders_invoice_id_index" ON "bank_orders" USING btree ("invoice_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "bank_orders_one_payment" ON "bank_orders" USING btree ("invoice_id") WHERE charge_kind = 'payment';--> statement-breakpoint
 CREATE UNIQUE INDEX "bank_orders_one_open_attempt" ON "bank_orders" USING btree ("invoice_id","user_id") WHERE state in ('starting', 'charging', 'on_page', 'undecided');--> statement-breakpoint
