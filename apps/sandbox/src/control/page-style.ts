@@ -5,13 +5,14 @@ h1, h2, h3, strong, .now { color: #111827; }
 h1 { font-size: 30px; }
 h2 { font-size: 19px; }
 h3 { font-size: 15px; }
+a { color: #2563EB; }
 ul { padding: 0; list-style: none; }
 ol { padding-left: 62px; }
 .top { max-width: 720px; margin-bottom: 24px; }
 .faint { color: #6B7280; font-size: 14px; }
 .now { font-size: 20px; font-weight: 600; }
 
-main { display: grid; grid-template-columns: minmax(0, 1fr) 400px; gap: 24px; align-items: start; }
+main { display: grid; grid-template-columns: minmax(0, 1fr) 440px; gap: 24px; align-items: start; }
 .column, .card { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; }
 .card { padding: 16px; border: 1px solid #E5E7EB; border-radius: 16px; background: white; }
 .card + h2 { margin-top: 16px; }
@@ -41,6 +42,9 @@ button[aria-disabled] { opacity: 0.5; cursor: progress; }
 #trouble:not(:empty) { padding: 14px 16px; border: 1px solid #FECACA; border-radius: 12px; background: #FEF2F2; color: #B91C1C; font-weight: 600; }
 #status { position: fixed; clip-path: inset(50%); }
 
+@media (min-width: 861px) {
+  .side { position: sticky; top: 12px; max-height: calc(100vh - 24px); overflow-y: auto; }
+}
 @media (max-width: 860px) {
   main { grid-template-columns: minmax(0, 1fr); }
   ol { padding-left: 20px; }

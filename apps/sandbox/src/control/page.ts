@@ -55,7 +55,7 @@ function cast({ patients, doctors, children }: CheckSetUp): string {
     ...children.map(({ name }) => html`<li class="person">The child is ${name}.</li>`),
   ];
   return html`<ul class="people ready">
-    $${rows}
+    ${rows}
   </ul>`;
 }
 
@@ -69,7 +69,7 @@ function checkCard({ title, steps }: Check, n: string, setUp?: CheckSetUp): stri
       $${button(action)}
     </header>
     <ol>
-      $${steps.map((step) => html`<li>${step}</li>`)}
+      ${steps.map((step) => html`<li>${step}</li>`)}
     </ol>
     $${setUp ? cast(setUp) : ''}
   </article>`;
@@ -86,12 +86,12 @@ function demoPeople({ standIns, patientOrigin, doctorOrigin }: Demo): string {
   });
   return html`<div class="card">
     <ul class="people" id="demo-people" data-live>
-      $${patientRows} $${first}
+      ${patientRows} $${first}
     </ul>
     <details>
       <summary>${String(others.length)} more doctors</summary>
       <ul class="people">
-        $${others}
+        ${others}
       </ul>
     </details>
   </div>`;
@@ -107,7 +107,7 @@ function inbox(messages: Sms[]): string {
       </li>`,
   );
   return html`<ul class="messages">
-    $${rows}
+    ${rows}
   </ul>`;
 }
 
@@ -117,7 +117,7 @@ function clock(): string {
   );
   return html`<p class="now">${formatDate(new Date(), 'weekdayDateTime', 'en')}</p>
     <p class="faint">Yerevan time. It moves forward only, and runs what falls due on the way.</p>
-    <div class="choices">$${jumps}</div>`;
+    <div class="choices">${jumps}</div>`;
 }
 
 function faultSwitches(faults: Faults): string {
@@ -141,11 +141,11 @@ function faultSwitches(faults: Faults): string {
       }),
     );
     return html`<h3>${name}</h3>
-      <div class="choices">$${choices}</div>`;
+      <div class="choices">${choices}</div>`;
   });
   return html`<div class="choices">$${airplane}</div>
     <p class="faint">${grounded ? 'On: the app cannot' : 'Off: the app can'} reach the portal.</p>
-    $${groups}`;
+    ${groups}`;
 }
 
 function panel(id: string, title: string, content: string): string {
@@ -179,12 +179,15 @@ export function renderPage(demo: Demo, setUps: Map<number, CheckSetUp>): string 
         <main>
           <div class="column">
             <h2>Acceptance checks</h2>
-            <p class="faint">Set up makes fresh people in the check’s starting state.</p>
-            $${cards}
-            <h2>Demo people</h2>
+            <p class="faint">
+              Set up makes fresh people in the check’s starting state. To look around freely, sign
+              in as one of the <a href="#people">demo people</a>.
+            </p>
+            ${cards}
+            <h2 id="people">Demo people</h2>
             $${demoPeople(demo)}
           </div>
-          <div class="column">
+          <div class="column side">
             $${panel('sms', 'SMS inbox', inbox(demo.standIns.sms.inbox()))}
             $${panel('clock', 'Clock', clock())}
             $${panel('faults', 'Faults', faultSwitches(demo.standIns.faults))}
