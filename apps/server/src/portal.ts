@@ -65,14 +65,15 @@ export async function createPortal(options: PortalOptions): Promise<Portal> {
     certificate,
     onJobsAdded = () => undefined,
   } = options;
-  const app = await createHttpServer(settings, log, certificate);
+  const db = dbOn(database.pool);
+  const app = await createHttpServer(settings, db, log, certificate);
 
   const live = attachLive(app, database, async (token) => {
     const caller = await authenticate(context, token);
     return caller && { rooms: await roomsOf(context, caller), until: caller.tokenExpiresAt };
   });
   const context: Context = {
-    db: dbOn(database.pool),
+    db,
     transact: createTransact(database.pool, live, onJobsAdded),
     ehealth: createEhealthGateway(settings.ehealth, log),
     bank: createBankGateway(settings.bank),

@@ -10,7 +10,9 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import { randomUUID } from 'node:crypto';
+import type { Db } from '../db/database';
 import { sendError } from './error-reply';
+import { requestCounter } from './request-counter';
 import type { Settings } from './settings';
 
 const MAX_BODY_BYTES = 32 * 1024;
@@ -24,6 +26,7 @@ export interface Certificate {
 /** A server with the portal's limits, headers, error replies and logging, and no routes yet. */
 export async function createHttpServer(
   settings: Settings,
+  db: Db,
   log: FastifyBaseLogger,
   certificate?: Certificate,
 ): Promise<FastifyInstance> {
@@ -50,6 +53,10 @@ export async function createHttpServer(
     (request, text, done) => (text === '' ? done(null, undefined) : parseJson(request, text, done)),
   );
 
+  app.addHook('onRequest', (request, reply, done) => {
+    void reply.header('x-request-id', request.id);
+    done();
+  });
   // The route's pattern is logged, never the address, which holds ids and search text.
   app.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions } = request;
@@ -62,6 +69,7 @@ export async function createHttpServer(
   await app.register(rateLimit, {
     max: settings.limits.requestsPerAddressPerMinute,
     timeWindow: MINUTE_MS,
+    store: requestCounter(db, settings),
   });
   await app.register(helmet, {
     hsts: settings.secure,

@@ -1,7 +1,14 @@
-import { boolean, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, integer, pgTable, text } from 'drizzle-orm/pg-core';
 
 /** One row, which says whether the database holds a demo or real people. */
 export const databasePurpose = pgTable('database_purpose', {
   only: boolean().primaryKey().default(true),
   purpose: text().$type<'demo' | 'production'>().notNull(),
+});
+
+/** Requests in one minute from a busy address, under its keyed hash. */
+export const requestCounts = pgTable('request_counts', {
+  key: text().primaryKey(),
+  minute: integer().notNull(),
+  count: integer().notNull(),
 });
