@@ -250,6 +250,12 @@ CREATE TABLE "database_purpose" (
 	"purpose" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "request_counts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"minute" integer NOT NULL,
+	"count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "visits" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"person_id" text NOT NULL,
