@@ -175,6 +175,14 @@ export const visitsApi = {
     params: idParams,
     reply: VisitDetail,
   }),
+  readCalendarFile: endpoint({
+    method: 'GET',
+    path: '/visits/:id/calendar',
+    audience: 'patient',
+    summary: 'A visit as the text of an iCalendar file',
+    params: idParams,
+    reply: z.object({ fileName: z.string(), text: z.string() }),
+  }),
   cancelVisit: endpoint({
     method: 'POST',
     path: '/visits/:id/cancel',

@@ -2,6 +2,7 @@ import { api } from '@portal/contract';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/route';
 import { bookVisit } from './book';
+import { readCalendarFile } from './calendar-file';
 import { readCallNumber } from './call-number';
 import { cancelOnRequest } from './cancel';
 import { concludeVisit } from './conclude';
@@ -20,6 +21,7 @@ export const visitsFeature: Feature = {
     route(api.bookVisit, bookVisit),
     route(api.listVisits, listVisits),
     route(api.readVisit, (context, { caller, params }) => readVisit(context, caller, params.id)),
+    route(api.readCalendarFile, readCalendarFile),
     route(api.moveVisit, moveVisit),
     route(api.cancelVisit, (context, { caller, params }) =>
       cancelOnRequest(context, caller, params.id),

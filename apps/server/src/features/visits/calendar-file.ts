@@ -1,0 +1,34 @@
+import { dayOf, fullName, type api, type ReplyOf } from '@portal/contract';
+import ical from 'ical-generator';
+import type { Context } from '../../platform/context';
+import { Refusal } from '../../platform/errors';
+import { translatorFor } from '../../platform/language';
+import type { Call } from '../../platform/route';
+import { openVisit } from './viewer';
+
+/** Calendars show on lock screens and get shared, so the event names no specialty or test. */
+export async function readCalendarFile(
+  context: Context,
+  { caller, params, language }: Call<typeof api.readCalendarFile>,
+): Promise<ReplyOf<typeof api.readCalendarFile>> {
+  const { visit, doctor, facility, patient } = (await openVisit(context, caller, params.id)).view;
+  if (visit.status !== 'booked') throw new Refusal('visit_closed');
+  const t = translatorFor(language);
+  const calendar = ical({ prodId: '//national-patient-health//visits//EN' });
+  calendar.createEvent({
+    // The same id with a higher sequence replaces the event of a visit that has been moved.
+    id: visit.id,
+    sequence: Math.ceil(
+      (Number(visit.movedAt ?? visit.createdAt) - Number(visit.createdAt)) / 1000,
+    ),
+    start: visit.start,
+    end: visit.end,
+    summary: t('visits.calendar.title', { doctor: doctor.name }),
+    description: t('visits.calendar.patient', { name: fullName(patient) }),
+    location:
+      visit.serviceType === 'consultation'
+        ? t('visits.calendar.byPhone')
+        : [facility.name, facility.address, facility.city].filter(Boolean).join(', '),
+  });
+  return { fileName: `visit-${dayOf(visit.start)}.ics`, text: calendar.toString() };
+}
