@@ -7,6 +7,8 @@ import { createMetricsServer } from './platform/metrics';
 import { explainListenFailure } from './platform/startup-problem';
 import { createPortal, features } from './portal';
 
+const IDLE_CHECK_MS = 100;
+
 /** The production server: the API, the web app, the jobs and the metrics, on PostgreSQL. */
 export async function serve(
   environment: Environment,
@@ -32,6 +34,8 @@ export async function serve(
   return {
     async stop() {
       log.info('stopping');
+      // A kept-alive connection would otherwise stay open long after its last reply.
+      setInterval(() => portal.app.server.closeIdleConnections(), IDLE_CHECK_MS).unref();
       await Promise.all([portal.app.close(), jobs.stop()]);
       await metrics.close();
       await database.close();

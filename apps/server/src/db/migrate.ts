@@ -27,6 +27,9 @@ export async function migrate({ pool, embedded }: Database): Promise<void> {
   try {
     await lockHolder?.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await runMigrations({ pgPool: pool, logger: new Logger(() => () => undefined) });
+    // Lets each server look for abandoned jobs without reading all that are waiting.
+    await pool.query(`create index if not exists jobs_locked
+      on graphile_worker._private_jobs (locked_at) where locked_at is not null`);
     await applyMigrations(dbOn(pool), { migrationsFolder });
   } finally {
     // Closing the connection frees the lock, whatever state the connection is in.

@@ -38,3 +38,21 @@ export async function addJobs(client: pg.Pool | pg.PoolClient, jobs: QueuedJob[]
     values: [JSON.stringify([...distinct.values()])],
   });
 }
+
+/**
+ * Frees jobs and queues locked before `moment`, and drops such jobs as have since been replaced.
+ * The library can only free all of a server's jobs at once, also those that it is still running.
+ */
+export async function freeJobs(pool: pg.Pool, moment: Date): Promise<void> {
+  await pool.query(
+    `with queues as (
+       update graphile_worker._private_job_queues set locked_at = null, locked_by = null
+       where locked_at <= $1
+     ), replaced as (
+       delete from graphile_worker._private_jobs where locked_at <= $1 and attempts >= max_attempts
+     )
+     update graphile_worker._private_jobs set locked_at = null, locked_by = null, attempts = 0
+     where locked_at <= $1 and attempts < max_attempts`,
+    [moment],
+  );
+}

@@ -1,17 +1,18 @@
 import { after, MINUTE_MS, SECOND_MS } from '@portal/contract';
-import { Logger, run, runOnce, type RunnerOptions, type Task } from 'graphile-worker';
+import { Logger, run, runOnce, type Runner, type RunnerOptions, type Task } from 'graphile-worker';
 import type pg from 'pg';
 import type { Context } from './context';
 import { Outage } from './errors';
 import type { Feature } from './feature';
-import { addJobs, queuedJob } from './job-queue';
+import { addJobs, freeJobs, queuedJob } from './job-queue';
 import type { RecurringJob } from './jobs';
 
-const CONCURRENCY = 8;
-const POLL_MS = 500;
+const CONCURRENCY = 16;
+const POLL_MS = SECOND_MS;
+const UPKEEP_MS = 5 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
 /** Longer than any one job takes; the library alone would wait four hours for a killed worker. */
-const ABANDONED_AFTER_MS = 2 * MINUTE_MS;
+const ABANDONED_AFTER_MS = 90 * SECOND_MS;
 
 interface Retry {
   failures?: number;
@@ -26,7 +27,7 @@ export interface Worker {
   runRecurring(): Promise<void>;
   /** Makes sure that each recurring job is waiting for its next turn. */
   scheduleRecurring(): Promise<void>;
-  /** Frees the jobs of workers that have held one since before `moment`. */
+  /** Frees the jobs that have been held since before `moment`. */
   freeAbandoned(moment: Date): Promise<void>;
 }
 
@@ -94,20 +95,36 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
     ]),
   };
 
+  // Unbatched, a failure to mark a job done is an unhandled rejection, which ends the process.
+  const batched = { useNodeTime: true, completeJobBatchDelay: 0, failJobBatchDelay: 0 };
+
   const worker: Worker = {
     async runForever() {
       await schedule(recurring, () => new Date());
-      const runner = await run(options);
-      const upkeep = setInterval(() => {
-        Promise.all([
-          worker.scheduleRecurring(),
-          worker.freeAbandoned(after(Date.now(), -ABANDONED_AFTER_MS)),
-        ]).catch((err: unknown) => context.log.warn({ err }, 'job upkeep failed'));
-      }, 10 * SECOND_MS);
+      let runner: Runner | null = null;
+      // The library stops for good when it loses the database at the wrong moment.
+      async function keepUp(): Promise<void> {
+        if (!runner) {
+          runner = await run({ ...options, preset: { worker: batched } });
+          const forget = (): void => void (runner = null);
+          runner.promise.then(forget, forget);
+        }
+        await worker.scheduleRecurring();
+        await worker.freeAbandoned(after(Date.now(), -ABANDONED_AFTER_MS));
+      }
+
+      let upkeep = keepUp();
+      await upkeep;
+      const timer = setInterval(() => {
+        upkeep = upkeep
+          .then(keepUp)
+          .catch((err: unknown) => context.log.warn({ err }, 'job upkeep failed'));
+      }, UPKEEP_MS);
       return {
-        stop() {
-          clearInterval(upkeep);
-          return runner.stop();
+        async stop() {
+          clearInterval(timer);
+          await upkeep;
+          await runner?.stop();
         },
       };
     },
@@ -116,13 +133,7 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
       for (const job of recurring) await runLogged(job);
     },
     scheduleRecurring: () => schedule(recurring, nextTurn),
-    async freeAbandoned(moment) {
-      await pool.query(
-        `select graphile_worker.force_unlock_workers(array(
-          select distinct locked_by from graphile_worker.jobs where locked_at <= $1))`,
-        [moment],
-      );
-    },
+    freeAbandoned: (moment) => freeJobs(pool, moment),
   };
   return worker;
 }
