@@ -9,6 +9,7 @@ import { directory } from './directory';
 import { doctor } from './doctor';
 import { erasure } from './erasure';
 import { errors } from './errors';
+import { frame } from './frame';
 import { home } from './home';
 import { inbox } from './inbox';
 import { input } from './input';
@@ -33,6 +34,7 @@ export const ru = {
   doctor,
   erasure,
   errors,
+  frame,
   home,
   inbox,
   input,

@@ -1,0 +1,1 @@
+export { Launch as default } from '@/components/frame/Launch';

@@ -1,0 +1,18 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { stackOptions } from '@/components/frame/navigation';
+import { PatientScreen } from '@/components/frame/PatientScreen';
+
+/** A screen opened by a link has the tabs to go back to. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function PatientLayout(): ReactElement {
+  return (
+    <Stack
+      screenOptions={stackOptions}
+      screenLayout={({ route, children }) =>
+        route.name === '(tabs)' ? children : <PatientScreen>{children}</PatientScreen>
+      }
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { ToFirstScreen as default } from '@/components/frame/AreaGuard';

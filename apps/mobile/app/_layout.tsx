@@ -1,0 +1,50 @@
+import '@/global.css';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { AreaGuard } from '@/components/frame/AreaGuard';
+import { KeepFresh } from '@/components/frame/KeepFresh';
+import { stackOptions } from '@/components/frame/navigation';
+import { OfflineBanner } from '@/components/frame/OfflineBanner';
+import { ProfileProvider } from '@/context/profile';
+import { SessionProvider } from '@/context/session';
+import { loadPreferences } from '@/lib/preferences';
+import { openStore } from '@/store';
+
+export default function RootLayout(): ReactElement | null {
+  const [store] = useState(openStore);
+  const [hasPreferences, setHasPreferences] = useState(false);
+  useEffect(() => void loadPreferences().then(() => setHasPreferences(true)), []);
+  if (!hasPreferences) return null;
+
+  return (
+    <Provider store={store}>
+      <SessionProvider>
+        <ProfileProvider>
+          <KeepFresh />
+          <StatusBar style="dark" />
+          <GestureHandlerRootView>
+            <View className="flex-1 bg-line">
+              <View className="w-full max-w-[480px] flex-1 self-center overflow-hidden bg-page">
+                <OfflineBanner />
+                {/* Measured below the banner, which takes the status bar's inset when it shows. */}
+                <SafeAreaProvider>
+                  <Stack
+                    screenOptions={{ ...stackOptions, animation: 'none' }}
+                    screenLayout={({ route, children }) => (
+                      <AreaGuard area={route.name}>{children}</AreaGuard>
+                    )}
+                  />
+                </SafeAreaProvider>
+              </View>
+            </View>
+          </GestureHandlerRootView>
+        </ProfileProvider>
+      </SessionProvider>
+    </Provider>
+  );
+}

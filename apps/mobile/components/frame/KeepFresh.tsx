@@ -1,0 +1,57 @@
+import { SECOND_MS } from '@portal/contract';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useSession } from '@/context/session';
+import { useOnline, online } from '@/lib/connection';
+import { listenLive, useLiveConnected } from '@/lib/live';
+import { allTags, liveTags, refetchTags } from '@/store/api';
+import { useAppDispatch } from '@/store/hooks';
+
+const POLL_MS = 10 * SECOND_MS;
+
+/** Refetches what is on screen after a live update, a reconnection or a return to the app. */
+export function KeepFresh(): null {
+  const dispatch = useAppDispatch();
+  const session = useSession();
+  const isOnline = useOnline();
+  const isLive = useLiveConnected();
+  const [inForeground, setInForeground] = useState(AppState.currentState !== 'background');
+
+  // A socket's rooms are fixed when it connects, so a change of people needs a new one.
+  const audience =
+    'me' in session &&
+    [
+      session.me.id,
+      session.me.personId,
+      ...session.me.associations.map((it) => it.person.id),
+    ].join();
+
+  useEffect(() => {
+    if (!audience || !isOnline) return;
+    return listenLive({
+      onUpdate: ({ kind }) => dispatch(refetchTags([kind])),
+      onConnect: () => dispatch(refetchTags(liveTags)),
+    });
+  }, [audience, isOnline, dispatch]);
+
+  useEffect(() => {
+    if (!audience || !isOnline || isLive || !inForeground) return;
+    const timer = setInterval(() => dispatch(refetchTags(liveTags)), POLL_MS);
+    return () => clearInterval(timer);
+  }, [audience, isOnline, isLive, inForeground, dispatch]);
+
+  useEffect(() => {
+    const refetchAll = (): void => void (online.get() && dispatch(refetchTags(allTags)));
+    const unsubscribe = online.subscribe(refetchAll);
+    const appState = AppState.addEventListener('change', (state) => {
+      setInForeground(state !== 'background');
+      if (state === 'active') refetchAll();
+    });
+    return () => {
+      unsubscribe();
+      appState.remove();
+    };
+  }, [dispatch]);
+
+  return null;
+}

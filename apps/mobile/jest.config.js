@@ -1,0 +1,27 @@
+/** Packages that are published untranspiled. */
+const SOURCE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'nativewind',
+  '@gorhom',
+  '@shopify/flash-list',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    setupFiles: ['<rootDir>/testing/native-modules.tsx'],
+    moduleNameMapper: { '\\.css$': '<rootDir>/testing/no-styles.ts', '^@/(.*)$': '<rootDir>/$1' },
+    transformIgnorePatterns: [`/node_modules/(?!(${SOURCE_PACKAGES.join('|')}))`],
+  })),
+};

@@ -1,0 +1,53 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
+import { eraseSecret, readSecret, writeSecret } from './secrets';
+
+export interface CacheStorage {
+  getItem(name: string): Promise<string | null>;
+  setItem(name: string, text: string): Promise<void>;
+  removeItem(name: string): Promise<void>;
+}
+
+let lastTask: Promise<unknown> = Promise.resolve();
+
+/** Tasks run in order, so that a slow write cannot land after the wipe that followed it. */
+function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
+  const result = lastTask.then(task);
+  lastTask = result.catch(() => undefined);
+  return result;
+}
+
+async function readKey(): Promise<AESEncryptionKey | null> {
+  const encoded = await readSecret('cache-key');
+  return encoded ? AESEncryptionKey.import(encoded, 'base64') : null;
+}
+
+async function createKey(): Promise<AESEncryptionKey> {
+  const key = await AESEncryptionKey.generate();
+  await writeSecret('cache-key', await key.encoded('base64'));
+  return key;
+}
+
+async function read(name: string): Promise<string | null> {
+  const [sealed, key] = await Promise.all([AsyncStorage.getItem(name), readKey()]);
+  if (!sealed || !key) return null;
+  return new TextDecoder().decode(await aesDecryptAsync(AESSealedData.fromCombined(sealed), key));
+}
+
+async function write(name: string, text: string): Promise<void> {
+  const key = (await readKey()) ?? (await createKey());
+  const sealed = await aesEncryptAsync(new TextEncoder().encode(text), key);
+  await AsyncStorage.setItem(name, await sealed.combined('base64'));
+}
+
+/** Without the key, whatever the file system still holds of the cache is unreadable. */
+async function erase(name: string): Promise<void> {
+  await Promise.all([eraseSecret('cache-key'), AsyncStorage.removeItem(name)]);
+}
+
+/** AsyncStorage under AES-256-GCM. A cache that cannot be decrypted reads as empty. */
+export const cacheStorage: CacheStorage = {
+  getItem: (name) => inTurn(() => read(name)).catch(() => null),
+  setItem: (name, text) => inTurn(() => write(name, text)),
+  removeItem: (name) => inTurn(() => erase(name)),
+};

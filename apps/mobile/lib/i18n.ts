@@ -1,0 +1,16 @@
+// Hermes has no Intl.PluralRules, and i18next looks for it as it starts.
+import 'intl-pluralrules';
+import { createTranslator, pickLanguage, type Language } from '@portal/contract';
+import { getLocales } from 'expo-localization';
+import { setI18n, useTranslation } from 'react-i18next';
+
+export function phoneLanguage(): Language {
+  return pickLanguage(getLocales().map((locale) => locale.languageCode));
+}
+
+export const i18n = createTranslator(phoneLanguage());
+setI18n(i18n);
+
+export function useLanguage(): Language {
+  return pickLanguage([useTranslation().i18n.language]);
+}

@@ -1,0 +1,33 @@
+import { Language } from '@portal/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { i18n, phoneLanguage } from './i18n';
+import { createSignal } from './signal';
+
+// These belong to the device, say nothing about a person, and outlive a sign-out.
+const LANGUAGE_KEY = 'language';
+const INTRO_KEY = 'intro-seen';
+
+export const introSeen = createSignal(false);
+
+/** A preference that cannot be stored still holds until the app closes. */
+function remember(key: string, value: string): void {
+  AsyncStorage.setItem(key, value).catch(() => undefined);
+}
+
+export async function loadPreferences(): Promise<void> {
+  const [language, intro] = await Promise.all(
+    [LANGUAGE_KEY, INTRO_KEY].map((key) => AsyncStorage.getItem(key).catch(() => null)),
+  );
+  introSeen.set(Boolean(intro));
+  await i18n.changeLanguage(Language.safeParse(language).data ?? phoneLanguage());
+}
+
+export function chooseLanguage(language: Language): void {
+  void i18n.changeLanguage(language);
+  remember(LANGUAGE_KEY, language);
+}
+
+export function markIntroSeen(): void {
+  introSeen.set(true);
+  remember(INTRO_KEY, 'yes');
+}

@@ -1,0 +1,31 @@
+import type { Me } from '@portal/contract';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { meApi } from './me';
+
+interface AccountState {
+  /** The last answer to `GET /me`. It is stored, so that the app opens without waiting for one. */
+  me: Me | null;
+  /** The associated person whose profile is open; null for the account's own. */
+  openPersonId: string | null;
+}
+
+const initialState: AccountState = { me: null, openPersonId: null };
+
+export const account = createSlice({
+  name: 'account',
+  initialState,
+  reducers: {
+    profileOpened(state, { payload }: PayloadAction<string>) {
+      state.openPersonId = payload;
+    },
+    forgotten: () => initialState,
+  },
+  extraReducers: (builder) =>
+    builder.addMatcher(meApi.endpoints.me.matchFulfilled, (state, { payload }) => {
+      state.me = payload;
+      const isAssociated = payload.associations.some(
+        ({ person }) => person.id === state.openPersonId,
+      );
+      if (!isAssociated) state.openPersonId = null;
+    }),
+});

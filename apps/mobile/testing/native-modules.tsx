@@ -1,0 +1,24 @@
+// Stand-ins for what only a phone has. Everything above them is the app's real code.
+import 'react-native-gesture-handler/jestSetup';
+
+process.env.EXPO_PUBLIC_API_URL = 'https://portal.invalid';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+jest.mock('expo-secure-store', () => require('./secure-store'));
+jest.mock('expo-crypto', () => require('./crypto'));
+jest.mock('socket.io-client', () => require('./live'));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));

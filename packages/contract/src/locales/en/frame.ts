@@ -1,0 +1,13 @@
+export const frame = {
+  appName: 'Patient Health',
+  offline: 'No connection. Check your network and try again.',
+  timeout: 'The server took too long to answer. Try again.',
+  offlineBanner: 'You are offline. Changes need a connection.',
+  tabs: {
+    index: 'Home',
+    bookings: 'Bookings',
+    records: 'Records',
+    notifications: 'Notifications',
+    profile: 'Profile',
+  },
+};
