@@ -3,17 +3,13 @@ import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
-export const facilities = pgTable(
-  'facilities',
-  {
-    id: text().primaryKey(),
-    name: text().notNull(),
-    city: text().notNull(),
-    address: text().notNull(),
-    searchText: text().notNull(),
-  },
-  (table) => [index('facilities_search').using('gin', table.searchText.op('gin_trgm_ops'))],
-);
+export const facilities = pgTable('facilities', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  city: text().notNull(),
+  address: text().notNull(),
+  searchText: text().notNull(),
+});
 export type FacilityRow = typeof facilities.$inferSelect;
 
 export const doctors = pgTable(
@@ -32,10 +28,7 @@ export const doctors = pgTable(
     phones: text().array().notNull(),
     searchText: text().notNull(),
   },
-  (table) => [
-    index().on(table.facilityId),
-    index('doctors_search').using('gin', table.searchText.op('gin_trgm_ops')),
-  ],
+  (table) => [index().on(table.facilityId)],
 );
 export type DoctorRow = typeof doctors.$inferSelect;
 

@@ -8,11 +8,14 @@ export function doctorIsActive(doctorId: SQLWrapper): SQL {
   return sql`exists (select from ${doctors} where ${doctors.id} = ${doctorId} and ${doctors.active})`;
 }
 
-/** The free slots of the enclosing query's offering that start after `moment`. */
+/**
+ * The free slots of the enclosing query's offering that start after `moment`. Written as an equality,
+ * the service code would make the planner expect one row, and sort all of a doctor's slots.
+ */
 export function freeInOffering(moment: SQLWrapper | Date): SQL {
   return sql`${slots.providerId} = ${offerings.providerId}
     and ${slots.serviceType} = ${offerings.serviceType}
-    and coalesce(${slots.serviceCode}, '') = ${offerings.serviceCode}
+    and coalesce(${slots.serviceCode} = ${offerings.serviceCode}, ${offerings.serviceCode} = '')
     and ${slots.start} > ${moment} and ${slotIsFree}`;
 }
 

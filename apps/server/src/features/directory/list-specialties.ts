@@ -14,6 +14,6 @@ export async function listSpecialties(db: Db, serviceType: ServiceType): Promise
       union all
       select next.* from offered, lateral ${firstAfter(sql`offered.specialty_key`)} next)
     select specialty_key as key, specialty, specialty_code as "specialtyCode"
-    from offered join doctors on doctors.id = offered.provider_id`);
+    from offered, lateral (select * from doctors where id = offered.provider_id limit 1) doctor`);
   return { items: rows, next: null };
 }

@@ -1,5 +1,5 @@
 import { foldForSearch, texts } from '@portal/contract';
-import { and, like, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, like, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 const SPELLINGS = `
   ու:u ա:a բ:b գ:g դ:d ե:e զ:z է:e ը:e թ:t ժ:zh ի:i լ:l խ:kh ծ:ts կ:k հ:h ձ:dz ղ:gh ճ:ch մ:m յ:y ն:n
@@ -49,6 +49,6 @@ export function matchesSearch(searchText: SQLWrapper, search: string): SQL | und
   return and(
     ...words
       .slice(0, MAX_SEARCH_WORDS)
-      .map((word) => like(searchText.getSQL(), `% ${word.replace(/[\\%_]/g, '\\$&')}%`)),
+      .map((word) => like(sql`${searchText}`, `% ${word.replace(/[\\%_]/g, '\\$&')}%`)),
   );
 }

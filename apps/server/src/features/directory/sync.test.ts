@@ -1,0 +1,242 @@
+import { after, api, DAY_MS, HOUR_MS, MINUTE_MS } from '@portal/contract';
+import { onPostgres, useWorld, type TestPatient } from '@portal/sandbox/testing/world';
+import { eq, inArray, sql } from 'drizzle-orm';
+import { setTimeout } from 'node:timers/promises';
+import { beforeAll, expect, test } from 'vitest';
+import { doctors, facilities, slots, syncMarks } from '../../db/tables';
+import type { NationalDoctor, NationalSlot } from '../../gateways/ehealth';
+import type { Tx } from '../../platform/transaction';
+import { freeSlot, takeSlot } from './slot-holding';
+import { storeDoctors, storeFacilities, storeSlots } from './store';
+
+const world = useWorld();
+let patient: TestPatient;
+beforeAll(async () => {
+  patient = await world.patient();
+});
+
+const transact = <Result>(work: (tx: Tx) => Promise<Result>) =>
+  world.demo.portal.context.transact(work);
+const take = (slotId: string) => transact((tx) => takeSlot(tx, slotId));
+const stored = async (id: string) =>
+  (await world.db.select().from(slots).where(eq(slots.id, id)))[0];
+const listed = async (providerId: string) =>
+  (await patient.call(api.listSlots, { query: { providerId } })).items.map(({ id }) => id);
+
+/** Runs `work`, and gives the jobs that it asked for in place of running them. */
+async function jobsOf(work: (tx: Tx) => Promise<void>) {
+  const jobs: unknown[] = [];
+  await transact((tx) => work({ ...tx, enqueue: (name, payload) => jobs.push([name, payload]) }));
+  return jobs;
+}
+
+let serial = 0;
+const inTwoDays = after(Date.now(), 2 * DAY_MS);
+const newDoctor = (): NationalDoctor => ({
+  id: `doctor-${++serial}`,
+  name: 'Dr Test Testyan',
+  specialty: 'Cardiology',
+  specialtyCode: null,
+  facilityId: `facility-${serial}`,
+  active: true,
+  phones: [],
+});
+const newSlot = (providerId: string, start = inTwoDays): NationalSlot => ({
+  id: `slot-${++serial}`,
+  providerId,
+  serviceType: 'consultation',
+  service: null,
+  start,
+  end: after(start, HOUR_MS),
+  price: 5000,
+  withdrawn: false,
+  busy: false,
+});
+
+async function knownSlot() {
+  const doctor = newDoctor();
+  const slot = newSlot(doctor.id);
+  await transact((tx) => storeDoctors(tx, [doctor]).then(() => storeSlots(tx, [slot])));
+  return { doctor, slot };
+}
+
+test('a new price, a new time and a withdrawal arrive with the next sync', async () => {
+  const { doctorId } = await world.national.addDoctor();
+  const slotId = await world.slot({ doctorId });
+  const start = new Date('2099-01-01T10:00:00Z');
+
+  await world.national.updateSlot(slotId, { price: 7000, start });
+  await world.sync();
+  expect(await stored(slotId)).toMatchObject({ price: 7000, start });
+
+  await world.national.updateSlot(slotId, { withdrawn: true });
+  await world.sync();
+  expect(await listed(doctorId)).toEqual([]);
+  expect(await take(slotId)).toBeNull();
+});
+
+test('the sync never frees a taken slot', async () => {
+  const { doctorId } = await world.national.addDoctor();
+  const slotId = await world.slot({ doctorId });
+  expect(await take(slotId)).toMatchObject({ id: slotId, taken: true });
+
+  await world.national.updateSlot(slotId, { price: 9000 });
+  await world.sync();
+
+  expect(await listed(doctorId)).toEqual([]);
+  expect(await take(slotId)).toBeNull();
+});
+
+test('reading everything again rewrites nothing', async () => {
+  await world.slot({ doctorId: (await world.national.addDoctor()).doctorId });
+  const versions = async () =>
+    (
+      await world.db.execute(sql`
+        select xmin::text, xmax::text, id from slots union all
+        select xmin::text, xmax::text, id from doctors order by id`)
+    ).rows;
+  const before = await versions();
+
+  await world.db.delete(syncMarks);
+  await world.sync();
+
+  expect(await world.db.select().from(syncMarks)).toHaveLength(3);
+  expect(await versions()).toEqual(before);
+});
+
+test('an outage withdraws nothing, and what changed meanwhile arrives afterwards', async () => {
+  const { doctorId } = await world.national.addDoctor();
+  const first = await world.slot({ doctorId });
+
+  world.faults.ehealth = 'down';
+  const second = await world.slot({ doctorId, start: after(Date.now(), 3 * DAY_MS) });
+  await world.advance(3 * MINUTE_MS);
+  expect(await listed(doctorId)).toEqual([first]);
+
+  world.faults.ehealth = null;
+  await world.sync();
+  expect(await listed(doctorId)).toEqual([first, second]);
+});
+
+test('a slot that comes before its doctor, and a doctor before the facility, are not lost', async () => {
+  const doctor = newDoctor();
+  const slot = newSlot(doctor.id);
+  await transact((tx) => storeSlots(tx, [slot]));
+  expect(await listed(doctor.id)).toEqual([]);
+  expect(await take(slot.id)).toBeNull();
+
+  const facility = { id: doctor.facilityId, name: 'Late Clinic', city: 'Goris', address: '' };
+  await transact((tx) => storeDoctors(tx, [doctor]));
+  await transact((tx) => storeFacilities(tx, [facility]));
+  await world.sync();
+
+  const { items } = await patient.call(api.listProviders, { query: { q: 'late clinic' } });
+  expect(items).toMatchObject([{ id: doctor.id, facility, slots: [{ id: slot.id }] }]);
+});
+
+test('of two versions of a slot in one page, the later stands', async () => {
+  const { slot } = await knownSlot();
+  await transact((tx) =>
+    storeSlots(tx, [
+      { ...slot, price: 1 },
+      { ...slot, price: 2 },
+    ]),
+  );
+  expect(await stored(slot.id)).toMatchObject({ price: 2 });
+});
+
+test.each([
+  ['withdrawn', { withdrawn: true }, true],
+  ['retimed', { start: after(inTwoDays, 1000) }, true],
+  ['given to another doctor', { providerId: 'another' }, true],
+  ['repriced', { price: 1 }, false],
+  ['echoed as busy', { busy: true }, false],
+])(
+  'visits hear only of a change that breaks a booking: a slot %s',
+  async (_name, change, isTold) => {
+    const [{ slot: taken }, { slot: untaken }] = [await knownSlot(), await knownSlot()];
+    await take(taken.id);
+    const page = [taken, untaken].map((slot) => ({ ...slot, ...change }));
+
+    expect(await jobsOf((tx) => storeSlots(tx, page))).toEqual(
+      isTold ? [['directory.slotChanged', { slotId: taken.id }]] : [],
+    );
+    expect(await jobsOf((tx) => storeSlots(tx, page))).toEqual([]);
+  },
+);
+
+test('a slot booked elsewhere is not offered, but the echo of a cancelled booking hides nothing', async () => {
+  const { doctor, slot: ours } = await knownSlot();
+  const theirs = newSlot(doctor.id);
+  await take(ours.id);
+  await transact((tx) => freeSlot(tx, ours.id));
+
+  await transact((tx) =>
+    storeSlots(
+      tx,
+      [ours, theirs].map((slot) => ({ ...slot, busy: true })),
+    ),
+  );
+
+  expect(await listed(doctor.id)).toEqual([ours.id]);
+});
+
+test.each([
+  ['deactivated', { active: false }, true],
+  ['moved to another facility', { facilityId: 'elsewhere' }, true],
+  ['renamed', { name: 'Dr Other' }, false],
+])('visits hear only of a change that affects them: a doctor %s', async (_name, change, isTold) => {
+  const { doctor } = await knownSlot();
+  const jobs = await jobsOf((tx) => storeDoctors(tx, [{ ...doctor, ...change }]));
+
+  expect(jobs).toEqual(isTold ? [['directory.doctorChanged', { doctorId: doctor.id }]] : []);
+  const [row] = await world.db
+    .select()
+    .from(doctors)
+    .innerJoin(facilities, eq(facilities.id, doctors.facilityId))
+    .where(eq(doctors.id, doctor.id));
+  expect(row?.doctors).toMatchObject(change);
+});
+
+test('slots that passed unbooked are swept; recent and once-taken ones stay', async () => {
+  const { doctor } = await knownSlot();
+  const longAgo = after(Date.now(), -3 * DAY_MS);
+  const unused = Array.from({ length: 2100 }, () => newSlot(doctor.id, longAgo));
+  const onceTaken = newSlot(doctor.id, longAgo);
+  const recent = newSlot(doctor.id, after(Date.now(), -2 * HOUR_MS));
+  const all = [...unused, onceTaken, recent];
+  await transact((tx) => storeSlots(tx, all));
+  await take(onceTaken.id);
+  await transact((tx) => freeSlot(tx, onceTaken.id));
+
+  await world.sync();
+
+  const ids = all.map(({ id }) => id);
+  const left = await world.db.select().from(slots).where(inArray(slots.id, ids));
+  expect(left.map(({ id }) => id).sort()).toEqual([onceTaken.id, recent.id].sort());
+});
+
+test.runIf(onPostgres)('two bookings of one doctor do not wait for each other', async () => {
+  const { doctor, slot: first } = await knownSlot();
+  const second = newSlot(doctor.id, after(inTwoDays, HOUR_MS));
+  await transact((tx) => storeSlots(tx, [second]));
+  await world.sync();
+
+  await transact(async (tx) => {
+    await takeSlot(tx, first.id);
+    // While this transaction is open, a second booking and a whole sync must get through.
+    expect(await take(second.id)).toMatchObject({ taken: true });
+    await world.sync();
+  });
+});
+
+test.runIf(onPostgres)('a withdrawal that races with a booking is not missed', async () => {
+  const { slot } = await knownSlot();
+  let withdrawal;
+  await transact(async (tx) => {
+    await takeSlot(tx, slot.id);
+    withdrawal = jobsOf((other) => storeSlots(other, [{ ...slot, withdrawn: true }]));
+    await setTimeout(200);
+  });
+  expect(await withdrawal).toEqual([['directory.slotChanged', { slotId: slot.id }]]);
+});
