@@ -10,7 +10,6 @@ export const booking = {
     diagnostics: 'Diagnostics',
     serviceType: 'Service type',
     types: {
-      consultation: 'Consultation',
       lab: 'Lab tests',
       instrumental: 'Scans',
     },
@@ -49,7 +48,7 @@ export const booking = {
     refundUntil: 'Cancel with a full refund until <b>{{time}}</b>',
     payBy: 'Pay by <b>{{time}}</b>, or the visit is blocked',
     timeOnDay: '{{at, time}} on {{at, dayMonth}}',
-    noShow: 'A missed visit is not refunded',
+    noShow: 'A missed visit is not refunded, unless paid after its start',
     callsNumber: 'The doctor calls <b>{{phone}}</b>',
     calls: 'The doctor calls the patient or a guardian',
     inPerson: 'In person at <b>{{address}}</b>',

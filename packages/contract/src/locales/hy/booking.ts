@@ -10,7 +10,6 @@ export const booking = {
     diagnostics: 'Ախտորոշում',
     serviceType: 'Ծառայության տեսակ',
     types: {
-      consultation: 'Խորհրդատվություն',
       lab: 'Անալիզներ',
       instrumental: 'Հետազոտություններ',
     },
@@ -50,7 +49,7 @@ export const booking = {
     refundUntil: 'Չեղարկում՝ գումարի լրիվ վերադարձով, մինչև <b>{{time}}</b>',
     payBy: 'Վճարեք մինչև <b>{{time}}</b>, այլապես այցը կարգելափակվի',
     timeOnDay: '{{at, dayMonth}}, {{at, time}}',
-    noShow: 'Չներկայանալու դեպքում գումարը չի վերադարձվում',
+    noShow: 'Չներկայանալիս գումարը չի վերադարձվում, եթե վճարվել է այցի սկսվելուց առաջ',
     callsNumber: 'Բժիշկը կզանգի <b>{{phone}}</b> համարին',
     calls: 'Բժիշկը կզանգի պացիենտին կամ խնամակալին',
     inPerson: 'Այցի վայրը՝ <b>{{address}}</b>',

@@ -10,7 +10,6 @@ export const booking = {
     diagnostics: 'Диагностика',
     serviceType: 'Вид услуги',
     types: {
-      consultation: 'Консультация',
       lab: 'Анализы',
       instrumental: 'Исследования',
     },
@@ -50,7 +49,7 @@ export const booking = {
     refundUntil: 'Отмена с полным возвратом до <b>{{time}}</b>',
     payBy: 'Оплатите до <b>{{time}}</b>, иначе визит будет заблокирован',
     timeOnDay: '{{at, time}} {{at, dayMonth}}',
-    noShow: 'При неявке деньги не возвращаются',
+    noShow: 'При неявке деньги не возвращаются, если оплата прошла до начала визита',
     callsNumber: 'Врач позвонит на номер <b>{{phone}}</b>',
     calls: 'Врач позвонит пациенту или опекуну',
     inPerson: 'Приём по адресу: <b>{{address}}</b>',
