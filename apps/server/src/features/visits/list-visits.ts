@@ -23,7 +23,7 @@ import { viewerFor, type Viewer } from './viewer';
 type Listing = Call<typeof api.listVisits>;
 
 const Cursor = z.tuple([CursorInstant, PortalId]);
-const ANY_ID = '00000000-0000-0000-0000-000000000000';
+const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 const value = sql.placeholder;
 const statements = new Map<string, (db: Db) => ViewStatement>();
 
@@ -44,8 +44,8 @@ function pageStatement(
           and(
             eq(visits[owner], value('ownerId')),
             byStatus ? eq(visits.status, value('status')) : undefined,
-            gte(visits.start, value('startsFrom')),
-            lt(visits.start, value('startsBefore')),
+            // The near bound comes as the cursor: given both, the scan may begin at the wrong one.
+            (ascending ? lt : gte)(visits.start, value('farBound')),
             gt(visits.end, value('endsAfter')),
             lte(visits.end, value('endsBy')),
             beyond(sql`(${visits.start}, ${visits.id})`, sql`(${value('start')}, ${value('id')})`),
@@ -58,7 +58,9 @@ function pageStatement(
   return prepared;
 }
 
-function boundsOf({ when, day }: Listing['query'], now: Date): Record<string, Date | string> {
+type Bounds = Record<'startsFrom' | 'startsBefore' | 'endsAfter' | 'endsBy', Date | string>;
+
+function boundsOf({ when, day }: Listing['query'], now: Date): Bounds {
   const earliestStart = when === 'upcoming' ? after(now, -LONGEST_VISIT_MS) : '-infinity';
   const latestStart = when === 'past' ? now : 'infinity';
   return {
@@ -86,12 +88,13 @@ export async function listVisits(context: Context, listing: Listing): Promise<Pa
   const { ownerId, viewer } = await ownerOf(context, listing);
   const owner = viewer.side === 'doctor' ? 'doctorId' : 'personId';
   const ascending = when === 'upcoming' || day !== undefined;
-  const [start, id] = readCursor(cursor, Cursor) ?? [ascending ? '-infinity' : 'infinity', ANY_ID];
   const now = new Date();
   const page = pageStatement(owner, ascending, status !== undefined)(context.db);
-  const bounds = boundsOf(listing.query, now);
+  const { startsFrom, startsBefore, ...ends } = boundsOf(listing.query, now);
+  const [nearBound, farBound] = ascending ? [startsFrom, startsBefore] : [startsBefore, startsFrom];
+  const [start, id] = readCursor(cursor, Cursor) ?? [nearBound, LOWEST_ID];
   return toPage(
-    await page.execute({ ...bounds, ownerId, status, start, id, limit: limit + 1 }),
+    await page.execute({ ...ends, farBound, ownerId, status, start, id, limit: limit + 1 }),
     limit,
     ({ visit }) => [visit.start, visit.id],
     (view) => presentVisit(view, viewer, now),

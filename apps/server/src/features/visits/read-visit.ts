@@ -31,7 +31,6 @@ export async function readVisit(
     ...presentVisit(view, viewer),
     callNumber: caller.role === 'patient' ? await ownCallNumber(context, caller, visit) : null,
     access: seesRecords ? await accessForVisit(context.db, visit) : null,
-    canDescribeComplaint:
-      seesRecords && hasChat && visit.status === 'booked' && new Date() < visit.end,
+    canDescribeComplaint: seesRecords && hasChat && visit.status === 'booked',
   };
 }
