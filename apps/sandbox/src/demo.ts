@@ -88,7 +88,7 @@ async function assemble(
   onClose(database.close);
   await migrate(database);
   await claimDatabase(database, 'demo');
-  const standIns = await startStandIns(dataFolder);
+  const standIns = await startStandIns(dataFolder, { pagesAtPortal: true });
   onClose(standIns.close);
 
   const settings: Settings = {

@@ -20,9 +20,13 @@ export interface StandIns {
   close(): Promise<void>;
 }
 
-export async function startStandIns(folder?: string): Promise<StandIns> {
+/** `pagesAtPortal` is for a caller that also serves `pages` at the portal's own address. */
+export async function startStandIns(
+  folder?: string,
+  { pagesAtPortal = false } = {},
+): Promise<StandIns> {
   const national = await createNationalSystem(folder);
-  const bank = createBank(folder);
+  const bank = createBank(folder, pagesAtPortal);
   const sms = createSmsCentre(folder);
   const faults = noFaults();
 
