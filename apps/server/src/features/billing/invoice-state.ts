@@ -13,3 +13,8 @@ export function invoiceStatusAt(
 export function isDue(invoice: Pick<InvoiceRow, 'status' | 'voidedAt'>): boolean {
   return invoice.status !== 'paid' && !invoice.voidedAt;
 }
+
+/** An unpaid visit is cancelled at its end, so from then on there is nothing to pay for. */
+export function isPayable(invoice: InvoiceRow, visit: { end: Date }, now: Date): boolean {
+  return isDue(invoice) && now < visit.end;
+}

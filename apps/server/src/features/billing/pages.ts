@@ -1,0 +1,97 @@
+import { idParams, type Language } from '@portal/contract';
+import { eq } from 'drizzle-orm';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import html from 'html-template-tag';
+import { randomBytes } from 'node:crypto';
+import { bankOrders, type OrderRow } from '../../db/tables/billing';
+import type { Challenge } from '../../gateways/bank';
+import type { Context } from '../../platform/context';
+import { languageOf, translatorFor } from '../../platform/language';
+import { followNow } from './follow-order';
+import { orderPages, pageToResume } from './orders';
+
+const STYLE = `
+  body { margin: 0; padding: 48px 24px; font: 17px/1.5 system-ui, sans-serif; color: #111827;
+    background: #f9fafb; text-align: center; overflow-wrap: anywhere }
+  h1 { font-size: 22px }
+  button { min-height: 48px; padding: 0 32px; border: 0; border-radius: 12px; font: inherit;
+    color: #fff; background: #2563eb }`;
+
+function sendPage(
+  reply: FastifyReply,
+  language: Language,
+  title: string,
+  content: string,
+): FastifyReply {
+  return reply
+    .type('text/html; charset=utf-8')
+    .header('cache-control', 'no-store')
+    .send(
+      html`<!doctype html>
+        <html lang="${language}">
+          <meta name="viewport" content="width=device-width, initial-scale=1" />
+          <title>${title}</title>
+          $${`<style>${STYLE}</style>`}
+          <main>
+            <h1>${title}</h1>
+            $${content}
+          </main>
+        </html>`,
+    );
+}
+
+/** It claims no outcome, and is the same for any id: coming here proves nothing. */
+function sendReturnPage(reply: FastifyReply, language: Language): FastifyReply {
+  const t = translatorFor(language);
+  const content = html`<p>${t('payments.pages.returnBody')}</p>`;
+  return sendPage(reply, language, t('payments.pages.returnTitle'), content);
+}
+
+/** The issuer's page opens only by a form post, and a web view is given only an address. */
+function sendChallenge(reply: FastifyReply, language: Language, form: Challenge): FastifyReply {
+  const t = translatorFor(language);
+  const nonce = randomBytes(16).toString('base64url');
+  const policy = [
+    "default-src 'none'",
+    "style-src 'unsafe-inline'",
+    `script-src 'nonce-${nonce}'`,
+    `form-action https: ${new URL(form.url).origin}`,
+    "frame-ancestors 'self'",
+    "base-uri 'none'",
+  ];
+  const inputs = Object.entries(form.fields).map(
+    ([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`,
+  );
+  const content = html`<form method="post" action="$${html`${form.url}`}">
+      ${inputs}<button>${t('payments.pages.verifyButton')}</button>
+    </form>
+    <script nonce="${nonce}">
+      document.forms[0].submit();
+    </script>`;
+  void reply.header('content-security-policy', policy.join('; '));
+  return sendPage(reply, language, t('payments.pages.verifyTitle'), content);
+}
+
+/** A web view carries no token; the order's id, known to its payer alone, opens these pages. */
+export function paymentPages(app: FastifyInstance, context: Context): void {
+  async function findOrder(request: FastifyRequest): Promise<OrderRow | undefined> {
+    const id = idParams.safeParse(request.params).data?.id;
+    if (!id) return undefined;
+    const [order] = await context.db.select().from(bankOrders).where(eq(bankOrders.id, id));
+    return order;
+  }
+  const hidden = { schema: { hide: true } };
+
+  app.get(orderPages.return, hidden, async (request, reply) => {
+    const order = await findOrder(request);
+    if (order?.nextCheckAt) await followNow(context, order.id);
+    return sendReturnPage(reply, order?.language ?? languageOf(request));
+  });
+  app.get(orderPages.verify, hidden, async (request, reply) => {
+    const order = await findOrder(request);
+    const language = order?.language ?? languageOf(request);
+    return order?.challenge && pageToResume(order, new Date())
+      ? sendChallenge(reply, language, order.challenge)
+      : sendReturnPage(reply, language);
+  });
+}

@@ -1,0 +1,78 @@
+import { after, DAY_MS, MINUTE_MS, payDeadline, SECOND_MS } from '@portal/contract';
+import { and, between, eq, isNotNull, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { bankOrders, invoices } from '../../db/tables/billing';
+import type { Context } from '../../platform/context';
+import type { Gauge } from '../../platform/feature';
+import type { RecurringJob } from '../../platform/jobs';
+import { enqueueFollow } from './bill';
+import { lockBill, tellPatient } from './change-order';
+import { isDue } from './invoice-state';
+
+const BATCH = 500;
+const OVERDUE_AFTER_MS = 30 * SECOND_MS;
+const REMIND_AFTER_MS = 30 * MINUTE_MS;
+const STUCK_AFTER_MS = 30 * MINUTE_MS;
+const UNCONFIRMED_AFTER_MS = 3 * DAY_MS;
+
+const ago = (ms: number): Date => after(Date.now(), -ms);
+
+/** An order misses its turn only when a server died while following it. */
+async function followOverdueOrders(context: Context): Promise<void> {
+  const overdue = await context.db
+    .select({ id: bankOrders.id })
+    .from(bankOrders)
+    .where(lt(bankOrders.nextCheckAt, ago(OVERDUE_AFTER_MS)))
+    .orderBy(bankOrders.nextCheckAt)
+    .limit(BATCH);
+  if (overdue.length === 0) return;
+  await context.transact(async (tx) => {
+    for (const { id } of overdue) enqueueFollow(tx, id, new Date());
+  });
+}
+
+/** Tells those who chose to pay later, once. Past the deadline, the visit's own notice says more. */
+async function remindOfUnpaid(context: Context): Promise<void> {
+  const waiting = await context.db
+    .select({ id: invoices.id, personId: invoices.personId })
+    .from(invoices)
+    .where(
+      and(
+        sql`status in ('unpaid', 'failed') and voided_at is null and reminded_at is null`,
+        between(invoices.createdAt, ago(DAY_MS), ago(REMIND_AFTER_MS)),
+      ),
+    )
+    .limit(BATCH);
+  for (const { id, personId } of waiting) {
+    await context.transact(async (tx) => {
+      const { invoice, visit } = await lockBill(tx, personId, id);
+      if (!isDue(invoice) || invoice.status === 'pending' || invoice.remindedAt) return;
+      const now = new Date();
+      const payBy = payDeadline(visit.start);
+      await tx.db.update(invoices).set({ remindedAt: now }).where(eq(invoices.id, id));
+      if (now < payBy) await tellPatient(tx, invoice, 'due', { payBy: payBy.toISOString() });
+    });
+  }
+}
+
+export const billingSweeps: RecurringJob[] = [
+  { name: 'billing.followOverdueOrders', everyMs: OVERDUE_AFTER_MS, run: followOverdueOrders },
+  { name: 'billing.remindOfUnpaid', everyMs: MINUTE_MS, run: remindOfUnpaid },
+];
+
+function unsettledOrders(name: string, help: string, which: () => SQL | undefined): Gauge {
+  const read: Gauge['read'] = ({ db }) =>
+    db.$count(bankOrders, and(isNotNull(bankOrders.nextCheckAt), which()));
+  return { name, help, read };
+}
+
+export const billingGauges: Gauge[] = [
+  unsettledOrders('payments_stuck', 'Bank orders with no final answer after 30 minutes', () =>
+    and(isNull(bankOrders.chargedAt), lt(bankOrders.createdAt, ago(STUCK_AFTER_MS))),
+  ),
+  unsettledOrders('refunds_owed', 'Refunds that the bank has not confirmed yet', () =>
+    isNotNull(bankOrders.refundOwedAt),
+  ),
+  unsettledOrders('refunds_unconfirmed', 'Refunds still not confirmed after 3 days', () =>
+    lt(bankOrders.refundOwedAt, ago(UNCONFIRMED_AFTER_MS)),
+  ),
+];
