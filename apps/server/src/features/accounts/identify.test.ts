@@ -2,6 +2,7 @@ import { addToDay, api, DAY_MS, dayOf, MINUTE_MS } from '@portal/contract';
 import { ApiClient } from '@portal/sandbox/api-client';
 import type { Credentials } from '@portal/sandbox/national/types';
 import { listen } from '@portal/sandbox/testing/live-client';
+import { storedNotices } from '@portal/sandbox/testing/stored-notices';
 import { onPostgres, useWorld } from '@portal/sandbox/testing/world';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
@@ -25,7 +26,6 @@ async function holderWithNotice() {
   const answer = await claim(await world.signIn(newPhone()), holder);
   return { holder, answer };
 }
-const inboxOf = async (client: ApiClient) => (await client.call(api.listNotifications)).items;
 
 describe('matching', () => {
   test('details typed as people type them identify, and open the API', async () => {
@@ -144,7 +144,9 @@ describe('one account for a person', () => {
     const { holder, answer } = await holderWithNotice();
     expect([answer.status, answer.body.code]).toEqual([409, 'already_linked']);
     await claim(await world.signIn(newPhone()), holder);
-    expect(await inboxOf(holder)).toMatchObject([{ title: 'Someone tried to identify as you' }]);
+    expect(await storedNotices(world, holder)).toMatchObject([
+      { key: 'accountNotices.claimRefused' },
+    ]);
   });
 
   test('a phone on record takes the person over, and the older account is signed out', async () => {
@@ -196,7 +198,7 @@ describe('reissued numbers', () => {
     const { holder } = await holderWithNotice();
     const otherDevice = await world.signIn(holder.phone);
     await claim(holder, await world.national.addPatient({ phoneOnFile: false }));
-    expect(await inboxOf(holder)).toEqual([]);
+    expect(await storedNotices(world, holder)).toEqual([]);
     expect((await otherDevice.send(api.getMe)).status).toBe(401);
   });
 
@@ -219,7 +221,7 @@ describe('reissued numbers', () => {
     const back = await world.signIn(unused.phone);
     expect(back.user.identified).toBe(false);
     await claim(back, unused);
-    expect(await inboxOf(back)).toEqual([]);
+    expect(await storedNotices(world, back)).toEqual([]);
   });
 });
 

@@ -3,6 +3,7 @@ import type { Relation } from '@portal/contract';
 import type { ApiClient } from '@portal/sandbox/api-client';
 import { signInAndIdentify } from '@portal/sandbox/signed-in-client';
 import { listen } from '@portal/sandbox/testing/live-client';
+import { storedNotices } from '@portal/sandbox/testing/stored-notices';
 import { onPostgres, useWorld } from '@portal/sandbox/testing/world';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { notifyPerson } from '../inbox/notify';
@@ -33,7 +34,6 @@ const NOTHING = ['not_found', 'not_found'];
 
 const associatesOf = async (client: ApiClient) =>
   (await client.call(api.getMe)).associations.map(({ relation, person }) => [relation, person.id]);
-const inboxOf = async (client: ApiClient) => (await client.call(api.listNotifications)).items;
 const noticeAbout = (personId: string) =>
   world.demo.portal.context.transact((tx) =>
     notifyPerson(tx, personId, {
@@ -79,12 +79,12 @@ test('a child’s association ends at midnight on the 18th birthday, with its no
   const birthday = startOfDay(addToDay(birthDate, 18, 'year'));
   await world.advanceTo(after(birthday, -MINUTE_MS));
   expect(await reach(child.guardian, child.personId)).toEqual(ALL);
-  expect(await inboxOf(child.guardian)).toHaveLength(1);
+  expect(await storedNotices(world, child.guardian)).toHaveLength(1);
   const socket = await listen(child.guardian);
   await world.advanceTo(birthday);
   await socket.closed;
   expect(await reach(child.guardian, child.personId)).toEqual(NOTHING);
-  expect(await inboxOf(child.guardian)).toEqual([]);
+  expect(await storedNotices(world, child.guardian)).toEqual([]);
   expect(await reach(ward.guardian, ward.personId)).toEqual(ALL);
 });
 
@@ -106,7 +106,7 @@ test('an ended association closes after 5 minutes, and the guardian’s devices 
   await socket.closed;
   // Relayed through PostgreSQL, the close can overtake it; the app refetches on reconnecting.
   if (!onPostgres) expect(socket.updates).toContainEqual({ kind: 'me', id: guardian.user.id });
-  expect(await inboxOf(guardian)).toEqual([]);
+  expect(await storedNotices(world, guardian)).toEqual([]);
 });
 
 test('a new association appears, and its live updates follow', async () => {

@@ -22,11 +22,7 @@ export const erasure = {
   visits: {
     title: 'Future visits',
     hint: 'Visits at a clinic stay booked. Cancel any that will not be needed.',
-    of: 'Visits of {{name}}',
     none: 'No future visits.',
-    cancel: 'Cancel',
-    cancelLabel: 'Cancel the visit with {{doctor}}, {{when}}',
-    tooLate: 'Too close to its start to cancel',
   },
   request: 'Request data deletion',
   confirm: {
