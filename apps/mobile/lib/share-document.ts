@@ -1,0 +1,41 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { renderDocument, type HtmlDocument, type TextFile } from './html-document';
+
+const A4_POINTS = { width: 595, height: 842 };
+/** iOS ignores the margins of `@page`. */
+const MARGIN_POINTS = { top: 51, right: 51, bottom: 51, left: 51 };
+
+function sharedFolder(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
+/** The receiving app may read a file late, so it stays until the next share or the sign-out. */
+export function forgetSharedFiles(): void {
+  const folder = sharedFolder();
+  if (folder.exists) folder.delete();
+}
+
+function placeFor(fileName: string): File {
+  forgetSharedFiles();
+  const folder = sharedFolder();
+  folder.create();
+  return new File(folder, fileName.replace(/[^\w.-]+/g, '-'));
+}
+
+/** Makes a PDF and opens the share sheet. It needs no connection. */
+export async function shareDocument(content: HtmlDocument): Promise<void> {
+  const html = renderDocument(content);
+  const printed = await printToFileAsync({ html, ...A4_POINTS, margins: MARGIN_POINTS });
+  const file = placeFor(`${content.fileName}.pdf`);
+  new File(printed.uri).move(file);
+  const dialogTitle = content.title;
+  await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle });
+}
+
+export async function shareTextFile({ fileName, mimeType, text }: TextFile): Promise<void> {
+  const file = placeFor(fileName);
+  file.write(text);
+  await shareAsync(file.uri, { mimeType });
+}

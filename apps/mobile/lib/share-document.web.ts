@@ -1,0 +1,36 @@
+import { NotoSansArmenian_400Regular } from '@expo-google-fonts/noto-sans-armenian/400Regular';
+import { Asset } from 'expo-asset';
+import { renderDocument, type HtmlDocument, type TextFile } from './html-document';
+
+const DOWNLOAD_GRACE_MS = 10_000;
+
+let printFrame: HTMLIFrameElement | undefined;
+
+/** Some browsers return from `print` with the dialog still open, so the frame outlives the call. */
+export function forgetSharedFiles(): void {
+  printFrame?.remove();
+}
+
+/** A browser makes PDFs only through its print dialog. */
+export async function shareDocument(content: HtmlDocument): Promise<void> {
+  forgetSharedFiles();
+  const frame = document.createElement('iframe');
+  printFrame = frame;
+  frame.ariaHidden = 'true';
+  frame.style.cssText = 'position: fixed; visibility: hidden';
+  frame.srcdoc = renderDocument(content, Asset.fromModule(NotoSansArmenian_400Regular).uri);
+  await new Promise((loaded) => {
+    frame.onload = loaded;
+    document.body.append(frame);
+  });
+  await frame.contentDocument?.fonts.ready;
+  frame.contentWindow?.print();
+}
+
+export async function shareTextFile({ fileName, mimeType, text }: TextFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = fileName;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);
+}
