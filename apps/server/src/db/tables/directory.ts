@@ -102,6 +102,6 @@ export const offerings = pgTable(
 
 /** How far each of the national system's change feeds has been read. */
 export const syncMarks = pgTable('sync_marks', {
-  feed: text().$type<'facilities' | 'doctors' | 'slots'>().primaryKey(),
+  feed: text().$type<'facilities' | 'doctors' | 'slots' | 'covid-results'>().primaryKey(),
   mark: text().notNull(),
 });

@@ -19,7 +19,7 @@ export async function syncDirectory(context: Context): Promise<void> {
 }
 
 /** A page commits with its mark, so a run that is cut short resumes where it stopped. */
-async function follow<Item>(
+export async function follow<Item>(
   context: Context,
   feed: typeof syncMarks.$inferSelect.feed,
   changesSince: (mark: string | null) => AsyncIterable<Changes<Item>>,

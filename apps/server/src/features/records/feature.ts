@@ -1,7 +1,10 @@
 import type { Feature } from '../../platform/feature';
 import { complaintRoutes } from './complaints/routes';
+import { announceResultsJob } from './covid/announce-results';
+import { covidRoutes } from './covid/routes';
 import { recordRoutes } from './summary/routes';
 
 export const recordsFeature: Feature = {
-  routes: [...recordRoutes, ...complaintRoutes],
+  routes: [...recordRoutes, ...complaintRoutes, ...covidRoutes],
+  recurring: [announceResultsJob],
 };

@@ -63,16 +63,15 @@ function toTest(observation: Stored<'Observation'>): CovidTest | null {
 
 export async function readCovidTests(client: FhirClient, personId: string): Promise<CovidTest[]> {
   const observations = await searchRecord(client, 'Observation', personId, ANY_COVID_TEST);
-  return observations
-    .flatMap((observation) => toTest(observation) ?? [])
-    .sort((a, b) => newestFirst(a.takenAt, b.takenAt) || a.id.localeCompare(b.id));
+  return observations.flatMap((observation) => toTest(observation) ?? []);
 }
 
 function toNews(observation: Stored<'Observation'>): CovidResultNews | null {
   const test = toTest(observation);
   const issuedAt = instantOf(observation.issued) ?? instantOf(observation.meta?.lastUpdated);
   if (!test || test.result === 'pending' || !issuedAt) return null;
-  return { testId: test.id, personId: test.personId, issuedAt };
+  const corrected = observation.status === 'corrected';
+  return { testId: test.id, personId: test.personId, issuedAt, corrected };
 }
 
 export function changedCovidResults(

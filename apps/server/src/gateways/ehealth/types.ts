@@ -64,6 +64,8 @@ export interface CovidResultNews {
   testId: string;
   personId: string;
   issuedAt: Date;
+  /** It replaces a result that was wrong. */
+  corrected: boolean;
 }
 
 export interface VisitReport {
@@ -114,7 +116,6 @@ export interface EhealthGateway {
   changedSlots(mark: string | null): AsyncIterable<Changes<NationalSlot>>;
 
   readRecordSummary(personId: string): Promise<RecordSummary>;
-  /** Newest first. */
   readCovidTests(personId: string): Promise<CovidTest[]>;
   readCertificate(personId: string): Promise<Certificate>;
   /** Starts from the present when `mark` is null. */

@@ -1,1 +1,34 @@
-export const covid = {};
+export const covid = {
+  title: 'Records',
+  closedTitle: 'These records are closed to you',
+  closedMessage:
+    'You can book and pay for visits for {{name}}. Only the patient, a parent of a minor or a legal guardian can see test results and certificates.',
+  certificate: 'Vaccination certificate',
+  documentTitle: 'COVID-19 vaccination certificate',
+  noCertificate: 'No vaccination certificate',
+  noCertificateHint: 'If you were vaccinated, ask the clinic to add it to the national record.',
+  notIssued:
+    'The doses are on record, but no certificate has been issued. The clinic that gave them can request one.',
+  qrLabel: 'QR code of the vaccination certificate',
+  demo: 'Demo certificate. Not valid for travel or entry.',
+  doses: 'Doses',
+  dose: 'Dose {{number}}',
+  lot: 'Lot {{lot}}',
+  holder: 'Name',
+  birthDate: 'Date of birth',
+  certId: 'Certificate ID',
+  share: 'Share as PDF',
+  shareFailed: 'The PDF could not be made. Try again.',
+  tests: 'COVID-19 tests',
+  noTests: 'No COVID tests found.',
+  noTestsHint: 'A test appears here once the laboratory sends it to the national system.',
+  undated: 'Date not recorded',
+  types: { pcr: 'PCR test', antigen: 'Antigen test' },
+  results: {
+    positive: 'Positive',
+    negative: 'Negative',
+    pending: 'Pending',
+    inconclusive: 'Inconclusive',
+  },
+  inconclusiveHint: 'This is not a negative result. Ask whether to test again.',
+};

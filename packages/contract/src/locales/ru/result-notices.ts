@@ -1,1 +1,10 @@
-export const resultNotices = {};
+export const resultNotices = {
+  ready: {
+    title: 'Новый результат теста',
+    body: '{{patient}}: результат теста готов. Он в разделе «Медкарта».',
+  },
+  corrected: {
+    title: 'Результат теста исправлен',
+    body: '{{patient}}: лаборатория исправила результат теста. Он в разделе «Медкарта».',
+  },
+};

@@ -1,0 +1,11 @@
+import { api } from '@portal/contract';
+import { route, type Route } from '../../../platform/route';
+import { actFor } from '../../people/acting';
+import { listCovidTests } from './list-tests';
+
+export const covidRoutes: Route[] = [
+  route(api.listCovidTests, listCovidTests),
+  route(api.getCertificate, async (context, { caller, query }) =>
+    context.ehealth.readCertificate(await actFor(context, caller, query.personId, 'records')),
+  ),
+];
