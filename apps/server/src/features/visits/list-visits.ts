@@ -31,9 +31,9 @@ const statements = new Map<string, (db: Db) => ViewStatement>();
 function pageStatement(
   owner: 'personId' | 'doctorId',
   ascending: boolean,
-  byStatus: boolean,
+  { when, status }: Listing['query'],
 ): (db: Db) => ViewStatement {
-  const name = `list_visits_${owner}_${ascending}_${byStatus}`;
+  const name = `list_visits_${owner}_${ascending}_${when}_${Boolean(status)}`;
   const direction = ascending ? asc : desc;
   const beyond = ascending ? gt : lt;
   const prepared =
@@ -43,11 +43,10 @@ function pageStatement(
         .where(
           and(
             eq(visits[owner], value('ownerId')),
-            byStatus ? eq(visits.status, value('status')) : undefined,
+            status && eq(visits.status, value('status')),
             // The near bound comes as the cursor: given both, the scan may begin at the wrong one.
             (ascending ? lt : gte)(visits.start, value('farBound')),
-            gt(visits.end, value('endsAfter')),
-            lte(visits.end, value('endsBy')),
+            when && (when === 'upcoming' ? gt : lte)(visits.end, value('now')),
             beyond(sql`(${visits.start}, ${visits.id})`, sql`(${value('start')}, ${value('id')})`),
           ),
         )
@@ -58,17 +57,11 @@ function pageStatement(
   return prepared;
 }
 
-type Bounds = Record<'startsFrom' | 'startsBefore' | 'endsAfter' | 'endsBy', Date | string>;
-
-function boundsOf({ when, day }: Listing['query'], now: Date): Bounds {
-  const earliestStart = when === 'upcoming' ? after(now, -LONGEST_VISIT_MS) : '-infinity';
-  const latestStart = when === 'past' ? now : 'infinity';
-  return {
-    startsFrom: day ? startOfDay(day) : earliestStart,
-    startsBefore: day ? endOfDay(day) : latestStart,
-    endsAfter: when === 'upcoming' ? now : '-infinity',
-    endsBy: when === 'past' ? now : 'infinity',
-  };
+/** From when, and before when, the listed visits start. */
+function boundsOf({ when, day }: Listing['query'], now: Date): (Date | string)[] {
+  if (day) return [startOfDay(day), endOfDay(day)];
+  if (when === 'upcoming') return [after(now, -LONGEST_VISIT_MS), 'infinity'];
+  return ['-infinity', when === 'past' ? now : 'infinity'];
 }
 
 async function ownerOf(
@@ -89,12 +82,12 @@ export async function listVisits(context: Context, listing: Listing): Promise<Pa
   const owner = viewer.side === 'doctor' ? 'doctorId' : 'personId';
   const ascending = when === 'upcoming' || day !== undefined;
   const now = new Date();
-  const page = pageStatement(owner, ascending, status !== undefined)(context.db);
-  const { startsFrom, startsBefore, ...ends } = boundsOf(listing.query, now);
-  const [nearBound, farBound] = ascending ? [startsFrom, startsBefore] : [startsBefore, startsFrom];
+  const page = pageStatement(owner, ascending, listing.query)(context.db);
+  const bounds = boundsOf(listing.query, now);
+  const [nearBound, farBound] = ascending ? bounds : bounds.toReversed();
   const [start, id] = readCursor(cursor, Cursor) ?? [nearBound, LOWEST_ID];
   return toPage(
-    await page.execute({ ...ends, farBound, ownerId, status, start, id, limit: limit + 1 }),
+    await page.execute({ now, farBound, ownerId, status, start, id, limit: limit + 1 }),
     limit,
     ({ visit }) => [visit.start, visit.id],
     (view) => presentVisit(view, viewer, now),
