@@ -9,6 +9,7 @@ const dayjsLocale: Record<Language, string> = { en: 'en', hy: 'hy-am', ru: 'ru' 
 const patterns = {
   time: 'HH:mm',
   dayMonth: 'D MMMM',
+  shortDayMonth: 'D MMM',
   dayMonthTime: 'D MMMM, HH:mm',
   date: 'D MMMM YYYY',
   shortDate: 'D MMM YYYY',

@@ -1,1 +1,27 @@
-export const common = {};
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  close: 'Close',
+  confirm: 'Confirm',
+  continue: 'Continue',
+  done: 'Done',
+  retry: 'Retry',
+  save: 'Save',
+  free: 'Free',
+  loading: 'Loading…',
+  notLoaded: 'This could not be loaded',
+  updated: 'Updated {{when}}',
+  day: 'Day',
+  datePattern: 'DD.MM.YYYY',
+  openCalendar: 'Open the calendar',
+  yesterday: 'yesterday',
+  today: 'today',
+  tomorrow: 'tomorrow',
+  yerevanTime: 'Yerevan time',
+  greeting: {
+    morning: 'Good morning,',
+    afternoon: 'Good afternoon,',
+    evening: 'Good evening,',
+  },
+};

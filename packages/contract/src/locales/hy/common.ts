@@ -1,1 +1,27 @@
-export const common = {};
+export const common = {
+  back: 'Հետ',
+  cancel: 'Չեղարկել',
+  clear: 'Մաքրել',
+  close: 'Փակել',
+  confirm: 'Հաստատել',
+  continue: 'Շարունակել',
+  done: 'Պատրաստ է',
+  retry: 'Կրկին փորձել',
+  save: 'Պահպանել',
+  free: 'Անվճար',
+  loading: 'Բեռնվում է…',
+  notLoaded: 'Չհաջողվեց բեռնել',
+  updated: 'Թարմացվել է՝ {{when}}',
+  day: 'Օր',
+  datePattern: 'ՕՕ.ԱԱ.ՏՏՏՏ',
+  openCalendar: 'Բացել օրացույցը',
+  yesterday: 'երեկ',
+  today: 'այսօր',
+  tomorrow: 'վաղը',
+  yerevanTime: 'Երևանի ժամանակով',
+  greeting: {
+    morning: 'Բարի լույս,',
+    afternoon: 'Բարի օր,',
+    evening: 'Բարի երեկո,',
+  },
+};

@@ -1,1 +1,27 @@
-export const common = {};
+export const common = {
+  back: 'Назад',
+  cancel: 'Отмена',
+  clear: 'Очистить',
+  close: 'Закрыть',
+  confirm: 'Подтвердить',
+  continue: 'Продолжить',
+  done: 'Готово',
+  retry: 'Повторить',
+  save: 'Сохранить',
+  free: 'Бесплатно',
+  loading: 'Загрузка…',
+  notLoaded: 'Не удалось загрузить',
+  updated: 'Обновлено {{when}}',
+  day: 'День',
+  datePattern: 'ДД.ММ.ГГГГ',
+  openCalendar: 'Открыть календарь',
+  yesterday: 'вчера',
+  today: 'сегодня',
+  tomorrow: 'завтра',
+  yerevanTime: 'по времени Еревана',
+  greeting: {
+    morning: 'Доброе утро,',
+    afternoon: 'Добрый день,',
+    evening: 'Добрый вечер,',
+  },
+};

@@ -1,0 +1,36 @@
+import { DayInput } from '@portal/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { DatePicker } from './DatePicker';
+import { Field, type FieldProps } from './Field';
+import { useWhen } from './when';
+
+interface DateFieldProps extends FieldProps {
+  /** As typed; `DayInput` reads it. */
+  value: string;
+  onChangeText: (text: string) => void;
+  min?: string;
+  max?: string;
+}
+
+export function DateField({ min, max, ...field }: DateFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const when = useWhen();
+  return (
+    <Field
+      placeholder={t('common.datePattern')}
+      keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'decimal-pad'}
+      autoCorrect={false}
+      {...field}
+      trailing={
+        <DatePicker
+          day={DayInput.safeParse(field.value).data ?? min ?? max ?? when.today}
+          min={min}
+          max={max}
+          onPick={(day) => field.onChangeText(when.date(day, 'numericDate'))}
+        />
+      }
+    />
+  );
+}

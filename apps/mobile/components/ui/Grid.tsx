@@ -1,0 +1,29 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+interface GridProps {
+  columns: number;
+  /** Lets a last row that is not full take the whole width. */
+  stretch?: boolean;
+  className?: string;
+  children: ReactNode;
+}
+
+/** Equal columns, and fewer of them when the phone's text is large. */
+export function Grid({ columns, stretch, className = '', children }: GridProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const fitting = Math.max(1, Math.round(columns / Math.max(1, fontScale)));
+  return (
+    <View className={`-m-1 flex-row flex-wrap ${className}`}>
+      {Children.map(
+        children,
+        (child) =>
+          child && (
+            <View className="p-1" style={{ width: `${100 / fitting}%`, flexGrow: stretch ? 1 : 0 }}>
+              {child}
+            </View>
+          ),
+      )}
+    </View>
+  );
+}

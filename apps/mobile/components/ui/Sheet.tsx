@@ -1,0 +1,144 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, IconButton } from './Button';
+import { ErrorNotice } from './Panel';
+import { Text } from './Text';
+import { colors, GUTTER, radii } from './theme';
+
+// The library's own background and handle read as sliders to a screen reader.
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  const rounded = { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet };
+  return <View style={[style, rounded, { backgroundColor: colors.card, pointerEvents: 'none' }]} />;
+}
+
+function Handle(): ReactElement {
+  return (
+    <View className="items-center py-2.5">
+      <View className="h-1 w-10 rounded-full bg-outline" />
+    </View>
+  );
+}
+
+interface SheetProps {
+  open: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  /** Keeps it open while something is being saved. */
+  locked?: boolean;
+  children?: ReactNode;
+}
+
+/** The modal around it keeps the focus inside, and hears Escape and Android's back button. */
+export function Sheet({
+  open,
+  onClose,
+  title,
+  subtitle,
+  leading,
+  locked,
+  children,
+}: SheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  if (!open) return null;
+  const close = (): void => void (locked || onClose());
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={close}
+    >
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: '#00000080' }}>
+          <View className="w-full max-w-[480px] flex-1 self-center overflow-hidden">
+            <BottomSheet
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              backgroundComponent={Background}
+              handleComponent={Handle}
+              backdropComponent={() => (
+                <Pressable
+                  aria-hidden
+                  tabIndex={-1}
+                  style={StyleSheet.absoluteFill}
+                  onPress={close}
+                />
+              )}
+              topInset={insets.top + GUTTER}
+              enablePanDownToClose={!locked}
+              enableContentPanningGesture={false}
+              onClose={onClose}
+            >
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View className="gap-3 px-4" style={{ paddingBottom: insets.bottom + GUTTER }}>
+                  <View className="flex-row items-center gap-3">
+                    {leading}
+                    <View className="flex-1">
+                      <Text variant="title">{title}</Text>
+                      {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+                    </View>
+                    <IconButton
+                      icon="x"
+                      color="faint"
+                      label={t('common.close')}
+                      onPress={close}
+                      className="-ml-2 -mr-2 -mt-2 self-start"
+                    />
+                  </View>
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+interface ConfirmSheetProps extends Omit<SheetProps, 'locked'> {
+  confirmLabel: string;
+  onConfirm: () => void;
+  cancelLabel?: string;
+  destructive?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+  error?: unknown;
+}
+
+export function ConfirmSheet(props: ConfirmSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { children, busy } = props;
+  return (
+    <Sheet {...props} locked={busy}>
+      {typeof children === 'string' ? <Text>{children}</Text> : children}
+      <ErrorNotice error={props.error} />
+      <Button
+        variant={props.destructive ? 'danger' : 'primary'}
+        label={props.confirmLabel}
+        onPress={props.onConfirm}
+        busy={busy}
+        disabled={props.disabled}
+      />
+      <Button
+        variant="outline"
+        label={props.cancelLabel ?? t('common.cancel')}
+        onPress={props.onClose}
+        disabled={busy}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,18 @@
+export { useAnnounce } from './announce';
+export { Button, ButtonRow, IconButton, TextLink } from './Button';
+export { Card, Divider, Item, Row, Rows } from './Card';
+export { Badge, Chip } from './Chip';
+export { DayStrip, Option, Pills } from './Choices';
+export { DateField } from './DateField';
+export { Field, SearchField } from './Field';
+export { fonts } from './fonts';
+export { Grid } from './Grid';
+export { Avatar, Icon, IconDisc, type IconName } from './Icon';
+export { PagedList } from './PagedList';
+export { DetailLine, ErrorNotice, Notice, Panel } from './Panel';
+export { Screen } from './Screen';
+export { ConfirmSheet, Sheet } from './Sheet';
+export { EmptyState, Loading, QueryState, UpdatedLabel } from './States';
+export { GroupLabel, Text, useRich } from './Text';
+export { colors, type ColorName, type Tone } from './theme';
+export { useWhen, type When } from './when';
