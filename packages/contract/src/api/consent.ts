@@ -90,10 +90,10 @@ export type AccessRequest = z.infer<typeof AccessRequest>;
 /** Always one page: whoever has access must never be hidden behind "more". */
 export const ConsentList = pageOf(Consent).extend({
   requests: z.array(AccessRequest),
-  /** Today in Yerevan by the server's clock, which end-date presets count from. */
-  today: Day,
 });
 export type ConsentList = z.infer<typeof ConsentList>;
+
+export const MAX_GRANTEE_MATCHES = 30;
 
 /** `own` marks the patient's physician and clinic, and those of their visits and consents. */
 export const GranteeMatch = Consent.extend({ own: z.boolean() });

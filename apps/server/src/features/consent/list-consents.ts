@@ -1,4 +1,4 @@
-import { dayOf, type Consent, type ConsentList } from '@portal/contract';
+import { type Consent, type ConsentList } from '@portal/contract';
 import type { Db } from '../../db/database';
 import { decide, findChoice } from './decide';
 import { presentConsent } from './present-consent';
@@ -24,7 +24,7 @@ export async function listConsents(db: Db, personId: string): Promise<ConsentLis
       start: start.toISOString(),
       consent: presentConsent(standing, doctor),
     }));
-  return { items, next: null, requests, today: dayOf(now) };
+  return { items, next: null, requests };
 }
 
 /** Those with access first; among them, doctors and then facilities, by name. */

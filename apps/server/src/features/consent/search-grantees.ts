@@ -1,4 +1,4 @@
-import type { GranteeMatch, Page } from '@portal/contract';
+import { MAX_GRANTEE_MATCHES, type GranteeMatch, type Page } from '@portal/contract';
 import { and, desc, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { consents, doctors, persons, visits } from '../../db/tables';
@@ -7,7 +7,6 @@ import { granteeColumns, grantees } from './grantees';
 import { presentConsent } from './present-consent';
 import { loadStanding } from './standing';
 
-const MAX_MATCHES = 30;
 const RECENT_VISITS = 50;
 
 const personId = sql.placeholder('personId');
@@ -37,7 +36,7 @@ export async function searchGrantees(
       .from(grantees)
       .where(and(sql`${grantees.listed}`, matchesSearch(grantees.searchText, search)))
       .orderBy(desc(own), grantees.name, grantees.id)
-      .limit(MAX_MATCHES)
+      .limit(MAX_GRANTEE_MATCHES)
       .execute({ personId }),
   ]);
   const items = rows.map((row) => ({ ...presentConsent(standing, row.grantee), own: row.own }));

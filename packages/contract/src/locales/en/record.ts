@@ -1,1 +1,24 @@
-export const record = {};
+export const record = {
+  loading: 'Opening the record…',
+  connecting: 'Connecting. The record shows only while the connection is live.',
+  shown: 'The record is shown.',
+  hiddenTitle: 'Record hidden',
+  hiddenMessage: 'It is never kept on this device. It returns when you are back online.',
+  noAccess:
+    'This patient has not given you access to their medical record. The visit can still take place.',
+  cancelled: 'The record is not shown for a cancelled visit.',
+  ask: 'Ask for access',
+  asked: 'You have asked for access. If the patient allows it, the record appears here.',
+  complaint: 'Complaint',
+  noComplaint: 'No complaint was described.',
+  severity: 'Severity {{severity}} of 10',
+  sinceToday: 'Began on the day it was described',
+  duration_one: 'For {{count}} day',
+  duration_other: 'For {{count}} days',
+  allergies: 'Allergies',
+  severe: '{{name}}, severe',
+  diagnoses: 'Diagnoses',
+  since: '{{name}}, since {{year}}',
+  recentVisits: 'Recent visits',
+  none: 'None recorded',
+};

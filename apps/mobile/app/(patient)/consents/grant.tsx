@@ -1,0 +1,1 @@
+export { GrantScreen as default } from '@/components/patient/consents/GrantScreen';

@@ -1,0 +1,2 @@
+/** A page cannot stop a browser from taking its picture. */
+export function useCaptureBlocked(): void {}

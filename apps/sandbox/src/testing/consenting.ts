@@ -1,0 +1,86 @@
+import {
+  addToDay,
+  after,
+  api,
+  consentId,
+  DAY_MS,
+  dayOf,
+  LIVE_EVENT,
+  LIVE_PATH,
+  type ConsentChoice,
+  type LiveUpdate,
+} from '@portal/contract';
+import { io } from 'socket.io-client';
+import { onTestFinished } from 'vitest';
+import type { SignedInClient } from '../signed-in-client';
+import type { TestDoctor, TestPatient, World } from './world';
+
+export type Grantee = { doctorId: string } | { facility: string };
+
+export const inDays = (days: number) => addToDay(dayOf(Date.now()), days, 'day');
+
+export function idOf(personId: string, grantee: Grantee) {
+  return 'doctorId' in grantee
+    ? consentId({ personId, granteeType: 'doctor', granteeId: grantee.doctorId })
+    : consentId({ personId, granteeType: 'facility', granteeId: grantee.facility });
+}
+
+export function choose(
+  by: TestPatient,
+  grantee: Grantee,
+  body: ConsentChoice,
+  personId = by.personId,
+) {
+  return by.send(api.updateConsent, { params: { id: idOf(personId, grantee) }, body });
+}
+
+export async function entryFor(patient: TestPatient, grantee: Grantee) {
+  const { items } = await patient.call(api.listConsents);
+  return items.find(({ id }) => id === idOf(patient.personId, grantee));
+}
+
+export function readRecord(doctor: SignedInClient, visit: { id: string }) {
+  return doctor.send(api.getRecord, { params: { id: visit.id } });
+}
+
+export async function bookFree(
+  world: World,
+  patient: TestPatient,
+  { doctorId }: { doctorId: string },
+  { start = after(Date.now(), 2 * DAY_MS), ...body }: BookingOptions = {},
+) {
+  const slotId = await world.slot({ doctorId, start, price: 0 });
+  return patient.call(api.bookVisit, { body: { slotId, ...body } });
+}
+
+interface BookingOptions {
+  start?: Date;
+  personId?: string;
+  allowAccess?: boolean;
+}
+
+export async function doctorAtNewFacility(world: World): Promise<TestDoctor> {
+  return world.doctor({ facilityId: (await world.national.addFacility()).id });
+}
+
+/** A patient with a history, and a free visit in two days with a doctor of a new facility. */
+export async function patientWithVisit(world: World) {
+  const patient = await world.patient({ withHistory: true });
+  const doctor = await doctorAtNewFacility(world);
+  const visit = await bookFree(world, patient, doctor);
+  return { patient, doctor, visit, clinic: { facility: doctor.facilityId } };
+}
+
+/** The live updates that a client hears from now until the test ends. */
+export async function hear(client: SignedInClient) {
+  await client.call(api.getMe);
+  const auth = { token: client.accessToken };
+  const socket = io(client.origin, { path: LIVE_PATH, transports: ['websocket'], auth });
+  onTestFinished(() => void socket.disconnect());
+  const heard: LiveUpdate[] = [];
+  socket.on(LIVE_EVENT, (update) => heard.push(update));
+  await new Promise<void>((resolve, reject) =>
+    socket.on('connect', resolve).on('connect_error', reject),
+  );
+  return heard;
+}

@@ -1,0 +1,435 @@
+import type { Consent as FhirConsent } from '@medplum/fhirtypes';
+import { after, api, DAY_MS, dayOf, endOfDay, HOUR_MS, MINUTE_MS } from '@portal/contract';
+import {
+  bookFree,
+  choose,
+  doctorAtNewFacility,
+  entryFor,
+  hear,
+  idOf,
+  inDays,
+  patientWithVisit,
+  readRecord,
+} from '@portal/sandbox/testing/consenting';
+import { useWorld, type TestPatient } from '@portal/sandbox/testing/world';
+import { sql } from 'drizzle-orm';
+import { describe, expect, test, vi } from 'vitest';
+import { rootCause } from '../../platform/errors';
+
+const world = useWorld();
+
+const GRANT = { granted: true };
+const REVOKE = { granted: false };
+
+async function activity(patient: TestPatient, personId?: string) {
+  return (await patient.call(api.listAccessLog, { query: { personId } })).items;
+}
+
+async function kinds(patient: TestPatient) {
+  return (await activity(patient)).map(({ kind }) => kind);
+}
+
+async function notices(patient: TestPatient) {
+  const { items } = await patient.call(api.listNotifications);
+  return items.filter(({ kind }) => kind === 'consent');
+}
+
+describe('a doctor’s entry', () => {
+  test('implicit access is listed, and its id revokes and renews', async () => {
+    const { patient, doctor, visit } = await patientWithVisit(world);
+    const entry = await entryFor(patient, doctor);
+    expect(entry).toMatchObject({
+      name: doctor.name,
+      granted: true,
+      access: true,
+      implicit: true,
+      reason: 'visit',
+      onRevoke: { visits: [{ id: visit.id }], doctors: [] },
+    });
+    const served = await readRecord(doctor, visit);
+    expect(served.body.allergies[0]?.name).toMatch(/penicillin/i);
+
+    await patient.call(api.updateConsent, { params: { id: entry!.id }, body: REVOKE });
+    const refused = await readRecord(doctor, visit);
+    expect([refused.status, refused.body]).toEqual([
+      403,
+      { code: 'no_access', message: 'No access' },
+    ]);
+    expect((await patient.call(api.readVisit, { params: visit })).status).toBe('booked');
+
+    await choose(patient, doctor, GRANT);
+    expect((await readRecord(doctor, visit)).status).toBe(200);
+  });
+
+  test('POST makes or updates one entry, which waits for a visit', async () => {
+    const patient = await world.patient();
+    const doctor = await world.doctor();
+    const body = { granteeType: 'doctor', granteeId: doctor.doctorId, granted: true } as const;
+    await patient.call(api.setConsent, { body: { ...body, personId: patient.personId } });
+    const updated = await patient.call(api.setConsent, { body: { ...body, until: inDays(9) } });
+    expect(updated).toMatchObject({ until: inDays(9), version: 2, awaitsVisit: true });
+    expect((await patient.call(api.listConsents)).items).toEqual([updated]);
+
+    await bookFree(world, patient, doctor);
+    expect((await entryFor(patient, doctor))?.awaitsVisit).toBe(false);
+  });
+
+  test('a missing date keeps a live grant’s, null clears it, and so does a revocation', async () => {
+    const { patient, doctor } = await patientWithVisit(world);
+    const untilAfter = async (body: Parameters<typeof choose>[2]) =>
+      (await choose(patient, doctor, body)).body.until;
+    expect(await untilAfter({ ...GRANT, until: ' 5.3.2099 ' })).toBe('2099-03-05');
+    expect(await untilAfter(GRANT)).toBe('2099-03-05');
+    expect(await untilAfter({ ...GRANT, until: null })).toBeNull();
+    expect(await untilAfter({ ...GRANT, until: '9999-12-31' })).toBe('9999-12-31');
+    expect(await untilAfter({ ...REVOKE, until: '2001-01-01' })).toBeNull();
+    expect(await untilAfter(GRANT)).toBeNull();
+  });
+
+  test('a stale grant is refused, and a stale revocation goes through', async () => {
+    const { patient, doctor, visit } = await patientWithVisit(world);
+    await choose(patient, doctor, { ...GRANT, version: 0 });
+    expect((await choose(patient, doctor, { ...REVOKE, version: 0 })).status).toBe(200);
+    const stale = await choose(patient, doctor, { ...GRANT, version: 1 });
+    expect([stale.status, stale.body.code]).toEqual([409, 'consent_stale']);
+    expect((await readRecord(doctor, visit)).status).toBe(403);
+  });
+
+  test('bad input is refused and changes nothing', async () => {
+    const { patient, doctor } = await patientWithVisit(world);
+    const past = await choose(patient, doctor, { ...GRANT, until: inDays(-1) });
+    expect([past.status, past.body.code]).toEqual([422, 'end_date_past']);
+    for (const until of ['2099-02-30', '5.3.99', 'soon', '']) {
+      expect((await choose(patient, doctor, { ...GRANT, until })).status).toBe(400);
+    }
+    const unknown = idOf(patient.personId, { doctorId: 'nobody' });
+    for (const id of ['x', '~~', 'a~doctor~\0', `${unknown}~x`, unknown]) {
+      const answer = await patient.send(api.updateConsent, { params: { id }, body: GRANT });
+      expect(answer.status).toBe(404);
+    }
+    const paged = await patient.send(api.listAccessLog, { query: { cursor: 'AAAA' } });
+    expect(paged.status).toBe(400);
+    expect(await kinds(patient)).toEqual([]);
+  });
+
+  test('booking never restores access, and the one tap allows through the day', async () => {
+    const { patient, doctor, visit } = await patientWithVisit(world);
+    await choose(patient, doctor, REVOKE);
+    const second = await bookFree(world, patient, doctor, { start: after(visit.start, DAY_MS) });
+    expect((await readRecord(doctor, second)).status).toBe(403);
+
+    const body = { slotId: second.slotId, allowAccess: true };
+    expect((await patient.send(api.bookVisit, { body })).status).toBe(409);
+    expect((await entryFor(patient, doctor))?.reason).toBe('revoked');
+
+    const start = after(visit.start, 2 * DAY_MS);
+    await bookFree(world, patient, doctor, { start, allowAccess: true });
+    expect(await entryFor(patient, doctor)).toMatchObject({ access: true, until: dayOf(start) });
+  });
+});
+
+describe('a facility’s entry', () => {
+  test('revoking withdraws its doctors’ grants, and a later grant is an exception', async () => {
+    const { patient, doctor, visit, clinic } = await patientWithVisit(world);
+    const elsewhere = await doctorAtNewFacility(world);
+    for (const grantee of [doctor, elsewhere, clinic]) await choose(patient, grantee, GRANT);
+    const named = [{ id: doctor.doctorId, name: doctor.name }];
+    expect((await entryFor(patient, clinic))?.onRevoke).toMatchObject({
+      doctors: named,
+      visits: [{ id: visit.id, doctorName: doctor.name }],
+    });
+
+    const { name } = (await choose(patient, clinic, REVOKE)).body;
+    expect((await readRecord(doctor, visit)).status).toBe(403);
+    expect(await entryFor(patient, doctor)).toMatchObject({
+      reason: 'facility_revoked',
+      facilityName: name,
+    });
+    expect((await entryFor(patient, elsewhere))?.access).toBe(true);
+    expect((await kinds(patient)).slice(0, 3)).toEqual(['refused', 'revoked', 'withdrawn']);
+    expect((await choose(patient, doctor, { ...GRANT, version: 0 })).status).toBe(409);
+
+    const exception = await choose(patient, doctor, GRANT);
+    expect(exception.body).toMatchObject({ access: true, facilityName: name });
+    expect((await entryFor(patient, clinic))?.exceptions).toEqual(named);
+    expect((await readRecord(doctor, visit)).status).toBe(200);
+  });
+
+  test('a doctor who moves to a revoked facility loses access', async () => {
+    const { patient, doctor, visit, clinic } = await patientWithVisit(world);
+    const other = await doctorAtNewFacility(world);
+    await choose(patient, clinic, GRANT);
+    await choose(patient, { facility: other.facilityId }, REVOKE);
+    await world.national.updateDoctor(doctor.doctorId, { facilityId: other.facilityId });
+    await world.sync();
+    expect((await readRecord(doctor, visit)).status).toBe(403);
+    expect((await entryFor(patient, doctor))?.reason).toBe('facility_revoked');
+  });
+});
+
+describe('the record', () => {
+  test('a refusal never reaches the national system, and an outage is not a refusal', async () => {
+    const { patient, doctor, visit } = await patientWithVisit(world);
+    world.faults.ehealth = 'down';
+    const outage = await readRecord(doctor, visit);
+    expect([outage.status, outage.body.code]).toEqual([503, 'ehealth_unavailable']);
+    expect(await kinds(patient)).toEqual([]);
+
+    await choose(patient, doctor, REVOKE);
+    expect((await readRecord(doctor, visit)).status).toBe(403);
+  });
+
+  test('it is not served when its log entry cannot be written', async () => {
+    const { doctor, visit } = await patientWithVisit(world);
+    await world.db.execute(
+      sql`alter table access_log add constraint jammed check (false) not valid`,
+    );
+    const answer = await readRecord(doctor, visit);
+    await world.db.execute(sql`alter table access_log drop constraint jammed`);
+    expect([answer.status, answer.body.diagnoses]).toEqual([500, undefined]);
+  });
+
+  test('strangers get 404 on every route, and leave no trace', async () => {
+    const { patient, doctor, visit } = await patientWithVisit(world);
+    await choose(patient, doctor, REVOKE);
+    const params = { id: visit.id };
+    await doctor.call(api.requestAccess, { params });
+    const [stranger, colleague] = [await world.patient(), await world.doctor()];
+    const query = { personId: patient.personId };
+    const body = { ...query, ...GRANT, granteeType: 'doctor', granteeId: doctor.doctorId } as const;
+    const answers = await Promise.all([
+      readRecord(colleague, visit),
+      colleague.send(api.requestAccess, { params }),
+      colleague.send(api.getAccessRequest, { params }),
+      choose(stranger, doctor, GRANT, patient.personId),
+      stranger.send(api.setConsent, { body }),
+      stranger.send(api.listConsents, { query }),
+      stranger.send(api.listAccessLog, { query }),
+      stranger.send(api.searchGrantees, { query }),
+      stranger.send(api.previewRecord, { query }),
+      stranger.send(api.previewRecord, { query: { visitId: visit.id } }),
+      stranger.send(api.declineAccessRequest, { params }),
+    ]);
+    expect(answers.map(({ status }) => status)).toEqual(answers.map(() => 404));
+    expect((await doctor.send(api.setConsent, { body })).status).toBe(403);
+    expect(await kinds(patient)).toEqual(['requested', 'revoked']);
+  });
+
+  test('a change is announced to the doctor it touches, and to no other', async () => {
+    const { patient, doctor, visit, clinic } = await patientWithVisit(world);
+    const other = await doctorAtNewFacility(world);
+    const second = await bookFree(world, patient, other, { start: after(visit.start, DAY_MS) });
+    const [heard, overheard] = [await hear(doctor), await hear(other)];
+    await choose(patient, clinic, REVOKE);
+    await choose(patient, other, REVOKE);
+    await expect.poll(() => heard).toEqual([{ kind: 'record', id: visit.id }]);
+    await expect.poll(() => overheard).toEqual([{ kind: 'record', id: second.id }]);
+  });
+});
+
+describe('time', () => {
+  test('an end date warns, lasts its whole day, then ends once and is announced', async () => {
+    const { patient, doctor, visit } = await patientWithVisit(world);
+    await world.advanceTo(new Date(visit.start));
+    await doctor.call(api.completeVisit, { params: visit });
+    await choose(patient, doctor, { ...GRANT, until: inDays(5) });
+    const until = inDays(7);
+    await choose(patient, doctor, { ...GRANT, until });
+    await world.advanceTo(endOfDay(inDays(3)));
+    expect(await notices(patient)).toEqual([]);
+    await world.advance(DAY_MS / 2);
+    expect(await notices(patient)).toMatchObject([{ title: 'A consent ends soon' }]);
+
+    await world.advanceTo(after(endOfDay(until), -MINUTE_MS));
+    const heard = await hear(doctor);
+    const last = await readRecord(doctor, visit);
+    expect(last.body.validForMs).toBeLessThanOrEqual(MINUTE_MS);
+    await world.advanceTo(endOfDay(until));
+    await expect.poll(() => heard).toContainEqual({ kind: 'record', id: visit.id });
+    expect((await readRecord(doctor, visit)).body).toEqual({
+      code: 'no_access',
+      message: 'No access',
+    });
+    expect(await entryFor(patient, doctor)).toMatchObject({ reason: 'expired', until });
+
+    expect((await choose(patient, doctor, GRANT)).body).toMatchObject({ until: null });
+    const expiries = (await activity(patient)).filter(({ kind }) => kind === 'expired');
+    expect(expiries).toMatchObject([{ at: endOfDay(until).toISOString() }]);
+  });
+
+  test('implicit access ends a day after the visit, and an open page is told', async () => {
+    const { patient, doctor, visit } = await patientWithVisit(world);
+    await world.advanceTo(new Date(visit.start));
+    await doctor.call(api.completeVisit, { params: visit });
+    await world.advanceTo(after(visit.end, DAY_MS - MINUTE_MS));
+    expect((await readRecord(doctor, visit)).status).toBe(200);
+    const heard = await hear(doctor);
+    await world.advance(MINUTE_MS);
+    await expect.poll(() => heard).toContainEqual({ kind: 'record', id: visit.id });
+    expect((await readRecord(doctor, visit)).status).toBe(403);
+    expect(await entryFor(patient, doctor)).toBeUndefined();
+  });
+});
+
+describe('the access log', () => {
+  test('reads within ten minutes are one line, and lines are paged', async () => {
+    const { patient, doctor, visit } = await patientWithVisit(world);
+    await Promise.all([1, 2, 3, 4].map(() => readRecord(doctor, visit)));
+    await world.advance(9 * MINUTE_MS);
+    await readRecord(doctor, visit);
+    await world.advance(2 * MINUTE_MS);
+    await readRecord(doctor, visit);
+    await choose(patient, doctor, REVOKE);
+    await choose(patient, doctor, REVOKE);
+
+    const first = await patient.call(api.listAccessLog, { query: { limit: 2 } });
+    const rest = await patient.call(api.listAccessLog, { query: { cursor: first.next! } });
+    expect([...first.items, ...rest.items]).toMatchObject([
+      { kind: 'revoked', actorName: patient.name, byCaller: true, granteeName: doctor.name },
+      { kind: 'read', actorName: doctor.name, count: 1 },
+      { kind: 'read', actorName: doctor.name, count: 5 },
+    ]);
+    expect(rest.next).toBeNull();
+  });
+
+  test.each([
+    `update access_log set kind = 'read'`,
+    'delete from access_log',
+    'truncate access_log',
+  ])('the database refuses: %s', async (command) => {
+    const error = await world.db.execute(sql.raw(command)).catch((thrown) => thrown);
+    expect(rootCause(error).code).toBe('23001');
+  });
+});
+
+describe('asking for access', () => {
+  async function asked() {
+    const scene = await patientWithVisit(world);
+    const params = { id: scene.visit.id };
+    expect((await scene.doctor.send(api.requestAccess, { params })).body.code).toBe('has_access');
+    await choose(scene.patient, scene.doctor, REVOKE);
+    expect(await scene.doctor.call(api.getAccessRequest, { params })).toEqual({
+      state: 'available',
+    });
+    await scene.doctor.call(api.requestAccess, { params });
+    return { ...scene, params };
+  }
+
+  test('it notifies once, and a grant answers it for good', async () => {
+    const { patient, doctor, visit, params } = await asked();
+    expect((await doctor.send(api.requestAccess, { params })).body.code).toBe('already_requested');
+    expect(await notices(patient)).toMatchObject([{ targetRoute: '/consents' }]);
+    const [request] = (await patient.call(api.listConsents)).requests;
+    const { id, version } = request!.consent;
+    await patient.call(api.updateConsent, {
+      params: { id },
+      body: { ...GRANT, until: inDays(3), version },
+    });
+    expect((await readRecord(doctor, visit)).status).toBe(200);
+    expect((await patient.send(api.declineAccessRequest, { params })).status).toBe(409);
+    await choose(patient, doctor, REVOKE);
+    expect((await patient.call(api.listConsents)).requests).toEqual([]);
+  });
+
+  test('declining can be repeated, and the doctor cannot ask again', async () => {
+    const { patient, doctor, params } = await asked();
+    await patient.call(api.declineAccessRequest, { params });
+    await patient.call(api.declineAccessRequest, { params });
+    expect((await patient.call(api.listConsents)).requests).toEqual([]);
+    expect(await kinds(patient)).toEqual(['declined', 'requested', 'revoked']);
+    expect(await doctor.call(api.getAccessRequest, { params })).toEqual({ state: 'asked' });
+    expect((await doctor.send(api.requestAccess, { params })).status).toBe(409);
+  });
+
+  test('cancelling the visit takes the request away', async () => {
+    const { patient, doctor, params } = await asked();
+    await patient.call(api.cancelVisit, { params });
+    expect((await patient.call(api.listConsents)).requests).toEqual([]);
+    expect(await doctor.call(api.getAccessRequest, { params })).toEqual({ state: 'closed' });
+  });
+});
+
+test('guardians act under their own name, hear of each other, and `other` is shut out', async () => {
+  const { personId } = await world.national.addPatient({ birthDate: inDays(-3000) });
+  const [mother, father, aunt] = [
+    await world.patient(),
+    await world.patient(),
+    await world.patient(),
+  ];
+  await world.national.associate(mother, personId, 'child');
+  await world.national.associate(father, personId, 'child');
+  await world.national.associate(aunt, personId, 'other');
+  const doctor = await world.doctor();
+  await world.advance(HOUR_MS);
+  for (const guardian of [mother, father, aunt]) await guardian.call(api.getMe);
+
+  await choose(mother, doctor, REVOKE, personId);
+  expect(await activity(father, personId)).toMatchObject([
+    { kind: 'revoked', actorName: mother.name, byCaller: false },
+  ]);
+  expect((await notices(father))[0]?.body).toContain(mother.name);
+  expect([await notices(mother), await notices(aunt)]).toEqual([[], []]);
+
+  const query = { personId };
+  const slotId = await world.slot({ doctorId: doctor.doctorId, price: 0 });
+  const answers = await Promise.all([
+    choose(aunt, doctor, GRANT, personId),
+    aunt.send(api.listConsents, { query }),
+    aunt.send(api.listAccessLog, { query }),
+    aunt.send(api.previewRecord, { query }),
+    aunt.send(api.bookVisit, { body: { slotId, personId, allowAccess: true } }),
+  ]);
+  expect(answers.map(({ body }) => body.code)).toEqual(answers.map(() => 'records_closed'));
+});
+
+test('search puts the patient’s own first, and takes wildcards as text', async () => {
+  const stranger = await world.doctor({ firstName: 'Aram', lastName: 'Voskanyan' });
+  const physician = await world.doctor({ firstName: 'Zara', lastName: 'Voskanyan' });
+  const patient = await world.patient({ physicianId: physician.doctorId });
+  const search = async (q: string) =>
+    (await patient.call(api.searchGrantees, { query: { q } })).items;
+  expect(await search(' VOSKAN ')).toMatchObject([
+    { granteeId: physician.doctorId, own: true, access: false, version: 0 },
+    { granteeId: stranger.doctorId, own: false },
+  ]);
+  const own = (await search('')).slice(0, 2).map(({ granteeId }) => granteeId);
+  expect(own.sort()).toEqual([physician.doctorId, physician.facilityId].sort());
+  expect(await search('%')).toEqual([]);
+});
+
+describe('reports to the national system', () => {
+  const reported = async ({ personId }: TestPatient) =>
+    (await world.national.search<FhirConsent>(`Consent?patient=Patient/${personId}`)).map(
+      ({ status, provision }) => `${status} ${provision?.type} ${provision?.period?.end ?? '-'}`,
+    );
+
+  test.each(['down', 'lose_reply'] as const)('end at the latest state after %s', async (fault) => {
+    const { patient, doctor } = await patientWithVisit(world);
+    await choose(patient, doctor, { ...GRANT, until: '2099-01-01' });
+    await world.settle();
+    expect(await reported(patient)).toEqual(['active permit 2099-01-01']);
+
+    world.faults.ehealth = fault;
+    await choose(patient, doctor, { ...GRANT, until: null });
+    await world.advance(2 * MINUTE_MS);
+    await choose(patient, doctor, REVOKE);
+    await world.settle();
+    world.faults.ehealth = null;
+    await world.advance(2 * MINUTE_MS);
+    expect(await reported(patient)).toEqual(['active deny -']);
+  });
+
+  test('a slow report of a grant cannot land after its revocation', async () => {
+    const { patient, doctor, clinic } = await patientWithVisit(world);
+    await world.settle();
+    const sending = vi.spyOn(world.demo.portal.context.ehealth, 'reportConsent');
+    world.faults.ehealth = 'slow';
+    await choose(patient, doctor, GRANT);
+    await expect.poll(() => sending).toHaveBeenCalled();
+    await choose(patient, clinic, REVOKE);
+    world.faults.ehealth = null;
+    await world.settle();
+    sending.mockRestore();
+    expect((await reported(patient)).sort()).toEqual(['active deny -', 'inactive permit -']);
+  });
+});
