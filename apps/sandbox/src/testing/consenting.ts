@@ -5,17 +5,12 @@ import {
   consentId,
   DAY_MS,
   dayOf,
-  LIVE_EVENT,
-  LIVE_PATH,
   type ConsentChoice,
-  type LiveUpdate,
 } from '@portal/contract';
-import { io } from 'socket.io-client';
-import { onTestFinished } from 'vitest';
 import type { SignedInClient } from '../signed-in-client';
 import type { TestDoctor, TestPatient, World } from './world';
 
-export type Grantee = { doctorId: string } | { facility: string };
+type Grantee = { doctorId: string } | { facility: string };
 
 export const inDays = (days: number) => addToDay(dayOf(Date.now()), days, 'day');
 
@@ -69,18 +64,4 @@ export async function patientWithVisit(world: World) {
   const doctor = await doctorAtNewFacility(world);
   const visit = await bookFree(world, patient, doctor);
   return { patient, doctor, visit, clinic: { facility: doctor.facilityId } };
-}
-
-/** The live updates that a client hears from now until the test ends. */
-export async function hear(client: SignedInClient) {
-  await client.call(api.getMe);
-  const auth = { token: client.accessToken };
-  const socket = io(client.origin, { path: LIVE_PATH, transports: ['websocket'], auth });
-  onTestFinished(() => void socket.disconnect());
-  const heard: LiveUpdate[] = [];
-  socket.on(LIVE_EVENT, (update) => heard.push(update));
-  await new Promise<void>((resolve, reject) =>
-    socket.on('connect', resolve).on('connect_error', reject),
-  );
-  return heard;
 }

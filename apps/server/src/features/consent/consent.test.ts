@@ -5,12 +5,12 @@ import {
   choose,
   doctorAtNewFacility,
   entryFor,
-  hear,
   idOf,
   inDays,
   patientWithVisit,
   readRecord,
 } from '@portal/sandbox/testing/consenting';
+import { hear } from '@portal/sandbox/testing/hear';
 import { useWorld, type TestPatient } from '@portal/sandbox/testing/world';
 import { sql } from 'drizzle-orm';
 import { describe, expect, test, vi } from 'vitest';

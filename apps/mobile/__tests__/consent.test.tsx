@@ -1,0 +1,203 @@
+import { api, type Consent, type ServedRecord } from '@portal/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { usePreventScreenCapture } from 'expo-screen-capture';
+import { live, refuse, renderApp, server, setOnline, settle, TIMEOUT } from '@/testing/app';
+import { anahit, doctorMe, NOW, patientMe } from '@/testing/people';
+
+jest.mock('expo-screen-capture', () => ({ usePreventScreenCapture: jest.fn() }));
+
+const VISIT = { id: 'visit-1', start: '2027-01-07T11:00:00.000Z', doctorName: 'Aram Petrosyan' };
+
+const implicit: Consent = {
+  id: `${anahit.id}~doctor~doctor-aram`,
+  personId: anahit.id,
+  granteeType: 'doctor',
+  granteeId: 'doctor-aram',
+  granted: true,
+  until: null,
+  version: 0,
+  name: 'Aram Petrosyan',
+  specialty: 'Cardiology',
+  specialtyCode: null,
+  place: 'Heart Centre',
+  access: true,
+  reason: 'visit',
+  lastDay: '2027-01-08',
+  implicit: true,
+  changedAt: null,
+  awaitsVisit: false,
+  facilityName: null,
+  exceptions: [],
+  visits: [{ ...VISIT, allowed: true, allowedOnDay: true }],
+  onRevoke: { visits: [VISIT], doctors: [] },
+};
+
+const revoked: Consent = {
+  ...implicit,
+  granted: false,
+  access: false,
+  implicit: false,
+  reason: 'revoked',
+  changedAt: NOW,
+  version: 1,
+};
+
+const record: ServedRecord = {
+  diagnoses: [{ name: 'Hypertension', code: 'I10', since: '2021-03' }],
+  allergies: [],
+  recentVisits: [],
+  complaint: null,
+  validForMs: 60_000,
+};
+const DIAGNOSIS = 'Hypertension, since 2021';
+
+const list = (...items: Consent[]) => ({ items, next: null, requests: [] });
+const sent = () => server.calls(api.updateConsent).map(({ body }) => body);
+
+async function press(name: string, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+}
+
+describe('the patient', () => {
+  async function openConsents(entry: Consent) {
+    server.on(api.listConsents, list(entry));
+    await renderApp('/consents');
+  }
+
+  test('check 9: a revocation names its visit, and shows only once the server has answered', async () => {
+    await openConsents(implicit);
+    expect(screen.getByText('Because of the visit on 7 January. Ends on 8 January.')).toBeVisible();
+    await press('Revoke: Aram Petrosyan');
+    expect(screen.getByText(/15:00.* · Aram Petrosyan/)).toBeVisible();
+    expect(screen.getByText('Revoking does not cancel any visit.')).toBeVisible();
+
+    server.on(api.updateConsent, refuse('busy'));
+    await press('Revoke access');
+    expect(screen.getByText(/The service is busy/)).toBeVisible();
+    expect(screen.queryByText('Revoked')).toBeNull();
+
+    server.on(api.updateConsent, revoked);
+    server.on(api.listConsents, TIMEOUT);
+    await press('Revoke access');
+    expect(screen.getByText('Access was revoked on 6 January 2027.')).toBeVisible();
+    expect(sent()).toEqual([{ granted: false }, { granted: false }]);
+  });
+
+  test('presets count from the server’s day, not the phone’s', async () => {
+    server.on(api.getMe, { ...patientMe, now: '2027-01-30T20:30:00.000Z' });
+    await openConsents(revoked);
+    await press('Renew for 1 month: Aram Petrosyan');
+    expect(sent()).toEqual([{ granted: true, until: '2027-02-28', version: 1 }]);
+  });
+
+  test('a typed date is checked, and survives a look at the preview', async () => {
+    server.on(api.previewRecord, record);
+    await openConsents(implicit);
+    await press('Set end date: Aram Petrosyan');
+    await press('Pick a date', 'radio');
+    fireEvent.changeText(screen.getByLabelText('Last day of access'), '30.6.27');
+    await press('Save');
+    expect(screen.getByText('Write the year with four digits.')).toBeVisible();
+
+    fireEvent.changeText(screen.getByLabelText('Last day of access'), '30/6/2027');
+    fireEvent.press(screen.getAllByText('See what they see').at(-1)!);
+    await settle();
+    expect(screen.getByText(DIAGNOSIS)).toBeVisible();
+    fireEvent.press(screen.getByText('Back'));
+    await press('Save');
+    expect(sent()).toEqual([{ granted: true, until: '2027-06-30', version: 0 }]);
+  });
+
+  test('a grant does not pass over a revocation made while its sheet was open', async () => {
+    await openConsents(implicit);
+    await press('Set end date: Aram Petrosyan');
+    server.on(api.listConsents, list(revoked));
+    await live.emit({ kind: 'consent', id: anahit.id });
+    server.on(api.updateConsent, refuse('consent_stale'));
+    await press('Allow');
+    expect(screen.getByText('Now: Access was revoked on 6 January 2027.')).toBeVisible();
+    await press('Allow');
+    expect(sent()).toMatchObject([{ version: 0 }, { version: 1 }]);
+  });
+
+  test('offline, the list stays and no change can be made', async () => {
+    await openConsents(implicit);
+    await setOnline(false);
+    for (const name of ['Revoke: Aram Petrosyan', 'Set end date: Aram Petrosyan', 'Grant access']) {
+      expect(screen.getByRole('button', { name })).toBeDisabled();
+    }
+  });
+
+  test('a failed load is not shown as nobody having access', async () => {
+    server.on(api.listConsents, refuse('internal'));
+    await renderApp('/consents');
+    expect(screen.getByText(/Something went wrong/)).toBeVisible();
+    expect(screen.queryByText('Nobody can see the record')).toBeNull();
+  });
+});
+
+describe('the doctor', () => {
+  async function openVisit(reply: unknown = record) {
+    server.on(api.readVisit, doctorsVisit);
+    server.on(api.getRecord, reply);
+    server.on(api.getAccessRequest, { state: 'available' });
+    await renderApp(`/doctor/visits/${VISIT.id}`, { me: doctorMe });
+    await settle();
+  }
+  const changed = () => live.emit({ kind: 'record', id: VISIT.id });
+
+  test('check 9: Revoking consent hides the record from the doctor', async () => {
+    await openVisit(refuse('no_access'));
+    expect(screen.getByText('No access')).toBeVisible();
+    server.on(api.requestAccess, { state: 'asked' });
+    await press('Ask for access');
+    expect(screen.getByText(/You have asked for access/)).toBeVisible();
+
+    server.on(api.getRecord, record);
+    await changed();
+    expect(screen.getByText(DIAGNOSIS)).toBeVisible();
+  });
+
+  test('the record is shown, kept out of screenshots, and not stored', async () => {
+    await openVisit();
+    expect(screen.getAllByText('None recorded')).toHaveLength(2);
+    expect(usePreventScreenCapture).toHaveBeenCalled();
+    expect(await AsyncStorage.getAllKeys()).not.toContainEqual(expect.stringContaining('persist'));
+  });
+
+  test.each([
+    ['a change', changed],
+    ['its expiry', () => settle(record.validForMs)],
+    ['a lost socket', () => live.drop()],
+    ['going offline', () => setOnline(false)],
+  ])('%s blanks the record without waiting for the server', async (_name, happen) => {
+    await openVisit();
+    expect(screen.getByText(DIAGNOSIS)).toBeVisible();
+    server.on(api.getRecord, TIMEOUT);
+    await happen();
+    expect(screen.queryByText(DIAGNOSIS)).toBeNull();
+  });
+
+  test('a reply that a revocation overtook is dropped', async () => {
+    await openVisit(() => new Promise((resolve) => setTimeout(resolve, 3000, record)));
+    server.on(api.getRecord, refuse('no_access'));
+    await changed();
+    await settle(4000);
+    expect(screen.getByText('No access')).toBeVisible();
+    expect(screen.queryByText(DIAGNOSIS)).toBeNull();
+  });
+
+  test('another patient’s change causes no read', async () => {
+    await openVisit();
+    await live.emit({ kind: 'record', id: 'visit-2' });
+    expect(server.calls(api.getRecord)).toHaveLength(1);
+  });
+
+  test('an outage is an error, not an empty record or a refusal', async () => {
+    await openVisit(refuse('ehealth_unavailable'));
+    expect(screen.getByText(/national health system is not answering/)).toBeVisible();
+    expect(screen.queryByText(/No access|None recorded/)).toBeNull();
+  });
+});
