@@ -65,3 +65,19 @@ export async function patientWithVisit(world: World) {
   const visit = await bookFree(world, patient, doctor);
   return { patient, doctor, visit, clinic: { facility: doctor.facilityId } };
 }
+
+export const GRANT = { granted: true };
+export const REVOKE = { granted: false };
+
+export async function activity(patient: TestPatient, personId?: string) {
+  return (await patient.call(api.listAccessLog, { query: { personId } })).items;
+}
+
+export async function kinds(patient: TestPatient) {
+  return (await activity(patient)).map(({ kind }) => kind);
+}
+
+export async function notices(patient: TestPatient) {
+  const { items } = await patient.call(api.listNotifications);
+  return items.filter(({ kind }) => kind === 'consent');
+}

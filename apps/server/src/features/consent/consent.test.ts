@@ -1,5 +1,4 @@
-import type { Consent as FhirConsent } from '@medplum/fhirtypes';
-import { after, api, DAY_MS, dayOf, endOfDay, HOUR_MS, MINUTE_MS } from '@portal/contract';
+import { after, api, DAY_MS, dayOf, MINUTE_MS } from '@portal/contract';
 import {
   bookFree,
   choose,
@@ -9,30 +8,17 @@ import {
   inDays,
   patientWithVisit,
   readRecord,
+  GRANT,
+  kinds,
+  REVOKE,
 } from '@portal/sandbox/testing/consenting';
 import { hear } from '@portal/sandbox/testing/hear';
-import { useWorld, type TestPatient } from '@portal/sandbox/testing/world';
+import { useWorld } from '@portal/sandbox/testing/world';
 import { sql } from 'drizzle-orm';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { rootCause } from '../../platform/errors';
 
 const world = useWorld();
-
-const GRANT = { granted: true };
-const REVOKE = { granted: false };
-
-async function activity(patient: TestPatient, personId?: string) {
-  return (await patient.call(api.listAccessLog, { query: { personId } })).items;
-}
-
-async function kinds(patient: TestPatient) {
-  return (await activity(patient)).map(({ kind }) => kind);
-}
-
-async function notices(patient: TestPatient) {
-  const { items } = await patient.call(api.listNotifications);
-  return items.filter(({ kind }) => kind === 'consent');
-}
 
 describe('a doctor’s entry', () => {
   test('implicit access is listed, and its id revokes and renews', async () => {
@@ -227,50 +213,6 @@ describe('the record', () => {
   });
 });
 
-describe('time', () => {
-  test('an end date warns, lasts its whole day, then ends once and is announced', async () => {
-    const { patient, doctor, visit } = await patientWithVisit(world);
-    await world.advanceTo(new Date(visit.start));
-    await doctor.call(api.completeVisit, { params: visit });
-    await choose(patient, doctor, { ...GRANT, until: inDays(5) });
-    const until = inDays(7);
-    await choose(patient, doctor, { ...GRANT, until });
-    await world.advanceTo(endOfDay(inDays(3)));
-    expect(await notices(patient)).toEqual([]);
-    await world.advance(DAY_MS / 2);
-    expect(await notices(patient)).toMatchObject([{ title: 'A consent ends soon' }]);
-
-    await world.advanceTo(after(endOfDay(until), -MINUTE_MS));
-    const heard = await hear(doctor);
-    const last = await readRecord(doctor, visit);
-    expect(last.body.validForMs).toBeLessThanOrEqual(MINUTE_MS);
-    await world.advanceTo(endOfDay(until));
-    await expect.poll(() => heard).toContainEqual({ kind: 'record', id: visit.id });
-    expect((await readRecord(doctor, visit)).body).toEqual({
-      code: 'no_access',
-      message: 'No access',
-    });
-    expect(await entryFor(patient, doctor)).toMatchObject({ reason: 'expired', until });
-
-    expect((await choose(patient, doctor, GRANT)).body).toMatchObject({ until: null });
-    const expiries = (await activity(patient)).filter(({ kind }) => kind === 'expired');
-    expect(expiries).toMatchObject([{ at: endOfDay(until).toISOString() }]);
-  });
-
-  test('implicit access ends a day after the visit, and an open page is told', async () => {
-    const { patient, doctor, visit } = await patientWithVisit(world);
-    await world.advanceTo(new Date(visit.start));
-    await doctor.call(api.completeVisit, { params: visit });
-    await world.advanceTo(after(visit.end, DAY_MS - MINUTE_MS));
-    expect((await readRecord(doctor, visit)).status).toBe(200);
-    const heard = await hear(doctor);
-    await world.advance(MINUTE_MS);
-    await expect.poll(() => heard).toContainEqual({ kind: 'record', id: visit.id });
-    expect((await readRecord(doctor, visit)).status).toBe(403);
-    expect(await entryFor(patient, doctor)).toBeUndefined();
-  });
-});
-
 describe('the access log', () => {
   test('reads within ten minutes are one line, and lines are paged', async () => {
     const { patient, doctor, visit } = await patientWithVisit(world);
@@ -302,86 +244,6 @@ describe('the access log', () => {
   });
 });
 
-describe('asking for access', () => {
-  async function asked() {
-    const scene = await patientWithVisit(world);
-    const params = { id: scene.visit.id };
-    expect((await scene.doctor.send(api.requestAccess, { params })).body.code).toBe('has_access');
-    await choose(scene.patient, scene.doctor, REVOKE);
-    expect(await scene.doctor.call(api.getAccessRequest, { params })).toEqual({
-      state: 'available',
-    });
-    await scene.doctor.call(api.requestAccess, { params });
-    return { ...scene, params };
-  }
-
-  test('it notifies once, and a grant answers it for good', async () => {
-    const { patient, doctor, visit, params } = await asked();
-    expect((await doctor.send(api.requestAccess, { params })).body.code).toBe('already_requested');
-    expect(await notices(patient)).toMatchObject([{ targetRoute: '/consents' }]);
-    const [request] = (await patient.call(api.listConsents)).requests;
-    const { id, version } = request!.consent;
-    await patient.call(api.updateConsent, {
-      params: { id },
-      body: { ...GRANT, until: inDays(3), version },
-    });
-    expect((await readRecord(doctor, visit)).status).toBe(200);
-    expect((await patient.send(api.declineAccessRequest, { params })).status).toBe(409);
-    await choose(patient, doctor, REVOKE);
-    expect((await patient.call(api.listConsents)).requests).toEqual([]);
-  });
-
-  test('declining can be repeated, and the doctor cannot ask again', async () => {
-    const { patient, doctor, params } = await asked();
-    await patient.call(api.declineAccessRequest, { params });
-    await patient.call(api.declineAccessRequest, { params });
-    expect((await patient.call(api.listConsents)).requests).toEqual([]);
-    expect(await kinds(patient)).toEqual(['declined', 'requested', 'revoked']);
-    expect(await doctor.call(api.getAccessRequest, { params })).toEqual({ state: 'asked' });
-    expect((await doctor.send(api.requestAccess, { params })).status).toBe(409);
-  });
-
-  test('cancelling the visit takes the request away', async () => {
-    const { patient, doctor, params } = await asked();
-    await patient.call(api.cancelVisit, { params });
-    expect((await patient.call(api.listConsents)).requests).toEqual([]);
-    expect(await doctor.call(api.getAccessRequest, { params })).toEqual({ state: 'closed' });
-  });
-});
-
-test('guardians act under their own name, hear of each other, and `other` is shut out', async () => {
-  const { personId } = await world.national.addPatient({ birthDate: inDays(-3000) });
-  const [mother, father, aunt] = [
-    await world.patient(),
-    await world.patient(),
-    await world.patient(),
-  ];
-  await world.national.associate(mother, personId, 'child');
-  await world.national.associate(father, personId, 'child');
-  await world.national.associate(aunt, personId, 'other');
-  const doctor = await world.doctor();
-  await world.advance(HOUR_MS);
-  for (const guardian of [mother, father, aunt]) await guardian.call(api.getMe);
-
-  await choose(mother, doctor, REVOKE, personId);
-  expect(await activity(father, personId)).toMatchObject([
-    { kind: 'revoked', actorName: mother.name, byCaller: false },
-  ]);
-  expect((await notices(father))[0]?.body).toContain(mother.name);
-  expect([await notices(mother), await notices(aunt)]).toEqual([[], []]);
-
-  const query = { personId };
-  const slotId = await world.slot({ doctorId: doctor.doctorId, price: 0 });
-  const answers = await Promise.all([
-    choose(aunt, doctor, GRANT, personId),
-    aunt.send(api.listConsents, { query }),
-    aunt.send(api.listAccessLog, { query }),
-    aunt.send(api.previewRecord, { query }),
-    aunt.send(api.bookVisit, { body: { slotId, personId, allowAccess: true } }),
-  ]);
-  expect(answers.map(({ body }) => body.code)).toEqual(answers.map(() => 'records_closed'));
-});
-
 test('search puts the patient’s own first, and takes wildcards as text', async () => {
   const stranger = await world.doctor({ firstName: 'Aram', lastName: 'Voskanyan' });
   const physician = await world.doctor({ firstName: 'Zara', lastName: 'Voskanyan' });
@@ -395,41 +257,4 @@ test('search puts the patient’s own first, and takes wildcards as text', async
   const own = (await search('')).slice(0, 2).map(({ granteeId }) => granteeId);
   expect(own.sort()).toEqual([physician.doctorId, physician.facilityId].sort());
   expect(await search('%')).toEqual([]);
-});
-
-describe('reports to the national system', () => {
-  const reported = async ({ personId }: TestPatient) =>
-    (await world.national.search<FhirConsent>(`Consent?patient=Patient/${personId}`)).map(
-      ({ status, provision }) => `${status} ${provision?.type} ${provision?.period?.end ?? '-'}`,
-    );
-
-  test.each(['down', 'lose_reply'] as const)('end at the latest state after %s', async (fault) => {
-    const { patient, doctor } = await patientWithVisit(world);
-    await choose(patient, doctor, { ...GRANT, until: '2099-01-01' });
-    await world.settle();
-    expect(await reported(patient)).toEqual(['active permit 2099-01-01']);
-
-    world.faults.ehealth = fault;
-    await choose(patient, doctor, { ...GRANT, until: null });
-    await world.advance(2 * MINUTE_MS);
-    await choose(patient, doctor, REVOKE);
-    await world.settle();
-    world.faults.ehealth = null;
-    await world.advance(2 * MINUTE_MS);
-    expect(await reported(patient)).toEqual(['active deny -']);
-  });
-
-  test('a slow report of a grant cannot land after its revocation', async () => {
-    const { patient, doctor, clinic } = await patientWithVisit(world);
-    await world.settle();
-    const sending = vi.spyOn(world.demo.portal.context.ehealth, 'reportConsent');
-    world.faults.ehealth = 'slow';
-    await choose(patient, doctor, GRANT);
-    await expect.poll(() => sending).toHaveBeenCalled();
-    await choose(patient, clinic, REVOKE);
-    world.faults.ehealth = null;
-    await world.settle();
-    sending.mockRestore();
-    expect((await reported(patient)).sort()).toEqual(['active deny -', 'inactive permit -']);
-  });
 });

@@ -1,5 +1,5 @@
 import type { GranteeType } from '@portal/contract';
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { doctors, facilities, visits } from '../../db/tables';
 
@@ -50,6 +50,12 @@ export const grantees = builder
       .from(facilities),
   )
   .as('grantees');
+
+/** One grantee, to join laterally. A plain join would read the whole directory. */
+export function granteeWith(type: SQLWrapper, id: SQLWrapper): SQL {
+  return sql`(select * from ${grantees}
+    where ${grantees.type} = ${type} and ${grantees.id} = ${id} limit 1) as grantees`;
+}
 
 /** Selects a Grantee. The query takes `personId`. */
 export const granteeColumns = {

@@ -4,7 +4,7 @@ import { statement, type Db } from '../../db/database';
 import { accessRequests, consents, visits, type ConsentRow } from '../../db/tables';
 import { found } from '../../platform/errors';
 import { IMPLICIT_ACCESS_MS, type VisitFacts } from './decide';
-import { granteeColumns, grantees, type Grantee } from './grantees';
+import { granteeColumns, grantees, granteeWith, type Grantee } from './grantees';
 
 export type Entry = ConsentRow & { grantee: Grantee };
 
@@ -34,10 +34,7 @@ const entriesOf = statement((db) =>
   db
     .select({ ...getTableColumns(consents), grantee: granteeColumns })
     .from(consents)
-    .innerJoin(
-      grantees,
-      and(eq(grantees.type, consents.granteeType), eq(grantees.id, consents.granteeId)),
-    )
+    .crossJoinLateral(granteeWith(consents.granteeType, consents.granteeId))
     .where(eq(consents.personId, personId))
     .prepare('consent_entries'),
 );
@@ -56,7 +53,7 @@ const visitsInPlay = statement((db) =>
       requested: sql<boolean>`${accessRequests.status} is not distinct from 'open'`,
     })
     .from(visits)
-    .innerJoin(grantees, and(sql`${grantees.type} = 'doctor'`, eq(grantees.id, visits.doctorId)))
+    .crossJoinLateral(granteeWith(sql`'doctor'`, visits.doctorId))
     .leftJoin(accessRequests, eq(accessRequests.visitId, visits.id))
     .where(
       and(
