@@ -12,7 +12,7 @@ import {
   kinds,
   REVOKE,
 } from '@portal/sandbox/testing/consenting';
-import { hear } from '@portal/sandbox/testing/hear';
+import { listen } from '@portal/sandbox/testing/live-client';
 import { useWorld } from '@portal/sandbox/testing/world';
 import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
@@ -205,7 +205,7 @@ describe('the record', () => {
     const { patient, doctor, visit, clinic } = await patientWithVisit(world);
     const other = await doctorAtNewFacility(world);
     const second = await bookFree(world, patient, other, { start: after(visit.start, DAY_MS) });
-    const [heard, overheard] = [await hear(doctor), await hear(other)];
+    const [heard, overheard] = [(await listen(doctor)).updates, (await listen(other)).updates];
     await choose(patient, clinic, REVOKE);
     await choose(patient, other, REVOKE);
     await expect.poll(() => heard).toEqual([{ kind: 'record', id: visit.id }]);

@@ -12,7 +12,7 @@ import {
   notices,
   REVOKE,
 } from '@portal/sandbox/testing/consenting';
-import { hear } from '@portal/sandbox/testing/hear';
+import { listen } from '@portal/sandbox/testing/live-client';
 import { useWorld, type TestPatient } from '@portal/sandbox/testing/world';
 import { describe, expect, test, vi } from 'vitest';
 
@@ -32,7 +32,7 @@ describe('time', () => {
     expect(await notices(patient)).toMatchObject([{ title: 'A consent ends soon' }]);
 
     await world.advanceTo(after(endOfDay(until), -MINUTE_MS));
-    const heard = await hear(doctor);
+    const heard = (await listen(doctor)).updates;
     const last = await readRecord(doctor, visit);
     expect(last.body.validForMs).toBeLessThanOrEqual(MINUTE_MS);
     await world.advanceTo(endOfDay(until));
@@ -54,7 +54,7 @@ describe('time', () => {
     await doctor.call(api.completeVisit, { params: visit });
     await world.advanceTo(after(visit.end, DAY_MS - MINUTE_MS));
     expect((await readRecord(doctor, visit)).status).toBe(200);
-    const heard = await hear(doctor);
+    const heard = (await listen(doctor)).updates;
     await world.advance(MINUTE_MS);
     await expect.poll(() => heard).toContainEqual({ kind: 'record', id: visit.id });
     expect((await readRecord(doctor, visit)).status).toBe(403);
