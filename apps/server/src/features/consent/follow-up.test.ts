@@ -32,8 +32,8 @@ describe('time', () => {
     expect(await notices(patient)).toMatchObject([{ title: 'A consent ends soon' }]);
 
     await world.advanceTo(after(endOfDay(until), -MINUTE_MS));
-    const heard = (await listen(doctor)).updates;
     const last = await readRecord(doctor, visit);
+    const heard = (await listen(doctor)).updates;
     expect(last.body.validForMs).toBeLessThanOrEqual(MINUTE_MS);
     await world.advanceTo(endOfDay(until));
     await expect.poll(() => heard).toContainEqual({ kind: 'record', id: visit.id });
