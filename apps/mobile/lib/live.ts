@@ -9,6 +9,9 @@ const RETRY_MS = 3 * SECOND_MS;
 
 const connected = createSignal(false);
 
+/** For what is kept outside the store, and must know which object changed. */
+export const lastUpdate = createSignal<LiveUpdate | null>(null);
+
 export interface LiveEvents {
   onUpdate(update: LiveUpdate): void;
   /** Updates sent while there was no socket are lost. */
@@ -49,7 +52,7 @@ export function listenLive({ onUpdate, onConnect }: LiveEvents): () => void {
     socket.connect();
   }
 
-  socket.on(LIVE_EVENT, onUpdate);
+  socket.on(LIVE_EVENT, onUpdate).on(LIVE_EVENT, lastUpdate.set);
   socket.on('connect', () => {
     failures = 0;
     connected.set(true);

@@ -2,6 +2,7 @@ import { MAX_GRANTEE_MATCHES, screens, type Consent, type GranteeMatch } from '@
 import { router } from 'expo-router';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 import {
   Card,
   EmptyState,
@@ -19,12 +20,15 @@ import { ConsentSheet } from './ConsentSheet';
 import { ConsentsClosed } from './ConsentsScreen';
 import { ConsentChip, GranteeMark } from './Grantee';
 
+const TYPING_PAUSE_MS = 250;
+
 export function GrantScreen(): ReactElement {
   const { t } = useTranslation();
   const { personId, canSeeRecords } = useProfile();
   const [typed, setTyped] = useState('');
+  const [q] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
   const [picked, setPicked] = useState<Consent | null>(null);
-  const query = useGranteesQuery({ query: { personId, q: typed } }, { skip: !canSeeRecords });
+  const query = useGranteesQuery({ query: { personId, q } }, { skip: !canSeeRecords });
   if (!canSeeRecords) return <ConsentsClosed />;
 
   function showInList({ id }: Consent): void {

@@ -34,7 +34,7 @@ export async function searchGrantees(
     db
       .select({ grantee: granteeColumns, own })
       .from(grantees)
-      .where(and(sql`${grantees.listed}`, matchesSearch(sql`${grantees.searchText}`, search)))
+      .where(and(sql`${grantees.listed}`, matchesSearch(grantees.searchText, search)))
       .orderBy(desc(own), grantees.name, grantees.id)
       .limit(MAX_GRANTEE_MATCHES)
       .execute({ personId }),
