@@ -1,4 +1,5 @@
 import '@/global.css';
+import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -10,6 +11,8 @@ import { AreaGuard } from '@/components/frame/AreaGuard';
 import { KeepFresh } from '@/components/frame/KeepFresh';
 import { stackOptions } from '@/components/frame/navigation';
 import { OfflineBanner } from '@/components/frame/OfflineBanner';
+import { SaveLanguage } from '@/components/frame/SaveLanguage';
+import { fonts } from '@/components/ui';
 import { ProfileProvider } from '@/context/profile';
 import { SessionProvider } from '@/context/session';
 import { loadPreferences } from '@/lib/preferences';
@@ -19,13 +22,15 @@ export default function RootLayout(): ReactElement | null {
   const [store] = useState(openStore);
   const [hasPreferences, setHasPreferences] = useState(false);
   useEffect(() => void loadPreferences().then(() => setHasPreferences(true)), []);
-  if (!hasPreferences) return null;
+  const [hasFonts, fontError] = useFonts(fonts);
+  if (!hasPreferences || !(hasFonts || fontError)) return null;
 
   return (
     <Provider store={store}>
       <SessionProvider>
         <ProfileProvider>
           <KeepFresh />
+          <SaveLanguage />
           <StatusBar style="dark" />
           <GestureHandlerRootView>
             <View className="flex-1 bg-line">

@@ -1,25 +1,15 @@
-import Feather from '@expo/vector-icons/Feather';
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PatientScreen } from '@/components/frame/PatientScreen';
-import { colors } from '@/components/ui/theme';
-
-const TABS = [
-  { name: 'index', icon: 'home' },
-  { name: 'bookings', icon: 'calendar' },
-  { name: 'records', icon: 'file-text' },
-  { name: 'notifications', icon: 'bell' },
-  { name: 'profile', icon: 'user' },
-] as const;
+import { TabBar, TABS } from '@/components/frame/TabBar';
 
 const OPEN_TO_UNIDENTIFIED = ['profile', 'identification'];
 
 export default function TabsLayout(): ReactElement {
-  const { t } = useTranslation();
   return (
     <Tabs
-      screenOptions={{ headerShown: false, tabBarInactiveTintColor: colors.faint }}
+      tabBar={(props) => <TabBar {...props} unread={0} />}
+      screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) =>
         OPEN_TO_UNIDENTIFIED.includes(route.name) ? (
           children
@@ -28,17 +18,9 @@ export default function TabsLayout(): ReactElement {
         )
       }
     >
-      {TABS.map(({ name, icon }) => (
-        <Tabs.Screen
-          key={name}
-          name={name}
-          options={{
-            title: t(`frame.tabs.${name}`),
-            tabBarIcon: ({ color }) => <Feather aria-hidden name={icon} size={22} color={color} />,
-          }}
-        />
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
       ))}
-      <Tabs.Screen name="identification" options={{ href: null }} />
     </Tabs>
   );
 }

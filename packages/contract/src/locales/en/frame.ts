@@ -3,6 +3,8 @@ export const frame = {
   offline: 'No connection. Check your network and try again.',
   timeout: 'The server took too long to answer. Try again.',
   offlineBanner: 'You are offline. Changes need a connection.',
+  cannotOpen: 'We could not reach the portal',
+  unreadTab: '{{label}}, {{unread}} unread',
   tabs: {
     index: 'Home',
     bookings: 'Bookings',

@@ -1,1 +1,29 @@
-export const profile = {};
+export const profile = {
+  identified: 'Identity confirmed',
+  personalData: 'Personal data',
+  phone: 'Phone number',
+  nationalId: 'National ID',
+  birthDate: 'Date of birth',
+  sex: 'Sex',
+  sexes: {
+    male: 'Male',
+    female: 'Female',
+    other: 'Other',
+    unknown: 'Not recorded',
+  },
+  address: 'Address',
+  readOnly: 'These come from the national record. A clinic can correct them.',
+  associated: 'Associated persons',
+  noAssociated: 'The national record links nobody to you. A clinic can add a child or a ward.',
+  relations: {
+    child: 'Child',
+    ward: 'Ward',
+    other: 'Visits and payments only',
+  },
+  consents: 'Consents',
+  invoices: 'Paid visits',
+  cards: 'Cards',
+  language: 'Language',
+  requestDeletion: 'Request data deletion',
+  signOut: 'Sign out',
+};

@@ -1,1 +1,46 @@
-export const signIn = {};
+export const signIn = {
+  intro: {
+    skip: 'Skip',
+    explanation: 'Your place in Armenia’s national health system.',
+    book: 'Book a doctor, a consultation or a test',
+    consent: 'Decide who can see your medical record',
+    records: 'Keep your results and certificate at hand',
+  },
+  phone: {
+    title: 'Sign in',
+    explanation: 'We will text you a one-time code.',
+    label: 'Phone number',
+    hint: 'For example 091 234567. From abroad, start with +.',
+  },
+  switch: {
+    title: 'Switch account?',
+    explanation: 'You are signed in as <b>{{from}}</b>. This link is for <b>{{to}}</b>.',
+    confirm: 'Sign out and continue',
+    stay: 'Stay signed in',
+  },
+  code: {
+    title: 'Enter your code',
+    sentTo: 'We sent six digits to <b>{{phone}}</b>',
+    label: 'Six-digit code',
+    resend: 'Send a new code',
+    resendIn: 'Send again in {{wait}}',
+  },
+  identify: {
+    title: 'Identification',
+    explanation: 'Confirm who you are to see your visits and records.',
+    nationalIdHint: 'The 10 digits of your public services number',
+    birthDateHint: 'Day, month and year, such as 05.03.1985',
+    phoneOnFile: 'Use the phone number your clinic has on file. A clinic can update it.',
+  },
+  demo: {
+    people: 'Demo: sign in as an invented person',
+    patient: 'Patient',
+    doctor: 'Doctor',
+    sandbox: 'Open the sandbox',
+    sandboxHolds: 'More people, the clock and the faults',
+    code: 'Demo: the code that was sent is <b>{{code}}</b>.',
+    useCode: 'Use this code',
+    details: 'Demo: you can identify as <b>{{name}}</b>.',
+    useDetails: 'Fill in these details',
+  },
+};

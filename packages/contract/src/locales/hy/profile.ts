@@ -1,1 +1,30 @@
-export const profile = {};
+export const profile = {
+  identified: 'Ինքնությունը հաստատված է',
+  personalData: 'Անձնական տվյալներ',
+  phone: 'Հեռախոսահամար',
+  nationalId: 'ՀԾՀ',
+  birthDate: 'Ծննդյան ամսաթիվ',
+  sex: 'Սեռ',
+  sexes: {
+    male: 'Արական',
+    female: 'Իգական',
+    other: 'Այլ',
+    unknown: 'Նշված չէ',
+  },
+  address: 'Հասցե',
+  readOnly: 'Տվյալները վերցված են ազգային համակարգից։ Դրանք կարող է ուղղել կլինիկան։',
+  associated: 'Կապակցված անձինք',
+  noAssociated:
+    'Ազգային համակարգում ձեզ ոչ ոք կապակցված չէ։ Երեխային կամ խնամարկյալին կարող է ավելացնել կլինիկան։',
+  relations: {
+    child: 'Երեխա',
+    ward: 'Խնամարկյալ',
+    other: 'Միայն այցեր և վճարումներ',
+  },
+  consents: 'Համաձայնություններ',
+  invoices: 'Վճարովի այցեր',
+  cards: 'Քարտեր',
+  language: 'Լեզու',
+  requestDeletion: 'Պահանջել տվյալների ջնջում',
+  signOut: 'Դուրս գալ',
+};

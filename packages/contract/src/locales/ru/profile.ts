@@ -1,1 +1,30 @@
-export const profile = {};
+export const profile = {
+  identified: 'Личность подтверждена',
+  personalData: 'Личные данные',
+  phone: 'Номер телефона',
+  nationalId: 'Номер соцкарты (НЗОУ)',
+  birthDate: 'Дата рождения',
+  sex: 'Пол',
+  sexes: {
+    male: 'Мужской',
+    female: 'Женский',
+    other: 'Другой',
+    unknown: 'Не указан',
+  },
+  address: 'Адрес',
+  readOnly: 'Данные взяты из национальной системы. Исправить их может клиника.',
+  associated: 'Связанные лица',
+  noAssociated:
+    'В национальной системе с вами никто не связан. Ребёнка или подопечного может добавить клиника.',
+  relations: {
+    child: 'Ребёнок',
+    ward: 'Подопечный',
+    other: 'Только визиты и оплата',
+  },
+  consents: 'Согласия',
+  invoices: 'Платные визиты',
+  cards: 'Карты',
+  language: 'Язык',
+  requestDeletion: 'Запросить удаление данных',
+  signOut: 'Выйти',
+};

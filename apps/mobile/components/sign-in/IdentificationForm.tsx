@@ -1,0 +1,98 @@
+import { addToDay, DayInput, describeIssue, formatDate, NationalIdInput } from '@portal/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateField, ErrorNotice, Field, Notice, Panel, Screen, useRich } from '@/components/ui';
+import { useMe } from '@/context/session';
+import { useToday } from '@/lib/clock';
+import { failureOf } from '@/lib/failure';
+import { useDemoPeopleQuery } from '@/store/demo';
+import { useIdentifyMutation } from '@/store/me';
+import { ContinueButton } from './ContinueButton';
+import { Hero } from './Hero';
+
+interface Details {
+  nationalId: string;
+  birthDate: string;
+}
+
+/** In the demo, the details of this number's holder, or else of a record that anyone may claim. */
+function DemoDetails({ onPick }: { onPick: (details: Details) => void }): ReactElement | null {
+  const { t } = useTranslation();
+  const rich = useRich();
+  const { phone } = useMe();
+  const { data } = useDemoPeopleQuery();
+  const person = data?.patients.find((patient) => patient.phone === phone) ?? data?.unclaimed;
+  if (!person) return null;
+  const birthDate = formatDate(person.birthDate, 'numericDate', 'en');
+  const onPress = (): void => onPick({ nationalId: person.nationalId, birthDate });
+  return (
+    <Panel tone="violet" icon="user" action={{ label: t('signIn.demo.useDetails'), onPress }}>
+      {rich('signIn.demo.details', { name: person.name })}
+    </Panel>
+  );
+}
+
+export function IdentificationForm(): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [typed, setTyped] = useState<Details>({ nationalId: '', birthDate: '' });
+  const [showProblems, setShowProblems] = useState(false);
+  const [identify, { isLoading, error }] = useIdentifyMutation();
+  const failure = failureOf(error);
+
+  const nationalId = NationalIdInput.safeParse(typed.nationalId);
+  const birthDate = DayInput.refine((day) => day < today, 'birthDateNotPast').safeParse(
+    typed.birthDate,
+  );
+
+  function problemOf(reading: typeof nationalId): string | undefined {
+    const issue = showProblems ? reading.error?.issues[0] : undefined;
+    return issue && describeIssue(issue, t);
+  }
+
+  function submit(): void {
+    setShowProblems(true);
+    if (!nationalId.success || !birthDate.success || isLoading) return;
+    void identify({ body: { nationalId: nationalId.data, birthDate: birthDate.data } });
+  }
+
+  return (
+    <Screen
+      title={t('signIn.identify.title')}
+      header={null}
+      tab
+      plainFooter
+      footer={<ContinueButton busy={isLoading} onPress={submit} />}
+    >
+      <Hero icon="user-check" title={t('signIn.identify.title')}>
+        {t('signIn.identify.explanation')}
+      </Hero>
+      {failure?.mismatch && <Notice>{t('errors.identity_mismatch')}</Notice>}
+      <ErrorNotice error={error} />
+      <Field
+        label={t('profile.nationalId')}
+        icon="credit-card"
+        value={typed.nationalId}
+        onChangeText={(text) => setTyped({ ...typed, nationalId: text })}
+        error={problemOf(nationalId)}
+        hint={t('signIn.identify.nationalIdHint')}
+        inputMode="numeric"
+        autoComplete="off"
+        onSubmitEditing={submit}
+      />
+      <DateField
+        label={t('profile.birthDate')}
+        value={typed.birthDate}
+        onChangeText={(text) => setTyped({ ...typed, birthDate: text })}
+        error={problemOf(birthDate)}
+        hint={t('signIn.identify.birthDateHint')}
+        min="1900-01-01"
+        max={addToDay(today, -1, 'day')}
+      />
+      <Panel tone="info" icon="info">
+        {t('signIn.identify.phoneOnFile')}
+      </Panel>
+      <DemoDetails onPick={setTyped} />
+    </Screen>
+  );
+}

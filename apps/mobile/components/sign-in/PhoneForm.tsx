@@ -1,0 +1,62 @@
+import { describeIssue, formatPhone, PhoneInput } from '@portal/contract';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LanguagePills } from '@/components/account/LanguagePills';
+import { ErrorNotice, Field, Screen } from '@/components/ui';
+import { ContinueButton } from './ContinueButton';
+import { DemoPeople } from './DemoPeople';
+import { Hero } from './Hero';
+import { useCodeRequest } from './use-code-request';
+
+export function PhoneForm({ initialPhone }: { initialPhone: string | null }): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState(initialPhone ? formatPhone(initialPhone) : '');
+  const [submitted, setSubmitted] = useState(false);
+  const { send, isSending, error } = useCodeRequest();
+  const issue = submitted ? PhoneInput.safeParse(typed).error?.issues[0] : undefined;
+
+  async function submit(text: string): Promise<void> {
+    const phone = PhoneInput.safeParse(text).data;
+    setSubmitted(true);
+    if (!phone || isSending) return;
+    const resendAt = await send(phone);
+    if (resendAt) router.push({ pathname: '/code', params: { phone, resendAt } });
+  }
+
+  return (
+    <Screen
+      title={t('signIn.phone.title')}
+      header={null}
+      plainFooter
+      footer={<ContinueButton busy={isSending} onPress={() => void submit(typed)} />}
+    >
+      <LanguagePills />
+      <Hero icon="smartphone" title={t('signIn.phone.title')}>
+        {t('signIn.phone.explanation')}
+      </Hero>
+      <ErrorNotice error={error} onRetry={() => void submit(typed)} />
+      <Field
+        label={t('signIn.phone.label')}
+        icon="phone"
+        value={typed}
+        onChangeText={(text) => {
+          setTyped(text);
+          setSubmitted(false);
+        }}
+        error={issue && describeIssue(issue, t)}
+        hint={t('signIn.phone.hint')}
+        inputMode="tel"
+        autoComplete="tel"
+        returnKeyType="done"
+        onSubmitEditing={() => void submit(typed)}
+      />
+      <DemoPeople
+        onPick={({ phone }) => {
+          setTyped(formatPhone(phone));
+          void submit(phone);
+        }}
+      />
+    </Screen>
+  );
+}
