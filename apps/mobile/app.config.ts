@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'am.ehealth.patient';
+/** Drawn by assets/draw-icon.mjs. */
+const ICON = './assets/icon.png';
 
 const config: ExpoConfig = {
   name: 'Patient Health',
@@ -9,10 +11,23 @@ const config: ExpoConfig = {
   scheme: 'patienthealth',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
-  ios: { bundleIdentifier: APP_ID },
-  android: { package: APP_ID, allowBackup: false },
-  web: { output: 'single' },
-  plugins: [['expo-router', { sitemap: false }], 'expo-secure-store', 'expo-localization'],
+  icon: ICON,
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: {
+      // Local addresses are left open for a development build; a release accepts no http API.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      RCTAsyncStorageExcludeFromBackup: true,
+    },
+  },
+  // Android refuses cleartext by default; Expo lifts that in the debug manifest only.
+  android: { package: APP_ID, allowBackup: false, adaptiveIcon: { foregroundImage: ICON } },
+  web: { output: 'single', favicon: ICON },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    ['expo-localization', { supportedLocales: ['en', 'hy', 'ru'] }],
+    'expo-secure-store',
+  ],
 };
 
 export default config;

@@ -1,6 +1,15 @@
 import type { Me } from '@portal/contract';
-import { createContext, use, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { failureOf, type Failure } from '@/lib/failure';
+import { markIntroSeen } from '@/lib/preferences';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { useMeQuery } from '@/store/me';
 import { endSession } from '@/store/session';
@@ -26,6 +35,10 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
   const phase = useAppSelector((state) => state.phase);
   const me = useAppSelector((state) => state.account.me);
   const { error, refetch } = useMeQuery(undefined, { skip: phase !== 'signedIn' });
+
+  // Someone who came in by a link has no use for the intro after signing out.
+  const hasAccount = me !== null;
+  useEffect(() => void (hasAccount && markIntroSeen()), [hasAccount]);
 
   const session = useMemo((): Session => {
     if (phase !== 'signedIn') return { status: phase };

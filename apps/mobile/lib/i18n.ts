@@ -10,6 +10,10 @@ export function phoneLanguage(): Language {
 
 export const i18n = createTranslator(phoneLanguage());
 setI18n(i18n);
+// In a browser, screen readers choose their voice by the page's language.
+i18n.on('languageChanged', (language) => {
+  if (process.env.EXPO_OS === 'web') document.documentElement.lang = language;
+});
 
 export function useLanguage(): Language {
   return pickLanguage([useTranslation().i18n.language]);
