@@ -20,8 +20,8 @@ function DemoDetails({ onPick }: { onPick: (details: Details) => void }): ReactE
   const { t } = useTranslation();
   const rich = useRich();
   const { phone } = useMe();
-  const { data } = useDemoPeopleQuery();
-  const person = data?.patients.find((patient) => patient.phone === phone) ?? data?.unclaimed;
+  const patients = useDemoPeopleQuery().data?.patients ?? [];
+  const person = patients.find((it) => it.phone === phone) ?? patients.find((it) => it.unclaimed);
   if (!person) return null;
   const birthDate = formatDate(person.birthDate, 'numericDate', 'en');
   const onPress = (): void => onPick({ nationalId: person.nationalId, birthDate });

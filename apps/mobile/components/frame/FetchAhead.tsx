@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useProfile, type Profile } from '@/context/profile';
+import { usePhysicianQuery } from '@/store/directory';
+import { upcomingOf, useFetchVisitsAhead, useUpcomingVisitsQuery } from '@/store/visits';
+
+function FetchFor({ profile }: { profile: Profile }): null {
+  const personId = profile.person.id;
+  usePhysicianQuery({ params: { id: personId } });
+  useUpcomingVisitsQuery(upcomingOf(personId));
+  useFetchVisitsAhead(personId);
+  return null;
+}
+
+/** Keeps what must work offline in the cache, for every profile, whether or not it was opened. */
+export function FetchAhead(): ReactElement[] {
+  return useProfile().profiles.map((profile) => (
+    <FetchFor key={profile.person.id} profile={profile} />
+  ));
+}
