@@ -1,0 +1,71 @@
+import type { Provider, Slot } from '@portal/contract';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Grid, IconDisc, Item, Option, Text, useWhen } from '@/components/ui';
+import { useDirectoryWords } from '@/lib/directory-words';
+import { DoctorItem } from './DoctorItem';
+import type { Choice } from './offer';
+import { joinFilled, useBookingWords } from './use-booking-words';
+
+interface Props {
+  provider: Provider;
+  onChoose(choice: Choice): void;
+}
+
+/** The first time, and beside it the first that can be cancelled, or else simply the second. */
+function quickTimes({ slots: [first, second], firstCancellable }: Provider): Slot[] {
+  const other = firstCancellable && firstCancellable.id !== first?.id ? firstCancellable : second;
+  return [first, other].filter((slot) => slot !== undefined);
+}
+
+export function ProviderCard({ provider, onChoose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const when = useWhen();
+  const words = useBookingWords();
+  const service = useDirectoryWords().service(provider);
+  const { id, serviceType, facility } = provider;
+  const serviceCode = provider.service?.code;
+  const name = provider.service ? `${service}, ${facility.name}` : provider.name;
+  const price = (
+    <Text weight="bold" color="price">
+      {words.price(provider.price)}
+    </Text>
+  );
+
+  return (
+    <Card>
+      {provider.service ? (
+        <Item
+          leading={<IconDisc icon={serviceType === 'lab' ? 'droplet' : 'activity'} tone="good" />}
+          title={service}
+          subtitle={joinFilled([facility.name, facility.city], ' · ')}
+          trailing={price}
+        />
+      ) : (
+        <DoctorItem doctor={provider} trailing={price} />
+      )}
+      <Grid columns={3} stretch>
+        {quickTimes(provider).map((slot) => (
+          <Option
+            key={slot.id}
+            label={when.short(slot.start)}
+            detail={slot.price === provider.price ? undefined : words.price(slot.price)}
+            accessibilityLabel={t('booking.find.timeWith', { time: when.short(slot.start), name })}
+            onPress={() => onChoose({ offer: { providerId: id, serviceType, serviceCode }, slot })}
+          />
+        ))}
+        <Option
+          label={t('booking.find.moreTimes')}
+          accessibilityLabel={t('booking.find.moreTimesWith', { name })}
+          onPress={() =>
+            router.push({
+              pathname: '/providers/[id]',
+              params: { id, serviceType, ...(serviceCode && { serviceCode }) },
+            })
+          }
+        />
+      </Grid>
+    </Card>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ServiceType, Slot } from '@portal/contract';
+
+/** Which of a provider's slots are wanted. */
+export interface Offer {
+  providerId: string;
+  serviceType: ServiceType;
+  serviceCode?: string;
+  /** Set for a move, which keeps the visit's price. */
+  price?: number;
+}
+
+/** The slot that the Confirm sheet is open for. */
+export interface Choice {
+  offer: Offer;
+  slot: Slot;
+}
