@@ -1,1 +1,1 @@
-export { Launch as default } from '@/components/frame/Launch';
+export { DoctorDay as default } from '@/components/doctor/DoctorDay';

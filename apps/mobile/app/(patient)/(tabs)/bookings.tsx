@@ -1,1 +1,1 @@
-export { Launch as default } from '@/components/frame/Launch';
+export { Bookings as default } from '@/components/patient/visits/Bookings';

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { DoctorVisitPage } from '@/components/doctor/DoctorVisitPage';
+
+export default function DoctorVisitRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <DoctorVisitPage key={id} visitId={id} />;
+}

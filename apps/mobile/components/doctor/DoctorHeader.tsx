@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LanguageRow } from '@/components/account/LanguageRow';
+import { SignOutRow } from '@/components/account/SignOutRow';
+import { IconButton, Rows, Sheet, Text, useWhen } from '@/components/ui';
+import { useMe } from '@/context/session';
+
+export function DoctorHeader(): ReactElement {
+  const { t } = useTranslation();
+  const { greeting } = useWhen();
+  const { doctor } = useMe();
+  const [menuOpen, setMenuOpen] = useState(false);
+  return (
+    <View className="flex-row items-center gap-3 border-b border-line bg-card px-4 py-3">
+      <View className="flex-1">
+        <Text variant="caption">{greeting}</Text>
+        <Text variant="title" heading={1}>
+          {doctor?.name}
+        </Text>
+      </View>
+      <IconButton icon="menu" label={t('doctor.menu')} onPress={() => setMenuOpen(true)} />
+      <Sheet open={menuOpen} onClose={() => setMenuOpen(false)} title={t('doctor.menu')}>
+        <Rows>
+          <LanguageRow />
+          <SignOutRow />
+        </Rows>
+      </Sheet>
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { screens, type VisitDetail } from '@portal/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState, Screen } from '@/components/ui';
+import { useProfile } from '@/context/profile';
+import { followClock, useListedVisit, useVisitQuery } from '@/store/visits';
+import { ChangeVisit } from './ChangeVisit';
+import { VisitSummary } from './VisitSummary';
+
+const NO_DETAIL = { callNumber: null, access: null, canDescribeComplaint: false };
+
+export function VisitPage({ visitId }: { visitId: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useVisitQuery({ params: { id: visitId } }, followClock);
+  const listed = useListedVisit(useProfile().personId, visitId);
+  // A visit that was never opened can still be read without a connection, from its list.
+  const standIn = listed &&
+    !query.currentData && {
+      currentData: { ...listed.visit, ...NO_DETAIL },
+      fulfilledTimeStamp: listed.fetchedAt,
+    };
+
+  return (
+    <Screen title={t('visits.page.title')} back={screens.bookings} onRefresh={query.refetch}>
+      <QueryState<VisitDetail> query={{ ...query, ...standIn }}>
+        {(visit) => (
+          <>
+            <VisitSummary visit={visit} />
+            {visit.status === 'booked' && <ChangeVisit visit={visit} />}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

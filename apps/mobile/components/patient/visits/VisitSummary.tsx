@@ -1,0 +1,123 @@
+import { formatPhone, screens, type VisitDetail } from '@portal/contract';
+import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { VisitAccessPanel } from '@/components/patient/consents/VisitAccessPanel';
+import {
+  Avatar,
+  Button,
+  Card,
+  DetailLine,
+  Item,
+  Notice,
+  Panel,
+  Text,
+  useAnnounce,
+  useRich,
+  useWhen,
+} from '@/components/ui';
+import { shownStatus } from '@/components/visits/VisitStatusChip';
+import { useOnline } from '@/lib/connection';
+import { useDirectoryWords } from '@/lib/directory-words';
+import { providerLink } from './provider-link';
+import { VisitChips } from './VisitRow';
+
+/** Where the visit stands, who it is with, and the one thing to do next. */
+export function VisitSummary({ visit }: { visit: VisitDetail }): ReactElement {
+  const { t } = useTranslation();
+  const when = useWhen();
+  const words = useDirectoryWords();
+  const { doctor, facility } = visit;
+  const sentence = sentenceOf(visit, t);
+  useAnnounce(t(`visits.status.${shownStatus(visit)}`));
+
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="subtitle" heading={2} className="shrink">
+          {when.zoned(when.long(visit.start))}
+        </Text>
+        <VisitChips visit={visit} />
+      </View>
+      <View className="gap-1">
+        <Text variant="caption">
+          {t('visits.page.forPatient', { service: words.service(visit), name: visit.patient.name })}
+        </Text>
+        {sentence && <Text>{sentence}</Text>}
+      </View>
+      <Panel tone="info">
+        <Item
+          leading={<Avatar name={doctor.name} tone="info" />}
+          title={doctor.name}
+          subtitle={`${words.specialty(doctor)} · ${facility.name}`}
+        />
+        {visit.serviceType !== 'consultation' && (
+          <DetailLine icon="map-pin">
+            {[facility.address, facility.city].filter(Boolean).join(', ')}
+          </DetailLine>
+        )}
+      </Panel>
+      {visit.access && visit.status !== 'cancelled' && <VisitAccessPanel access={visit.access} />}
+      <PaymentWarning visit={visit} />
+      <NextAction visit={visit} />
+    </Card>
+  );
+}
+
+function sentenceOf(visit: VisitDetail, t: TFunction): string | null {
+  const { status, start, callNumber } = visit;
+  if (status === 'cancelled') return t(`visits.cancelled.${visit.cancelReason ?? 'patient'}`);
+  if (status !== 'booked') return t(`visits.page.${status}`);
+  if (visit.serviceType !== 'consultation' || visit.blocked) return null;
+  if (!callNumber) return t('visits.page.calls', { start });
+  const phone = formatPhone(callNumber).replaceAll(' ', '\u00a0');
+  return t('visits.page.callsYou', { start, phone });
+}
+
+function PaymentWarning({ visit }: { visit: VisitDetail }): ReactElement | null {
+  const { t } = useTranslation();
+  const rich = useRich();
+  const when = useWhen();
+  if (!visit.payBy) return null;
+  return visit.blocked ? (
+    <Notice tone="warning" icon="lock" title={t('visits.page.blockedTitle')}>
+      {t('visits.page.blocked', { end: visit.end })}
+    </Notice>
+  ) : (
+    <Panel tone="warning" icon="clock">
+      {rich('visits.page.payBy', { time: when.inline(visit.payBy) })}
+    </Panel>
+  );
+}
+
+function NextAction({ visit }: { visit: VisitDetail }): ReactElement {
+  const { t } = useTranslation();
+  const offline = !useOnline();
+  const { invoiceId, payBy, complaintId } = visit;
+  const bookAgain = (): void =>
+    router.push(visit.serviceType === 'primary' ? '/physician' : providerLink(visit));
+  return (
+    <>
+      {invoiceId && payBy && (
+        <Button
+          label={t('visits.page.pay', { price: visit.priceAmd })}
+          disabled={offline}
+          onPress={() => router.push(screens.invoice(invoiceId))}
+        />
+      )}
+      {visit.canDescribeComplaint && (
+        <Button
+          variant={payBy || complaintId ? 'outline' : 'primary'}
+          label={t(complaintId ? 'visits.page.editComplaint' : 'visits.page.describe')}
+          disabled={offline}
+          onPress={() => router.push(`${screens.visit(visit.id)}/complaint`)}
+        />
+      )}
+      {visit.status !== 'booked' && visit.cancelReason !== 'doctor_inactive' && (
+        <Button label={t('visits.page.bookAgain')} disabled={offline} onPress={bookAgain} />
+      )}
+    </>
+  );
+}
