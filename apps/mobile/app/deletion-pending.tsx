@@ -1,0 +1,1 @@
+export { DeletionPending as default } from '@/components/patient/deletion/DeletionPending';
