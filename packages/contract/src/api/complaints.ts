@@ -3,10 +3,10 @@ import { endpoint } from '../endpoint';
 import { textInput } from '../input';
 import { idParams } from '../model';
 
-export const MAX_COMPLAINT_LENGTH = 2000;
+const MAX_COMPLAINT_LENGTH = 2000;
 export const MAX_SEVERITY = 10;
 const MAX_DURATION_DAYS = 120 * 365;
-const MAX_TERMS = 10;
+export const MAX_COMPLAINT_TERMS = 10;
 
 export const ComplaintTerm = z.object({ code: z.string(), name: z.string() });
 export type ComplaintTerm = z.infer<typeof ComplaintTerm>;
@@ -29,7 +29,7 @@ export const ComplaintAnswers = z.object({
   severity: z.int().min(1).max(MAX_SEVERITY),
   icdCodes: z
     .array(z.string().regex(/^[A-Z]\d\d(\.[0-9A-Z]{1,4})?$/))
-    .max(MAX_TERMS)
+    .max(MAX_COMPLAINT_TERMS)
     .default([]),
 });
 export type ComplaintAnswers = z.infer<typeof ComplaintAnswers>;

@@ -1,0 +1,125 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  screens,
+  type Complaint,
+  type ComplaintAnswers,
+  type ComplaintTerm,
+} from '@portal/contract';
+import { router, useNavigation } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ConfirmSheet, ErrorNotice, Panel, Screen, TextLink } from '@/components/ui';
+import { useOnline } from '@/lib/connection';
+import { showsDanger } from '@/lib/danger-signs';
+import { useSaveComplaintMutation } from '@/store/complaints';
+import { DurationForm, durationWords, SeverityForm, TextForm } from './AnswerForms';
+import { Answer, Question } from './Bubbles';
+import { EmergencyCall } from './EmergencyCall';
+import { TermChoices } from './TermChoices';
+
+type Answers = Partial<Omit<ComplaintAnswers, 'icdCodes'>> & { terms: ComplaintTerm[] };
+
+/** Three questions in turn. Each answer can be changed, and nothing is saved before Send. */
+export function ComplaintChat({
+  visitId,
+  saved,
+}: {
+  visitId: string;
+  saved: Complaint | null;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const [save, saving] = useSaveComplaintMutation();
+  const [answers, setAnswers] = useState<Answers>(saved ?? { terms: [] });
+  const [draft, setDraft] = useState(saved?.text ?? '');
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  const { text, durationDays, severity, terms } = answers;
+  const answer = (change: Partial<Answers>): void => setAnswers({ ...answers, ...change });
+
+  const hasUnsaved = !saving.isSuccess && (saved ? answers !== saved : draft.trim() !== '');
+  usePreventRemove(hasUnsaved, ({ data }) => setLeaving(data.action));
+  useEffect(() => {
+    if (saving.isSuccess) router.dismissTo(screens.visit(visitId));
+  }, [saving.isSuccess, visitId]);
+
+  const body =
+    text !== undefined && durationDays !== undefined && severity !== undefined
+      ? { text, durationDays, severity, icdCodes: terms.map(({ code }) => code) }
+      : null;
+  const send = body && (
+    <>
+      <ErrorNotice error={saving.error} />
+      <Button
+        label={t('complaint.send')}
+        busy={saving.isLoading}
+        disabled={!online}
+        onPress={() => save({ params: { id: visitId }, body })}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('complaint.title')}
+      back={screens.visit(visitId)}
+      actions={
+        <TextLink
+          label={t('complaint.skip')}
+          onPress={() => router.dismissTo(screens.visit(visitId))}
+        />
+      }
+      footer={send}
+      followEnd
+    >
+      <Panel tone="info" icon="info">
+        {t('complaint.notLive')}
+      </Panel>
+      <Question text={t('complaint.askText')} />
+      {text === undefined ? (
+        <TextForm draft={draft} onDraft={setDraft} onAnswer={(given) => answer({ text: given })} />
+      ) : (
+        <>
+          <Answer text={text} onChange={() => answer({ text: undefined })} />
+          <TermChoices
+            text={text}
+            picked={terms}
+            onChange={(picked) => answer({ terms: picked })}
+          />
+          <Question text={t('complaint.askDuration')} />
+          {durationDays === undefined ? (
+            <DurationForm onAnswer={(days) => answer({ durationDays: days })} />
+          ) : (
+            <>
+              <Answer
+                text={durationWords(t, durationDays)}
+                onChange={() => answer({ durationDays: undefined })}
+              />
+              <Question text={t('complaint.askSeverity')} />
+              {severity === undefined ? (
+                <SeverityForm onAnswer={(given) => answer({ severity: given })} />
+              ) : (
+                <Answer
+                  text={t('complaint.severity', { severity })}
+                  onChange={() => answer({ severity: undefined })}
+                />
+              )}
+            </>
+          )}
+        </>
+      )}
+      {showsDanger(draft, severity) && <EmergencyCall />}
+      <ConfirmSheet
+        open={leaving !== null}
+        onClose={() => setLeaving(null)}
+        title={t('complaint.leave.title')}
+        confirmLabel={t('complaint.leave.confirm')}
+        cancelLabel={t('complaint.leave.stay')}
+        onConfirm={() => leaving && navigation.dispatch(leaving)}
+        destructive
+      >
+        {t('complaint.leave.body')}
+      </ConfirmSheet>
+    </Screen>
+  );
+}
