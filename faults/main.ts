@@ -1,0 +1,109 @@
+// Books, pays and changes consents against two servers while everything around them fails, and then
+// checks that nothing was lost. See docs/faults.md.
+import { after, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, type Visit } from '@portal/contract';
+import { startPostgres } from '@portal/sandbox/testing/postgres';
+import { startServers, type Servers } from '@portal/sandbox/testing/servers';
+import { setTimeout } from 'node:timers/promises';
+import { audit, type Run } from './audit';
+import { wreakHavoc } from './havoc';
+import { RestlessPatient } from './patient';
+
+const { kills, patientCount } = process.argv.includes('--short')
+  ? { kills: 5, patientCount: 10 }
+  : { kills: 20, patientCount: 30 };
+const DOCTORS = 3;
+const THINKING_MS = 200;
+const CATCH_UP_LIMIT_MS = 6 * MINUTE_MS;
+
+function times<Item>(length: number, make: (position: number) => Promise<Item>): Promise<Item[]> {
+  return Promise.all(Array.from({ length }, (_, position) => make(position)));
+}
+
+async function setUp(cluster: Servers): Promise<Run> {
+  const { national } = cluster;
+  const doctorIds = await times(DOCTORS, async () => (await national.addDoctor()).doctorId);
+  const doctorAt = (position: number): string => doctorIds[position % DOCTORS] ?? '';
+  // So few that patients often want the same one.
+  const slotIds = await times(3 * patientCount, (position) =>
+    national.addSlot({
+      doctorId: doctorAt(position),
+      start: after(Date.now(), 3 * DAY_MS + position * HOUR_MS),
+    }),
+  );
+  const patients = await times(
+    patientCount,
+    async () => new RestlessPatient(cluster, await cluster.patient(), slotIds, doctorIds),
+  );
+
+  // Each patient's 1-hour reminder falls due at another moment of the havoc.
+  const dueIn = (position: number): number =>
+    (20 + (position * kills * 4) / patientCount) * SECOND_MS;
+  const soonSlotIds = await times(patientCount, (position) =>
+    national.addSlot({
+      doctorId: doctorAt(position),
+      price: 0,
+      start: after(Date.now(), HOUR_MS + dueIn(position)),
+    }),
+  );
+  await cluster.sync();
+  const booked = await Promise.all(
+    patients.map((patient, position) => patient.book(soonSlotIds[position] ?? '')),
+  );
+  return {
+    cluster,
+    patients,
+    reminded: booked.filter((visit): visit is Visit => visit?.reminders.length === 1),
+  };
+}
+
+async function withstand(run: Run, havoc: Promise<{ databaseCrashes: number }>): Promise<boolean> {
+  const { cluster, patients, reminded } = run;
+  let calm = false;
+  const acting = patients.map(async (patient) => {
+    while (!calm) await patient.act().then(() => setTimeout(THINKING_MS));
+  });
+  const { databaseCrashes } = await havoc.finally(() => (calm = true));
+  await Promise.all(acting);
+
+  console.log('The faults have ended. Waiting for the servers to catch up.');
+  const calmSince = Date.now();
+  let broken = await audit(run);
+  while (Object.values(broken).some(Boolean) && Date.now() - calmSince < CATCH_UP_LIMIT_MS) {
+    await setTimeout(2 * SECOND_MS);
+    broken = await audit(run);
+  }
+  broken['Servers that ended by themselves'] = cluster.servers.filter(
+    (server) => !server.running(),
+  ).length;
+
+  const total = (of: (patient: RestlessPatient) => number): number =>
+    patients.reduce((sum, patient) => sum + of(patient), 0);
+  const ledger = cluster.bank.ledger();
+  console.table({
+    'Servers killed': kills,
+    'Database crashes': databaseCrashes,
+    'Writes acknowledged': total(({ acknowledged }) => acknowledged),
+    'Calls that failed or got no answer': total(({ unanswered }) => unanswered),
+    'Visits booked': total(({ visits }) => visits.size),
+    Charges: ledger.filter(({ kind }) => kind === 'charge').length,
+    Refunds: ledger.filter(({ kind }) => kind === 'refund').length,
+    'Reminders due': reminded.length,
+    'Seconds to catch up': Math.round((Date.now() - calmSince) / SECOND_MS),
+    ...broken,
+  });
+  return !Object.values(broken).some(Boolean) && ledger.length > 0 && reminded.length > 0;
+}
+
+const postgres = await startPostgres();
+let cluster: Servers | undefined;
+let withstood = false;
+try {
+  cluster = await startServers({}, postgres.url);
+  const run = await setUp(cluster);
+  console.log(`${patientCount} patients are acting while the servers are killed ${kills} times.`);
+  withstood = await withstand(run, wreakHavoc(cluster, postgres, kills));
+} finally {
+  await cluster?.close().catch(console.error);
+  await postgres.remove();
+}
+process.exit(withstood ? 0 : 1);
