@@ -1,0 +1,78 @@
+import { api, MINUTE_MS } from '@portal/contract';
+import { demoSigner } from '@portal/sandbox/national/certificate';
+import { useWorld, type TestPatient } from '@portal/sandbox/testing/world';
+import base45 from 'base45';
+import { decode, encode } from 'cborg';
+import { verify } from 'node:crypto';
+import { inflateSync } from 'node:zlib';
+import { expect, test } from 'vitest';
+
+const world = useWorld();
+
+async function resultNotices(patient: TestPatient) {
+  await world.sync();
+  return (await patient.call(api.listNotifications)).items.filter(({ kind }) => kind === 'result');
+}
+
+test('tests come newest first, page by page, with an inconclusive one as such', async () => {
+  const patient = await world.patient({ withHistory: true });
+  const first = await patient.call(api.listCovidTests, { query: { limit: 2 } });
+  await world.national.addCovidTest(patient.personId);
+  const second = await patient.call(api.listCovidTests, { query: { cursor: first.next! } });
+  const results = [...first.items, ...second.items].map(({ result }) => result);
+  expect(results).toEqual(['negative', 'inconclusive', 'positive']);
+  expect(second.next).toBeNull();
+});
+
+test("the demo's certificate is a signed EU DCC that says it is a demo", async () => {
+  const patient = await world.patient({ withHistory: true });
+  const { qrPayload, certId, doses, demo } = await patient.call(api.getCertificate);
+  expect([doses.length, demo]).toEqual([2, true]);
+  const message = inflateSync(base45.decode(qrPayload!.slice('HC1:'.length))).subarray(1);
+  const [header, , claims, signature] = decode(message);
+  const signed = encode(['Signature1', header, new Uint8Array(), claims]);
+  const key = { key: demoSigner.publicKey, dsaEncoding: 'ieee-p1363' as const };
+  expect(verify('sha256', signed, key, signature)).toBe(true);
+  const [dose] = decode(claims, { useMaps: true }).get(-260).get(1).get('v');
+  expect([dose.get('ci'), dose.get('is')]).toEqual([certId, expect.stringContaining('DEMO')]);
+});
+
+test('a parent reads records, one who only books is refused, and a stranger finds nobody', async () => {
+  const guardian = await world.national.addPatient();
+  const expected = new Map<string, number>();
+  for (const [relation, status] of [
+    ['child', 200],
+    ['other', 403],
+    [null, 404],
+  ] as const) {
+    const { personId } = await world.national.addPatient({ birthDate: '2020-01-01' });
+    if (relation) await world.national.associate(guardian, personId, relation);
+    expected.set(personId, status);
+  }
+  const client = await world.signIn(guardian.phone);
+  await client.call(api.identify, { body: guardian });
+  for (const [personId, status] of expected) {
+    expect((await client.send(api.listCovidTests, { query: { personId } })).status).toBe(status);
+    expect((await client.send(api.getCertificate, { query: { personId } })).status).toBe(status);
+  }
+});
+
+test('an outage is an error, never an empty list', async () => {
+  const patient = await world.patient();
+  world.faults.ehealth = 'down';
+  expect((await patient.send(api.listCovidTests)).body.code).toBe('ehealth_unavailable');
+});
+
+test('a result is announced once and unnamed; an old or pending one is not', async () => {
+  const patient = await world.patient({ withHistory: true });
+  const id = await world.national.addCovidTest(patient.personId, { result: 'pending' });
+  expect(await resultNotices(patient)).toEqual([]);
+
+  for (let write = 0; write < 2; write++) {
+    await world.national.addCovidTest(patient.personId, { id, result: 'positive' });
+    await world.advance(MINUTE_MS);
+  }
+  const notices = await resultNotices(patient);
+  expect(notices).toMatchObject([{ targetRoute: '/records', title: 'New test result' }]);
+  expect(JSON.stringify(notices)).not.toMatch(/positive/i);
+});
