@@ -1,1 +1,1 @@
-export { Launch as default } from '@/components/frame/Launch';
+export { RecordsScreen as default } from '@/components/patient/records/RecordsScreen';

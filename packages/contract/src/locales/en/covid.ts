@@ -11,7 +11,7 @@ export const covid = {
     'The doses are on record, but no certificate has been issued. The clinic that gave them can request one.',
   qrLabel: 'QR code of the vaccination certificate',
   demo: 'Demo certificate. Not valid for travel or entry.',
-  doses: 'Doses',
+  earlierTests: 'Earlier tests',
   dose: 'Dose {{number}}',
   lot: 'Lot {{lot}}',
   holder: 'Name',

@@ -1,0 +1,84 @@
+import { api, type Certificate, type CovidTest } from '@portal/contract';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import QRCode from 'react-native-qrcode-svg';
+import { renderDocument } from '@/lib/html-document';
+import { shareDocument } from '@/lib/share-document';
+import { refuse, renderApp, restartApp, server, setOnline, settle } from '@/testing/app';
+import { anahit, davit, patientMe } from '@/testing/people';
+
+jest.mock('@/lib/share-document', () => ({
+  shareDocument: jest.fn(),
+  forgetSharedFiles: jest.fn(),
+}));
+
+const certificate: Certificate = {
+  personId: anahit.id,
+  doses: [{ date: '2021-10', vaccine: 'Spikevax', lot: 'A<1>' }],
+  certId: 'URN:UVCI:01:AM:TEST',
+  qrPayload: 'HC1:6BF  %20+ ',
+  demo: false,
+};
+const test1: CovidTest = {
+  id: 'test-1',
+  personId: anahit.id,
+  takenAt: '2023-11-13T20:30:00.000Z',
+  type: 'pcr',
+  result: 'inconclusive',
+  lab: 'Masis',
+};
+
+beforeEach(() => server.on(api.getCertificate, certificate));
+
+test('check 11: Cached certificate works offline', async () => {
+  await renderApp('/profile');
+  await setOnline(false);
+  await restartApp('/records');
+  const { value, quietZone } = screen.UNSAFE_getByType(QRCode).props;
+  expect(value).toBe(certificate.qrPayload);
+  expect(quietZone).toBeGreaterThan(0);
+  expect(screen.getAllByText(/^Updated/)).not.toHaveLength(0);
+});
+
+test('an inconclusive test is shown as such, on its day in Yerevan', async () => {
+  server.on(api.listCovidTests, { items: [test1], next: null });
+  await renderApp('/records');
+  expect(screen.getByText('Inconclusive')).toBeTruthy();
+  expect(screen.getByText('14 November 2023 · Masis')).toBeTruthy();
+  expect(screen.queryByText('Negative')).toBeNull();
+});
+
+test('doses without a certificate get no QR code and nothing to share', async () => {
+  server.on(api.getCertificate, { ...certificate, certId: null, qrPayload: null });
+  await renderApp('/records');
+  expect(screen.getByText('10.2021 · Lot A<1>')).toBeTruthy();
+  expect(screen.UNSAFE_queryByType(QRCode)).toBeNull();
+  expect(screen.queryByText('Share as PDF')).toBeNull();
+  expect(screen.getByText('No COVID tests found.')).toBeTruthy();
+});
+
+test('a failed load of the tests is not an empty list, and leaves the certificate', async () => {
+  server.on(api.listCovidTests, refuse('ehealth_unavailable'));
+  await renderApp('/records');
+  expect(screen.queryByText('No COVID tests found.')).toBeNull();
+  expect(screen.getByText('Share as PDF')).toBeTruthy();
+});
+
+test('the shared document keeps text as text, and a failure to share is shown', async () => {
+  jest.mocked(shareDocument).mockRejectedValueOnce(new Error('no space'));
+  await renderApp('/records');
+  fireEvent.press(screen.getByText('Share as PDF'));
+  await settle();
+  expect(renderDocument(jest.mocked(shareDocument).mock.calls[0]![0])).toContain('A&#60;1&#62;');
+  expect(screen.getByText(/could not be made/)).toBeTruthy();
+});
+
+test('someone who may only book is told why the records are closed', async () => {
+  const associations = [{ relation: 'other' as const, person: davit }];
+  await renderApp('/records', { me: { ...patientMe, associations } });
+  fireEvent.press(screen.getByText(/^Davit/));
+  await settle();
+  expect(screen.getByText('These records are closed to you')).toBeTruthy();
+  expect(server.calls(api.getCertificate).map(({ query }) => query.personId)).not.toContain(
+    davit.id,
+  );
+});

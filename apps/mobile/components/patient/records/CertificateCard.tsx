@@ -1,0 +1,85 @@
+import { fullName, type Certificate } from '@portal/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, IconDisc, Item, Notice, Panel, Text } from '@/components/ui';
+import { useProfile } from '@/context/profile';
+import { useLanguage } from '@/lib/i18n';
+import { shareDocument } from '@/lib/share-document';
+import { certificateDocument } from './certificate-document';
+import { CertificateQr } from './CertificateQr';
+import { recordedDate } from './recorded-date';
+
+export function CertificateCard({ certificate }: { certificate: Certificate }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { person } = useProfile();
+  const { qrPayload, certId, doses, demo } = certificate;
+
+  if (!qrPayload && doses.length === 0) {
+    return (
+      <Card>
+        <Item
+          leading={<IconDisc icon="shield" tone="neutral" />}
+          title={t('covid.noCertificate')}
+          subtitle={t('covid.noCertificateHint')}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <Item
+        leading={<IconDisc icon="shield" tone="good" />}
+        title={fullName(person)}
+        subtitle={recordedDate(person.birthDate, language) ?? undefined}
+      />
+      {qrPayload ? <CertificateQr payload={qrPayload} /> : <Text>{t('covid.notIssued')}</Text>}
+      {certId && (
+        <Text variant="small" className="text-center">
+          {certId}
+        </Text>
+      )}
+      {demo && (
+        <Panel tone="warning" icon="info">
+          {t('covid.demo')}
+        </Panel>
+      )}
+      {doses.map(({ date, vaccine, lot }, index) => (
+        <Item
+          key={index}
+          leading={<IconDisc icon="check" tone="good" size="small" />}
+          title={[t('covid.dose', { number: index + 1 }), vaccine].filter(Boolean).join(' · ')}
+          subtitle={[
+            recordedDate(date, language) ?? t('covid.undated'),
+            ...(lot ? [t('covid.lot', { lot })] : []),
+          ].join(' · ')}
+        />
+      ))}
+      {qrPayload && <ShareButton certificate={certificate} />}
+    </Card>
+  );
+}
+
+function ShareButton({ certificate }: { certificate: Certificate }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { person } = useProfile();
+  const [state, setState] = useState<'idle' | 'busy' | 'failed'>('idle');
+
+  async function share(): Promise<void> {
+    setState('busy');
+    try {
+      await shareDocument(certificateDocument(certificate, person, t, language));
+      setState('idle');
+    } catch {
+      setState('failed');
+    }
+  }
+
+  return (
+    <>
+      {state === 'failed' && <Notice>{t('covid.shareFailed')}</Notice>}
+      <Button label={t('covid.share')} icon="share" busy={state === 'busy'} onPress={share} />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { fullName } from '@portal/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ProfileSwitcher } from '@/components/patient/ProfileSwitcher';
+import { Button, EmptyState, GroupLabel, QueryState, Screen } from '@/components/ui';
+import { useProfile } from '@/context/profile';
+import { useCertificateQuery, useCovidTestsInfiniteQuery } from '@/store/covid';
+import { itemsOf } from '@/store/endpoints';
+import { CertificateCard } from './CertificateCard';
+import { TestCard } from './TestCard';
+
+export function RecordsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { person, canSeeRecords } = useProfile();
+  if (canSeeRecords) return <OpenRecords personId={person.id} />;
+  return (
+    <Screen tab title={t('covid.title')}>
+      <ProfileSwitcher />
+      <EmptyState
+        icon="lock"
+        title={t('covid.closedTitle')}
+        message={t('covid.closedMessage', { name: fullName(person) })}
+      />
+    </Screen>
+  );
+}
+
+/** The certificate and the tests load apart, so that a failure of one does not hide the other. */
+function OpenRecords({ personId }: { personId: string }): ReactElement {
+  const { t } = useTranslation();
+  const certificate = useCertificateQuery({ query: { personId } });
+  const tests = useCovidTestsInfiniteQuery({ query: { personId } });
+  return (
+    <Screen
+      tab
+      title={t('covid.title')}
+      onRefresh={() => Promise.all([certificate.refetch(), tests.refetch()])}
+    >
+      <ProfileSwitcher />
+      <GroupLabel>{t('covid.certificate')}</GroupLabel>
+      <QueryState query={certificate} alwaysShowUpdated>
+        {(data) => <CertificateCard certificate={data} />}
+      </QueryState>
+      <GroupLabel>{t('covid.tests')}</GroupLabel>
+      <QueryState query={tests}>
+        {(data) =>
+          itemsOf(data).length > 0 ? (
+            itemsOf(data).map((test) => <TestCard key={test.id} test={test} />)
+          ) : (
+            <EmptyState
+              icon="file-text"
+              title={t('covid.noTests')}
+              message={t('covid.noTestsHint')}
+            />
+          )
+        }
+      </QueryState>
+      {tests.hasNextPage && (
+        <Button
+          variant="outline"
+          label={t('covid.earlierTests')}
+          busy={tests.isFetchingNextPage}
+          onPress={() => void tests.fetchNextPage()}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { fullName, type Certificate, type Language, type Person } from '@portal/contract';
+import type { TFunction } from 'i18next';
+import { create } from 'qrcode';
+import { detailsTable, html, type Html, type HtmlDocument } from '@/lib/html-document';
+import { recordedDate } from './recorded-date';
+
+/** Scanners need a blank border this many modules wide. */
+const QUIET_MODULES = 4;
+
+function qrImage(payload: string, label: string): Html {
+  const { size, data } = create(payload, { errorCorrectionLevel: 'M' }).modules;
+  const squares = Array.from(data, (dark, at) =>
+    dark ? `M${at % size} ${Math.floor(at / size)}h1v1h-1z` : '',
+  );
+  const side = size + 2 * QUIET_MODULES;
+  const viewBox = [-QUIET_MODULES, -QUIET_MODULES, side, side].join(' ');
+  return html`<svg role="img" aria-label="${label}" width="70mm" height="70mm" viewBox="${viewBox}">
+    <path d="${squares}" />
+  </svg>`;
+}
+
+export function certificateDocument(
+  { qrPayload, certId, doses, demo }: Certificate,
+  holder: Person,
+  t: TFunction,
+  language: Language,
+): HtmlDocument {
+  const dated = (date: string | null): string => recordedDate(date, language) ?? t('covid.undated');
+  const doseRows = doses.map(({ date, vaccine, lot }, index): [string, string] => [
+    t('covid.dose', { number: index + 1 }),
+    [dated(date), vaccine, lot && t('covid.lot', { lot })].filter(Boolean).join(' · '),
+  ]);
+  return {
+    fileName: 'covid-certificate',
+    title: t('covid.documentTitle'),
+    language,
+    body: html`${demo && html`<p><strong>${t('covid.demo')}</strong></p>`}
+    ${qrPayload && qrImage(qrPayload, t('covid.qrLabel'))}
+    ${detailsTable([
+      [t('covid.holder'), fullName(holder)],
+      [t('covid.birthDate'), dated(holder.birthDate)],
+      [t('covid.certId'), certId],
+      ...doseRows,
+    ])}`,
+  };
+}
