@@ -1,8 +1,10 @@
 import { api, type Certificate, type CovidTest } from '@portal/contract';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import QRCode from 'react-native-qrcode-svg';
+import { Provider } from 'react-redux';
 import { renderDocument } from '@/lib/html-document';
 import { shareDocument } from '@/lib/share-document';
+import { account } from '@/store/account';
 import { refuse, renderApp, restartApp, server, setOnline, settle } from '@/testing/app';
 import { anahit, davit, patientMe } from '@/testing/people';
 
@@ -75,7 +77,8 @@ test('the shared document keeps text as text, and a failure to share is shown', 
 test('someone who may only book is told why the records are closed', async () => {
   const associations = [{ relation: 'other' as const, person: davit }];
   await renderApp('/records', { me: { ...patientMe, associations } });
-  fireEvent.press(screen.getByText(/^Davit/));
+  const store = screen.UNSAFE_getByType(Provider).props.store;
+  act(() => void store.dispatch(account.actions.profileOpened(davit.id)));
   await settle();
   expect(screen.getByText('These records are closed to you')).toBeTruthy();
   expect(server.calls(api.getCertificate).map(({ query }) => query.personId)).not.toContain(

@@ -12,13 +12,13 @@ function sharedFolder(): Directory {
 }
 
 /** The receiving app may read a file late, so it stays until the next share or the sign-out. */
-export function forgetSharedFiles(): void {
+export async function forgetSharedFiles(): Promise<void> {
   const folder = sharedFolder();
   if (folder.exists) folder.delete();
 }
 
-function placeFor(fileName: string): File {
-  forgetSharedFiles();
+async function placeFor(fileName: string): Promise<File> {
+  await forgetSharedFiles();
   const folder = sharedFolder();
   folder.create();
   return new File(folder, fileName.replace(/[^\w.-]+/g, '-'));
@@ -28,14 +28,14 @@ function placeFor(fileName: string): File {
 export async function shareDocument(content: HtmlDocument): Promise<void> {
   const html = renderDocument(content);
   const printed = await printToFileAsync({ html, ...A4_POINTS, margins: MARGIN_POINTS });
-  const file = placeFor(`${content.fileName}.pdf`);
+  const file = await placeFor(`${content.fileName}.pdf`);
   new File(printed.uri).move(file);
   const dialogTitle = content.title;
   await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle });
 }
 
 export async function shareTextFile({ fileName, mimeType, text }: TextFile): Promise<void> {
-  const file = placeFor(fileName);
+  const file = await placeFor(fileName);
   file.write(text);
   await shareAsync(file.uri, { mimeType });
 }

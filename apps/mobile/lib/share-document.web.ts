@@ -7,13 +7,13 @@ const DOWNLOAD_GRACE_MS = 10_000;
 let printFrame: HTMLIFrameElement | undefined;
 
 /** Some browsers return from `print` with the dialog still open, so the frame outlives the call. */
-export function forgetSharedFiles(): void {
+export async function forgetSharedFiles(): Promise<void> {
   printFrame?.remove();
 }
 
 /** A browser makes PDFs only through its print dialog. */
 export async function shareDocument(content: HtmlDocument): Promise<void> {
-  forgetSharedFiles();
+  await forgetSharedFiles();
   const frame = document.createElement('iframe');
   printFrame = frame;
   frame.ariaHidden = 'true';

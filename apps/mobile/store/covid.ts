@@ -1,7 +1,9 @@
 import { api } from '@portal/contract';
-import type { AppThunk } from '.';
+import { useEffect } from 'react';
+import { useOnline } from '@/lib/connection';
 import { portalApi } from './api';
 import { read, readPages } from './endpoints';
+import { useAppDispatch } from './hooks';
 
 const covidApi = portalApi.injectEndpoints({
   endpoints: (build) => ({
@@ -16,14 +18,15 @@ const covidApi = portalApi.injectEndpoints({
 
 export const { useCovidTestsInfiniteQuery, useCertificateQuery } = covidApi;
 
-/** Saves a person's records for use without a connection. */
-export function fetchRecordsAhead(personId: string): AppThunk {
-  return async (dispatch) => {
+/** Saves a person's records for offline use. It does not subscribe, to spare the national system. */
+export function useFetchRecordsAhead(personId: string | null): void {
+  const dispatch = useAppDispatch();
+  const isOnline = useOnline();
+  useEffect(() => {
+    if (!personId || !isOnline) return;
     const request = { query: { personId } };
     const once = { subscribe: false, forceRefetch: true };
-    await Promise.all([
-      dispatch(covidApi.endpoints.covidTests.initiate(request, once)),
-      dispatch(covidApi.endpoints.certificate.initiate(request, once)),
-    ]);
-  };
+    void dispatch(covidApi.endpoints.covidTests.initiate(request, once));
+    void dispatch(covidApi.endpoints.certificate.initiate(request, once));
+  }, [personId, isOnline, dispatch]);
 }

@@ -1,6 +1,7 @@
 import type { SignedIn } from '@portal/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { cacheStorage } from '@/lib/cache-storage';
+import { forgetSharedFiles } from '@/lib/share-document';
 import { beginSignIn, endSignIn, resumeSignIn, type SignInEvents } from '@/lib/sign-in';
 import type { AppDispatch, AppThunk } from '.';
 import { account } from './account';
@@ -17,12 +18,12 @@ export const phase = createSlice({
 });
 
 /** Removes every trace of the account from memory and from storage. */
-function forgetAccount(dispatch: AppDispatch, next: Phase): Promise<void> {
+function forgetAccount(dispatch: AppDispatch, next: Phase): Promise<unknown> {
   dispatch(phase.actions.entered(next));
   dispatch(account.actions.forgotten());
   dispatch(savedReplies.actions.forgotten());
   dispatch(portalApi.util.resetApiState());
-  return cacheStorage.removeItem(STORED_NAME).catch(() => undefined);
+  return Promise.allSettled([cacheStorage.removeItem(STORED_NAME), forgetSharedFiles()]);
 }
 
 function eventsFor(dispatch: AppDispatch): SignInEvents {

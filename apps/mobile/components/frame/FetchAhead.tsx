@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { useProfile, type Profile } from '@/context/profile';
+import { canSeeRecords, useProfile, type Profile } from '@/context/profile';
+import { useFetchRecordsAhead } from '@/store/covid';
 import { usePhysicianQuery } from '@/store/directory';
 import { upcomingOf, useFetchVisitsAhead, useUpcomingVisitsQuery } from '@/store/visits';
 
@@ -8,6 +9,7 @@ function FetchFor({ profile }: { profile: Profile }): null {
   usePhysicianQuery({ params: { id: personId } });
   useUpcomingVisitsQuery(upcomingOf(personId));
   useFetchVisitsAhead(personId);
+  useFetchRecordsAhead(canSeeRecords(profile) ? personId : null);
   return null;
 }
 

@@ -1,8 +1,7 @@
 import { fullName } from '@portal/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ProfileSwitcher } from '@/components/patient/ProfileSwitcher';
-import { Button, EmptyState, GroupLabel, QueryState, Screen } from '@/components/ui';
+import { Button, EmptyState, GroupLabel, QueryState, Screen, Text } from '@/components/ui';
 import { useProfile } from '@/context/profile';
 import { useCertificateQuery, useCovidTestsInfiniteQuery } from '@/store/covid';
 import { itemsOf } from '@/store/endpoints';
@@ -12,10 +11,9 @@ import { TestCard } from './TestCard';
 export function RecordsScreen(): ReactElement {
   const { t } = useTranslation();
   const { person, canSeeRecords } = useProfile();
-  if (canSeeRecords) return <OpenRecords personId={person.id} />;
+  if (canSeeRecords) return <OpenRecords />;
   return (
     <Screen tab title={t('covid.title')}>
-      <ProfileSwitcher />
       <EmptyState
         icon="lock"
         title={t('covid.closedTitle')}
@@ -26,7 +24,8 @@ export function RecordsScreen(): ReactElement {
 }
 
 /** The certificate and the tests load apart, so that a failure of one does not hide the other. */
-function OpenRecords({ personId }: { personId: string }): ReactElement {
+function OpenRecords(): ReactElement {
+  const { personId, person, relation } = useProfile();
   const { t } = useTranslation();
   const certificate = useCertificateQuery({ query: { personId } });
   const tests = useCovidTestsInfiniteQuery({ query: { personId } });
@@ -36,7 +35,7 @@ function OpenRecords({ personId }: { personId: string }): ReactElement {
       title={t('covid.title')}
       onRefresh={() => Promise.all([certificate.refetch(), tests.refetch()])}
     >
-      <ProfileSwitcher />
+      {relation !== 'self' && <Text variant="subtitle">{fullName(person)}</Text>}
       <GroupLabel>{t('covid.certificate')}</GroupLabel>
       <QueryState query={certificate} alwaysShowUpdated>
         {(data) => <CertificateCard certificate={data} />}

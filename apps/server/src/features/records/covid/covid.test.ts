@@ -3,15 +3,17 @@ import { demoSigner } from '@portal/sandbox/national/certificate';
 import { useWorld, type TestPatient } from '@portal/sandbox/testing/world';
 import base45 from 'base45';
 import { decode, encode } from 'cborg';
+import { eq } from 'drizzle-orm';
 import { verify } from 'node:crypto';
 import { inflateSync } from 'node:zlib';
 import { expect, test } from 'vitest';
+import { notifications } from '../../../db/tables';
 
 const world = useWorld();
 
 async function resultNotices(patient: TestPatient) {
   await world.sync();
-  return (await patient.call(api.listNotifications)).items.filter(({ kind }) => kind === 'result');
+  return world.db.select().from(notifications).where(eq(notifications.userId, patient.user.id));
 }
 
 test('tests come newest first, page by page, with an inconclusive one as such', async () => {
@@ -73,6 +75,8 @@ test('a result is announced once and unnamed; an old or pending one is not', asy
     await world.advance(MINUTE_MS);
   }
   const notices = await resultNotices(patient);
-  expect(notices).toMatchObject([{ targetRoute: '/records', title: 'New test result' }]);
+  expect(notices).toMatchObject([
+    { targetRoute: '/records', kind: 'result', key: 'resultNotices.ready' },
+  ]);
   expect(JSON.stringify(notices)).not.toMatch(/positive/i);
 });
