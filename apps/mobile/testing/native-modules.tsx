@@ -1,4 +1,5 @@
 // Stand-ins for what only a phone has. Everything above them is the app's real code.
+/* eslint-disable @typescript-eslint/no-require-imports -- Jest hoists these factories above imports */
 import 'react-native-gesture-handler/jestSetup';
 
 process.env.EXPO_PUBLIC_API_URL = 'https://portal.invalid';

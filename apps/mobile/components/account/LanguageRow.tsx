@@ -20,7 +20,7 @@ export function LanguageRow(): ReactElement {
         onPress={() => setOpen(!open)}
       />
       {open && (
-        <View className="px-4 pb-3">
+        <View className="pb-3">
           <LanguagePills />
         </View>
       )}
