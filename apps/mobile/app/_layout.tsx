@@ -13,6 +13,7 @@ import { stackOptions } from '@/components/frame/navigation';
 import { OfflineBanner } from '@/components/frame/OfflineBanner';
 import { SaveLanguage } from '@/components/frame/SaveLanguage';
 import { fonts } from '@/components/ui';
+import { DropRemindersAtSignOut } from '@/components/patient/inbox/PushBridge';
 import { ProfileProvider } from '@/context/profile';
 import { SessionProvider } from '@/context/session';
 import { loadPreferences } from '@/lib/preferences';
@@ -30,6 +31,7 @@ export default function RootLayout(): ReactElement | null {
       <SessionProvider>
         <ProfileProvider>
           <KeepFresh />
+          <DropRemindersAtSignOut />
           <SaveLanguage />
           <StatusBar style="dark" />
           <GestureHandlerRootView>

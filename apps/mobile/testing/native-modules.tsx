@@ -18,6 +18,7 @@ jest.mock(
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
 jest.mock('expo-secure-store', () => require('./secure-store'));
 jest.mock('expo-crypto', () => require('./crypto'));
+jest.mock('expo-notifications', () => require('./phone-notifications'));
 jest.mock('socket.io-client', () => require('./live'));
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,

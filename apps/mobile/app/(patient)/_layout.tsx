@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FetchAhead } from '@/components/frame/FetchAhead';
 import { stackOptions } from '@/components/frame/navigation';
 import { PatientScreen } from '@/components/frame/PatientScreen';
+import { PushBridge } from '@/components/patient/inbox/PushBridge';
 import { useSession } from '@/context/session';
 
 /** A screen opened by a link has the tabs to go back to. */
@@ -13,6 +14,7 @@ export default function PatientLayout(): ReactElement {
   return (
     <>
       {isIdentified && <FetchAhead />}
+      {isIdentified && <PushBridge />}
       <Stack
         screenOptions={stackOptions}
         screenLayout={({ route, children }) =>

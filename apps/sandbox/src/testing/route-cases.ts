@@ -48,6 +48,11 @@ export async function ownerWithCases(world: World) {
     getMe: open,
     updateMe: { ...open, body: { language: 'en' } },
 
+    listNotifications: { ...open, query: {} },
+    countUnread: open,
+    markRead: withId(notice!.id),
+    markAllRead: open,
+
     listSlots: { ...open, query: { providerId: doctorId, serviceType } },
     listProviders: { ...open, query: { serviceType } },
     readProvider: { ...open, params: { id: doctorId }, query: { serviceType } },

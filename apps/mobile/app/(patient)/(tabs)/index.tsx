@@ -1,1 +1,1 @@
-export { Launch as default } from '@/components/frame/Launch';
+export { Home as default } from '@/components/patient/home/Home';

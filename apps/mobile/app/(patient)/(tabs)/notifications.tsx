@@ -1,1 +1,1 @@
-export { Launch as default } from '@/components/frame/Launch';
+export { Inbox as default } from '@/components/patient/inbox/Inbox';

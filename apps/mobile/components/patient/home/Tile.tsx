@@ -1,0 +1,33 @@
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon, Text, type IconName } from '@/components/ui';
+
+interface TileProps {
+  icon: IconName;
+  title: string;
+  caption: string;
+  href: Href;
+  className: string;
+}
+
+export function Tile({ icon, title, caption, href, className }: TileProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.push(href)}
+      className={`min-h-36 grow justify-between gap-6 overflow-hidden rounded-card p-4 active:opacity-80 ${className}`}
+    >
+      <View className="absolute -right-6 -top-6 h-24 w-24 rounded-full bg-white/10" />
+      <Icon name={icon} size={28} color="white" />
+      <View>
+        <Text variant="subtitle" color="white">
+          {title}
+        </Text>
+        <Text variant="caption" color="white">
+          {caption}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,88 @@
+import * as Notifications from 'expo-notifications';
+import { i18n } from './i18n';
+import { LOCAL_TOKEN, type PushGateway, type PushTarget } from './push-types';
+
+const CHANNEL = 'reminders';
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+function targetOf({ content }: Notifications.NotificationRequest): PushTarget {
+  return {
+    targetRoute: String(content.data?.targetRoute),
+    personId: String(content.data?.personId),
+  };
+}
+
+let lastChange: Promise<void> = Promise.resolve();
+
+/** Changes take turns, so that a sign-out cannot be overtaken by the scheduling before it. */
+function inTurn(change: () => Promise<void>): Promise<void> {
+  // The inbox has every reminder, also one that the phone refuses to schedule.
+  lastChange = lastChange.then(change).catch(() => undefined);
+  return lastChange;
+}
+
+async function cancel(isUnwanted: (personId: string) => boolean): Promise<void> {
+  for (const request of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (isUnwanted(targetOf(request).personId ?? ''))
+      await Notifications.cancelScheduledNotificationAsync(request.identifier);
+  }
+}
+
+export const pushGateway: PushGateway = {
+  async register() {
+    // Android asks for permission only once there is a channel.
+    await Notifications.setNotificationChannelAsync(CHANNEL, {
+      name: i18n.t('inbox.push.channel'),
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+    const known = await Notifications.getPermissionsAsync();
+    const { granted } =
+      known.status === 'undetermined' ? await Notifications.requestPermissionsAsync() : known;
+    return granted ? LOCAL_TOKEN : null;
+  },
+
+  onMessage(handler) {
+    function open({ notification }: Notifications.NotificationResponse): void {
+      Notifications.clearLastNotificationResponse();
+      handler({ ...targetOf(notification.request), opened: true });
+    }
+    const launchedBy = Notifications.getLastNotificationResponse();
+    if (launchedBy) open(launchedBy);
+    const listeners = [
+      Notifications.addNotificationResponseReceivedListener(open),
+      Notifications.addNotificationReceivedListener(({ request }) =>
+        handler({ ...targetOf(request), opened: false }),
+      ),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  },
+
+  mirror: (personId, reminders) =>
+    inTurn(async () => {
+      await cancel((whose) => whose === personId);
+      for (const { at, title, body, ...data } of reminders) {
+        await Notifications.scheduleNotificationAsync({
+          content: { title, body, data },
+          trigger: {
+            type: Notifications.SchedulableTriggerInputTypes.DATE,
+            date: at,
+            channelId: CHANNEL,
+          },
+        });
+      }
+    }),
+
+  keepOnly: (personIds) =>
+    inTurn(async () => {
+      await cancel((whose) => !personIds.includes(whose));
+      if (personIds.length === 0) await Notifications.dismissAllNotificationsAsync();
+    }),
+};

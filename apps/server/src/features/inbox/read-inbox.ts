@@ -1,0 +1,93 @@
+import {
+  MAX_UNREAD_COUNT,
+  PortalId,
+  type api,
+  type Notification,
+  type Page,
+} from '@portal/contract';
+import { and, count, desc, eq, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { statement } from '../../db/database';
+import { associations, notifications, persons } from '../../db/tables';
+import type { Context, PatientCaller } from '../../platform/context';
+import { translatorFor } from '../../platform/language';
+import { CursorInstant, readCursor, toPage } from '../../platform/paging';
+import type { Call } from '../../platform/route';
+import { guardianMayHear } from './audience';
+import type { NoticeKey } from './notify';
+
+const Cursor = z.tuple([CursorInstant, PortalId]);
+const BEFORE_ALL = ['infinity', '00000000-0000-0000-0000-000000000000'];
+
+/** An association can end between two sweeps, so each reading asks again. */
+const isForCaller = and(
+  eq(notifications.userId, sql.placeholder('userId')),
+  sql`(${notifications.personId} is null or ${notifications.personId} = ${sql.placeholder('personId')} or exists (
+    select from ${associations}
+    where ${associations.guardianPersonId} = ${sql.placeholder('personId')}
+      and ${associations.personId} = ${notifications.personId}
+      and ${guardianMayHear(notifications.kind, sql.placeholder('now'))}))`,
+);
+
+const findPage = statement((db) =>
+  db
+    .select({
+      notice: notifications,
+      patient: sql<string | null>`trim(${persons.firstName} || ' ' || ${persons.lastName})`,
+    })
+    .from(notifications)
+    .leftJoin(persons, eq(persons.id, notifications.personId))
+    .where(
+      and(
+        isForCaller,
+        sql`(${notifications.createdAt}, ${notifications.id}) < (${sql.placeholder('at')}, ${sql.placeholder('id')})`,
+      ),
+    )
+    .orderBy(desc(notifications.createdAt), desc(notifications.id))
+    .limit(sql.placeholder('limit'))
+    .prepare('list_notifications'),
+);
+
+const findUnread = statement((db) => {
+  const unread = db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(and(isForCaller, sql`not ${notifications.read}`))
+    .limit(MAX_UNREAD_COUNT);
+  return db.select({ count: count() }).from(unread.as('unread')).prepare('count_unread');
+});
+
+export async function listNotifications(
+  { db }: Context,
+  { caller, query, language }: Call<typeof api.listNotifications>,
+): Promise<Page<Notification>> {
+  const [at, id] = readCursor(query.cursor, Cursor) ?? BEFORE_ALL;
+  const rows = await findPage(db).execute({
+    ...caller,
+    at,
+    id,
+    now: new Date(),
+    limit: query.limit + 1,
+  });
+  const t = translatorFor(language);
+  return toPage(
+    rows,
+    query.limit,
+    ({ notice }) => [notice.createdAt, notice.id],
+    ({ notice, patient }) => {
+      const key = notice.key as NoticeKey;
+      const values = { ...notice.params, patient };
+      return {
+        ...notice,
+        title: t(`${key}.title`, values),
+        body: t(`${key}.body`, values),
+        createdAt: notice.createdAt.toISOString(),
+      };
+    },
+  );
+}
+
+export async function countUnread({ db }: Context, caller: PatientCaller): Promise<number> {
+  const [row] = await findUnread(db).execute({ ...caller, now: new Date() });
+  return row?.count ?? 0;
+}
