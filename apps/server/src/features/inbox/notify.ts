@@ -1,17 +1,15 @@
-import type { NotificationKind, texts } from '@portal/contract';
+import type { NotificationKind } from '@portal/contract';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import type { ParseKeys } from 'i18next';
 import { statement, type Db } from '../../db/database';
 import { associations, notifications, users } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 import { guardianMayHear } from './audience';
 
-type Texts = typeof texts.en;
-type NoticeArea = Extract<keyof Texts, `${string}Notices`>;
+type WithoutTitle<Key> = Key extends `${infer Pair}.title` ? Pair : never;
 
 /** Names a `{title, body}` pair among the texts, such as `visitNotices.cancelled`. */
-export type NoticeKey = {
-  [Area in NoticeArea]: `${Area}.${keyof Texts[Area] & string}`;
-}[NoticeArea];
+export type NoticeKey = WithoutTitle<Extract<ParseKeys, `${string}Notices.${string}`>>;
 
 export interface Notice {
   kind: NotificationKind;
