@@ -2,7 +2,7 @@ import type { Visit } from '@portal/contract';
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmSheet } from '@/components/ui';
+import { Button, ConfirmSheet, useWhen } from '@/components/ui';
 import { useOnline } from '@/lib/connection';
 import { useCancelVisitMutation } from '@/store/visits';
 
@@ -15,6 +15,7 @@ function consequenceOf(visit: Visit, t: TFunction): string {
 
 export function CancelVisitButton({ visit }: { visit: Visit }): ReactElement {
   const { t } = useTranslation();
+  const when = useWhen();
   const online = useOnline();
   const [asking, setAsking] = useState(false);
   const [cancel, { isLoading, isSuccess, error, reset }] = useCancelVisitMutation();
@@ -38,6 +39,7 @@ export function CancelVisitButton({ visit }: { visit: Visit }): ReactElement {
         open={asking && !isSuccess}
         onClose={() => setAsking(false)}
         title={t('visits.cancel.title')}
+        subtitle={`${when.long(visit.start)} · ${visit.patient.name}`}
         confirmLabel={t('visits.cancel.confirm')}
         cancelLabel={t('visits.cancel.keep')}
         onConfirm={() => void cancel({ params: { id: visit.id } })}
