@@ -4,6 +4,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { usePreventScreenCapture } from 'expo-screen-capture';
 import { live, refuse, renderApp, server, setOnline, settle, TIMEOUT } from '@/testing/app';
 import { anahit, doctorMe, NOW, patientMe } from '@/testing/people';
+import { consultation } from '@/testing/visits';
 
 jest.mock('expo-screen-capture', () => ({ usePreventScreenCapture: jest.fn() }));
 
@@ -140,7 +141,7 @@ describe('the patient', () => {
 
 describe('the doctor', () => {
   async function openVisit(reply: unknown = record) {
-    server.on(api.readVisit, doctorsVisit);
+    server.on(api.readVisit, consultation);
     server.on(api.getRecord, reply);
     server.on(api.getAccessRequest, { state: 'available' });
     await renderApp(`/doctor/visits/${VISIT.id}`, { me: doctorMe });

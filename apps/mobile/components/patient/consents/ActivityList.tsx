@@ -2,7 +2,7 @@ import type { AccessLogEntry, AccessLogKind } from '@portal/contract';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, EmptyState, IconDisc, Item, PagedList, useWhen } from '@/components/ui';
+import { EmptyState, PagedList, Row, Rows, useWhen } from '@/components/ui';
 import { useProfile } from '@/context/profile';
 import { useAccessLogInfiniteQuery } from '@/store/consents';
 
@@ -28,13 +28,13 @@ export function ActivityList({ header }: { header: ReactElement }): ReactElement
     const repeats = count > 1 && t('consent.activity.repeats', { times: count, lastAt });
     const details = [when.zoned(when.date(at, 'time')), detailOf(t, entry), repeats];
     return (
-      <Card>
-        <Item
-          leading={<IconDisc {...marks[kind]} size="small" />}
+      <Rows>
+        <Row
+          {...marks[kind]}
           title={titleOf(t, entry, relation === 'self')}
           subtitle={details.filter(Boolean).join(' · ')}
         />
-      </Card>
+      </Rows>
     );
   }
 

@@ -38,6 +38,7 @@ export function ConsentCard({ consent, onOpen, onSaved }: ConsentCardProps): Rea
       {(access || visits.length > 0) && (
         <TextLink
           label={preview}
+          className="-my-3 self-start"
           accessibilityLabel={t('consent.actions.named', { action: preview, name })}
           onPress={() => onOpen('preview')}
         />
