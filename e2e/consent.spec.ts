@@ -259,7 +259,9 @@ test('revoking and granting by keyboard alone', async ({ world, device }) => {
   await expect(phone.getByText('Your doctors and clinics')).toBeVisible();
   await pressByKeyboard(phone, button(phone, doctor.name).first());
   await pressByKeyboard(phone, phone.getByRole('radio', { name: 'Pick a date' }));
-  await pressByKeyboard(phone, phone.getByRole('textbox', { name: 'Last day of access' }));
+  await phone.keyboard.press('Tab');
+  await phone.keyboard.press('Tab');
+  await expect(phone.getByRole('textbox', { name: 'Last day of access' })).toBeFocused();
   await phone.keyboard.type('30.06.2099');
   await pressByKeyboard(phone, button(sheet(phone), 'Allow'));
   await expect(phone.getByText('Allowed through 30 June 2099.')).toBeVisible();

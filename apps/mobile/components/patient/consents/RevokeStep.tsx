@@ -1,7 +1,7 @@
 import type { Consent } from '@portal/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DetailLine, GroupLabel, Panel, Text, useRich, useWhen } from '@/components/ui';
+import { DetailLine, Panel, Text, useRich, useWhen } from '@/components/ui';
 
 /** What a revocation will do, as the server worked it out. */
 export function RevokeStep({ consent }: { consent: Consent }): ReactElement {
@@ -17,7 +17,7 @@ export function RevokeStep({ consent }: { consent: Consent }): ReactElement {
       </Text>
       {visits.length > 0 && (
         <Panel tone="neutral">
-          <GroupLabel>{t('consent.revoke.visits')}</GroupLabel>
+          <Text weight="semibold">{t('consent.revoke.visits')}</Text>
           {visits.map(({ id, start, doctorName }) => (
             <DetailLine
               key={id}
@@ -28,7 +28,7 @@ export function RevokeStep({ consent }: { consent: Consent }): ReactElement {
       )}
       {doctors.length > 0 && (
         <Panel tone="neutral">
-          <GroupLabel>{t('consent.revoke.doctors')}</GroupLabel>
+          <Text weight="semibold">{t('consent.revoke.doctors')}</Text>
           {doctors.map(({ id, name }) => (
             <DetailLine key={id} icon="user">
               {name}

@@ -5,12 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Panel } from '@/components/ui';
 
 /** Whether a visit's doctor sees the record. `access` is null for someone who may not know. */
-export function VisitAccessPanel({
-  access,
-}: {
-  access: VisitAccess | null;
-  doctorId?: string;
-}): ReactElement | null {
+export function VisitAccessPanel({ access }: { access: VisitAccess | null }): ReactElement | null {
   const { t } = useTranslation();
   if (!access || access.reason === 'cancelled') return null;
   const { allowed, reason, lastDay } = access;
