@@ -52,7 +52,7 @@ export async function stopProcess(child: ChildProcess | undefined, signal: NodeJ
 }
 
 /** The built `serve` command in a process of its own, which keeps its ports across restarts. */
-export async function startServer(environment: Record<string, string>) {
+export async function startServer(environment: Record<string, string>, { keepLog = true } = {}) {
   const [port, metricsPort] = await Promise.all([freePort(), freePort()]);
   const origin = `${environment.TLS_CERT_FILE ? 'https' : 'http'}://127.0.0.1:${port}`;
   const env = {
@@ -74,9 +74,14 @@ export async function startServer(environment: Record<string, string>) {
         reject(new Error(`serve ended:\n${logLines.slice(-20).join('\n')}`)),
       );
       for (const input of [child.stdout!, child.stderr!]) {
-        createInterface({ input }).on('line', (line) => {
+        const lines = createInterface({ input }).on('line', (line) => {
           logLines.push(line);
-          if (line.includes('"msg":"ready"')) resolve();
+          if (!line.includes('"msg":"ready"')) return;
+          if (!keepLog) {
+            lines.close();
+            input.resume();
+          }
+          resolve();
         });
       }
     });
