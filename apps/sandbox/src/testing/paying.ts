@@ -1,4 +1,6 @@
-import { api } from '@portal/contract';
+import { after, api } from '@portal/contract';
+import { bankOrders } from '@portal/server/db/tables/billing';
+import { eq } from 'drizzle-orm';
 import type { ApiClient } from '../api-client';
 import { payOnPage } from '../bank/card-holder';
 import type { TestCard } from '../bank/test-cards';
@@ -17,4 +19,25 @@ export async function payInvoice(
   await payOnPage(bankPageUrl!, card, expiry);
   await world.settle();
   return client.call(api.getInvoice, { params });
+}
+
+/** What the bank's own ledger holds for an invoice, in AMD: charges above zero, refunds below. */
+export async function movementsOf({ db, bank }: Pick<World, 'db' | 'bank'>, invoiceId: string) {
+  const orders = await db.select().from(bankOrders).where(eq(bankOrders.invoiceId, invoiceId));
+  const ids = orders.map(({ id }) => bank.books.orderNumbered(id.replaceAll('-', ''))?.id);
+  return bank
+    .ledger()
+    .filter(({ orderId }) => ids.includes(orderId))
+    .map(({ kind, amountLuma }) => (kind === 'charge' ? amountLuma : -amountLuma) / 100);
+}
+
+/** Lets time pass as if no server ran meanwhile: the jobs that fall due all run at its end. */
+export async function stallJobs(world: World, ms: number) {
+  await world.settle();
+  const end = after(Date.now(), ms);
+  await world.demo.database.pool.query(
+    'update graphile_worker._private_jobs set run_at = $1 where run_at < $1',
+    [end],
+  );
+  await world.advanceTo(end);
 }

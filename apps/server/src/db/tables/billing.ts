@@ -115,6 +115,9 @@ export const bankOrders = pgTable(
   },
   (table) => [
     index().on(table.invoiceId),
+    index('bank_orders_with_card')
+      .on(table.userId)
+      .where(sql`card is not null`),
     uniqueIndex('bank_orders_one_payment')
       .on(table.invoiceId)
       .where(sql`charge_kind = 'payment'`),

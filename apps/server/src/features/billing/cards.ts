@@ -1,9 +1,15 @@
 import { dayOf, type CardLabel } from '@portal/contract';
-import { and, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../db/database';
 import { users } from '../../db/tables/accounts';
-import { cards, discardedTokens, type CardRow, type OrderRow } from '../../db/tables/billing';
+import {
+  bankOrders,
+  cards,
+  discardedTokens,
+  type CardRow,
+  type OrderRow,
+} from '../../db/tables/billing';
 import type { Charge } from '../../gateways/bank';
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/transaction';
@@ -40,7 +46,7 @@ export async function lockCards(tx: Tx, userId: string): Promise<void> {
   await tx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`cards:${userId}`}, 0))`);
 }
 
-export async function linkedPersonId(db: Db, userId: string): Promise<string | null> {
+async function linkedPersonId(db: Db, userId: string): Promise<string | null> {
   const [user] = await db
     .select({ personId: users.personId })
     .from(users)
@@ -48,7 +54,7 @@ export async function linkedPersonId(db: Db, userId: string): Promise<string | n
   return user?.personId ?? null;
 }
 
-async function discardToken(tx: Tx, token: string): Promise<void> {
+export async function discardToken(tx: Tx, token: string): Promise<void> {
   const id = randomUUID();
   await tx.db.insert(discardedTokens).values({ id, token });
   tx.enqueue('billing.forgetToken', { id });
@@ -61,7 +67,13 @@ export async function deleteCards(tx: Tx, which: SQL | undefined): Promise<void>
   }
 }
 
-/** Keeps the card that paid on the bank's page, if the account is still linked as it was. */
+/** Locks the payer's cards, and tells whether the account is still linked as it was. */
+export async function lockPayer(tx: Tx, order: OrderRow): Promise<boolean> {
+  await lockCards(tx, order.userId);
+  return (await linkedPersonId(tx.db, order.userId)) === order.payerPersonId;
+}
+
+/** Keeps the card that paid on the bank's page. It follows `lockPayer`. */
 export async function attachCard(
   tx: Tx,
   order: OrderRow,
@@ -69,10 +81,6 @@ export async function attachCard(
   { token, expiry }: NonNullable<Charge['binding']>,
 ): Promise<void> {
   const owner = { userId: order.userId, personId: order.payerPersonId };
-  await lockCards(tx, owner.userId);
-  if ((await linkedPersonId(tx.db, owner.userId)) !== owner.personId)
-    return discardToken(tx, token);
-
   const now = new Date();
   const saved = await readCards(tx.db, owner);
   const binding = { token, clientId: order.id };
@@ -102,6 +110,8 @@ export async function makeDefault(tx: Tx, owner: CardOwner, cardId: string): Pro
 export async function eraseCards(tx: Tx, userId: string): Promise<void> {
   await lockCards(tx, userId);
   await deleteCards(tx, eq(cards.userId, userId));
+  const paidByAccount = and(eq(bankOrders.userId, userId), isNotNull(bankOrders.card));
+  await tx.db.update(bankOrders).set({ card: null }).where(paidByAccount);
 }
 
 /** Deletes the cards that an account saved while it was linked to somebody it no longer is. */

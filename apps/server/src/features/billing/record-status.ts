@@ -3,7 +3,7 @@ import type { ChargeKind, InvoiceRow, OrderRow } from '../../db/tables/billing';
 import type { Charge, OrderStatus } from '../../gateways/bank';
 import type { Context } from '../../platform/context';
 import { saveBill, saveOrder } from './bill';
-import { attachCard } from './cards';
+import { attachCard, discardToken, lockPayer } from './cards';
 import {
   changeOrder,
   failAttempt,
@@ -28,6 +28,8 @@ function kindOf(charge: Charge, invoice: InvoiceRow): ChargeKind {
 async function recordCharge(locked: LockedOrder, charge: Charge): Promise<void> {
   const { tx, bill, order, now } = locked;
   if (order.chargedAt) return;
+  // Nothing about the card is kept for an account that was erased or unlinked meanwhile.
+  const card = (await lockPayer(tx, order)) ? charge.card : null;
   const chargeKind = kindOf(charge, bill.invoice);
   const pays = chargeKind === 'payment';
   // An attempt is open only on an invoice that is due, so nothing but the amount can be wrong.
@@ -39,14 +41,15 @@ async function recordCharge(locked: LockedOrder, charge: Charge): Promise<void> 
     chargeKind,
     chargedAt: now,
     chargedAmd,
-    card: charge.card,
+    card,
     reference: charge.reference,
     refundOwedAt: pays ? null : now,
     nextCheckAt: pays ? null : now,
   });
   await saveBill(tx, bill, pays ? { paidAt: now } : {});
-  if (!order.cardId && charge.card && charge.binding) {
-    await attachCard(tx, order, charge.card, charge.binding);
+  if (!order.cardId && charge.binding) {
+    if (card) await attachCard(tx, order, card, charge.binding);
+    else await discardToken(tx, charge.binding.token);
   }
   await tellPatient(tx, bill.invoice, pays ? 'paid' : 'returning');
 }
