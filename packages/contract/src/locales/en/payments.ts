@@ -93,6 +93,7 @@ export const payments = {
     extra_charge: 'A charge that was not needed',
     refund_pending: 'Refund started',
     refunded: 'Returned to the card',
+    amount: '{{amount, amd}}',
     reference: 'Ref. {{reference}}',
   },
   receipt: {
@@ -121,7 +122,6 @@ export const payments = {
       paid: 'No payments yet',
     },
     emptyHint: 'When you book a visit that has a price, its invoice appears here.',
-    pay: 'Pay',
   },
   cards: {
     title: 'Cards',

@@ -92,6 +92,7 @@ export const payments = {
     extra_charge: 'Ավելորդ գանձում',
     refund_pending: 'Վերադարձը սկսվել է',
     refunded: 'Վերադարձվել է քարտին',
+    amount: '{{amount, amd}}',
     reference: 'Կոդ՝ {{reference}}',
   },
   receipt: {
@@ -120,7 +121,6 @@ export const payments = {
       paid: 'Վճարումներ դեռ չկան',
     },
     emptyHint: 'Երբ ամրագրեք վճարովի այց, դրա հաշիվը կհայտնվի այստեղ։',
-    pay: 'Վճարել',
   },
   cards: {
     title: 'Քարտեր',

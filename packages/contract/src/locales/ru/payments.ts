@@ -93,6 +93,7 @@ export const payments = {
     extra_charge: 'Лишнее списание',
     refund_pending: 'Возврат начат',
     refunded: 'Возвращено на карту',
+    amount: '{{amount, amd}}',
     reference: 'Код {{reference}}',
   },
   receipt: {
@@ -121,7 +122,6 @@ export const payments = {
       paid: 'Платежей пока нет',
     },
     emptyHint: 'Когда вы запишетесь на платный визит, счёт появится здесь.',
-    pay: 'Оплатить',
   },
   cards: {
     title: 'Карты',

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { PaymentPage } from '@/components/patient/payments/PaymentPage';
+
+export default function PaymentRoute(): ReactElement {
+  const { id, then } = useLocalSearchParams<{ id: string; then?: string }>();
+  return <PaymentPage key={id} invoiceId={id} thenComplaint={then === 'complaint'} />;
+}

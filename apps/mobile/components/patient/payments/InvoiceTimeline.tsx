@@ -1,0 +1,68 @@
+import type { Invoice, InvoiceEvent } from '@portal/contract';
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Card,
+  GroupLabel,
+  IconDisc,
+  Item,
+  Notice,
+  QueryState,
+  TextLink,
+  useWhen,
+} from '@/components/ui';
+import { useLanguage } from '@/lib/i18n';
+import { shareDocument } from '@/lib/share-document';
+import { receiptOf } from './receipt';
+import { useInvoice } from './use-invoice';
+import { eventDetails, eventTitle } from './words';
+
+const looks: Record<
+  InvoiceEvent['kind'],
+  Pick<ComponentProps<typeof IconDisc>, 'tone' | 'icon'>
+> = {
+  issued: { tone: 'neutral', icon: 'file-text' },
+  failed: { tone: 'danger', icon: 'x' },
+  interrupted: { tone: 'warning', icon: 'pause' },
+  paid: { tone: 'good', icon: 'check' },
+  voided: { tone: 'neutral', icon: 'slash' },
+  extra_charge: { tone: 'warning', icon: 'credit-card' },
+  refund_pending: { tone: 'violet', icon: 'clock' },
+  refunded: { tone: 'good', icon: 'rotate-ccw' },
+};
+
+export function TimelineCard({ invoice }: { invoice: Invoice }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const when = useWhen();
+  const [receiptFailed, setReceiptFailed] = useState(false);
+
+  function shareReceipt(): void {
+    setReceiptFailed(false);
+    shareDocument(receiptOf(invoice, t, language)).catch(() => setReceiptFailed(true));
+  }
+
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <GroupLabel>{when.amd(invoice.amountAmd)}</GroupLabel>
+        {invoice.paidAt && <TextLink label={t('payments.receipt.title')} onPress={shareReceipt} />}
+      </View>
+      {receiptFailed && <Notice>{t('payments.receipt.failed')}</Notice>}
+      {invoice.timeline.map((event, position) => (
+        <Item
+          key={invoice.timeline.length - position}
+          leading={<IconDisc {...looks[event.kind]} size="small" />}
+          title={eventTitle(t, event)}
+          subtitle={[when.long(event.at), ...eventDetails(t, event)].join(' · ')}
+        />
+      ))}
+    </Card>
+  );
+}
+
+export function InvoiceTimeline({ invoiceId }: { invoiceId: string }): ReactElement {
+  const query = useInvoice(invoiceId);
+  return <QueryState query={query}>{(invoice) => <TimelineCard invoice={invoice} />}</QueryState>;
+}

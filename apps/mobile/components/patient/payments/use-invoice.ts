@@ -1,0 +1,19 @@
+import { SECOND_MS, type Invoice } from '@portal/contract';
+import { useState, type ComponentProps } from 'react';
+import type { QueryState } from '@/components/ui';
+import { useInvoiceQuery } from '@/store/invoices';
+
+const POLL_MS = 2 * SECOND_MS;
+
+/**
+ * An invoice, polled while it is about to change. The socket is not enough: asking is also what
+ * keeps the server's own questions to the bank frequent, and `failed` lapses without a message.
+ */
+export function useInvoice(id: string): ComponentProps<typeof QueryState<Invoice>>['query'] {
+  const [moving, setMoving] = useState(false);
+  const query = useInvoiceQuery({ params: { id } }, { pollingInterval: moving ? POLL_MS : 0 });
+  const { status, refund } = query.currentData ?? {};
+  const isMoving = status === 'pending' || status === 'failed' || refund === 'pending';
+  if (isMoving !== moving) setMoving(isMoving);
+  return query;
+}

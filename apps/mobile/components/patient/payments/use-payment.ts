@@ -1,0 +1,69 @@
+import type { Card, Invoice } from '@portal/contract';
+import { useEffect, useState } from 'react';
+import { refetchTags } from '@/store/api';
+import { ALL_CARDS, useCardsQuery } from '@/store/cards';
+import { useAppDispatch } from '@/store/hooks';
+import { usePayInvoiceMutation } from '@/store/invoices';
+
+export interface Payment {
+  /** Undefined until they are known. */
+  cards: Card[] | undefined;
+  cardsError: unknown;
+  reloadCards(): void;
+  /** Null is a new card. */
+  cardId: string | null;
+  choose(cardId: string | null): void;
+  /** Whether Pay would reopen a page that was closed. */
+  resumes: boolean;
+  /** The bank has the caller's payment, and a second must not be started. */
+  waiting: boolean;
+  sending: boolean;
+  error: unknown;
+  pay(): void;
+  /** The bank's page to show now. It closes by itself when the server stops offering it. */
+  pageUrl: string | null;
+  closePage(): void;
+}
+
+export function usePayment(invoice: Invoice): Payment {
+  const dispatch = useAppDispatch();
+  const saved = useCardsQuery(ALL_CARDS);
+  const [send, { isLoading, error }] = usePayInvoiceMutation();
+  const [chosen, choose] = useState<string | null>();
+  const [followed, setFollowed] = useState<string | null>(null);
+  const { id, attempt, bankPageUrl, paidAt } = invoice;
+
+  const cards = saved.data?.items;
+  const usable = cards?.filter((card) => !card.expired) ?? [];
+  const preferred = usable.find((card) => card.isDefault) ?? usable[0];
+  const [cardId = null] = [chosen, attempt?.cardId, preferred?.id].filter(
+    (choice) => choice === null || usable.some((card) => card.id === choice),
+  );
+
+  // Paying saves the card and lifts the block, which matters also when no socket says so.
+  useEffect(() => {
+    if (paidAt) dispatch(refetchTags(['card', 'visit']));
+  }, [dispatch, paidAt]);
+
+  async function pay(): Promise<void> {
+    const { data } = await send({ params: { id }, body: cardId ? { cardId } : { newCard: true } });
+    setFollowed(data?.attempt?.id ?? null);
+  }
+
+  const sameWay = attempt?.cardId === cardId;
+  return {
+    cards,
+    cardsError: saved.error,
+    reloadCards: () => void saved.refetch(),
+    cardId,
+    choose,
+    resumes: sameWay && bankPageUrl !== null,
+    waiting: attempt?.canReplace === false,
+    sending: isLoading,
+    // Where only the reply was lost, the invoice itself says what became of the payment.
+    error: attempt || !invoice.canPay ? undefined : error,
+    pay: () => void pay(),
+    pageUrl: attempt?.id === followed ? bankPageUrl : null,
+    closePage: () => setFollowed(null),
+  };
+}
