@@ -11,24 +11,31 @@ const SEQUENCES = Number(process.env.MONEY_SEQUENCES ?? 200);
 const SEED = Number(process.env.MONEY_SEED ?? 1);
 /** Sequences advance side by side, each with its own actions, under one bank and one clock. */
 const ABREAST = 10;
-const STEPS = 8;
+const STEPS = 10;
 
 const world = useWorld();
 
-const Action = fc.constantFrom(
-  ...([
-    'pay',
-    'pay',
-    'doubleTap',
-    'newCard',
-    'newCard',
-    'approve',
-    'approve',
-    'approveOldest',
-  ] as const),
-  ...(['decline', 'secure', 'cancel', 'move', 'wait'] as const),
+/** How often each comes. Several open pages at once are what leads to a surplus or a late charge. */
+const weights = {
+  pay: 1,
+  doubleTap: 1,
+  savedCard: 3,
+  newCard: 5,
+  approve: 1,
+  approveOldest: 2,
+  decline: 2,
+  secure: 1,
+  cancel: 2,
+  move: 1,
+  wait: 1,
+};
+type Action = keyof typeof weights;
+const Action = fc.oneof(
+  ...Object.entries(weights).map(([name, weight]) => ({
+    weight,
+    arbitrary: fc.constant(name as Action),
+  })),
 );
-type Action = typeof Action extends fc.Arbitrary<infer Name> ? Name : never;
 
 const steps = <Step>(step: fc.Arbitrary<Step>) =>
   fc.array(step, { minLength: STEPS, maxLength: STEPS });
@@ -61,7 +68,7 @@ async function book(patient: TestPatient, [slotId, otherSlotId]: string[]) {
     const { bankPageUrl } = allowed(
       await patient.send(api.payInvoice, { ...ofInvoice, body }),
     ).body;
-    if (bankPageUrl) pages.push(bankPageUrl);
+    if (bankPageUrl && !pages.includes(bankPageUrl)) pages.push(bankPageUrl);
   }
   async function onPage(page: string | undefined, card: Parameters<typeof payOnPage>[1]) {
     if (!page) return;
@@ -71,6 +78,7 @@ async function book(patient: TestPatient, [slotId, otherSlotId]: string[]) {
   const act: Record<Action, () => unknown> = {
     pay: () => pay({}),
     doubleTap: () => Promise.all([pay({}), pay({})]),
+    savedCard: async () => pay({ cardId: (await patient.call(api.listCards)).items[0]?.id }),
     newCard: () => pay({ newCard: true }),
     approve: () => onPage(pages.at(-1), 'approved'),
     approveOldest: () => onPage(pages.shift(), 'mastercard'),
@@ -102,7 +110,7 @@ test(
   async ({ annotate }) => {
     const patients: TestPatient[] = [];
     for (const [batch, { weather, sequences }] of fc
-      .sample(Batch, { seed: SEED, numRuns: SEQUENCES / ABREAST })
+      .sample(Batch, { seed: SEED, numRuns: SEQUENCES / ABREAST, unbiased: true })
       .entries()) {
       // People come back, so that they have saved cards, but not for so long that a card always exists.
       if (batch % 3 === 0)
@@ -139,7 +147,9 @@ test(
     const charges = { payment: count('payment'), late: count('late'), surplus: count('surplus') };
     const ledger = world.bank.ledger();
     const refunds = ledger.filter(({ kind }) => kind === 'refund').length;
-    expect(Math.min(...Object.values(charges), refunds)).toBeGreaterThan(0);
+    expect(Math.min(...Object.values(charges), refunds), JSON.stringify(charges)).toBeGreaterThan(
+      0,
+    );
     expect(ledger.length - refunds).toBe(charges.payment + charges.late + charges.surplus);
     await annotate(JSON.stringify({ orders: orders.length, ...charges, refunds }));
   },
