@@ -309,6 +309,7 @@ CREATE INDEX "sign_in_codes_sent_at_index" ON "sign_in_codes" USING btree ("sent
 CREATE INDEX "users_linked_by_last_use" ON "users" USING btree ("last_seen_at") WHERE person_id is not null or doctor_id is not null;--> statement-breakpoint
 CREATE INDEX "users_unlinked_by_last_use" ON "users" USING btree ("last_seen_at") WHERE person_id is null and doctor_id is null;--> statement-breakpoint
 CREATE INDEX "bank_orders_invoice_id_index" ON "bank_orders" USING btree ("invoice_id");--> statement-breakpoint
+CREATE INDEX "bank_orders_with_card" ON "bank_orders" USING btree ("user_id") WHERE card is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "bank_orders_one_payment" ON "bank_orders" USING btree ("invoice_id") WHERE charge_kind = 'payment';--> statement-breakpoint
 CREATE UNIQUE INDEX "bank_orders_one_open_attempt" ON "bank_orders" USING btree ("invoice_id","user_id") WHERE state in ('starting', 'charging', 'on_page', 'undecided');--> statement-breakpoint
 CREATE INDEX "bank_orders_unsettled" ON "bank_orders" USING btree ("next_check_at") WHERE next_check_at is not null;--> statement-breakpoint
