@@ -1,8 +1,10 @@
 import { screens, type VisitDetail } from '@portal/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InvoiceTimeline } from '@/components/patient/payments/InvoiceTimeline';
 import { QueryState, Screen } from '@/components/ui';
 import { useProfile } from '@/context/profile';
+import { useOnline } from '@/lib/connection';
 import { followClock, useListedVisit, useVisitQuery } from '@/store/visits';
 import { ChangeVisit } from './ChangeVisit';
 import { VisitSummary } from './VisitSummary';
@@ -11,6 +13,7 @@ const NO_DETAIL = { callNumber: null, access: null, canDescribeComplaint: false 
 
 export function VisitPage({ visitId }: { visitId: string }): ReactElement {
   const { t } = useTranslation();
+  const online = useOnline();
   const query = useVisitQuery({ params: { id: visitId } }, followClock);
   const listed = useListedVisit(useProfile().personId, visitId);
   // A visit that was never opened can still be read without a connection, from its list.
@@ -26,6 +29,7 @@ export function VisitPage({ visitId }: { visitId: string }): ReactElement {
         {(visit) => (
           <>
             <VisitSummary visit={visit} />
+            {visit.invoiceId && online && <InvoiceTimeline invoiceId={visit.invoiceId} />}
             {visit.status === 'booked' && <ChangeVisit visit={visit} />}
           </>
         )}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { InvoiceChip } from '@/components/patient/payments/InvoiceChip';
 import { Card, Chip, IconDisc, Item, Text, useWhen } from '@/components/ui';
 import { VisitStatusChip } from '@/components/visits/VisitStatusChip';
 import { useDirectoryWords } from '@/lib/directory-words';
@@ -18,6 +19,7 @@ export function VisitChips({ visit }: { visit: Visit }): ReactElement {
   return (
     <View className="shrink flex-row flex-wrap gap-2">
       <VisitStatusChip visit={visit} />
+      {visit.invoice && <InvoiceChip invoice={visit.invoice} />}
     </View>
   );
 }
