@@ -5,13 +5,49 @@ const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 /** A sheet that is still sliding in has colours and sizes that nobody reads. */
 const ANIMATION_MS = 450;
 
+const LANGUAGES = ['hy', 'ru', 'en'];
+const SIZES = [
+  { width: 320, height: 640 },
+  { width: 390, height: 844 },
+  { width: 1280, height: 800 },
+];
+const REFLOW_MS = 250;
+
+function setDeviceLanguage(page: Page, language: string) {
+  return page.evaluate((tag) => {
+    Object.defineProperty(navigator, 'languages', { value: [tag], configurable: true });
+    Object.defineProperty(navigator, 'language', { value: tag, configurable: true });
+    dispatchEvent(new Event('languagechange'));
+  }, language);
+}
+
+/** The same state in each language and size. The page is left as it was. */
+async function captureVariants(page: Page, name: string) {
+  const [ownSize, ownLanguage] = [
+    page.viewportSize()!,
+    await page.evaluate(() => navigator.language),
+  ];
+  for (const size of SIZES) {
+    await page.setViewportSize(size);
+    for (const language of LANGUAGES) {
+      await setDeviceLanguage(page, language);
+      await page.waitForTimeout(REFLOW_MS);
+      await page.screenshot({ path: `screenshots/${language}-${size.width}/${name}.png` });
+    }
+  }
+  await setDeviceLanguage(page, ownLanguage);
+  await page.setViewportSize(ownSize);
+  await page.waitForTimeout(ANIMATION_MS);
+}
+
 /** Holds the screen to WCAG 2.2 AA, and under `npm run screenshots` also saves it. */
 export async function inspect(page: Page, name: string) {
   await page.waitForTimeout(ANIMATION_MS);
-  if (process.env.SCREENSHOTS) await page.screenshot({ path: `screenshots/${name}.png` });
   const { violations } = await new AxeBuilder({ page }).withTags(WCAG_22_AA).analyze();
   const found = violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
   );
   expect.soft(found, `accessibility of ${name}`).toEqual([]);
+  if (process.env.SCREENSHOTS) await page.screenshot({ path: `screenshots/${name}.png` });
+  if (process.env.SCREENSHOTS === 'all') await captureVariants(page, name);
 }

@@ -1,5 +1,6 @@
 import '@/global.css';
 import { useFonts } from 'expo-font';
+import { useLocales } from 'expo-localization';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -16,12 +17,14 @@ import { fonts } from '@/components/ui';
 import { DropRemindersAtSignOut } from '@/components/patient/inbox/PushBridge';
 import { ProfileProvider } from '@/context/profile';
 import { SessionProvider } from '@/context/session';
-import { loadPreferences } from '@/lib/preferences';
+import { applyLanguage, loadPreferences } from '@/lib/preferences';
 import { openStore } from '@/store';
 
 export default function RootLayout(): ReactElement | null {
   const [store] = useState(openStore);
   const [hasPreferences, setHasPreferences] = useState(false);
+  const [{ languageCode }] = useLocales();
+  useEffect(() => void applyLanguage(), [languageCode]);
   useEffect(() => void loadPreferences().then(() => setHasPreferences(true)), []);
   const [hasFonts, fontError] = useFonts(fonts);
   if (!hasPreferences || !(hasFonts || fontError)) return null;

@@ -14,16 +14,25 @@ function remember(key: string, value: string): void {
   AsyncStorage.setItem(key, value).catch(() => undefined);
 }
 
+let chosenLanguage: Language | undefined;
+
+/** Until the user chooses one, the language is the phone's, which can change while the app is open. */
+export async function applyLanguage(): Promise<void> {
+  await i18n.changeLanguage(chosenLanguage ?? phoneLanguage());
+}
+
 export async function loadPreferences(): Promise<void> {
   const [language, intro] = await Promise.all(
     [LANGUAGE_KEY, INTRO_KEY].map((key) => AsyncStorage.getItem(key).catch(() => null)),
   );
   introSeen.set(Boolean(intro));
-  await i18n.changeLanguage(Language.safeParse(language).data ?? phoneLanguage());
+  chosenLanguage = Language.safeParse(language).data;
+  await applyLanguage();
 }
 
 export function chooseLanguage(language: Language): void {
-  void i18n.changeLanguage(language);
+  chosenLanguage = language;
+  void applyLanguage();
   remember(LANGUAGE_KEY, language);
 }
 

@@ -7,7 +7,7 @@ import type { Feature, Gauge } from './feature';
 
 const queueGauges: Gauge[] = [
   {
-    name: 'portal_report_backlog',
+    name: 'report_backlog',
     help: 'Reports that the national system has not yet accepted',
     async read({ db }) {
       const { rows } = await db.execute<{ count: string }>(sql`
@@ -18,7 +18,7 @@ const queueGauges: Gauge[] = [
     },
   },
   {
-    name: 'portal_job_delay_seconds',
+    name: 'job_delay_seconds',
     help: 'How long the oldest due job has been waiting',
     async read({ db }) {
       const now = new Date();
@@ -56,7 +56,7 @@ export function createMetricsServer(
     ...features.flatMap(({ gauges = [] }) => gauges),
   ]) {
     new PrometheusGauge({
-      name,
+      name: `portal_${name}`,
       help,
       registers: [registry],
       async collect() {

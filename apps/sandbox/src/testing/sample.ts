@@ -1,0 +1,50 @@
+import { after, api, DAY_MS } from '@portal/contract';
+import type { Database } from '@portal/server/db/database';
+import { migrate } from '@portal/server/db/migrate';
+import { createLog } from '@portal/server/platform/log';
+import type { Settings } from '@portal/server/platform/settings';
+import { createPortal } from '@portal/server/portal';
+import { runMainJob } from './main-job';
+import type { World } from './open-world';
+import { payInvoice } from './paying';
+
+/** Makes one of everything that users store, and gives the addresses that read it back. */
+export async function fillWithSample(world: World) {
+  const [patient, doctor] = [await world.patient({ firstName: 'Տաթևիկ' }), await world.doctor()];
+  const { visit } = await runMainJob(world, patient, doctor);
+  const slotId = await world.slot({
+    doctorId: doctor.doctorId,
+    start: after(Date.now(), 3 * DAY_MS),
+  });
+  const refunded = await patient.call(api.bookVisit, { body: { slotId } });
+  await payInvoice(world, patient, refunded.invoiceId!);
+  await patient.call(api.cancelVisit, { params: refunded });
+  const until = '2099-05-10';
+  await patient.call(api.setConsent, {
+    body: { granteeType: 'facility', granteeId: doctor.facilityId, granted: true, until },
+  });
+  await doctor.call(api.requestAccess, { params: visit });
+  await world.settle();
+
+  const lists = ['visits', 'invoices', 'cards', 'consents', 'access-log', 'notifications'];
+  const paths = [...lists, `visits/${visit.id}/complaint`].map((path) => `/api/${path}`);
+  return { token: patient.accessToken!, paths };
+}
+
+/** What a portal started on this database answers at each address. It runs no jobs. */
+export async function repliesFrom(
+  database: Database,
+  settings: Settings,
+  { token, paths }: { token: string; paths: string[] },
+) {
+  await migrate(database);
+  const { app } = await createPortal({ database, settings, log: createLog('error') });
+  const replies: Record<string, unknown> = {};
+  for (const url of paths) {
+    const reply = await app.inject({ url, headers: { authorization: `Bearer ${token}` } });
+    if (reply.statusCode !== 200) throw new Error(`${url} answered ${reply.body}`);
+    replies[url] = reply.json();
+  }
+  await app.close();
+  return replies;
+}

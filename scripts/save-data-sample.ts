@@ -1,0 +1,44 @@
+// Saves invented data as the current schema holds it. Run it once for each release that has new
+// migrations: saved-data.test.ts then holds every later release to opening that data.
+import { openWorld } from '@portal/sandbox/testing/open-world';
+import { fillWithSample, repliesFrom } from '@portal/sandbox/testing/sample';
+import { readFileSync, writeFileSync } from 'node:fs';
+
+const world = await openWorld({
+  demoPeople: false,
+  settings: { secret: 'the secret of the saved sample' },
+});
+const { database, portal } = world.demo;
+const { settings } = portal.context;
+const sample = await fillWithSample(world);
+await world.demo.jobs.stop();
+
+async function rowsOf<Row extends object>(query: string): Promise<Row[]> {
+  return (await database.pool.query<Row>(query)).rows;
+}
+
+const tables: Record<string, unknown> = {};
+for (const { name } of await rowsOf<{ name: string }>(
+  `select tablename as name from pg_tables where schemaname = 'public' order by 1`,
+)) {
+  tables[name] = (await rowsOf<{ row: object }>(`select to_jsonb(t) as row from ${name} t`)).map(
+    ({ row }) => row,
+  );
+}
+const saved = {
+  savedAt: new Date(),
+  migrations: await rowsOf('select hash from drizzle.__drizzle_migrations order by id'),
+  secret: settings.secret,
+  ...sample,
+  tables,
+  jobs: await rowsOf(
+    'select identifier, payload from graphile_worker._private_jobs join graphile_worker._private_tasks t on t.id = task_id',
+  ),
+  replies: await repliesFrom(database, settings, sample),
+};
+const { version } = JSON.parse(readFileSync('package.json', 'utf8'));
+writeFileSync(
+  `apps/server/src/db/saved-data/${version}.json`,
+  `${JSON.stringify(saved, null, 2)}\n`,
+);
+await world.demo.close();
