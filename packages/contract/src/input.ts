@@ -12,8 +12,9 @@ const EARLIEST_YEAR = 1900;
 function plain(typed: string): string {
   return typed
     .normalize('NFKC')
-    .replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
+    .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
     .replace(/[\u058a\u2010-\u2015\u2212]/g, '-')
+    .replace(/\s+/g, ' ')
     .trim();
 }
 
@@ -33,7 +34,7 @@ function typedField(read: (text: string) => Reading): z.ZodType<string, string> 
 
 function digitsField(length: number, problem: InputProblem): z.ZodType<string, string> {
   return typedField((text) => {
-    const value = text.replace(/[\s./-]/g, '');
+    const value = text.replace(/[\s.,/-]/g, '');
     return value.length === length && /^\d+$/.test(value) ? { value } : { problem };
   });
 }
@@ -57,10 +58,13 @@ export const CodeInput = digitsField(6, 'code');
 export const NationalIdInput = digitsField(10, 'nationalId');
 
 function splitDate(text: string): string[] {
-  const compact = /^(\d\d)(\d\d)(\d{4})$/.exec(text);
+  // No year starts with 01 to 12, so the two orders of eight digits cannot be confused.
+  const yearFirst = /^((?:19|20)\d\d)(0\d|1[0-2])(\d\d)$/.exec(text);
+  if (yearFirst) return yearFirst.slice(1).reverse();
+  const compact = /^(\d\d)(\d\d)(\d\d|\d{4})$/.exec(text);
   if (compact) return compact.slice(1);
   // Armenian and Russian dates often end in the abbreviation for "year".
-  const parts = text.replace(/\s*[թг]?\.?$/i, '').split(/[\s.,/-]+/);
+  const parts = text.replace(/\s*[թг]?\.?$/i, '').split(/[\s.,:։/-]+/);
   return parts[0]?.length === 4 ? parts.reverse() : parts;
 }
 
@@ -91,7 +95,7 @@ export function textInput(maxLength: number): z.ZodType<string, string> {
 
 /** The form in which both a search and what it looks through are compared. */
 export function foldForSearch(text: string): string {
-  return plain(text).toLowerCase().replace(/եւ/g, 'եվ').replace(/ё/g, 'е').replace(/\s+/g, ' ');
+  return plain(text).toLowerCase().replace(/եւ/g, 'եվ').replace(/ё/g, 'е').replace(/[‘’ʼ]/g, "'");
 }
 
 export const SearchInput = textInput(100).transform(foldForSearch);
