@@ -162,10 +162,15 @@ describe('the doctor', () => {
   });
 
   test('the record is shown, kept out of screenshots, and not stored', async () => {
-    await openVisit();
+    // Storage is encrypted, so only its size can show what went into it.
+    const name = 'x'.repeat(50_000);
+    await openVisit({ ...record, diagnoses: [{ name, code: null, since: null }] });
+    await settle(5000);
+    expect(screen.getByText(name)).toBeVisible();
     expect(screen.getAllByText('None recorded')).toHaveLength(2);
     expect(usePreventScreenCapture).toHaveBeenCalled();
-    expect(await AsyncStorage.getAllKeys()).not.toContainEqual(expect.stringContaining('persist'));
+    const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(JSON.stringify(stored).length).toBeLessThan(name.length);
   });
 
   test.each([

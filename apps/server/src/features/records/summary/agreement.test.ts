@@ -1,4 +1,4 @@
-import { after, api, DAY_MS, HOUR_MS, type Consent, type Visit } from '@portal/contract';
+import { after, api, HOUR_MS, startOfDay, type Consent, type Visit } from '@portal/contract';
 import {
   choose,
   doctorAtNewFacility,
@@ -24,6 +24,13 @@ const step = fc.oneof(
   fc.record({ act: fc.constant('wait'), hours: fc.constantFrom(5, 9, 23, 30) }),
 );
 type Step = typeof step extends fc.Arbitrary<infer Value> ? Value : never;
+
+const FIRST_CLINIC = 3;
+const EVERY_RULE: Step[] = [
+  { act: 'grant', pick: FIRST_CLINIC, days: 0 },
+  { act: 'wait', hours: 23 },
+  { act: 'revoke', pick: FIRST_CLINIC },
+];
 
 interface Scene {
   patient: TestPatient;
@@ -78,6 +85,8 @@ test('the list, the preview and the doctor’s page agree, and every read is log
   const sequences = fc.array(step, { minLength: 14, maxLength: 20 });
   await fc.assert(
     fc.asyncProperty(sequences, async (steps) => {
+      // From one time of day, so that a seed always crosses the same midnights.
+      await world.advanceTo(after(startOfDay(inDays(1)), 10 * HOUR_MS));
       const first = await doctorAtNewFacility(world);
       const colleague = await world.doctor({ facilityId: first.facilityId });
       const doctors = [first, colleague, await doctorAtNewFacility(world)];
@@ -102,9 +111,8 @@ test('the list, the preview and the doctor’s page agree, and every read is log
       const logged = (wanted: string) =>
         log.items.reduce((sum, { kind, count }) => sum + (kind === wanted ? count : 0), 0);
       expect({ read: logged('read'), refused: logged('refused') }).toEqual(attempts);
-      await world.advance(DAY_MS);
     }),
-    { seed: SEED, numRuns: RUNS, endOnFailure: true },
+    { seed: SEED, numRuns: RUNS, endOnFailure: true, examples: [[EVERY_RULE]] },
   );
   // Agreement means little unless the sequences reach every rule that the list can show.
   expect(reasons.size).toBe(7);
