@@ -1,0 +1,11 @@
+import { defineConfig } from '@playwright/test';
+import base from '../../playwright.config';
+
+// Its tests install from the registry, so `npm test` does not match their names.
+export default defineConfig({
+  ...base,
+  testDir: '.',
+  testMatch: '*.check.ts',
+  workers: 1,
+  timeout: 1_200_000,
+});
