@@ -15,6 +15,7 @@ import { declineRequest, readRequestState, requestAccess } from './access-reques
 import { announceVisitEnd } from './attempt-read';
 import { changeConsent } from './change-consent';
 import { expireConsent, warnOfEnd } from './end-dates';
+import { followMerge } from './follow-merge';
 import { listAccessLog } from './list-access-log';
 import { listConsents } from './list-consents';
 import { reportConsent } from './report';
@@ -63,6 +64,7 @@ export const consentFeature: Feature = {
     ),
   ],
   jobs: {
+    'consent.followMerge': followMerge,
     'consent.report': reportConsent,
     'consent.warnOfEnd': warnOfEnd,
     'consent.expire': expireConsent,

@@ -5,6 +5,7 @@ import type { NationalAssociation, NationalPerson } from '../../gateways/ehealth
 import type { Tx } from '../../platform/transaction';
 import { currentOf, replaceAssociations } from './associations';
 import { lockPeople } from './lock';
+import { moveToSurvivor } from './merge';
 
 /** What the national system said of a person. */
 export interface NationalReading {
@@ -13,7 +14,7 @@ export interface NationalReading {
   askedAt: Date;
 }
 
-type Details = Omit<NationalPerson, 'id' | 'phones' | 'active'>;
+type Details = Omit<NationalPerson, 'id' | 'phones' | 'active' | 'formerIds'>;
 type NewRow = Omit<typeof persons.$inferInsert, 'id'>;
 
 function detailsOf(person: Details): Details {
@@ -43,7 +44,11 @@ export async function saveCopy(
   cause: 'refresh' | 'identification',
 ): Promise<void> {
   const current = currentOf(person.id, associations);
-  const held = await lockPeople(tx, [person.id, ...current.map((other) => other.person.id)]);
+  const people = [person, ...current.map((other) => other.person)];
+  const held = await lockPeople(
+    tx,
+    people.flatMap(({ id, formerIds = [] }) => [id, ...formerIds]),
+  );
   const before = held.find(({ id }) => id === person.id);
   if (cause === 'refresh' && before && (before.erasedAt || before.refreshedAt > askedAt)) return;
 
@@ -56,10 +61,22 @@ export async function saveCopy(
     await saveRow(tx, other.person.id, { ...details, phones: [], refreshedAt: askedAt }, details);
   }
   await replaceAssociations(tx, person.id, current);
+  for (const survivor of people.filter(({ active }) => active)) {
+    const merged = held.filter(({ id }) => survivor.formerIds?.includes(id));
+    for (const former of merged) await closeMerged(tx, former, survivor.id);
+  }
 
   if (before && (!active || String(before.phones) !== String(phones))) {
     tx.enqueue('accounts.reviewLink', { personId: person.id }, { key: person.id });
   }
+}
+
+async function closeMerged(tx: Tx, former: PersonRow, survivorId: string): Promise<void> {
+  await moveToSurvivor(tx, former.id, survivorId);
+  if (former.erasedAt && !former.active) return;
+  await eraseCopy(tx, former.id);
+  await tx.db.update(persons).set({ active: false }).where(eq(persons.id, former.id));
+  tx.enqueue('accounts.reviewLink', { personId: former.id }, { key: former.id });
 }
 
 /** Stores the details of someone with no account, unless `copy` was changed or erased meanwhile. */

@@ -49,17 +49,26 @@ function replacementOf(patient: Patient): Patient['link'] {
   return patient.link?.filter(({ type }) => type === 'replaced-by');
 }
 
-/** The record that stands for this person after any merges. */
+/** The record that stands for this person after any merges, linked back to those it replaces. */
 async function survivorOf(
   client: FhirClient,
   patient: Stored<'Patient'> | null,
   merges = 0,
 ): Promise<Stored<'Patient'> | null> {
   const [link] = (patient && replacementOf(patient)) ?? [];
-  if (!link) return patient;
+  if (!patient || !link) return patient;
   const id = idIn(link.other, 'Patient');
   if (!id || merges === MAX_MERGES) return null;
-  return survivorOf(client, await client.read('Patient', id), merges + 1);
+  const survivor = await survivorOf(client, await client.read('Patient', id), merges + 1);
+  // FHIR does not oblige the survivor to carry this link itself.
+  const back = { type: 'replaces', other: { reference: `Patient/${patient.id}` } } as const;
+  return survivor && { ...survivor, link: [...(survivor.link ?? []), back] };
+}
+
+function formerIdsOf(patient: Stored<'Patient'>): string[] {
+  const links = (patient.link ?? []).filter(({ type }) => type === 'replaces');
+  const ids = links.flatMap(({ other }) => idIn(other, 'Patient') ?? []);
+  return [...new Set(ids)].filter((id) => id !== patient.id);
 }
 
 /** A person may be enrolled with a clinic alone, which gives no physician. */
@@ -88,6 +97,7 @@ async function toPerson(client: FhirClient, patient: Stored<'Patient'>): Promise
     enrolledPhysicianId: await physicianOf(client, patient),
     phones: mobileNumbers(patient.telecom),
     active: isActive(patient) && !deceased && !replacementOf(patient)?.length,
+    formerIds: formerIdsOf(patient),
   };
 }
 
@@ -98,9 +108,10 @@ export async function findPerson(
 ): Promise<NationalPerson | null> {
   const holders = await holdersOf(client, 'Patient', nationalId);
   const survivors = await Promise.all(holders.map((holder) => survivorOf(client, holder)));
-  const [first, ...others] = survivors.filter((survivor) => survivor !== null);
-  if (!first || others.some(({ id }) => id !== first.id)) return null;
-  return toPerson(client, first);
+  const standing = survivors.filter((survivor) => survivor !== null);
+  const [first] = standing;
+  if (!first || standing.some(({ id }) => id !== first.id)) return null;
+  return toPerson(client, { ...first, link: standing.flatMap(({ link }) => link ?? []) });
 }
 
 /** A record merged into another reads as inactive, so that its holder identifies again. */
@@ -137,5 +148,11 @@ export async function readAssociations(
     .filter(({ person }) => person.active && person.nationalId !== guardianNationalId)
     .filter((association) => !hasGrownUp(association))
     .sort((a, b) => widestFirst.indexOf(a.relation) - widestFirst.indexOf(b.relation))
-    .filter(({ person }, index, all) => all.findIndex((a) => a.person.id === person.id) === index);
+    .filter(({ person }, index, all) => all.findIndex((a) => a.person.id === person.id) === index)
+    .map((association) => {
+      // A guardian can be recorded on both a merged record and its survivor.
+      const same = associations.flat().filter(({ person }) => person.id === association.person.id);
+      const formerIds = [...new Set(same.flatMap(({ person }) => person.formerIds ?? []))];
+      return { ...association, person: { ...association.person, formerIds } };
+    });
 }

@@ -18,6 +18,8 @@ export interface NationalPerson extends Person {
   phones: string[];
   /** False for a record that is inactive or whose holder has died. */
   active: boolean;
+  /** The ids of records that were merged into this one. */
+  formerIds?: string[];
 }
 
 export interface NationalAssociation {
