@@ -40,6 +40,11 @@ async function isNeeded(tx: Tx, personId: string): Promise<boolean> {
   );
 }
 
+async function erasePerson(tx: Tx, personId: string): Promise<void> {
+  await eraseComplaints(tx, personId);
+  await eraseCopy(tx, personId);
+}
+
 /** Visits, payments, consents and the access log are the national record, and stay. */
 export function erase(context: Context, { userId, personId }: Erasure): Promise<void> {
   return context.transact(async (tx) => {
@@ -50,10 +55,9 @@ export function erase(context: Context, { userId, personId }: Erasure): Promise<
 
     await deleteAccount(tx, userId);
     if (!personId || (await hasAccount(tx, personId))) return;
-    await eraseComplaints(tx, personId);
-    await eraseCopy(tx, personId);
+    await erasePerson(tx, personId);
     for (const id of household) {
-      if (id !== personId && !(await isNeeded(tx, id))) await eraseCopy(tx, id);
+      if (id !== personId && !(await isNeeded(tx, id))) await erasePerson(tx, id);
     }
   });
 }

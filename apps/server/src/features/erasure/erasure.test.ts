@@ -181,6 +181,18 @@ test('a dependant’s copy goes with the last account that needed it', async () 
   ]);
 });
 
+test('so do the complaints that were written for that dependant', async () => {
+  const ward = await world.national.addPatient();
+  const [guardian, doctor] = [await guardianOf(ward), await world.doctor()];
+  const { id } = await book(guardian, doctor, 2, { personId: ward.personId, price: 0 });
+  const body = { text: 'A rash behind the left knee', durationDays: 2, severity: 3 };
+  await guardian.call(api.saveComplaint, { params: { id }, body });
+  await guardian.call(api.requestDeletion);
+  expect(await everyRow(world)).toContain(body.text);
+  await world.advance(14 * DAY_MS);
+  expect(await everyRow(world)).not.toContain(body.text);
+});
+
 test('a doctor’s account can be erased too', async () => {
   const doctor = await world.doctor();
   await doctor.call(api.requestDeletion);
