@@ -51,11 +51,15 @@ export async function unlinkIfLapsed(context: Context, userId: string): Promise<
 }
 
 /** The account, after checking against the national record that it may stay linked. */
-export async function reviewedAccount(context: Context, userId: string): Promise<Account> {
+export async function reviewedAccount(
+  context: Context,
+  userId: string,
+  refreshCopy: typeof refreshCopyIfQuick = refreshCopyIfQuick,
+): Promise<Account> {
   const known = await readAccount(context.db, userId);
   const { person } = known;
   const refreshed =
-    person && isStale(person.refreshedAt) && (await refreshCopyIfQuick(context, person.id));
+    person && isStale(person.refreshedAt) && (await refreshCopy(context, person.id));
   const account = refreshed ? await readAccount(context.db, userId) : known;
   if (!hasLapsed(context.settings, account)) return account;
   await unlinkIfLapsed(context, userId);

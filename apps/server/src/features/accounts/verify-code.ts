@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { signInCodes, users } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import { found, Refusal } from '../../platform/errors';
+import { refreshCopyForSignIn } from '../people/refresh';
 import { NO_LINK, presentUser, readAccount } from './account';
 import { startDevice, type Tokens } from './devices';
 import { reviewedAccount } from './link';
@@ -49,7 +50,7 @@ export async function verifyCode(
 
   // Before this sign-in counts as a use: the number may have a new holder.
   const [known] = await db.select({ id: users.id }).from(users).where(eq(users.phone, phone));
-  if (known) await reviewedAccount(context, known.id);
+  if (known) await reviewedAccount(context, known.id, refreshCopyForSignIn);
 
   return transact(async (tx) => {
     const spent = await tx.db

@@ -9,6 +9,9 @@ import { saveCopy, saveDetails } from './save-copy';
 /** How long a call that the copy can serve waits for a fresher one. */
 const PATIENCE_MS = 1.5 * SECOND_MS;
 
+/** How long a sign-in waits: most of the time that the app gives a call. */
+const SIGN_IN_PATIENCE_MS = 8 * SECOND_MS;
+
 /** What the national system said, or null when it gave no answer. */
 type Refresh = Promise<NationalPerson | null>;
 
@@ -69,14 +72,22 @@ export function refreshCopy(context: Context, personId: string): Refresh {
 
 /** Like `refreshCopy`, but leaves a slow refresh to finish in the background. */
 export async function refreshCopyIfQuick(context: Context, personId: string): Refresh {
-  const { overdue } = trafficOf(context);
   const refresh = refreshCopy(context, personId);
-  if (overdue.size > 0) return null;
+  return trafficOf(context).overdue.size > 0 ? null : waitFor(context, refresh, PATIENCE_MS);
+}
+
+/** A new device may be a new holder of the number, so a system that is merely slow is waited for. */
+export function refreshCopyForSignIn(context: Context, personId: string): Refresh {
+  return waitFor(context, refreshCopy(context, personId), SIGN_IN_PATIENCE_MS);
+}
+
+function waitFor(context: Context, refresh: Refresh, patienceMs: number): Refresh {
+  const { overdue } = trafficOf(context);
   return new Promise((resolve) => {
     const timer = setTimeout(() => {
       overdue.add(refresh);
       resolve(null);
-    }, PATIENCE_MS);
+    }, patienceMs);
     void refresh.then(resolve).finally(() => clearTimeout(timer));
   });
 }
