@@ -8,7 +8,8 @@ import { billingFeature } from './features/billing/feature';
 import { consentFeature } from './features/consent/feature';
 import { directoryFeature } from './features/directory/feature';
 import { erasureFeature } from './features/erasure/feature';
-import { inboxFeature } from './features/inbox/feature';
+import { createInboxFeature } from './features/inbox/feature';
+import { copyVouches } from './features/people/acting';
 import { peopleFeature } from './features/people/feature';
 import { recordsFeature } from './features/records/feature';
 import { visitsFeature } from './features/visits/feature';
@@ -27,7 +28,7 @@ import { createWorker, type Worker } from './platform/worker';
 
 /** In the order of their imports: a feature uses only those before it. */
 export const features: Feature[] = [
-  inboxFeature,
+  createInboxFeature(copyVouches),
   peopleFeature,
   directoryFeature,
   accountsFeature,

@@ -4,8 +4,8 @@ import type { FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
 import type { Database } from '../db/database';
 
-/** `person:` holds that person's own devices and those of their guardians. */
-export type Room = `${'device' | 'user' | 'person' | 'doctor'}:${string}`;
+/** `person:` holds a person's devices and their guardians'; `records:` leaves out `other` guardians. */
+export type Room = `${'device' | 'user' | 'person' | 'records' | 'doctor'}:${string}`;
 
 export interface Live {
   publish(rooms: Room[], update: LiveUpdate): void;

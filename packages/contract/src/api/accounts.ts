@@ -19,6 +19,8 @@ export const Me = User.extend({
   now: Instant,
   person: Person.nullable(),
   associations: z.array(z.object({ relation: Relation, person: Person })),
+  /** `associations` is empty only because the national system cannot confirm them now. */
+  associationsUnavailable: z.boolean().optional(),
   doctor: Doctor.nullable(),
   emergencyNumber: z.string(),
 });

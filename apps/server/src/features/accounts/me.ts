@@ -7,7 +7,9 @@ import { presentUser, readAccount } from './account';
 
 export async function getMe(context: Context, caller: Caller): Promise<Me> {
   // First, because it refreshes the copy from which the account is then read.
-  const associates = caller.deletionRequestedAt ? [] : await associatesOf(context, caller);
+  const { associates, vouched } = caller.deletionRequestedAt
+    ? { associates: [], vouched: true }
+    : await associatesOf(context, caller);
   const account = await readAccount(context.db, caller.userId);
   const user = presentUser(context.settings, account);
   const open = user.identified && !user.deletionRequestedAt;
@@ -16,6 +18,7 @@ export async function getMe(context: Context, caller: Caller): Promise<Me> {
     now: new Date().toISOString(),
     person: open ? account.person : null,
     associations: open ? associates : [],
+    ...(open && !vouched && { associationsUnavailable: true }),
     doctor: open ? account.doctor : null,
     emergencyNumber: context.settings.emergencyNumber,
   };

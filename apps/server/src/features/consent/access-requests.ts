@@ -50,7 +50,7 @@ export async function requestAccess(
       params: { doctor: doctor.name, start: visit.start.toISOString() },
       targetRoute: screens.consents,
     });
-    tx.publish([`person:${personId}`], { kind: 'consent', id: personId });
+    tx.publish([`records:${personId}`], { kind: 'consent', id: personId });
     return { state: 'asked' };
   });
 }
@@ -80,6 +80,6 @@ export async function declineRequest(
     const key = { personId, granteeType: 'doctor', granteeId: doctorId } as const;
     const grantee = await readGrantee(tx.db, key);
     await logEvents(tx, personId, [{ kind: 'declined', at: new Date(), grantee, ...actor }]);
-    tx.publish([`person:${personId}`], { kind: 'consent', id: personId });
+    tx.publish([`records:${personId}`], { kind: 'consent', id: personId });
   });
 }

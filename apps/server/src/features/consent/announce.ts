@@ -36,5 +36,5 @@ export async function announceChange(tx: Tx, standing: Standing, grantee: Grante
   for (const [id, doctorId] of new Map(touched.map((visit) => [visit.id, visit.doctorId]))) {
     tx.publish([`doctor:${doctorId}`], { kind: 'record', id });
   }
-  tx.publish([`person:${personId}`], { kind: 'consent', id: personId });
+  tx.publish([`records:${personId}`], { kind: 'consent', id: personId });
 }

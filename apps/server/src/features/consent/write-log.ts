@@ -27,7 +27,7 @@ function toRow(personId: string, { grantee, ...event }: LogEvent): typeof access
 }
 
 function announce(tx: Tx, personId: string): void {
-  tx.publish([`person:${personId}`], { kind: 'access-log', id: personId });
+  tx.publish([`records:${personId}`], { kind: 'access-log', id: personId });
 }
 
 export async function logEvents(tx: Tx, personId: string, events: LogEvent[]): Promise<void> {

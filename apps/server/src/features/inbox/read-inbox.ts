@@ -19,12 +19,25 @@ import type { NoticeKey } from './notify';
 const Cursor = z.tuple([CursorInstant, PortalId]);
 const BEFORE_ALL = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
+/** Brings a guardian's stored associations up to date; false when they are too old to act on. */
+export type Vouch = (context: Context, caller: PatientCaller) => Promise<boolean>;
+
+type Reader = PatientCaller & { guardianId: string | null };
+
+export async function readerOf(
+  context: Context,
+  caller: PatientCaller,
+  vouch: Vouch,
+): Promise<Reader> {
+  return { ...caller, guardianId: (await vouch(context, caller)) ? caller.personId : null };
+}
+
 /** An association can end between two sweeps, so each reading asks again. */
 const isForCaller = and(
   eq(notifications.userId, sql.placeholder('userId')),
   sql`(${notifications.personId} is null or ${notifications.personId} = ${sql.placeholder('personId')} or exists (
     select from ${associations}
-    where ${associations.guardianPersonId} = ${sql.placeholder('personId')}
+    where ${associations.guardianPersonId} = ${sql.placeholder('guardianId')}
       and ${associations.personId} = ${notifications.personId}
       and ${guardianMayHear(notifications.kind, sql.placeholder('now'))}))`,
 );
@@ -59,11 +72,12 @@ const findUnread = statement((db) => {
 
 export async function listNotifications(
   { db }: Context,
-  { caller, query, language }: Call<typeof api.listNotifications>,
+  reader: Reader,
+  { query, language }: Call<typeof api.listNotifications>,
 ): Promise<Page<Notification>> {
   const [at, id] = readCursor(query.cursor, Cursor) ?? BEFORE_ALL;
   const rows = await findPage(db).execute({
-    ...caller,
+    ...reader,
     at,
     id,
     now: new Date(),
@@ -87,7 +101,7 @@ export async function listNotifications(
   );
 }
 
-export async function countUnread({ db }: Context, caller: PatientCaller): Promise<number> {
-  const [row] = await findUnread(db).execute({ ...caller, now: new Date() });
+export async function countUnread({ db }: Context, reader: Reader): Promise<number> {
+  const [row] = await findUnread(db).execute({ ...reader, now: new Date() });
   return row?.count ?? 0;
 }

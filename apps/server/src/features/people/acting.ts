@@ -50,14 +50,25 @@ async function readAssociates(
   return refreshed ? { associates: await read(), vouched: true } : { associates, vouched: false };
 }
 
-function allows(relation: Relation, need: Need): boolean {
+export function allows(relation: Relation, need: Need): boolean {
   return need === 'visits' || relation !== 'other';
 }
 
-/** The people whom the caller may act for now, besides themselves. */
-export async function associatesOf(context: Context, caller: Actor): Promise<Associate[]> {
+/** The people whom the caller may act for now, besides themselves: nobody, unless `vouched`. */
+export async function associatesOf(
+  context: Context,
+  caller: Actor,
+): Promise<{ associates: Associate[]; vouched: boolean }> {
   const { associates, vouched } = await readAssociates(context, caller);
-  return vouched ? associates : [];
+  return { associates: vouched ? associates : [], vouched };
+}
+
+/** Whether the caller's stored associations can be acted on, after a refresh if they need one. */
+export async function copyVouches(context: Context, caller: Actor): Promise<boolean> {
+  if (!isStale(caller.personRefreshedAt)) return true;
+  const now = new Date().toISOString();
+  const stored = await findAssociates(context.db).execute({ guardianId: caller.personId, now });
+  return stored.length === 0 || (await readAssociates(context, caller)).vouched;
 }
 
 /** The most that the caller may do for a person. A stranger is not found. */
@@ -89,7 +100,7 @@ export async function actFor(
 /** The caller's own id, and then those of everyone they may act for. */
 export async function actedForIds(context: Context, caller: Actor, need: Need): Promise<string[]> {
   if (!caller.personId) return [];
-  const associates = await associatesOf(context, caller);
+  const { associates } = await associatesOf(context, caller);
   const allowed = associates.filter(({ relation }) => allows(relation, need));
   return [caller.personId, ...allowed.map(({ person }) => person.id)];
 }

@@ -5,6 +5,7 @@ import { signInAndIdentify } from '@portal/sandbox/signed-in-client';
 import { listen } from '@portal/sandbox/testing/live-client';
 import { storedNotices } from '@portal/sandbox/testing/stored-notices';
 import { onPostgres, useWorld } from '@portal/sandbox/testing/world';
+import { setTimeout } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { notifyPerson } from '../inbox/notify';
 import { currentOf } from './associations';
@@ -121,14 +122,50 @@ test('a new association appears, and its live updates follow', async () => {
   await expect.poll(() => socket.updates).toContainEqual({ kind: 'consent', id: personId });
 });
 
+test('an `other` guardian’s socket hears nothing of consents or of who looked', async () => {
+  const { guardian, dependant, personId } = await family('other', bornAgo(70));
+  const patient = await signInAndIdentify(world.origin, world.sms, dependant);
+  const { doctorId } = await world.doctor();
+  const [helpers, own] = [await listen(guardian), await listen(patient)];
+  const body = { granteeType: 'doctor', granteeId: doctorId, granted: true } as const;
+  await patient.call(api.setConsent, { body });
+  await expect.poll(() => own.updates).toContainEqual({ kind: 'access-log', id: personId });
+  await guardian.call(api.markAllRead);
+  await expect.poll(() => helpers.updates.map(({ kind }) => kind)).toEqual(['notification']);
+});
+
+test('the inbox alone does not keep an ended association open', async () => {
+  const { guardian, personId } = await family('child');
+  await noticeAbout(personId);
+  expect((await guardian.call(api.listNotifications)).items).toHaveLength(1);
+  await world.national.endAssociation(guardian, personId);
+  await world.advance(6 * MINUTE_MS);
+  expect((await guardian.call(api.listNotifications)).items).toEqual([]);
+});
+
+test('a slow national system is waited for before a number’s new holder is let in', async () => {
+  const former = await world.patient();
+  await world.national.setPhone(former.personId, '+37499338888');
+  await world.advance(6 * MINUTE_MS);
+  const { ehealth } = world.demo.portal.context;
+  const { readPerson } = ehealth;
+  const asked = vi.spyOn(ehealth, 'readPerson');
+  asked.mockImplementation((id) => setTimeout(2000).then(() => readPerson(id)));
+  onTestFinished(() => asked.mockRestore());
+  expect((await world.signIn(former.phone)).user.identified).toBe(false);
+});
+
 test('in an outage the copy serves, but for acting as a guardian only for 24 hours', async () => {
   const { guardian, personId } = await family('child');
+  await noticeAbout(personId);
   world.faults.ehealth = 'down';
   await world.advance(23 * HOUR_MS);
   expect(await reach(guardian, personId)).toEqual(ALL);
   await world.advance(HOUR_MS + MINUTE_MS);
   expect(await reach(guardian, personId)).toEqual(['ehealth_unavailable', 'ehealth_unavailable']);
-  expect(await associatesOf(guardian)).toEqual([]);
+  const me = await guardian.call(api.getMe);
+  expect(me).toMatchObject({ associations: [], associationsUnavailable: true });
+  expect((await guardian.call(api.listNotifications)).items).toEqual([]);
   expect(await reach(guardian, guardian.personId)).toEqual(ALL);
   world.faults.ehealth = null;
   expect(await reach(guardian, personId)).toEqual(ALL);
