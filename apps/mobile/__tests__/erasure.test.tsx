@@ -1,7 +1,7 @@
 import { api } from '@portal/contract';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { refuse, renderApp, server, setOnline, settle } from '@/testing/app';
-import { davit, guardianMe, NOW, patientMe } from '@/testing/people';
+import { davit, doctorMe, guardianMe, NOW, patientMe } from '@/testing/people';
 import { secrets } from '@/testing/secure-store';
 
 const pendingMe = { ...patientMe, person: null, deletionRequestedAt: NOW };
@@ -56,4 +56,16 @@ test('an account awaiting erasure opens nothing else until the request is withdr
   await press('Withdraw the request');
   expect(server.calls(api.withdrawDeletion)).toHaveLength(1);
   expect(screen).toHavePathname('/');
+});
+
+test('a doctor can ask too, and is told that booked visits stay', async () => {
+  server.on(api.requestDeletion, { ...doctorMe, deletionRequestedAt: NOW });
+  await renderApp('/doctor', { me: doctorMe });
+  await press('Menu');
+  await press('Request data deletion');
+  expect(screen.getByText(/the visits booked with you/)).toBeOnTheScreen();
+  await press('Request data deletion');
+  await press('Delete my data');
+  expect(server.calls(api.requestDeletion)).toHaveLength(1);
+  expect(secrets.has('refresh-token')).toBe(false);
 });

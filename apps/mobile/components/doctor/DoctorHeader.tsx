@@ -1,9 +1,10 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LanguageRow } from '@/components/account/LanguageRow';
 import { SignOutRow } from '@/components/account/SignOutRow';
-import { IconButton, Rows, Sheet, Text, useWhen } from '@/components/ui';
+import { IconButton, Row, Rows, Sheet, Text, useWhen } from '@/components/ui';
 import { useMe } from '@/context/session';
 
 export function DoctorHeader(): ReactElement {
@@ -24,6 +25,15 @@ export function DoctorHeader(): ReactElement {
         <Rows>
           <LanguageRow />
           <SignOutRow />
+          <Row
+            icon="trash-2"
+            tone="danger"
+            title={t('profile.requestDeletion')}
+            onPress={() => {
+              setMenuOpen(false);
+              router.push('/doctor/delete-account');
+            }}
+          />
         </Rows>
       </Sheet>
     </View>

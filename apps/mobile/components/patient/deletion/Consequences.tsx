@@ -26,3 +26,24 @@ export function Consequences(): ReactElement {
     </>
   );
 }
+
+export function DoctorConsequences(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <GroupLabel>{t('erasure.atOnce.title')}</GroupLabel>
+      <Card>
+        <DetailLine icon="log-out">{t('erasure.atOnce.signedOut')}</DetailLine>
+      </Card>
+      <GroupLabel>{t('erasure.erased.title')}</GroupLabel>
+      <Card>
+        <DetailLine icon="user-x">{t('erasure.doctor.account')}</DetailLine>
+      </Card>
+      <GroupLabel>{t('erasure.kept.title')}</GroupLabel>
+      <Card>
+        <DetailLine icon="calendar">{t('erasure.doctor.visits')}</DetailLine>
+        <DetailLine icon="shield">{t('erasure.doctor.log')}</DetailLine>
+      </Card>
+    </>
+  );
+}

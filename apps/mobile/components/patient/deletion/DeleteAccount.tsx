@@ -2,17 +2,18 @@ import { erasureDeadline, screens } from '@portal/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, Screen, Text, useRich } from '@/components/ui';
-import { useSignOut } from '@/context/session';
+import { useMe, useSignOut } from '@/context/session';
 import { useNow } from '@/lib/clock';
 import { useOnline } from '@/lib/connection';
 import { useRequestDeletionMutation } from '@/store/erasure';
-import { Consequences } from './Consequences';
+import { Consequences, DoctorConsequences } from './Consequences';
 import { FutureVisits } from './FutureVisits';
 
 export function DeleteAccount(): ReactElement {
   const { t } = useTranslation();
   const rich = useRich();
   const online = useOnline();
+  const isDoctor = useMe().role === 'doctor';
   const signOut = useSignOut();
   const erasesAt = erasureDeadline(useNow()).toISOString();
   const [asking, setAsking] = useState(false);
@@ -29,10 +30,16 @@ export function DeleteAccount(): ReactElement {
   }
 
   return (
-    <Screen title={t('erasure.title')} back={screens.profile}>
+    <Screen title={t('erasure.title')} back={isDoctor ? '/doctor' : screens.profile}>
       <Text>{rich('erasure.lead', { erasesAt })}</Text>
-      <Consequences />
-      <FutureVisits />
+      {isDoctor ? (
+        <DoctorConsequences />
+      ) : (
+        <>
+          <Consequences />
+          <FutureVisits />
+        </>
+      )}
       <Button
         variant="danger"
         icon="trash-2"

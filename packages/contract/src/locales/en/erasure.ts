@@ -19,6 +19,12 @@ export const erasure = {
     records: 'Medical records, visits and payments. Refunds still reach your card.',
     consents: 'Consents and the list of who looked. Access that you revoked stays revoked.',
   },
+  doctor: {
+    account: 'Your account and phone number',
+    visits:
+      'Your entry in the directory, your free times and the visits booked with you. Cancel any that you will not hold.',
+    log: 'Your name in each patient’s list of who looked',
+  },
   visits: {
     title: 'Future visits',
     hint: 'Visits at a clinic stay booked. Cancel any that will not be needed.',
