@@ -22,10 +22,11 @@ export const account = createSlice({
   },
   extraReducers: (builder) =>
     builder.addMatcher(meApi.endpoints.me.matchFulfilled, (state, { payload }) => {
-      state.me = payload;
-      const isAssociated = payload.associations.some(
-        ({ person }) => person.id === state.openPersonId,
-      );
+      // An outage ends no association: those last known stay, as they do without a connection.
+      const known = state.me?.personId === payload.personId ? state.me?.associations : undefined;
+      const associations = (payload.associationsUnavailable && known) || payload.associations;
+      state.me = { ...payload, associations };
+      const isAssociated = associations.some(({ person }) => person.id === state.openPersonId);
       if (!isAssociated) state.openPersonId = null;
     }),
 });

@@ -27,7 +27,8 @@ export const cacheRules: Middleware<object, RootState> = (store) => (next) => (a
   if (meApi.endpoints.me.matchFulfilled(action)) {
     setServerTime(action.payload.now);
     // Lists mix people, so everything goes; what is still allowed is fetched again at once.
-    if (before.account.me && lostRights(before.account.me, action.payload)) {
+    const { me } = store.getState().account;
+    if (before.account.me && me && lostRights(before.account.me, me)) {
       store.dispatch(savedReplies.actions.forgotten());
       store.dispatch(portalApi.util.resetApiState());
     }

@@ -8,13 +8,15 @@ import { useMe } from '@/context/session';
 
 export function AssociatedPersons(): ReactElement {
   const { t } = useTranslation();
-  const { associations } = useMe();
+  const { associations, associationsUnavailable } = useMe();
   const { open } = useProfile();
   return (
     <>
       <GroupLabel>{t('profile.associated')}</GroupLabel>
       {associations.length === 0 ? (
-        <Text variant="caption">{t('profile.noAssociated')}</Text>
+        <Text variant="caption">
+          {t(associationsUnavailable ? 'errors.ehealth_unavailable' : 'profile.noAssociated')}
+        </Text>
       ) : (
         <Rows>
           {associations.map(({ person, relation }) => (
