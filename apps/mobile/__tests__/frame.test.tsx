@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { checkedOrigin } from '@/lib/api-address';
 import { cacheStorage } from '@/lib/cache-storage';
 import { callSignedIn } from '@/lib/sign-in';
-import { STORED_NAME } from '@/store/persistence';
+import { persistence, STORED_NAME } from '@/store/persistence';
 import {
   live,
   refuse,
@@ -191,7 +191,40 @@ describe('tokens', () => {
   });
 });
 
+test('a sign-out made offline reaches the server later, and is not undone by a restart', async () => {
+  await renderApp('/profile');
+  await setOnline(false);
+  await press('Sign out');
+  await restartApp('/profile');
+  expect(screen).toHavePathname('/sign-in');
+  await setOnline(true);
+  expect(server.calls(api.signOut).map(({ body }) => body)).toEqual([{ refreshToken: 'refresh' }]);
+  expect([...secrets.values()]).not.toContain('refresh');
+});
+
 describe('the cache', () => {
+  test('outlasts an outage in which associations cannot be confirmed', async () => {
+    await renderApp('/profile', { me: guardianMe });
+    server.on(api.getMe, { ...patientMe, associationsUnavailable: true });
+    server.on(api.listVisits, refuse('ehealth_unavailable'));
+    await meChanged();
+    expect(screen.getByText('Davit Sargsyan')).toBeOnTheScreen();
+    expect(await stored()).toContain(`"personId\\":\\"${davit.id}`);
+  });
+
+  test('with nothing saved, such an outage is not shown as having nobody', async () => {
+    await renderApp('/profile', { me: { ...patientMe, associationsUnavailable: true } });
+    expect(screen.getByText(/national health system is not answering/)).toBeOnTheScreen();
+    expect(screen.queryByText(/links nobody to you/)).toBeNull();
+  });
+
+  test('holds none of a doctor’s replies, even one marked to be kept', async () => {
+    const replies = { visit: { data: { patient: { name: 'Anahit Sargsyan' } } } };
+    const storedFor = (me) =>
+      persistence.transforms[0].in(replies, 'savedReplies', { account: { me } });
+    expect([storedFor(doctorMe), storedFor(patientMe)]).toEqual([{}, replies]);
+  });
+
   test('is encrypted, and opens the app without a connection', async () => {
     await renderApp('/profile');
     expect(await stored()).toContain('Anahit');

@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-type SecretName = 'refresh-token' | 'cache-key';
+type SecretName = 'refresh-token' | 'retired-token' | 'cache-key';
 
 /** Kept out of backups, so a secret never reaches another phone. */
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

@@ -1,7 +1,13 @@
 import { api, type Endpoint, type ReplyOf, type SignedIn } from '@portal/contract';
 import { failureOf, ownFailure } from './failure';
 import { call, type HttpRequest } from './http';
-import { eraseRefreshProof, loadRefreshProof, saveRefreshProof } from './tokens';
+import {
+  eraseRetiredProof,
+  loadRefreshProof,
+  loadRetiredProof,
+  retireRefreshProof,
+  saveRefreshProof,
+} from './tokens';
 
 export interface SignInEvents {
   /** The server refused the refresh token. */
@@ -45,12 +51,17 @@ export async function resumeSignIn(
   return current !== null;
 }
 
-/** Ends the sign-in here at once, and on the server if it can be reached. */
+/** Ends the sign-in here at once, and on the server as soon as it can be reached. */
 export async function endSignIn(): Promise<void> {
   current = null;
-  const proof = await loadRefreshProof();
-  await eraseRefreshProof();
-  if (proof) call(api.signOut, { body: proof }).catch(() => undefined);
+  await retireRefreshProof();
+  void reportSignOut();
+}
+
+/** Tells the server of a sign-out that it has not yet confirmed, if there is one. */
+export async function reportSignOut(): Promise<void> {
+  const proof = await loadRetiredProof();
+  if (proof) await call(api.signOut, { body: proof }).then(eraseRetiredProof, () => undefined);
 }
 
 /** Only a refusal ends a sign-in; a timeout or a lost connection leaves it as it was. */

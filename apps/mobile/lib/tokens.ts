@@ -17,6 +17,18 @@ export async function saveRefreshProof({ refreshToken }: RefreshProof): Promise<
   if (refreshToken) await writeSecret('refresh-token', refreshToken);
 }
 
-export function eraseRefreshProof(): Promise<void> {
-  return eraseSecret('refresh-token');
+/** From now on the proof is only for telling the server that its sign-in has ended. */
+export async function retireRefreshProof(): Promise<void> {
+  const refreshToken = await readSecret('refresh-token');
+  await eraseSecret('refresh-token');
+  if (refreshToken) await writeSecret('retired-token', refreshToken);
+}
+
+export async function loadRetiredProof(): Promise<RefreshProof | null> {
+  const refreshToken = await readSecret('retired-token');
+  return refreshToken ? { refreshToken } : null;
+}
+
+export function eraseRetiredProof(): Promise<void> {
+  return eraseSecret('retired-token');
 }

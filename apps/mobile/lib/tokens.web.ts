@@ -3,6 +3,7 @@ import type { RefreshProof } from './tokens';
 // The refresh token is an HttpOnly cookie, which only the server can remove. This mark keeps a
 // sign-out made without a connection from being undone by the next reload.
 const SIGNED_OUT_KEY = 'signed-out';
+const SERVER_UNTOLD = 'untold';
 
 export const usesCookie = true;
 
@@ -14,6 +15,14 @@ export async function saveRefreshProof(): Promise<void> {
   localStorage.removeItem(SIGNED_OUT_KEY);
 }
 
-export async function eraseRefreshProof(): Promise<void> {
-  localStorage.setItem(SIGNED_OUT_KEY, 'yes');
+export async function retireRefreshProof(): Promise<void> {
+  localStorage.setItem(SIGNED_OUT_KEY, SERVER_UNTOLD);
+}
+
+export async function loadRetiredProof(): Promise<RefreshProof | null> {
+  return localStorage.getItem(SIGNED_OUT_KEY) === SERVER_UNTOLD ? {} : null;
+}
+
+export async function eraseRetiredProof(): Promise<void> {
+  if (await loadRetiredProof()) localStorage.setItem(SIGNED_OUT_KEY, 'yes');
 }

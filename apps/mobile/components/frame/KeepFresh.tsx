@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { useSession } from '@/context/session';
 import { useOnline, online } from '@/lib/connection';
 import { listenLive, useLiveConnected } from '@/lib/live';
+import { reportSignOut } from '@/lib/sign-in';
 import { allTags, liveTags, refetchTags } from '@/store/api';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -41,7 +42,12 @@ export function KeepFresh(): null {
   }, [audience, isOnline, isLive, inForeground, dispatch]);
 
   useEffect(() => {
-    const refetchAll = (): void => void (online.get() && dispatch(refetchTags(allTags)));
+    function refetchAll(): void {
+      if (!online.get()) return;
+      dispatch(refetchTags(allTags));
+      void reportSignOut();
+    }
+    void reportSignOut();
     const unsubscribe = online.subscribe(refetchAll);
     const appState = AppState.addEventListener('change', (state) => {
       setInForeground(state !== 'background');
