@@ -64,7 +64,7 @@ export async function createPortal(options: PortalOptions): Promise<Portal> {
     log,
     webFolder,
     certificate,
-    onJobsAdded = () => undefined,
+    onJobsAdded = () => worker.wake(),
   } = options;
   const db = dbOn(database.pool);
   const app = await createHttpServer(settings, db, log, certificate);
@@ -83,6 +83,8 @@ export async function createPortal(options: PortalOptions): Promise<Portal> {
     log,
   };
 
+  const worker: Worker = createWorker(context, database.pool, features);
+
   const routes = features.flatMap((feature) => feature.routes ?? []);
   mountRoutes(app, context, routes, authenticate);
   for (const feature of features) feature.pages?.(app, context);
@@ -95,5 +97,5 @@ export async function createPortal(options: PortalOptions): Promise<Portal> {
   });
   await serveWebApp(app, webFolder);
 
-  return { app, context, worker: createWorker(context, database.pool, features) };
+  return { app, context, worker };
 }

@@ -2,7 +2,7 @@ import { openPostgres } from './db/database';
 import { migrate } from './db/migrate';
 import { claimDatabase } from './db/purpose';
 import type { Environment } from './platform/environment';
-import { createLog } from './platform/log';
+import { bufferedOutput, createLog } from './platform/log';
 import { createMetricsServer } from './platform/metrics';
 import { explainListenFailure } from './platform/startup-problem';
 import { createPortal, features } from './portal';
@@ -15,7 +15,7 @@ export async function serve(
   webFolder: string | undefined,
 ): Promise<{ stop(): Promise<void> }> {
   const { settings, certificate } = environment;
-  const log = createLog(environment.logLevel);
+  const log = createLog(environment.logLevel, bufferedOutput());
   const database = openPostgres(environment.databaseUrl, environment.poolSize);
   await migrate(database);
   await claimDatabase(database, 'production');

@@ -31,7 +31,7 @@ export function surviveLostConnections(pool: pg.Pool): void {
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 }
 
-function oncePer<Key extends object, Value>(make: (key: Key) => Value): (key: Key) => Value {
+export function oncePer<Key extends object, Value>(make: (key: Key) => Value): (key: Key) => Value {
   const made = new WeakMap<Key, Value>();
   return (key) => {
     const value = made.get(key) ?? make(key);

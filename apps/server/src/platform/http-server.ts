@@ -1,22 +1,21 @@
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { API_PREFIX, MINUTE_MS, SECOND_MS } from '@portal/contract';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { randomUUID } from 'node:crypto';
-import type { Db } from '../db/database';
+import { z } from 'zod';
+import { oncePer, type Db } from '../db/database';
 import { sendError } from './error-reply';
 import { requestCounter } from './request-counter';
+import { securityHeaders } from './security-headers';
 import type { Settings } from './settings';
 
 const MAX_BODY_BYTES = 32 * 1024;
 const MAX_ID_LENGTH = 200;
+
+const compiledReply = oncePer((schema: z.ZodType) => z.compile(schema));
 
 export interface Certificate {
   cert: Buffer | string;
@@ -42,7 +41,11 @@ export async function createHttpServer(
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // Like the zod provider's, it checks a reply and drops undeclared fields, in a third of the time.
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiled = compiledReply(schema);
+    return (reply) => JSON.stringify(compiled.parse(reply));
+  });
   app.setErrorHandler(sendError);
 
   // Many clients declare JSON on every call, also on one without a body.
@@ -53,8 +56,9 @@ export async function createHttpServer(
     (request, text, done) => (text === '' ? done(null, undefined) : parseJson(request, text, done)),
   );
 
+  const headers = securityHeaders(settings);
   app.addHook('onRequest', (request, reply, done) => {
-    void reply.header('x-request-id', request.id);
+    void reply.headers(headers).header('x-request-id', request.id);
     done();
   });
   // The route's pattern is logged, never the address, which holds ids and search text.
@@ -70,24 +74,6 @@ export async function createHttpServer(
     max: settings.limits.requestsPerAddressPerMinute,
     timeWindow: MINUTE_MS,
     store: requestCounter(db, settings),
-  });
-  await app.register(helmet, {
-    hsts: settings.secure,
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        // react-native-web writes its styles at run time.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'data:'],
-        // The bank's page and the card issuer's 3-D Secure page, whose address is not known ahead.
-        frameSrc: ["'self'", 'https:', new URL(settings.bank.baseUrl).origin],
-        formAction: ["'self'"],
-        frameAncestors: ["'self'"],
-        baseUri: ["'none'"],
-        objectSrc: ["'none'"],
-      },
-    },
   });
   await app.register(swagger, {
     openapi: {

@@ -1,42 +1,62 @@
-import { createHash } from 'node:crypto';
 import type pg from 'pg';
 import type { JobOptions } from './jobs';
-
-/** The library slows down with each named queue that it has seen, so objects share a few. */
-const LANES = 32;
 
 export interface QueuedJob {
   identifier: string;
   payload: unknown;
-  queue_name: string | null;
+  queue_name?: string;
   run_at: Date;
   job_key: string | null;
 }
 
-export function queuedJob(name: string, payload: unknown, options: JobOptions = {}): QueuedJob {
+export function queuedJob(name: string, payload: object, options: JobOptions = {}): QueuedJob {
   const { at = new Date(), key, serialBy } = options;
   return {
     identifier: name,
-    payload,
-    queue_name: serialBy ? `lane-${laneOf(serialBy)}` : null,
+    payload: { ...payload, serialBy },
     run_at: at,
     job_key: key ? `${name}:${key}` : null,
   };
 }
 
-function laneOf(value: string): number {
-  return createHash('sha1').update(value).digest().readUInt8() % LANES;
+/**
+ * Adds jobs without the library's NOTIFY, under which PostgreSQL commits one transaction at a time.
+ * It gives back those that it must leave to the library, such as one that replaces another.
+ */
+async function addQuietly(client: pg.PoolClient, jobs: QueuedJob[]): Promise<QueuedJob[]> {
+  const { rows } = await client.query<{ key: string }>({
+    name: 'add_jobs_quietly',
+    text: `insert into graphile_worker._private_jobs (task_id, payload, run_at, key)
+      select tasks.id, payload, run_at, job_key
+      from json_populate_recordset(null::graphile_worker.job_spec, $1::json)
+      join graphile_worker._private_tasks as tasks using (identifier)
+      where job_key is not null and queue_name is null
+      on conflict (key) do nothing returning key`,
+    values: [JSON.stringify(jobs)],
+  });
+  const added = new Set<string | null>(rows.map(({ key }) => key));
+  return jobs.filter(({ job_key }) => !added.has(job_key));
 }
 
-/** Adds any number of jobs in one statement. Of two with one key, the later stands. */
+/** Of two jobs with one key, the later stands. */
+function distinct(jobs: QueuedJob[]): QueuedJob[] {
+  return [...new Map(jobs.map((job, position) => [job.job_key ?? position, job])).values()];
+}
+
+/** Adds any number of jobs in one statement, and wakes every server's worker. */
 export async function addJobs(client: pg.Pool | pg.PoolClient, jobs: QueuedJob[]): Promise<void> {
-  const distinct = new Map(jobs.map((job, position) => [job.job_key ?? position, job]));
   await client.query({
     name: 'add_jobs',
     text: `select count(*) from graphile_worker.add_jobs(array(
       select json_populate_recordset(null::graphile_worker.job_spec, $1::json)))`,
-    values: [JSON.stringify([...distinct.values()])],
+    values: [JSON.stringify(distinct(jobs))],
   });
+}
+
+/** For a transaction, whose server wakes its own worker after the commit. */
+export async function addJobsWithin(client: pg.PoolClient, jobs: QueuedJob[]): Promise<void> {
+  const left = await addQuietly(client, distinct(jobs));
+  if (left.length > 0) await addJobs(client, left);
 }
 
 /**

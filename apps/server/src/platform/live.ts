@@ -15,6 +15,16 @@ export interface Live {
 /** The rooms that a token's holder may hear, and until when; null for a token that is not valid. */
 export type Admit = (token: string) => Promise<{ rooms: Room[]; until: Date } | null>;
 
+/** An update to send to some rooms, or without one, the end of their sockets. */
+interface Effect {
+  rooms: Room[];
+  update?: LiveUpdate;
+}
+
+const RELAY_EVENT = 'effects';
+const RELAY_DELAY_MS = 5;
+/** A NOTIFY holds 8,000 bytes. */
+const MAX_RELAY_BYTES = 7000;
 const MAX_MESSAGE_BYTES = 2048;
 /** The doctor's page blanks when its socket is lost, so a silent loss must be noticed soon. */
 const HEARTBEAT = { pingInterval: 10_000, pingTimeout: 8000 };
@@ -48,15 +58,43 @@ export function attachLive(app: FastifyInstance, database: Database, admit: Admi
     const expiry = setTimeout(() => socket.disconnect(true), until.getTime() - Date.now());
     socket.on('disconnect', () => clearTimeout(expiry));
   });
+
+  function apply({ rooms, update }: Effect): void {
+    if (update) io.local.to(rooms).emit(LIVE_EVENT, update);
+    else io.local.in(rooms).disconnectSockets(true);
+  }
+  io.on(RELAY_EVENT, (effects: Effect[]) => effects.forEach(apply));
+
+  // Other servers hear of many effects in one message, since each message is a query.
+  let waiting: { effects: Effect[]; bytes: number; timer: NodeJS.Timeout } | null = null;
+  function relay(): void {
+    if (!waiting) return;
+    clearTimeout(waiting.timer);
+    io.serverSideEmit(RELAY_EVENT, waiting.effects);
+    waiting = null;
+  }
+
+  function cause(effect: Effect): void {
+    // An empty list of rooms would mean everybody.
+    if (effect.rooms.length === 0) return;
+    apply(effect);
+    if (database.embedded) return;
+    const bytes = JSON.stringify(effect).length + 1;
+    if (waiting && waiting.bytes + bytes > MAX_RELAY_BYTES) relay();
+    waiting ??= { effects: [], bytes: 0, timer: setTimeout(relay, RELAY_DELAY_MS) };
+    waiting.effects.push(effect);
+    waiting.bytes += bytes;
+  }
+
   app.addHook('preClose', async () => {
+    relay();
     io.local.disconnectSockets(true);
     io.engine.close();
     await io.of('/').adapter.close();
   });
 
-  // An empty list of rooms would mean everybody.
   return {
-    publish: (rooms, update) => rooms.length > 0 && io.to(rooms).emit(LIVE_EVENT, update),
-    disconnect: (rooms) => rooms.length > 0 && io.in(rooms).disconnectSockets(true),
+    publish: (rooms, update) => cause({ rooms, update }),
+    disconnect: (rooms) => cause({ rooms }),
   };
 }

@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination as openDestination, pino, type DestinationStream, type Logger } from 'pino';
 import { Outage, Refusal, rootCause } from './errors';
 
 /** An error's message can quote a query's values or a reply, so only its kind and place are kept. */
@@ -31,4 +31,11 @@ export function createLog(level: string, destination?: DestinationStream): Logge
     },
     destination,
   );
+}
+
+/** Standard output, written some lines at a time, since a write costs as much as a small query. */
+export function bufferedOutput(): DestinationStream {
+  const output = openDestination({ sync: true, minLength: 4096, periodicFlush: 100 });
+  process.once('exit', () => output.flushSync());
+  return output;
 }

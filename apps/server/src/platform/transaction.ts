@@ -1,7 +1,7 @@
 import type { LiveUpdate } from '@portal/contract';
 import type pg from 'pg';
 import { dbOn, type Db } from '../db/database';
-import { addJobs, queuedJob, type QueuedJob } from './job-queue';
+import { addJobsWithin, queuedJob, type QueuedJob } from './job-queue';
 import type { JobName, JobOptions, JobPayloads } from './jobs';
 import type { Live, Room } from './live';
 
@@ -30,7 +30,7 @@ export function createTransact(pool: pg.Pool, live: Live, onJobsAdded: () => voi
         disconnect: (rooms) => afterCommit.push(() => live.disconnect(rooms)),
       });
       if (jobs.length > 0) {
-        await addJobs(client, jobs);
+        await addJobsWithin(client, jobs);
         afterCommit.push(onJobsAdded);
       }
       await client.query('commit');

@@ -1,26 +1,47 @@
 import { after, MINUTE_MS, SECOND_MS } from '@portal/contract';
-import { Logger, run, runOnce, type Runner, type RunnerOptions, type Task } from 'graphile-worker';
+import {
+  Logger,
+  run,
+  runOnce,
+  type Runner,
+  type RunnerOptions,
+  type Task,
+  type WorkerEvents,
+  type WorkerPool,
+} from 'graphile-worker';
+import { EventEmitter } from 'node:events';
 import type pg from 'pg';
 import type { Context } from './context';
 import { Outage } from './errors';
 import type { Feature } from './feature';
 import { addJobs, freeJobs, queuedJob } from './job-queue';
 import type { RecurringJob } from './jobs';
+import { createTurns } from './turns';
 
 const CONCURRENCY = 16;
+/** A busy server fetches this many jobs at once, and an idle one looks no oftener than the delay. */
+const LOCAL_QUEUE = {
+  size: 64,
+  ttl: 10 * SECOND_MS,
+  refetchDelay: { durationMs: 20, threshold: 32 },
+};
 const POLL_MS = SECOND_MS;
 const UPKEEP_MS = 5 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
 /** Longer than any one job takes; the library alone would wait four hours for a killed worker. */
 const ABANDONED_AFTER_MS = 90 * SECOND_MS;
 
-interface Retry {
+/** What the platform adds to a job's payload. */
+interface Envelope {
+  serialBy?: string;
   failures?: number;
 }
 
 export interface Worker {
   /** Runs jobs as they fall due, until stopped. It holds a connection. */
   runForever(): Promise<{ stop(): Promise<void> }>;
+  /** Makes `runForever` look for jobs before its next poll. */
+  wake(): void;
   /** Runs the jobs that are due now. For the embedded database, and for a clock that is stepped. */
   runDue(): Promise<void>;
   /** Runs every sync and sweep once, in the features' order. */
@@ -35,24 +56,26 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
   const recurring = features.flatMap((feature) => feature.recurring ?? []);
   const handlers = features.flatMap((feature) => Object.entries(feature.jobs ?? {}));
 
+  const turns = createTurns(context.db);
+
   /** The library's own retries back off for hours and then stop; money and consent cannot wait. */
   function retrying(handle: (context: Context, payload: never) => Promise<void>): Task {
     return async (payload, helpers) => {
+      const job = helpers.job.task_identifier;
+      const { failures = 0, ...given } = payload as Envelope;
+      const { serialBy } = given;
+      const work = (): Promise<void> => handle(context, payload as never);
       try {
-        await handle(context, payload as never);
+        if (!serialBy) return await work();
+        if (await turns.run(serialBy, work)) return;
       } catch (err) {
-        const job = helpers.job.task_identifier;
         context.log[err instanceof Outage ? 'warn' : 'error']({ err, job }, 'job will be retried');
-        const { failures = 0, ...given } = payload as Retry;
-        const delay = Math.min(SECOND_MS * 2 ** failures, MAX_RETRY_DELAY_MS);
-        // Its own key, so that it neither displaces a newer job nor piles up during an outage.
-        const retry = queuedJob(
-          job,
-          { ...given, failures: failures + 1 },
-          { at: after(Date.now(), delay), key: `retry:${JSON.stringify(given)}` },
-        );
-        await addJobs(pool, [{ ...retry, queue_name: await helpers.getQueueName() }]);
       }
+      const delay = Math.min(SECOND_MS * 2 ** failures, MAX_RETRY_DELAY_MS);
+      // Its own key, so that it neither displaces a newer job nor piles up during an outage.
+      const key = `retry:${JSON.stringify(given)}`;
+      const options = { at: after(Date.now(), delay), key, serialBy };
+      await addJobs(pool, [queuedJob(job, { ...given, failures: failures + 1 }, options)]);
     };
   }
 
@@ -64,11 +87,11 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
   }
 
   async function schedule(jobs: RecurringJob[], at: (job: RecurringJob) => Date): Promise<void> {
-    const turns = jobs.map((job) => ({
+    const next = jobs.map((job) => ({
       ...queuedJob(job.name, {}, { at: at(job), key: at(job).toISOString() }),
       queue_name: job.name,
     }));
-    await addJobs(pool, turns);
+    await addJobs(pool, next);
   }
 
   // Every server works out the same moment, and so the same key.
@@ -91,12 +114,24 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
         name,
         retrying(handle as Parameters<typeof retrying>[0]),
       ]),
-      ...recurring.map((job) => [job.name, () => runLogged(job)]),
+      ...recurring.map((job) => [
+        job.name,
+        async () => void (await turns.run(job.name, () => runLogged(job))),
+      ]),
     ]),
   };
 
   // Unbatched, a failure to mark a job done is an unhandled rejection, which ends the process.
-  const batched = { useNodeTime: true, completeJobBatchDelay: 0, failJobBatchDelay: 0 };
+  const batched = {
+    useNodeTime: true,
+    completeJobBatchDelay: 0,
+    failJobBatchDelay: 0,
+    localQueue: LOCAL_QUEUE,
+  };
+
+  let running: WorkerPool | undefined;
+  const events: WorkerEvents = new EventEmitter();
+  events.on('pool:create', ({ workerPool }) => (running = workerPool));
 
   const worker: Worker = {
     async runForever() {
@@ -105,7 +140,7 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
       // The library stops for good when it loses the database at the wrong moment.
       async function keepUp(): Promise<void> {
         if (!runner) {
-          runner = await run({ ...options, preset: { worker: batched } });
+          runner = await run({ ...options, events, preset: { worker: batched } });
           const forget = (): void => void (runner = null);
           runner.promise.then(forget, forget);
         }
@@ -128,12 +163,16 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
         },
       };
     },
+    wake: () => running?.nudge(1),
     runDue: () => runOnce(options),
     async runRecurring() {
       for (const job of recurring) await runLogged(job);
     },
     scheduleRecurring: () => schedule(recurring, nextTurn),
-    freeAbandoned: (moment) => freeJobs(pool, moment),
+    async freeAbandoned(moment) {
+      await turns.free(moment);
+      await freeJobs(pool, moment);
+    },
   };
   return worker;
 }

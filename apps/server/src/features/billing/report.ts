@@ -1,5 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
-import { statement } from '../../db/database';
+import { isAskedFor, lookUp } from '../../db/batch';
 import { invoices } from '../../db/tables/billing';
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/transaction';
@@ -10,12 +9,9 @@ declare module '../../platform/jobs' {
   }
 }
 
-const findInvoice = statement((db) =>
-  db
-    .select()
-    .from(invoices)
-    .where(eq(invoices.id, sql.placeholder('invoiceId')))
-    .prepare('invoice_to_report'),
+const findInvoice = lookUp(
+  (db) => db.select().from(invoices).where(isAskedFor(invoices.id)).prepare('invoice_to_report'),
+  ({ id }) => id,
 );
 
 export function enqueueReport(tx: Tx, invoiceId: string): void {
@@ -24,7 +20,7 @@ export function enqueueReport(tx: Tx, invoiceId: string): void {
 
 /** Sends the invoice as it stands now, so that a late report never undoes a newer one. */
 export async function reportInvoice(context: Context, invoiceId: string): Promise<void> {
-  const [invoice] = await findInvoice(context.db).execute({ invoiceId });
+  const invoice = await findInvoice(context.db, invoiceId);
   if (!invoice) return;
   const { id, visitId, personId, amountAmd, status, refund, createdAt } = invoice;
   await context.ehealth.reportInvoice({

@@ -1,5 +1,6 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { doctors, offerings, slots } from '../../db/tables';
+import type { FreeSlot } from './present';
 
 /** Spelled like the predicate of the `slots_free` index, so that a prepared plan can use it. */
 export const slotIsFree = sql`not ${slots.taken} and not ${slots.withdrawn}`;
@@ -19,13 +20,32 @@ export function freeInOffering(moment: SQLWrapper | Date): SQL {
     and ${slots.start} > ${moment} and ${slotIsFree}`;
 }
 
-/** The free slots that a request asks for, in a prepared query. `wanted` gives its values. */
-export const slotIsWanted = sql`${slots.providerId} = ${sql.placeholder('providerId')}
-  and ${slots.serviceType} = ${sql.placeholder('serviceType')}
-  and coalesce(${slots.serviceCode} = ${sql.placeholder('serviceCode')},
-    ${sql.placeholder('serviceCode')}::text is null)
-  and coalesce(${slots.price} = ${sql.placeholder('price')}, true)
-  and ${slotIsFree}`;
+/** The free slots that a request asks for. `wanted` gives the values that `valueOf` stands for. */
+export function slotIsWanted(valueOf: (name: keyof Wanted) => SQLWrapper): SQL {
+  return sql`${slots.providerId} = ${valueOf('providerId')}
+    and ${slots.serviceType} = ${valueOf('serviceType')}
+    and coalesce(${slots.serviceCode} = ${valueOf('serviceCode')}, ${valueOf('serviceCode')}::text is null)
+    and coalesce(${slots.price} = ${valueOf('price')}, true)
+    and ${slotIsFree}`;
+}
+
+const isoText = (instant: SQLWrapper): SQL =>
+  sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+/** The earliest slots that meet a condition, as JSON. Dates would cost the server more than all else. */
+export function earliestSlots(condition: SQL, count: SQL | number): SQL<FreeSlot[]> {
+  return sql`array_to_json(array(select slot from (
+    select ${slots.id}, ${isoText(slots.start)} as start, ${isoText(slots.end)} as end, ${slots.price}
+    from ${slots} where ${condition} order by ${slots.start}, ${slots.id}
+    limit ${typeof count === 'number' ? sql.raw(String(count)) : count}) slot))`;
+}
+
+export interface Wanted {
+  providerId: string;
+  serviceType: string;
+  serviceCode: string | null;
+  price: number | null;
+}
 
 interface SlotFilter {
   serviceType: string;
@@ -33,7 +53,7 @@ interface SlotFilter {
   price?: number;
 }
 
-export function wanted(providerId: string, filter: SlotFilter): Record<string, unknown> {
+export function wanted(providerId: string, filter: SlotFilter): Wanted {
   const { serviceType, serviceCode, price = null } = filter;
   return { providerId, serviceType, serviceCode: serviceCode || null, price };
 }

@@ -1,7 +1,6 @@
 import {
   after,
   CANCEL_NOTICE_MS,
-  DEFAULT_PAGE_SIZE,
   NationalRef,
   textInput,
   type api,
@@ -12,26 +11,28 @@ import {
   type ServiceType,
   type Slot,
 } from '@portal/contract';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, like, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import { unseen } from '../../db/batch';
 import { statement, type Db } from '../../db/database';
-import { offerings, slots } from '../../db/tables';
+import { offerings } from '../../db/tables';
 import { CursorInstant, readCursor, toPage } from '../../platform/paging';
-import { freeInOffering } from './free-slots';
+import { earliestSlots, freeInOffering } from './free-slots';
 import { presentFreeSlot, presentService, type FreeSlot } from './present';
-import { matchesSearch } from './search-text';
+import { searchPatterns } from './search-text';
 
 type Query = ParsedRequestOf<typeof api.listProviders>['query'];
 
 const FIRST_SLOTS = 3;
 const Cursor = z.tuple([CursorInstant, NationalRef, textInput(200)]);
 
-function firstSlots(afterPlaceholder: string, count: number): SQL<FreeSlot[]> {
-  return sql`(select coalesce(json_agg(first), '[]') from (
-    select ${slots.id}, ${slots.start}, ${slots.end}, ${slots.price} from ${slots}
-    where ${freeInOffering(sql.placeholder(afterPlaceholder))}
-    order by ${slots.start}, ${slots.id} limit ${sql.raw(String(count))}) first)`;
-}
+const freeAfter = (moment: string): SQL => freeInOffering(sql.placeholder(moment));
+
+/** A second lookup is needed only where none of the first slots can still be cancelled. */
+const times = sql<Row['times']>`(select json_build_object('first', first, 'later',
+    case when (first -> -1 ->> 'start')::timestamptz <= ${sql.placeholder('cancellableAfter')}
+      then ${earliestSlots(freeAfter('cancellableAfter'), 1)} end)
+  from (select ${earliestSlots(freeAfter('now'), FIRST_SLOTS)} as first offset 0) found)`;
 
 const activeDoctor = sql<DoctorAtFacility | null>`(select to_json(found) from (
   select doctors.id, doctors.name, specialty, specialty_code as "specialtyCode",
@@ -46,8 +47,7 @@ interface Row {
   serviceCode: string;
   serviceName: string | null;
   doctor: DoctorAtFacility | null;
-  first: FreeSlot[];
-  cancellable: FreeSlot[];
+  times: { first: FreeSlot[]; later: FreeSlot[] | null };
 }
 
 interface Prepared {
@@ -55,7 +55,7 @@ interface Prepared {
 }
 
 /** Walks the offerings in order. Subqueries, unlike joins, run only for the rows of the page. */
-function prepare(db: Db, name: string, limit: number, filter?: SQL): Prepared {
+function prepare(db: Db, name: string, ...filters: SQL[]): Prepared {
   const { firstFreeAt, providerId, serviceCode, serviceName } = offerings;
   return db
     .select({
@@ -64,8 +64,7 @@ function prepare(db: Db, name: string, limit: number, filter?: SQL): Prepared {
       serviceCode,
       serviceName,
       doctor: activeDoctor,
-      first: firstSlots('now', FIRST_SLOTS),
-      cancellable: firstSlots('cancellableAfter', 1),
+      times,
     })
     .from(offerings)
     .where(
@@ -73,45 +72,55 @@ function prepare(db: Db, name: string, limit: number, filter?: SQL): Prepared {
         eq(offerings.serviceType, sql.placeholder('serviceType')),
         sql`${firstFreeAt} is not null and (${firstFreeAt}, ${providerId}, ${serviceCode}) >
           (${sql.placeholder('at')}, ${sql.placeholder('providerId')}, ${sql.placeholder('code')})`,
-        filter,
+        ...filters,
       ),
     )
     .orderBy(firstFreeAt, providerId, serviceCode)
-    .limit(limit + 1)
+    .limit(unseen('count', 'int') as never)
     .prepare(name);
 }
 
-const findUnfiltered = statement((db) => prepare(db, 'list_providers', DEFAULT_PAGE_SIZE));
+const ofSpecialty = eq(offerings.specialtyKey, sql.placeholder('specialty'));
+/** The trigram index serves `like`, and not `like all`. */
+const withWords = sql`${like(offerings.searchText, sql.placeholder('longest'))}
+  and ${offerings.searchText} like all (${sql.placeholder('patterns')})`;
 
-function statementFor(db: Db, { q = '', specialty, limit }: Query): Prepared {
-  const filter = and(
-    matchesSearch(offerings.searchText, q),
-    specialty ? eq(offerings.specialtyKey, specialty) : undefined,
-  );
-  // Unnamed, so planned each time: a rare word wants the trigram index, a common one the order.
-  return filter || limit !== DEFAULT_PAGE_SIZE
-    ? prepare(db, '', limit, filter)
-    : findUnfiltered(db);
-}
+const statements = statement((db) => ({
+  browse: {
+    all: prepare(db, 'list_providers'),
+    specialty: prepare(db, 'list_providers_of_specialty', ofSpecialty),
+  },
+  search: {
+    all: prepare(db, 'search_providers', withWords),
+    specialty: prepare(db, 'search_providers_of_specialty', withWords, ofSpecialty),
+  },
+}));
 
 export async function listProviders(db: Db, query: Query): Promise<Page<Provider>> {
-  const { serviceType, limit } = query;
+  const { serviceType, specialty, q = '', limit } = query;
   const [at, providerId, code] = readCursor(query.cursor, Cursor) ?? ['-infinity', '', ''];
   const now = new Date();
-  const rows = await statementFor(db, query).execute({
+  const cancellableAfter = after(now, CANCEL_NOTICE_MS);
+  const patterns = searchPatterns(q).sort((one, other) => other.length - one.length);
+  const finders = statements(db)[patterns.length > 0 ? 'search' : 'browse'];
+  const rows = await finders[specialty ? 'specialty' : 'all'].execute({
+    specialty,
+    patterns,
+    longest: patterns[0],
+    count: limit + 1,
     serviceType,
     at,
     providerId,
     code,
     now,
-    cancellableAfter: after(now, CANCEL_NOTICE_MS),
+    cancellableAfter,
   });
 
   const { items, next } = toPage(
     rows,
     limit,
     (row) => [row.firstFreeAt, row.providerId, row.serviceCode],
-    (row) => presentProvider(row, serviceType),
+    (row) => presentProvider(row, serviceType, cancellableAfter),
   );
   // The offerings' order is some seconds old; within the page, the slots just read decide.
   const firstStart = (provider: Provider): number => Date.parse(provider.slots[0]?.start ?? '');
@@ -120,9 +129,15 @@ export async function listProviders(db: Db, query: Query): Promise<Page<Provider
 }
 
 /** Null for a doctor who was deactivated, or booked out, since the last refresh. */
-function presentProvider(row: Row, serviceType: ServiceType): Provider | null {
-  const { doctor, first, cancellable } = row;
+function presentProvider(
+  row: Row,
+  serviceType: ServiceType,
+  cancellableAfter: Date,
+): Provider | null {
+  const { doctor } = row;
+  const { first, later } = row.times;
   if (!doctor || !first[0]) return null;
+  const cancellable = (later ?? first).find(({ start }) => new Date(start) > cancellableAfter);
   const present = (slot: FreeSlot): Slot => presentFreeSlot(slot, doctor.id, serviceType);
   return {
     ...doctor,
@@ -130,6 +145,6 @@ function presentProvider(row: Row, serviceType: ServiceType): Provider | null {
     service: presentService(row.serviceCode, row.serviceName),
     price: first[0].price,
     slots: first.map(present),
-    firstCancellable: cancellable.map(present)[0] ?? null,
+    firstCancellable: cancellable ? present(cancellable) : null,
   };
 }

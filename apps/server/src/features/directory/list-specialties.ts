@@ -1,19 +1,32 @@
 import type { Page, ServiceType, Specialty } from '@portal/contract';
 import { sql, type SQL } from 'drizzle-orm';
-import type { Db } from '../../db/database';
+import { statement, type Db } from '../../db/database';
+
+const firstAfter = (key: SQL): SQL => sql`(
+  select specialty_key, provider_id from offerings
+  where service_type = ${sql.placeholder('serviceType')} and first_free_at is not null
+    and specialty_key > ${key}
+  order by specialty_key limit 1)`;
 
 /** Hops along the index from one specialty to the next: one lookup each, however many doctors. */
+const findSpecialties = statement((db) =>
+  db
+    .select({
+      key: sql<string>`specialty_key`,
+      specialty: sql<string>`specialty`,
+      specialtyCode: sql<string | null>`specialty_code`,
+    })
+    .from(
+      sql`(with recursive offered as (
+          ${firstAfter(sql`''`)}
+          union all
+          select next.* from offered, lateral ${firstAfter(sql`offered.specialty_key`)} next)
+        select * from offered) offered,
+        lateral (select * from doctors where id = offered.provider_id limit 1) doctor`,
+    )
+    .prepare('list_specialties'),
+);
+
 export async function listSpecialties(db: Db, serviceType: ServiceType): Promise<Page<Specialty>> {
-  const firstAfter = (key: SQL): SQL => sql`(
-    select specialty_key, provider_id from offerings
-    where service_type = ${serviceType} and first_free_at is not null and specialty_key > ${key}
-    order by specialty_key limit 1)`;
-  const { rows } = await db.execute<Specialty>(sql`
-    with recursive offered as (
-      ${firstAfter(sql`''`)}
-      union all
-      select next.* from offered, lateral ${firstAfter(sql`offered.specialty_key`)} next)
-    select specialty_key as key, specialty, specialty_code as "specialtyCode"
-    from offered, lateral (select * from doctors where id = offered.provider_id limit 1) doctor`);
-  return { items: rows, next: null };
+  return { items: await findSpecialties(db).execute({ serviceType }), next: null };
 }

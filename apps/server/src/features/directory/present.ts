@@ -2,7 +2,6 @@ import type {
   Doctor,
   DoctorAtFacility,
   Facility,
-  Moment,
   Service,
   ServiceType,
   Slot,
@@ -27,19 +26,14 @@ export function presentService(code: string | null, name: string | null): Servic
 }
 
 /** What tells one free slot of a provider's service from another. */
-export interface FreeSlot {
-  id: string;
-  start: Moment;
-  end: Moment;
-  price: number;
-}
+export type FreeSlot = Pick<Slot, 'id' | 'start' | 'end' | 'price'>;
 
 export function presentFreeSlot(row: FreeSlot, providerId: string, serviceType: ServiceType): Slot {
   return {
     id: row.id,
     providerId,
-    start: new Date(row.start).toISOString(),
-    end: new Date(row.end).toISOString(),
+    start: row.start,
+    end: row.end,
     serviceType,
     price: row.price,
     free: true,
@@ -47,8 +41,9 @@ export function presentFreeSlot(row: FreeSlot, providerId: string, serviceType: 
 }
 
 export function presentSlot(row: SlotRow): Slot {
+  const times = { start: row.start.toISOString(), end: row.end.toISOString() };
   return {
-    ...presentFreeSlot(row, row.providerId, row.serviceType),
+    ...presentFreeSlot({ ...row, ...times }, row.providerId, row.serviceType),
     free: !row.taken && !row.withdrawn,
   };
 }

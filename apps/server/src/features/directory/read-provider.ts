@@ -16,7 +16,7 @@ const MAX_DAYS = 120;
 
 function firstStartFrom(moment: SQL): SQL {
   return sql`(select ${slots.start} from ${slots}
-    where ${slotIsWanted} and ${slots.start} >= ${moment} order by ${slots.start} limit 1)`;
+    where ${slotIsWanted(sql.placeholder)} and ${slots.start} >= ${moment} order by ${slots.start} limit 1)`;
 }
 
 const nextMidnight = sql.raw(

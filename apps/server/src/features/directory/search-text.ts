@@ -44,11 +44,13 @@ export function namesOf(list: 'specialties' | 'services', code: string | null): 
 }
 
 /** Every word of the search begins some word of the text: "urol" finds urology, not neurology. */
+export function searchPatterns(search: string): string[] {
+  return wordsOf(search)
+    .filter((word) => !TITLES.has(word))
+    .slice(0, MAX_SEARCH_WORDS)
+    .map((word) => `% ${word.replace(/[\\%_]/g, '\\$&')}%`);
+}
+
 export function matchesSearch(searchText: SQLWrapper, search: string): SQL | undefined {
-  const words = wordsOf(search).filter((word) => !TITLES.has(word));
-  return and(
-    ...words
-      .slice(0, MAX_SEARCH_WORDS)
-      .map((word) => like(sql`${searchText}`, `% ${word.replace(/[\\%_]/g, '\\$&')}%`)),
-  );
+  return and(...searchPatterns(search).map((pattern) => like(sql`${searchText}`, pattern)));
 }

@@ -1,6 +1,7 @@
 import type { Doctor, Facility } from '@portal/contract';
-import { eq, sql } from 'drizzle-orm';
-import { statement, type Db } from '../../db/database';
+import { eq } from 'drizzle-orm';
+import { isAskedFor, lookUp } from '../../db/batch';
+import type { Db } from '../../db/database';
 import { doctors, facilities, slots, type SlotRow } from '../../db/tables';
 import { found } from '../../platform/errors';
 import { doctorColumns, facilityColumns } from './view';
@@ -12,17 +13,18 @@ export interface Offer {
   facility: Facility;
 }
 
-const findOffer = statement((db) =>
-  db
-    .select({ slot: slots, doctor: doctorColumns, facility: facilityColumns })
-    .from(slots)
-    .innerJoin(doctors, eq(doctors.id, slots.providerId))
-    .innerJoin(facilities, eq(facilities.id, doctors.facilityId))
-    .where(eq(slots.id, sql.placeholder('slotId')))
-    .prepare('find_offer'),
+const findOffer = lookUp(
+  (db) =>
+    db
+      .select({ slot: slots, doctor: doctorColumns, facility: facilityColumns })
+      .from(slots)
+      .innerJoin(doctors, eq(doctors.id, slots.providerId))
+      .innerJoin(facilities, eq(facilities.id, doctors.facilityId))
+      .where(isAskedFor(slots.id))
+      .prepare('find_offer'),
+  ({ slot }) => slot.id,
 );
 
 export async function readOffer(db: Db, slotId: string): Promise<Offer> {
-  const [offer] = await findOffer(db).execute({ slotId });
-  return found(offer);
+  return found(await findOffer(db, slotId));
 }

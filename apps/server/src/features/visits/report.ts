@@ -1,5 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
-import { statement } from '../../db/database';
+import { isAskedFor, lookUp } from '../../db/batch';
 import { visits } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/transaction';
@@ -10,21 +9,23 @@ declare module '../../platform/jobs' {
   }
 }
 
-const findReport = statement((db) =>
-  db
-    .select({
-      id: visits.id,
-      personId: visits.personId,
-      doctorId: visits.doctorId,
-      slotId: visits.slotId,
-      serviceType: visits.serviceType,
-      status: visits.status,
-      start: visits.start,
-      end: visits.end,
-    })
-    .from(visits)
-    .where(eq(visits.id, sql.placeholder('visitId')))
-    .prepare('find_visit_report'),
+const findReport = lookUp(
+  (db) =>
+    db
+      .select({
+        id: visits.id,
+        personId: visits.personId,
+        doctorId: visits.doctorId,
+        slotId: visits.slotId,
+        serviceType: visits.serviceType,
+        status: visits.status,
+        start: visits.start,
+        end: visits.end,
+      })
+      .from(visits)
+      .where(isAskedFor(visits.id))
+      .prepare('find_visit_report'),
+  ({ id }) => id,
 );
 
 export function enqueueReport(tx: Tx, visitId: string): void {
@@ -33,6 +34,6 @@ export function enqueueReport(tx: Tx, visitId: string): void {
 
 /** Sends the state of the moment, so a report held up by an outage cannot undo a later one. */
 export async function reportVisit(context: Context, payload: { visitId: string }): Promise<void> {
-  const [report] = await findReport(context.db).execute(payload);
+  const report = await findReport(context.db, payload.visitId);
   if (report) await context.ehealth.reportVisit(report);
 }

@@ -1,0 +1,50 @@
+import DataLoader from 'dataloader';
+import { sql, type Column, type SQL } from 'drizzle-orm';
+import { statement, type Db } from './database';
+
+/** Small enough that the database answers one batch while the server works on another. */
+const MAX_BATCH = 16;
+
+/**
+ * Calls made in one turn of the event loop share one call of `run`, which answers in their order.
+ * Nothing is remembered and no call joins a query already sent, so no answer is older than its call.
+ */
+export function batched<Asked, Answer>(
+  run: (all: readonly Asked[]) => Promise<Answer[]>,
+): (asked: Asked) => Promise<Answer> {
+  const loader = new DataLoader(run, {
+    cache: false,
+    maxBatchSize: MAX_BATCH,
+    batchScheduleFn: (dispatch) => setImmediate(dispatch),
+  });
+  return (asked) => loader.load(asked);
+}
+
+/**
+ * Hides a value from the planner. Shown a small limit or a short list, PostgreSQL finds its kept plan
+ * too dear, and plans the statement again at every call.
+ */
+export function unseen(placeholder: string, type: string): SQL {
+  return sql`(select ${sql.placeholder(placeholder)}::${sql.raw(type)})`;
+}
+
+/** The condition of a statement that is given to `lookUp`. */
+export function isAskedFor(column: Column): SQL {
+  const list = `${column.getSQLType()}[]`;
+  return sql`${column} = any(${unseen('keys', list)}::${sql.raw(list)})`;
+}
+
+/** Finds a row by its key, spelled as the database spells it, in batches. */
+export function lookUp<Row>(
+  build: (db: Db) => { execute(values: Record<string, unknown>): Promise<Row[]> },
+  keyOf: (row: Row) => string,
+): (db: Db, key: string) => Promise<Row | undefined> {
+  const loaderOn = statement((db) => {
+    const query = build(db);
+    return batched(async (keys: readonly string[]) => {
+      const byKey = new Map((await query.execute({ keys })).map((row) => [keyOf(row), row]));
+      return keys.map((key) => byKey.get(key));
+    });
+  });
+  return (db, key) => loaderOn(db)(key);
+}
