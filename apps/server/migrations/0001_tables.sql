@@ -250,6 +250,12 @@ CREATE TABLE "database_purpose" (
 	"purpose" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "job_turns" (
+	"name" text PRIMARY KEY NOT NULL,
+	"holder" text NOT NULL,
+	"taken_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "request_counts" (
 	"key" text PRIMARY KEY NOT NULL,
 	"minute" integer NOT NULL,
