@@ -55,6 +55,10 @@ export function attachLive(app: FastifyInstance, database: Database, admit: Admi
   io.on('connection', (socket) => {
     const { rooms, until }: { rooms: Room[]; until: Date } = socket.data;
     void socket.join(rooms);
+    // A sign-out or a lost association during admission found no socket to close.
+    void admit(String(socket.handshake.auth.token))
+      .catch(() => null)
+      .then((pass) => rooms.every((room) => pass?.rooms.includes(room)) || socket.disconnect(true));
     const expiry = setTimeout(() => socket.disconnect(true), until.getTime() - Date.now());
     socket.on('disconnect', () => clearTimeout(expiry));
   });

@@ -155,6 +155,19 @@ test('a slow national system is waited for before a number’s new holder is let
   expect((await world.signIn(former.phone)).user.identified).toBe(false);
 });
 
+test('a socket whose device signed out while it was being admitted is closed', async () => {
+  const patient = await world.patient();
+  await world.advance(6 * MINUTE_MS);
+  const { ehealth } = world.demo.portal.context;
+  const { readPerson } = ehealth;
+  const asked = vi.spyOn(ehealth, 'readPerson');
+  asked.mockImplementationOnce((id) =>
+    patient.call(api.signOut, { body: {} }).then(() => readPerson(id)),
+  );
+  onTestFinished(() => asked.mockRestore());
+  expect(await (await listen(patient)).closed).toBe('io server disconnect');
+});
+
 test('in an outage the copy serves, but for acting as a guardian only for 24 hours', async () => {
   const { guardian, personId } = await family('child');
   await noticeAbout(personId);
