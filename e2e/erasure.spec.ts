@@ -57,3 +57,15 @@ test('deletion works in Armenian on a narrow phone, and not offline', async ({ d
   await expect(back.getByRole('button', { name: 'Հետ վերցնել հայտը' })).toBeInViewport();
   await inspect(back, 'erasure-pending-hy');
 });
+
+test('a doctor asks for deletion from the menu', async ({ device, world }) => {
+  const page = await device({ as: await world.doctor(), path: '/doctor' });
+  await page.getByRole('button', { name: 'Menu' }).click();
+  await page.getByRole('button', { name: 'Request data deletion' }).click();
+  await expect(page.getByText(/the visits booked with you/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await inspect(page, 'erasure-doctor');
+  await page.getByRole('button', { name: 'Request data deletion' }).click();
+  await page.getByRole('button', { name: 'Delete my data' }).click();
+  await expect(page).toHaveURL(/sign-in|intro/);
+});

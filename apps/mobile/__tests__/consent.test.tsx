@@ -2,6 +2,8 @@ import { api, type Consent, type ServedRecord } from '@portal/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { usePreventScreenCapture } from 'expo-screen-capture';
+import { cacheStorage } from '@/lib/cache-storage';
+import { STORED_NAME } from '@/store/persistence';
 import { live, refuse, renderApp, server, setOnline, settle, TIMEOUT } from '@/testing/app';
 import { anahit, doctorMe, NOW, patientMe } from '@/testing/people';
 import { consultation } from '@/testing/visits';
@@ -162,15 +164,17 @@ describe('the doctor', () => {
   });
 
   test('the record is shown, kept out of screenshots, and not stored', async () => {
-    // Storage is encrypted, so only its size can show what went into it.
-    const name = 'x'.repeat(50_000);
-    await openVisit({ ...record, diagnoses: [{ name, code: null, since: null }] });
+    await openVisit();
     await settle(5000);
-    expect(screen.getByText(name)).toBeVisible();
+    expect(screen.getByText(DIAGNOSIS)).toBeVisible();
     expect(screen.getAllByText('None recorded')).toHaveLength(2);
     expect(usePreventScreenCapture).toHaveBeenCalled();
-    const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    expect(JSON.stringify(stored).length).toBeLessThan(name.length);
+    const inClear = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    const stored = `${await cacheStorage.getItem(STORED_NAME)} ${JSON.stringify(inClear)}`;
+    expect(stored).toContain(doctorMe.id);
+    for (const secret of [DIAGNOSIS, consultation.patient.name, consultation.personId]) {
+      expect(stored).not.toContain(secret);
+    }
   });
 
   test.each([
