@@ -1,6 +1,6 @@
 import { api } from '@portal/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
-import * as Linking from 'expo-linking';
+import { Linking } from 'react-native';
 import { showsDanger } from '@/lib/danger-signs';
 import { refuse, renderApp, server, settle } from '@/testing/app';
 

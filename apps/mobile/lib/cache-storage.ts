@@ -28,10 +28,18 @@ async function createKey(): Promise<AESEncryptionKey> {
   return key;
 }
 
+/** Android's `fromCombined` takes only bytes, though its type also promises base64. */
+function sealedData(base64: string): AESSealedData {
+  const binary = atob(base64);
+  const bytes = new Uint8Array(binary.length);
+  for (let at = 0; at < bytes.length; at++) bytes[at] = binary.charCodeAt(at);
+  return AESSealedData.fromCombined(bytes);
+}
+
 async function read(name: string): Promise<string | null> {
   const [sealed, key] = await Promise.all([AsyncStorage.getItem(name), readKey()]);
   if (!sealed || !key) return null;
-  return new TextDecoder().decode(await aesDecryptAsync(AESSealedData.fromCombined(sealed), key));
+  return new TextDecoder().decode(await aesDecryptAsync(sealedData(sealed), key));
 }
 
 async function write(name: string, text: string): Promise<void> {

@@ -36,6 +36,9 @@ async function cancel(isUnwanted: (personId: string) => boolean): Promise<void> 
   }
 }
 
+/** Closing the system's question brings the app to the front, which registers again. */
+let hasAsked = false;
+
 export const pushGateway: PushGateway = {
   async register() {
     // Android asks for permission only once there is a channel.
@@ -44,8 +47,10 @@ export const pushGateway: PushGateway = {
       importance: Notifications.AndroidImportance.HIGH,
     });
     const known = await Notifications.getPermissionsAsync();
-    const { granted } =
-      known.status === 'undetermined' ? await Notifications.requestPermissionsAsync() : known;
+    // Android 13 reports "denied" before it has ever asked, so the status cannot decide.
+    const shouldAsk = !known.granted && known.canAskAgain && !hasAsked;
+    hasAsked ||= shouldAsk;
+    const { granted } = shouldAsk ? await Notifications.requestPermissionsAsync() : known;
     return granted ? LOCAL_TOKEN : null;
   },
 

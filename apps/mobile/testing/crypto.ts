@@ -13,7 +13,10 @@ export const AESEncryptionKey = {
 };
 
 export const AESSealedData = {
-  fromCombined: (encoded: string) => sealedOf(Buffer.from(encoded, 'base64')),
+  fromCombined(bytes: Uint8Array) {
+    if (typeof bytes === 'string') throw new Error('Android takes only bytes here.');
+    return sealedOf(Buffer.from(bytes));
+  },
 };
 
 export async function aesEncryptAsync(plain: Uint8Array, key: { bytes: Buffer }) {

@@ -8,6 +8,7 @@ let lastId = 0;
 
 export const phone = {
   allows: true,
+  timesAsked: 0,
   scheduled: [] as NotificationRequest[],
   tap: (request: NotificationRequest) =>
     tapListeners.forEach((listener) => listener({ notification: { request } })),
@@ -23,9 +24,18 @@ export const getLastNotificationResponse = nothing;
 export const clearLastNotificationResponse = nothing;
 export const dismissAllNotificationsAsync = nothing;
 export const addNotificationReceivedListener = () => ({ remove: nothing });
-export const getPermissionsAsync = async () => ({ status: 'undetermined', granted: false });
-export const requestPermissionsAsync = async () => ({ granted: phone.allows });
 export const getAllScheduledNotificationsAsync = async () => phone.scheduled;
+
+/** As Android 13 and later answer: "denied" also before the user has been asked. */
+export async function getPermissionsAsync() {
+  const granted = phone.allows && phone.timesAsked > 0;
+  return { status: granted ? 'granted' : 'denied', granted, canAskAgain: true };
+}
+
+export function requestPermissionsAsync() {
+  phone.timesAsked++;
+  return getPermissionsAsync();
+}
 
 export function addNotificationResponseReceivedListener(listener: Listener) {
   tapListeners.add(listener);

@@ -116,6 +116,9 @@ export function Option({
   );
 }
 
+/** Fewer days than this keep their own width. */
+const DAYS_TO_FILL = 5;
+
 interface DayStripProps {
   days: readonly string[];
   value: string | null | undefined;
@@ -149,7 +152,7 @@ export function DayStrip({
             }
             selected={day === value}
             onPress={() => onChange(day)}
-            className="min-w-[60px]"
+            className={days.length < DAYS_TO_FILL ? 'min-w-[72px] grow-0' : 'min-w-[60px]'}
           >
             <Text variant="small" weight="semibold" color={day === value ? 'info-text' : 'body'}>
               {when.date(day, 'shortWeekday')}

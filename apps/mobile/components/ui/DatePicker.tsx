@@ -1,7 +1,10 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type DateTimePickerEvent,
+} from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { useLanguage } from '@/lib/i18n';
 import { Button, IconButton } from './Button';
 import type { DatePickerProps } from './date-picker-props';
@@ -22,22 +25,21 @@ export function DatePicker({
   const { t } = useTranslation();
   const language = useLanguage();
   const [open, setOpen] = useState(false);
-  const isDialog = Platform.OS === 'android';
-
-  const picker = (
-    <DateTimePicker
-      value={noonOf(day)}
-      minimumDate={noonOf(min)}
-      maximumDate={max ? noonOf(max) : undefined}
-      timeZoneName="UTC"
-      locale={language}
-      display={isDialog ? 'default' : 'spinner'}
-      onChange={({ type }, picked) => {
-        if (isDialog) setOpen(false);
-        if (type === 'set' && picked) onPick(picked.toISOString().slice(0, 10));
-      }}
-    />
-  );
+  const range = {
+    value: noonOf(day),
+    minimumDate: noonOf(min),
+    maximumDate: max ? noonOf(max) : undefined,
+    timeZoneName: 'UTC',
+    onChange({ type }: DateTimePickerEvent, picked?: Date): void {
+      if (type === 'set' && picked) onPick(picked.toISOString().slice(0, 10));
+    },
+  };
+  function show(): void {
+    Keyboard.dismiss();
+    // As a component, Android's dialog jumps back to its first day whenever the form renders.
+    if (Platform.OS === 'android') DateTimePickerAndroid.open(range);
+    else setOpen(true);
+  }
   function accept(): void {
     onPick(day);
     setOpen(false);
@@ -45,10 +47,9 @@ export function DatePicker({
 
   return (
     <>
-      <IconButton icon="calendar" label={t('common.openCalendar')} onPress={() => setOpen(true)} />
-      {isDialog && open && picker}
-      <Sheet open={!isDialog && open} onClose={() => setOpen(false)} title={t('common.day')}>
-        {picker}
+      <IconButton icon="calendar" label={t('common.openCalendar')} onPress={show} />
+      <Sheet open={open} onClose={() => setOpen(false)} title={t('common.day')}>
+        <DateTimePicker {...range} locale={language} display="spinner" />
         <Button label={t('common.done')} onPress={accept} />
       </Sheet>
     </>

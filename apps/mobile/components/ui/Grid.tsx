@@ -13,13 +13,15 @@ interface GridProps {
 export function Grid({ columns, stretch, className = '', children }: GridProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const fitting = Math.max(1, Math.round(columns / Math.max(1, fontScale)));
+  // Shares that add up to exactly 100% can round past it on a phone, and wrap the last column.
+  const width = `${99.99 / fitting}%` as const;
   return (
     <View className={`-m-1 flex-row flex-wrap ${className}`}>
       {Children.map(
         children,
         (child) =>
           child && (
-            <View className="p-1" style={{ width: `${100 / fitting}%`, flexGrow: stretch ? 1 : 0 }}>
+            <View className="p-1" style={{ width, flexGrow: stretch ? 1 : 0 }}>
               {child}
             </View>
           ),

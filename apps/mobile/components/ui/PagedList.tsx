@@ -23,11 +23,19 @@ interface PagedListProps<Item> {
   empty: ReactNode;
 }
 
+const idOf = ({ id }: { id: string }): string => id;
+
+/** A row whose place changed between the loads of two pages can be in both. */
+function distinct<Item>(pages: Page<Item>[], keyOf: (item: Item) => string): Item[] {
+  const entries = pages.flatMap(({ items }) => items.map((item) => [keyOf(item), item] as const));
+  return [...new Map(entries).values()];
+}
+
 /** Mounts only the rows near the screen, and asks for the next page as its end comes near. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
-  const { query, renderItem, keyOf = ({ id }) => id, groupOf, header, empty } = props;
+  const { query, renderItem, keyOf = idOf, groupOf, header, empty } = props;
   const data = shownData(query);
-  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const items = useMemo(() => distinct(data?.pages ?? [], keyOf), [data, keyOf]);
   const pull = usePull(query.refetch);
 
   function headingAt(item: Item, index: number): string | undefined {

@@ -2,6 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
@@ -49,11 +50,14 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // A modal would stay above the screen that a tapped reminder or a link opens.
+  const isFocused = useIsFocused();
   if (!open) return null;
   const close = (): void => void (locked || onClose());
 
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -26,15 +26,15 @@ export function TermChoices({ text, picked, onChange }: Props): ReactElement | n
           const others = picked.filter(({ code }) => code !== term.code);
           const selected = others.length < picked.length;
           return (
-            <View key={term.code} className="min-w-32 max-w-full">
-              <Option
-                role="checkbox"
-                label={term.name}
-                selected={selected}
-                disabled={!selected && picked.length >= MAX_COMPLAINT_TERMS}
-                onPress={() => onChange(selected ? others : [...picked, term])}
-              />
-            </View>
+            <Option
+              key={term.code}
+              className="min-w-32 max-w-full"
+              role="checkbox"
+              label={term.name}
+              selected={selected}
+              disabled={!selected && picked.length >= MAX_COMPLAINT_TERMS}
+              onPress={() => onChange(selected ? others : [...picked, term])}
+            />
           );
         })}
       </View>
