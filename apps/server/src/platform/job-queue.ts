@@ -43,20 +43,42 @@ function distinct(jobs: QueuedJob[]): QueuedJob[] {
   return [...new Map(jobs.map((job, position) => [job.job_key ?? position, job])).values()];
 }
 
-/** Adds any number of jobs in one statement, and wakes every server's worker. */
+/** Adds any number of jobs, as a rule in one statement, and wakes every server's worker. */
 export async function addJobs(client: pg.Pool | pg.PoolClient, jobs: QueuedJob[]): Promise<void> {
-  await client.query({
-    name: 'add_jobs',
-    text: `select count(*) from graphile_worker.add_jobs(array(
-      select json_populate_recordset(null::graphile_worker.job_spec, $1::json)))`,
-    values: [JSON.stringify(distinct(jobs))],
-  });
+  let missing = distinct(jobs);
+  // The library silently drops a job if a worker takes the one that it replaces at that moment.
+  while (missing.length > 0) {
+    const { rows } = await client.query<{ key: string | null }>({
+      name: 'add_jobs',
+      text: `select key from graphile_worker.add_jobs(array(
+        select json_populate_recordset(null::graphile_worker.job_spec, $1::json)))`,
+      values: [JSON.stringify(missing)],
+    });
+    const added = new Set(rows.map(({ key }) => key));
+    missing = missing.filter(({ job_key }) => job_key !== null && !added.has(job_key));
+  }
 }
 
 /** For a transaction, whose server wakes its own worker after the commit. */
 export async function addJobsWithin(client: pg.PoolClient, jobs: QueuedJob[]): Promise<void> {
   const left = await addQuietly(client, distinct(jobs));
   if (left.length > 0) await addJobs(client, left);
+}
+
+/** Shows that these jobs are still running, so that they and their queues do not pass for abandoned. */
+export async function renewLocks(pool: pg.Pool, jobIds: string[]): Promise<void> {
+  if (jobIds.length === 0) return;
+  await pool.query(
+    `with running as (
+       select id, job_queue_id from graphile_worker._private_jobs
+       where id = any($1::bigint[]) and locked_at is not null for update skip locked
+     ), queues as (
+       update graphile_worker._private_job_queues set locked_at = $2
+       where id in (select job_queue_id from running) and locked_at is not null
+     )
+     update graphile_worker._private_jobs set locked_at = $2 where id in (select id from running)`,
+    [jobIds, new Date()],
+  );
 }
 
 /**

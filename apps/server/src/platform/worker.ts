@@ -14,7 +14,7 @@ import type pg from 'pg';
 import type { Context } from './context';
 import { Outage } from './errors';
 import type { Feature } from './feature';
-import { addJobs, freeJobs, queuedJob } from './job-queue';
+import { addJobs, freeJobs, queuedJob, renewLocks } from './job-queue';
 import type { RecurringJob } from './jobs';
 import { createTurns } from './turns';
 
@@ -28,7 +28,7 @@ const LOCAL_QUEUE = {
 const POLL_MS = SECOND_MS;
 const UPKEEP_MS = 5 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
-/** Longer than any one job takes; the library alone would wait four hours for a killed worker. */
+/** A live server renews its locks; the library alone would wait four hours for a killed one. */
 const ABANDONED_AFTER_MS = 90 * SECOND_MS;
 
 /** What the platform adds to a job's payload. */
@@ -48,7 +48,7 @@ export interface Worker {
   runRecurring(): Promise<void>;
   /** Makes sure that each recurring job is waiting for its next turn. */
   scheduleRecurring(): Promise<void>;
-  /** Frees the jobs that have been held since before `moment`. */
+  /** Frees the jobs whose server has shown no sign of life since before `moment`. */
   freeAbandoned(moment: Date): Promise<void>;
 }
 
@@ -57,6 +57,18 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
   const handlers = features.flatMap((feature) => Object.entries(feature.jobs ?? {}));
 
   const turns = createTurns(context.db);
+  const jobsInHand = new Set<string>();
+
+  function tracked(task: Task): Task {
+    return async (payload, helpers) => {
+      jobsInHand.add(helpers.job.id);
+      try {
+        await task(payload, helpers);
+      } finally {
+        jobsInHand.delete(helpers.job.id);
+      }
+    };
+  }
 
   /** The library's own retries back off for hours and then stop; money and consent cannot wait. */
   function retrying(handle: (context: Context, payload: never) => Promise<void>): Task {
@@ -112,11 +124,11 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
     taskList: Object.fromEntries([
       ...handlers.map(([name, handle]) => [
         name,
-        retrying(handle as Parameters<typeof retrying>[0]),
+        tracked(retrying(handle as Parameters<typeof retrying>[0])),
       ]),
       ...recurring.map((job) => [
         job.name,
-        async () => void (await turns.run(job.name, () => runLogged(job))),
+        tracked(async () => void (await turns.run(job.name, () => runLogged(job)))),
       ]),
     ]),
   };
@@ -170,6 +182,7 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
     },
     scheduleRecurring: () => schedule(recurring, nextTurn),
     async freeAbandoned(moment) {
+      await renewLocks(pool, [...jobsInHand]);
       await turns.free(moment);
       await freeJobs(pool, moment);
     },
