@@ -113,6 +113,7 @@ async function assemble(
     pool: database.pool,
     clock,
     beforeSync: async () => (demoPeople ? standIns.national.keepDemoStocked() : undefined),
+    hasFault: () => Boolean(standIns.faults.bank ?? standIns.faults.ehealth),
   });
   onClose(jobs.stop);
 

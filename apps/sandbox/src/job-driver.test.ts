@@ -1,0 +1,48 @@
+import { after, api, DAY_MS, MINUTE_MS } from '@portal/contract';
+import { addJobs, queuedJob } from '@portal/server/platform/job-queue';
+import { afterEach, expect, test, vi } from 'vitest';
+import { movementsOf, payInvoice } from './testing/paying';
+import { useWorld } from './testing/world';
+
+const world = useWorld();
+
+afterEach(() => void vi.restoreAllMocks());
+
+test('a month’s outage takes a few turns, and its refund and reports follow afterwards', async () => {
+  const patient = await world.patient();
+  const { doctorId } = await world.national.addDoctor();
+  const slotId = await world.slot({ doctorId, start: after(Date.now(), 2 * DAY_MS) });
+  const visit = await patient.call(api.bookVisit, { body: { slotId } });
+  await payInvoice(world, patient, visit.invoiceId!);
+  const reportVisit = vi.spyOn(world.demo.portal.context.ehealth, 'reportVisit');
+
+  Object.assign(world.faults, { bank: 'down', ehealth: 'down' });
+  await patient.call(api.cancelVisit, { params: { id: visit.id } });
+  await world.advance(30 * DAY_MS);
+  expect(reportVisit.mock.calls.length).toBeLessThan(30);
+  expect(await movementsOf(world, visit.invoiceId!)).toEqual([5000]);
+
+  Object.assign(world.faults, { bank: null, ehealth: null });
+  await world.advance(MINUTE_MS);
+  expect(await movementsOf(world, visit.invoiceId!)).toEqual([5000, -5000]);
+  expect(reportVisit.mock.lastCall?.[0].status).toBe('cancelled');
+  expect(reportVisit.mock.settledResults.at(-1)?.type).toBe('fulfilled');
+});
+
+test('a due job that cannot run holds up neither the clock nor other jobs', async () => {
+  const { pool } = world.demo.database;
+  const slotChanged = (slotId, options) =>
+    queuedJob('directory.slotChanged', { slotId }, { key: slotId, ...options });
+  const shutOut = slotChanged('shut-out', { at: after(Date.now(), MINUTE_MS) });
+  await addJobs(pool, [{ ...shutOut, queue_name: 'locked' }]);
+  await pool.query(`update graphile_worker._private_job_queues set locked_at = $1`, [new Date()]);
+  await addJobs(pool, [
+    queuedJob('nobody.handles', {}, { key: 'this' }),
+    slotChanged('later', { at: after(Date.now(), 2 * MINUTE_MS) }),
+  ]);
+
+  await world.advance(3 * MINUTE_MS);
+
+  const { rows } = await pool.query('select key from graphile_worker.jobs order by key');
+  expect(rows).toEqual([{ key: 'directory.slotChanged:shut-out' }, { key: 'nobody.handles:this' }]);
+});
