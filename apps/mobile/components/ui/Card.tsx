@@ -102,16 +102,19 @@ export function Divider({ className = '' }: { className?: string }): ReactElemen
 }
 
 export function Rows({
+  danger,
   children,
   className = '',
 }: {
+  /** For what ends something: deletion and sign-out. */
+  danger?: boolean;
   children: ReactNode;
   className?: string;
 }): ReactElement {
   return (
     <View
       className={`rounded-card border px-4 py-1 ${className}`}
-      style={[PLAIN, { boxShadow: shadows.card }]}
+      style={[PLAIN, { boxShadow: shadows.card }, danger && { borderColor: colors['danger-line'] }]}
     >
       {Children.toArray(children).map((row, position) => (
         <Fragment key={position}>

@@ -30,6 +30,11 @@ const LINE_HEIGHT = 1.35;
 /** Headings are large already; at twice their size one word would fill a small screen. */
 const MAX_HEADING_SCALE = 1.5;
 
+/** Armenian nouns can be wider than a card. A soft hyphen lets one break before its last syllables. */
+function withBreakPoints(text: string): string {
+  return text.replace(/(\p{L}{8})(\p{L}ությ)/gu, '$1\u00ad$2');
+}
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   weight?: Weight;
@@ -43,16 +48,19 @@ export function Text({
   color,
   heading,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const look: Look = VARIANTS[variant];
   const font = useFont(weight ?? look.weight);
-  const isCapitals = useLanguage() !== 'hy' && variant === 'label';
+  const isArmenian = useLanguage() === 'hy';
+  const isCapitals = !isArmenian && variant === 'label';
   const level = heading ?? look.heading;
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={look.size > 20 ? MAX_HEADING_SCALE : undefined}
+      android_hyphenationFrequency={isArmenian ? 'normal' : undefined}
       {...props}
       style={[
         font,
@@ -61,11 +69,13 @@ export function Text({
           lineHeight: Math.round(look.size * LINE_HEIGHT),
           color: colors[color ?? look.color],
         },
-        { flexShrink: 1 },
+        { flexShrink: 1, maxWidth: '100%' },
         isCapitals && { textTransform: 'uppercase', letterSpacing: 0.5 },
         style,
       ]}
-    />
+    >
+      {isArmenian && typeof children === 'string' ? withBreakPoints(children) : children}
+    </NativeText>
   );
 }
 

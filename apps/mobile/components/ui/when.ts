@@ -29,6 +29,8 @@ export interface When {
   /** "Today", "3 December" */
   day(dayOrInstant: Moment): string;
   date(value: Moment, style: DateStyle): string;
+  /** A date that stands by itself, and so starts with a capital in every language. */
+  title(value: Moment, style: DateStyle): string;
   amd(amount: number): string;
 }
 
@@ -80,6 +82,7 @@ export function useWhen(): When {
     inline: (instant) => `${dayName(instant, 'dayMonth')}, ${date(instant, 'time')}`,
     day: (moment) => capitalized(dayName(moment, 'dayMonth')),
     date,
+    title: (value, style) => capitalized(date(value, style)),
     amd: (amount) => formatAmd(amount, language),
   };
 }

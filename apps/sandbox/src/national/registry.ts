@@ -10,7 +10,7 @@ import type {
 import { after, fullName, MINUTE_MS, type Facility } from '@portal/contract';
 import { EXTENSION, GUARDIAN_ROLES, SYSTEM } from '@portal/server/gateways/ehealth/codes';
 import { concept } from '@portal/server/gateways/ehealth/reports';
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { SERVICES, SPECIALTY_CODES } from './catalogue';
 import { covidTest, medicalHistory } from './history';
 import { NATIONAL_ID_SYSTEM, type Identity, type Invent } from './identities';
@@ -84,7 +84,7 @@ export function createRegistry(store: Store, invent: Invent): Registry {
 
   async function addFacility(known: Partial<Facility> = {}): Promise<Facility> {
     const id = known.id ?? randomUUID();
-    const { name = `Clinic ${id.slice(0, 4)}`, city = 'Yerevan' } = known;
+    const { name = `Clinic No. ${randomInt(1000, 10_000)}`, city = 'Yerevan' } = known;
     const { address = '1 Sample Street' } = known;
     await store.createResource({
       resourceType: 'Organization',

@@ -22,7 +22,7 @@ export default function ProfileRoute(): ReactElement {
   return (
     <Screen title={t('frame.tabs.profile')} tab>
       {person ? <PatientProfile person={person} /> : <PersonalData />}
-      <Rows>
+      <Rows danger>
         <SignOutRow />
       </Rows>
     </Screen>
@@ -55,7 +55,7 @@ function PatientProfile({ person }: { person: Person }): ReactElement {
       </Rows>
       <PersonalData />
       <AssociatedPersons />
-      <Rows>
+      <Rows danger>
         <Row
           icon="trash-2"
           tone="danger"

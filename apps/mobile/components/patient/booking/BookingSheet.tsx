@@ -107,7 +107,7 @@ export function BookingSheet({ choice, moving, onChange }: Props): ReactElement 
     <Sheet
       open
       locked={busy}
-      title={when.zoned(when.date((terms?.slot ?? slot).start, 'weekdayDateTime'))}
+      title={when.zoned(when.title((terms?.slot ?? slot).start, 'weekdayDateTime'))}
       onClose={close}
     >
       {content()}

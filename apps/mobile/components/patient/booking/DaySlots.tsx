@@ -45,7 +45,7 @@ export function DaySlots({ offer, day, onChoose }: Props): ReactElement {
     <>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="subtitle" heading={2}>
-          {when.date(day, 'weekdayDate')}
+          {when.title(day, 'weekdayDate')}
         </Text>
         {hasOnePrice && (
           <Text weight="bold" color="price">

@@ -26,7 +26,7 @@ export function InvoiceSummary({ invoice }: { invoice: Invoice }): ReactElement 
         {forSomeoneElse && <DetailLine icon="users">{invoice.patientName}</DetailLine>}
         <DetailLine icon="user">{invoice.visit.doctorName}</DetailLine>
         <DetailLine icon="calendar">
-          {when.zoned(when.date(invoice.visit.start, 'weekdayDateTime'))}
+          {when.zoned(when.title(invoice.visit.start, 'weekdayDateTime'))}
         </DetailLine>
       </Panel>
     </Card>

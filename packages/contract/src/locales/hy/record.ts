@@ -11,7 +11,7 @@ export const record = {
   asked: 'Դուք հասանելիություն եք խնդրել։ Եթե պացիենտը թույլատրի, քարտը կհայտնվի այստեղ։',
   complaint: 'Գանգատ',
   noComplaint: 'Գանգատ չի նկարագրվել։',
-  severity: 'Ուժգնությունը՝ {{severity}} 10-ից',
+  severity: 'Ուժգնությունը՝ {{severity}}/10',
   sinceToday: 'Սկսվել է նկարագրելու օրը',
   duration_one: 'Տևողությունը՝ {{count}} օր',
   duration_other: 'Տևողությունը՝ {{count}} օր',

@@ -9,7 +9,7 @@ export const complaint = {
   next: 'Далее',
   pickTerms: 'Отметьте подходящее. Это не диагноз.',
   askDuration: 'Как долго это продолжается?',
-  sinceToday: 'С сегодняшнего дня',
+  sinceToday: 'С сегодня',
   daysLabel: 'Или количество дней',
   daysProblem: 'Введите целое число дней, например 5.',
   askSeverity: 'Насколько сильно, от 1 до 10?',
