@@ -1,6 +1,7 @@
-import { after, api, HOUR_MS, screens } from '@portal/contract';
+import { after, api, HOUR_MS, screens, texts } from '@portal/contract';
 import { setUpCheck } from './support/checks';
 import { expect, inspect, test } from './support/fixtures';
+import { setDeviceLanguage } from './support/inspect';
 
 test('check 12: Guardian sees the child’s data', async ({ world, device }) => {
   const { patients, children, doctors } = await setUpCheck(world, 12);
@@ -45,4 +46,8 @@ test('a reminder about a child arrives live, and opens under the child’s profi
   await expect(page.getByRole('tab', { name: 'Notifications', exact: true })).toBeVisible();
   await page.getByRole('tab', { name: 'Home' }).click();
   await expect(page.getByRole('radio', { name: 'Davit' })).toBeChecked();
+
+  await page.getByRole('tab', { name: 'Notifications' }).click();
+  await setDeviceLanguage(page, 'ru');
+  await expect(page.getByText(texts.ru.visitNotices.dayBefore.title)).toBeVisible();
 });

@@ -13,7 +13,7 @@ const SIZES = [
 ];
 const REFLOW_MS = 250;
 
-function setDeviceLanguage(page: Page, language: string) {
+export function setDeviceLanguage(page: Page, language: string) {
   return page.evaluate((tag) => {
     Object.defineProperty(navigator, 'languages', { value: [tag], configurable: true });
     Object.defineProperty(navigator, 'language', { value: tag, configurable: true });

@@ -27,7 +27,9 @@ export const dateStyles = Object.keys(patterns) as DateStyle[];
 /** Words an instant, or a `YYYY-MM-DD` day, as it reads in Yerevan. */
 export function formatDate(value: Moment, style: DateStyle, language: Language): string {
   const moment = typeof value === 'string' && value.length === 10 ? startOfDay(value) : value;
-  return wallClock(moment).locale(dayjsLocale[language]).format(patterns[style]);
+  // Russians shorten a weekday to two letters.
+  const pattern = style === 'shortWeekday' && language === 'ru' ? 'dd' : patterns[style];
+  return wallClock(moment).locale(dayjsLocale[language]).format(pattern);
 }
 
 const NO_BREAK_SPACE = '\u00a0';

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useSession } from '@/context/session';
 import { useOnline, online } from '@/lib/connection';
+import { i18n } from '@/lib/i18n';
 import { listenLive, useLiveConnected } from '@/lib/live';
 import { reportSignOut } from '@/lib/sign-in';
 import { allTags, liveTags, refetchTags } from '@/store/api';
@@ -57,6 +58,13 @@ export function KeepFresh(): null {
       unsubscribe();
       appState.remove();
     };
+  }, [dispatch]);
+
+  // The server words notices in the language of the request.
+  useEffect(() => {
+    const reword = (): void => void dispatch(refetchTags(['notification']));
+    i18n.on('languageChanged', reword);
+    return () => i18n.off('languageChanged', reword);
   }, [dispatch]);
 
   return null;
