@@ -5,7 +5,7 @@ const DESKTOP = { viewport: { width: 1280, height: 900 } };
 test('a check is set up from the sandbox page, and its code arrives there', async ({ device }) => {
   const page = await device({ path: '/sandbox', ...DESKTOP });
   await expect(page.getByRole('article')).toHaveCount(12);
-  await page.getByRole('button', { name: 'Set up: check 9' }).click();
+  await page.getByRole('button', { name: /^Set up( again)?: check 9$/ }).click();
   const links = page.locator('#check-9').getByRole('link', { name: /^Sign in as/ });
   await expect(links).toHaveCount(2);
   await expect(page.getByRole('button', { name: 'Set up again: check 9' })).toBeFocused();
@@ -28,7 +28,7 @@ test('the sandbox page sets faults and moves the clock', async ({ device, world 
   await airplane.click();
   await expect(airplane).toHaveAttribute('aria-pressed', 'true');
   expect(world.faults.portal).toBe('down');
-  await page.getByRole('button', { name: 'Set up: check 3' }).click();
+  await page.getByRole('button', { name: /^Set up( again)?: check 3$/ }).click();
   await expect(page.getByRole('alert')).toContainText('End the fault first');
   await airplane.click();
   await page.getByRole('button', { name: 'Bank: Slow' }).click();
