@@ -1,4 +1,4 @@
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { batched, isAskedFor } from '../db/batch';
 import type { Db } from '../db/database';
@@ -7,7 +7,7 @@ import { jobTurns } from '../db/tables';
 export interface Turns {
   /** Runs `work` after this server's other work of that name. False if another server has the turn. */
   run(name: string, work: () => Promise<void>): Promise<boolean>;
-  /** Ends the turns that were taken before `moment`, by a server that has since died. */
+  /** Renews this server's turns, and ends those that nobody has renewed since `moment`. */
   free(moment: Date): Promise<void>;
 }
 
@@ -30,10 +30,23 @@ export function createTurns(db: Db): Turns {
     })
     .returning({ name: jobTurns.name })
     .prepare('take_turns');
-  const remove = db
-    .delete(jobTurns)
-    .where(and(isAskedFor(jobTurns.name), eq(jobTurns.holder, holder)))
-    .prepare('end_turns');
+  const isOwn = and(isAskedFor(jobTurns.name), eq(jobTurns.holder, holder));
+  const remove = db.delete(jobTurns).where(isOwn).prepare('end_turns');
+  const renew = db
+    .update(jobTurns)
+    .set({ takenAt: sql`${sql.placeholder('now')}` })
+    // A turn that is locked is just being taken or ended.
+    .where(
+      inArray(
+        jobTurns.name,
+        db
+          .select({ name: jobTurns.name })
+          .from(jobTurns)
+          .where(isOwn)
+          .for('update', { skipLocked: true }),
+      ),
+    )
+    .prepare('renew_turns');
 
   const take = batched(async (names: readonly string[]) => {
     // In one order on every server, so that two batches cannot wait for each other.
@@ -60,6 +73,7 @@ export function createTurns(db: Db): Turns {
       return mine.finally(() => lastOf.get(name) === mine && lastOf.delete(name));
     },
     async free(moment) {
+      if (lastOf.size > 0) await renew.execute({ keys: [...lastOf.keys()], now: new Date() });
       await db.delete(jobTurns).where(lte(jobTurns.takenAt, moment));
     },
   };

@@ -28,7 +28,7 @@ export const doctors = pgTable(
     phones: text().array().notNull(),
     searchText: text().notNull(),
   },
-  (table) => [index().on(table.facilityId)],
+  (table) => [index().on(table.facilityId), index().on(table.name, table.id)],
 );
 export type DoctorRow = typeof doctors.$inferSelect;
 

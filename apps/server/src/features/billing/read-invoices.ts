@@ -7,6 +7,7 @@ import {
 } from '@portal/contract';
 import { desc, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import { unseen } from '../../db/batch';
 import { statement, type Db } from '../../db/database';
 import { bankOrders, doctors, facilities, invoices, persons, visits } from '../../db/tables';
 import type { OrderRow } from '../../db/tables/billing';
@@ -47,11 +48,11 @@ function viewQuery(name: string, which: SQL): ViewQuery {
 
 /** One short index scan for each person, however many invoices they have. */
 function pageQuery(name: string, filter: SQL): ViewQuery {
-  const limit = sql.placeholder('limit');
+  const limit = unseen('limit', 'int');
   return viewQuery(
     `list_invoices_${name}`,
     sql`${invoices.id} = any(array(
-      select newest.id from unnest(${sql.placeholder('personIds')}::text[]) as person, lateral (
+      select newest.id from unnest(${unseen('personIds', 'text[]')}) as person, lateral (
         select id, created_at from ${invoices}
         where person_id = person and ${filter} and (created_at, id) <
           (${sql.placeholder('beforeAt')}::timestamptz, ${sql.placeholder('beforeId')}::uuid)

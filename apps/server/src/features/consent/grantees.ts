@@ -19,6 +19,9 @@ export interface Grantee {
 
 const builder = new QueryBuilder({ casing: 'snake_case' });
 
+/** A doctor is also found by their facility. */
+export const doctorWords = sql`${doctors.searchText} || ${facilities.searchText}`;
+
 /** Doctors and facilities as one table. */
 export const grantees = builder
   .select({
@@ -30,7 +33,7 @@ export const grantees = builder
     facilityId: sql<string>`${doctors.facilityId}`.as('facility_ref'),
     place: sql<string>`${facilities.name}`.as('place'),
     listed: sql<boolean>`${doctors.active}`.as('listed'),
-    searchText: sql<string>`${doctors.searchText} || ${facilities.searchText}`.as('words'),
+    searchText: sql<string>`${doctorWords}`.as('words'),
   })
   .from(doctors)
   .innerJoin(facilities, eq(facilities.id, doctors.facilityId))

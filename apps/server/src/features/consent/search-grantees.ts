@@ -1,9 +1,9 @@
 import { MAX_GRANTEE_MATCHES, type GranteeMatch, type Page } from '@portal/contract';
-import { and, desc, sql } from 'drizzle-orm';
-import type { Db } from '../../db/database';
-import { consents, doctors, persons, visits } from '../../db/tables';
-import { matchesSearch } from '../directory/search-text';
-import { granteeColumns, grantees } from './grantees';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { statement, type Db } from '../../db/database';
+import { consents, doctors, facilities, persons, visits } from '../../db/tables';
+import { searchPatterns } from '../directory/search-text';
+import { doctorWords, granteeColumns, grantees, granteeWith } from './grantees';
 import { presentConsent } from './present-consent';
 import { loadStanding } from './standing';
 
@@ -12,16 +12,52 @@ const RECENT_VISITS = 50;
 const personId = sql.placeholder('personId');
 
 /** The enrolled physician and the doctors of recent visits, their facilities, and stored entries. */
-const own = sql<boolean>`(${grantees.type}, ${grantees.id}) in (
-  select mine.* from (
+const own = sql`
+  select mine.*, true from (
     (select doctor_id, facility_id from ${visits} where person_id = ${personId}
-     order by start desc limit ${RECENT_VISITS})
-    union all
+     order by start desc limit ${sql.raw(String(RECENT_VISITS))})
+    union
     select id, facility_id from ${doctors}
     where id = (select enrolled_physician_id from ${persons} where id = ${personId})
   ) as care, lateral (values ('doctor', doctor_id), ('facility', facility_id)) as mine
   union all
-  select grantee_type, grantee_id from ${consents} where person_id = ${personId})`.as('own');
+  select grantee_type, grantee_id, true from ${consents} where person_id = ${personId}`;
+
+/** Bare, it would make the planner expect no match, and sort the whole directory. */
+const matches = (words: SQLWrapper): SQL =>
+  sql`coalesce((${words}) like all (${sql.placeholder('patterns')}), false)`;
+
+const most = sql.raw(String(MAX_GRANTEE_MATCHES));
+
+const firstWord = sql`(${sql.placeholder('patterns')}::text[])[1]`;
+
+/** Implied by a match, and saves looking up the facility of each doctor who is passed over. */
+const hasFirstWord = sql`coalesce(${doctors.searchText} like ${firstWord}
+  or ${doctors.facilityId} in (select id from ${facilities} where search_text like ${firstWord}), true)`;
+
+/** Walks the doctors in the order of their names, and stops at a page of matches. */
+const firstByName = sql`
+  (select 'doctor', ${doctors.id}, false from ${doctors}
+   join ${facilities} on ${facilities.id} = ${doctors.facilityId}
+   where ${doctors.active} and ${hasFirstWord} and ${matches(doctorWords)}
+   order by ${doctors.name}, ${doctors.id} limit ${most})
+  union all
+  (select 'facility', id, false from ${facilities}
+   where name <> '' and ${matches(facilities.searchText)} order by name, id limit ${most})`;
+
+const findMatches = statement((db) =>
+  db
+    .select({ grantee: granteeColumns, own: sql<boolean>`candidate.own` })
+    .from(
+      sql`(select type, id, bool_or(own) as own
+          from (${own} union all ${firstByName}) as named (type, id, own) group by type, id) as candidate,
+        lateral ${granteeWith(sql`candidate.type`, sql`candidate.id`)}`,
+    )
+    .where(sql`${grantees.listed} and ${matches(grantees.searchText)}`)
+    .orderBy(sql`candidate.own desc`, grantees.name, grantees.id)
+    .limit(MAX_GRANTEE_MATCHES)
+    .prepare('search_grantees'),
+);
 
 /** The best matches only: a longer search narrows them. */
 export async function searchGrantees(
@@ -31,13 +67,7 @@ export async function searchGrantees(
 ): Promise<Page<GranteeMatch>> {
   const [standing, rows] = await Promise.all([
     loadStanding(db, personId),
-    db
-      .select({ grantee: granteeColumns, own })
-      .from(grantees)
-      .where(and(sql`${grantees.listed}`, matchesSearch(grantees.searchText, search)))
-      .orderBy(desc(own), grantees.name, grantees.id)
-      .limit(MAX_GRANTEE_MATCHES)
-      .execute({ personId }),
+    findMatches(db).execute({ personId, patterns: searchPatterns(search) }),
   ]);
   const items = rows.map((row) => ({ ...presentConsent(standing, row.grantee), own: row.own }));
   return { items, next: null };

@@ -34,10 +34,12 @@ const isoText = (instant: SQLWrapper): SQL =>
 
 /** The earliest slots that meet a condition, as JSON. Dates would cost the server more than all else. */
 export function earliestSlots(condition: SQL, count: SQL | number): SQL<FreeSlot[]> {
-  return sql`array_to_json(array(select slot from (
-    select ${slots.id}, ${isoText(slots.start)} as start, ${isoText(slots.end)} as end, ${slots.price}
-    from ${slots} where ${condition} order by ${slots.start}, ${slots.id}
-    limit ${typeof count === 'number' ? sql.raw(String(count)) : count}) slot))`;
+  return sql`array_to_json(array(select (select slot from (
+      select id, ${isoText(sql`found.start`)} as start, ${isoText(sql`found.end`)} as end, price) slot)
+    from (
+      select ${slots.id}, ${slots.start}, ${slots.end}, ${slots.price} from ${slots}
+      where ${condition} order by ${slots.start}, ${slots.id}
+      limit ${typeof count === 'number' ? sql.raw(String(count)) : count}) found))`;
 }
 
 export interface Wanted {

@@ -1,5 +1,4 @@
 import { foldForSearch, texts } from '@portal/contract';
-import { and, like, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 const SPELLINGS = `
   ու:u ա:a բ:b գ:g դ:d ե:e զ:z է:e ը:e թ:t ժ:zh ի:i լ:l խ:kh ծ:ts կ:k հ:h ձ:dz ղ:gh ճ:ch մ:m յ:y ն:n
@@ -49,8 +48,4 @@ export function searchPatterns(search: string): string[] {
     .filter((word) => !TITLES.has(word))
     .slice(0, MAX_SEARCH_WORDS)
     .map((word) => `% ${word.replace(/[\\%_]/g, '\\$&')}%`);
-}
-
-export function matchesSearch(searchText: SQLWrapper, search: string): SQL | undefined {
-  return and(...searchPatterns(search).map((pattern) => like(sql`${searchText}`, pattern)));
 }
