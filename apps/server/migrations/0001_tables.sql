@@ -329,6 +329,7 @@ CREATE INDEX "access_log_repeats" ON "access_log" USING btree ("repeat_of") WHER
 CREATE INDEX "access_log_visits" ON "access_log" USING btree ("person_id","at") WHERE visit_id is not null;--> statement-breakpoint
 CREATE INDEX "access_requests_open" ON "access_requests" USING btree ("person_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "doctors_facility_id_index" ON "doctors" USING btree ("facility_id");--> statement-breakpoint
+CREATE INDEX "doctors_name_id_index" ON "doctors" USING btree ("name","id");--> statement-breakpoint
 CREATE INDEX "offerings_earliest" ON "offerings" USING btree ("service_type","first_free_at","provider_id","service_code") WHERE first_free_at is not null;--> statement-breakpoint
 CREATE INDEX "offerings_by_specialty" ON "offerings" USING btree ("service_type","specialty_key","first_free_at","provider_id","service_code") WHERE first_free_at is not null;--> statement-breakpoint
 CREATE INDEX "offerings_search" ON "offerings" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
