@@ -1,6 +1,6 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon, Text, type IconName } from '@/components/ui';
 
 interface TileProps {
@@ -11,17 +11,21 @@ interface TileProps {
   className: string;
 }
 
+/** Below this width, «Консультация» at full size is wider than its tile. */
+const NARROW_PHONE = 360;
+
 export function Tile({ icon, title, caption, href, className }: TileProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
   return (
     <Pressable
       role="button"
       onPress={() => router.push(href)}
-      className={`min-h-36 grow justify-between gap-6 overflow-hidden rounded-card px-3 py-4 active:opacity-80 ${className}`}
+      className={`min-h-36 grow justify-between gap-6 overflow-hidden rounded-card py-4 active:opacity-80 ${isNarrow ? 'px-2.5' : 'px-3'} ${className}`}
     >
       <View className="absolute -right-6 -top-6 h-24 w-24 rounded-full bg-white/10" />
       <Icon name={icon} size={28} color="white" />
       <View>
-        <Text variant="subtitle" color="white">
+        <Text variant={isNarrow ? 'body' : 'subtitle'} weight="bold" color="white">
           {title}
         </Text>
         <Text variant="caption" color="white">

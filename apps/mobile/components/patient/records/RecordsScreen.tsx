@@ -5,6 +5,7 @@ import { Button, EmptyState, GroupLabel, QueryState, Screen, Text } from '@/comp
 import { useProfile } from '@/context/profile';
 import { useCertificateQuery, useCovidTestsInfiniteQuery } from '@/store/covid';
 import { itemsOf } from '@/store/endpoints';
+import { ProfileSwitcher } from '../ProfileSwitcher';
 import { CertificateCard } from './CertificateCard';
 import { TestCard } from './TestCard';
 
@@ -14,6 +15,7 @@ export function RecordsScreen(): ReactElement {
   if (canSeeRecords) return <OpenRecords />;
   return (
     <Screen tab title={t('covid.title')}>
+      <ProfileSwitcher />
       <EmptyState
         icon="lock"
         title={t('covid.closedTitle')}
@@ -35,6 +37,7 @@ function OpenRecords(): ReactElement {
       title={t('covid.title')}
       onRefresh={() => Promise.all([certificate.refetch(), tests.refetch()])}
     >
+      <ProfileSwitcher />
       {relation !== 'self' && <Text variant="subtitle">{fullName(person)}</Text>}
       <GroupLabel>{t('covid.certificate')}</GroupLabel>
       <QueryState query={certificate} alwaysShowUpdated>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button, EmptyState, PagedList, Pills, Screen, TextLink } from '@/components/ui';
 import { useProfile } from '@/context/profile';
 import { useVisitsInfiniteQuery } from '@/store/visits';
+import { ProfileSwitcher } from '../ProfileSwitcher';
 import { VisitRow } from './VisitRow';
 
 const periods = ['upcoming', 'past'] as const;
@@ -23,6 +24,7 @@ export function Bookings(): ReactElement {
 
   const filters = (
     <View className="gap-2">
+      <ProfileSwitcher />
       <Pills
         label={t('visits.list.when')}
         options={periods.map((value) => ({ value, label: t(`visits.list.${value}`) }))}

@@ -1,11 +1,11 @@
 export const home = {
   me: 'Ես',
-  profiles: 'Ում էջը',
+  profiles: 'Ում էջն է բացված',
   need: 'Ի՞նչ է ձեզ պետք այսօր',
   needOf: '{{name}}․ ի՞նչ է պետք',
-  consultation: 'Խորհուրդ',
+  consultation: 'Առցանց բժիշկ',
   consultationHint: 'Բժիշկը կզանգի ձեզ',
-  earliest: 'Ամենամոտը՝ {{when}}',
-  diagnostics: 'Հետազոտում',
-  diagnosticsHint: 'Անալիզներ և զննումներ',
+  earliest: 'Մոտակա ժամը՝ {{when}}',
+  diagnostics: 'Ախտորոշում',
+  diagnosticsHint: 'Անալիզներ և հետազոտություններ',
 };

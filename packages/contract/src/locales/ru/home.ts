@@ -5,7 +5,7 @@ export const home = {
   needOf: '{{name}}: что нужно?',
   consultation: 'Консультация',
   consultationHint: 'Врач позвонит вам',
-  earliest: 'Ближайшая: {{when}}',
+  earliest: 'Ближайшее время: {{when}}',
   diagnostics: 'Диагностика',
-  diagnosticsHint: 'Анализы и снимки',
+  diagnosticsHint: 'Анализы и обследования',
 };
