@@ -11,7 +11,6 @@ const SIZES = [
   { width: 390, height: 844 },
   { width: 1280, height: 800 },
 ];
-const REFLOW_MS = 250;
 
 export function setDeviceLanguage(page: Page, language: string) {
   return page.evaluate((tag) => {
@@ -31,7 +30,8 @@ async function captureVariants(page: Page, name: string) {
     await page.setViewportSize(size);
     for (const language of LANGUAGES) {
       await setDeviceLanguage(page, language);
-      await page.waitForTimeout(REFLOW_MS);
+      // An open sheet slides to its new height.
+      await page.waitForTimeout(ANIMATION_MS);
       await page.screenshot({ path: `screenshots/${language}-${size.width}/${name}.png` });
     }
   }
