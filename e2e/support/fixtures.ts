@@ -26,7 +26,6 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures, { world: World }>({
   world: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
       const world = await openWorld({ webFolder: resolve('dist/web') });
       await provide(world);

@@ -1,5 +1,6 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import { oncePer } from '../platform/once-per';
 
 export type Db = NodePgDatabase;
 
@@ -29,15 +30,6 @@ export function openPostgres(connectionString: string, poolSize = 16): Database 
 export function surviveLostConnections(pool: pg.Pool): void {
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-}
-
-export function oncePer<Key extends object, Value>(make: (key: Key) => Value): (key: Key) => Value {
-  const made = new WeakMap<Key, Value>();
-  return (key) => {
-    const value = made.get(key) ?? make(key);
-    made.set(key, value);
-    return value;
-  };
 }
 
 export const dbOn: (connection: pg.Pool | pg.PoolClient) => Db = oncePer((connection) =>

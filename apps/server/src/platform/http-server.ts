@@ -6,8 +6,9 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { oncePer, type Db } from '../db/database';
+import type { Db } from '../db/database';
 import { sendError } from './error-reply';
+import { oncePer } from './once-per';
 import { requestCounter } from './request-counter';
 import { securityHeaders } from './security-headers';
 import type { Settings } from './settings';

@@ -50,6 +50,7 @@ export function useConfirm(moveVisitId: string | undefined, onDone: () => void):
   // In effects, so that a reply that comes after a profile switch or a sign-out leads nowhere.
   useEffect(() => {
     if (visit) finish(visit);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is never a dependency
   }, [visit]);
   useEffect(() => {
     if (error) feel(NotificationFeedbackType.Error);

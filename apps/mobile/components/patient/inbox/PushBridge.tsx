@@ -67,6 +67,7 @@ export function PushBridge(): ReactElement[] {
     dispatch(refetchTags(['notification']));
     if (message.opened) openTarget(message);
   });
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is never a dependency
   useEffect(() => pushGateway.onMessage((message) => onMessage(message)), []);
 
   return token ? profiles.map(({ person }) => <Mirror key={person.id} personId={person.id} />) : [];
