@@ -25,7 +25,7 @@ export interface LockedOrder {
 }
 
 export async function lockBill(tx: Tx, personId: string, invoiceId: string): Promise<Bill> {
-  await lockPerson(tx, personId, 'update');
+  await lockPerson(tx, personId);
   return found(await readBill(tx, eq(invoices.id, invoiceId)));
 }
 

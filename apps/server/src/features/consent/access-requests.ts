@@ -31,7 +31,7 @@ export async function requestAccess(
 ): Promise<AccessRequestState> {
   const { personId } = (await readDoctorsVisit(context.db, doctorId, visitId)).visit;
   return context.transact(async (tx) => {
-    await lockPerson(tx, personId, 'update');
+    await lockPerson(tx, personId);
     const { visit, doctor } = await readDoctorsVisit(tx.db, doctorId, visitId);
     if (visit.status === 'cancelled') throw new Refusal('visit_closed');
     const made = await tx.db
@@ -70,7 +70,7 @@ export async function declineRequest(
   await actFor(context, caller, personId, 'records');
 
   await context.transact(async (tx) => {
-    await lockPerson(tx, personId, 'update');
+    await lockPerson(tx, personId);
     const actor = await actorOf(tx, caller, personId);
     const [current] = await tx.db.select().from(accessRequests).where(ofVisit);
     if (current?.status === 'declined') return;

@@ -29,12 +29,12 @@ export function logRefusal(tx: Tx, visit: VisitRow, doctor: Logged, at: Date): P
 
 /**
  * The deciding moment of a read: it is logged as served or as refused, in one transaction with the
- * decision. Every change of consent locks the person for update, so none can commit in between.
+ * decision. Every change of consent takes the same lock, so none can commit in between.
  * Gives how long the record may be shown, or null when it may not.
  */
 export async function attemptRead(tx: Tx, seen: VisitRow): Promise<number | null> {
   const { id: visitId, personId, doctorId } = seen;
-  await lockPerson(tx, personId, 'share');
+  await lockPerson(tx, personId);
   const { visit, doctor } = await readDoctorsVisit(tx.db, doctorId, visitId);
   const at = new Date();
   const { allowed, reason, endsAt } = await decideForVisit(tx.db, visit, at);

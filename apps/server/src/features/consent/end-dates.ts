@@ -44,7 +44,7 @@ export async function warnOfEnd(
   { until, ...key }: ConsentKey & { until: string },
 ): Promise<void> {
   await context.transact(async (tx) => {
-    await lockPerson(tx, key.personId, 'share');
+    await lockPerson(tx, key.personId);
     const { entries, now } = await loadStanding(tx.db, key.personId);
     const entry = findChoice(entries, key.granteeType, key.granteeId);
     if (entry?.until !== until || !isLive(entry, now)) return;
@@ -69,7 +69,7 @@ export async function logExpiry(tx: Tx, entry: Entry, now: Date): Promise<boolea
 
 export async function expireConsent(context: Context, key: ConsentKey): Promise<void> {
   await context.transact(async (tx) => {
-    await lockPerson(tx, key.personId, 'update');
+    await lockPerson(tx, key.personId);
     const standing = await loadStanding(tx.db, key.personId);
     const entry = findChoice(standing.entries, key.granteeType, key.granteeId);
     if (entry && (await logExpiry(tx, entry, standing.now))) {

@@ -29,7 +29,7 @@ async function setConsent(
 ): Promise<Consent> {
   await actFor(context, caller, key.personId, 'records');
   return context.transact(async (tx) => {
-    await lockPerson(tx, key.personId, 'update');
+    await lockPerson(tx, key.personId);
     return changeConsent(tx, caller, key, choice);
   });
 }

@@ -86,7 +86,7 @@ export async function sweepEndedAssociations({ db, transact }: Context): Promise
   const due = await db.select().from(associations).where(ended).limit(SWEEP_BATCH);
   for (const { guardianPersonId, personId } of due) {
     await transact(async (tx) => {
-      await lockPerson(tx, guardianPersonId, 'update');
+      await lockPerson(tx, guardianPersonId);
       const pair = and(
         eq(associations.guardianPersonId, guardianPersonId),
         eq(associations.personId, personId),

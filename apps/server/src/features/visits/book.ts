@@ -44,7 +44,7 @@ async function bookAnew(
   if (offered.serviceType === 'primary') await freshPerson(context, personId);
 
   return context.transact(async (tx) => {
-    const patient = await lockPerson(tx, personId, 'update');
+    const patient = await lockPerson(tx, personId);
     const now = new Date();
     const slot = await claimSlot(tx, { patient, slotId, doctorId: doctor.id }, now);
     if (priceAmd !== undefined && priceAmd !== slot.price) throw new Refusal('price_changed');

@@ -35,7 +35,7 @@ export async function moveVisit(
   const offer = await readOffer(context.db, slotId);
 
   const moved = await context.transact(async (tx) => {
-    const patient = await lockPerson(tx, opened.visit.personId, 'update');
+    const patient = await lockPerson(tx, opened.visit.personId);
     const before = await readView(tx.db, params.id);
     const { id, doctorId, status, start } = before.visit;
     const now = new Date();

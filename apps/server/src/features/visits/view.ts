@@ -100,6 +100,6 @@ export async function lockView(
   tx: Tx,
   { id, personId }: Pick<VisitRow, 'id' | 'personId'>,
 ): Promise<VisitView> {
-  await lockPerson(tx, personId, 'update');
+  await lockPerson(tx, personId);
   return readView(tx.db, id);
 }

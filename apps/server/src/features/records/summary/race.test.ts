@@ -36,7 +36,7 @@ test.runIf(onPostgres)('a read waits for a revocation that has not yet committed
   };
 
   const { read } = await world.demo.portal.context.transact(async (tx) => {
-    await lockPerson(tx, personId, 'update');
+    await lockPerson(tx, personId);
     const key = { personId, granteeType: 'doctor', granteeId: doctor.doctorId } as const;
     await changeConsent(tx, { personId } as never, key, { granted: false });
     const read = readRecord(doctor, visit);
