@@ -84,6 +84,7 @@ async function withstand(run: Run, havoc: Promise<{ databaseCrashes: number }>):
     'Database crashes': databaseCrashes,
     'Writes acknowledged': total(({ acknowledged }) => acknowledged),
     'Calls that failed or got no answer': total(({ unanswered }) => unanswered),
+    'Of those, answered 500': total(({ internalErrors }) => internalErrors),
     'Visits booked': total(({ visits }) => visits.size),
     Charges: ledger.filter(({ kind }) => kind === 'charge').length,
     Refunds: ledger.filter(({ kind }) => kind === 'refund').length,

@@ -18,6 +18,7 @@ export class RestlessPatient {
   readonly grantedByDoctorId = new Map<string, boolean>();
   acknowledged = 0;
   unanswered = 0;
+  internalErrors = 0;
 
   constructor(
     private readonly cluster: Servers,
@@ -85,6 +86,7 @@ export class RestlessPatient {
       .send(endpoint, request)
       .catch(() => null);
     if (answer && answer.status < 500) return answer;
+    if (answer?.status === 500) this.internalErrors++;
     this.unanswered++;
     return null;
   }

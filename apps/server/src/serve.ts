@@ -16,6 +16,9 @@ export async function serve(
 ): Promise<{ stop(): Promise<void> }> {
   const { settings, certificate } = environment;
   const log = createLog(environment.logLevel, bufferedOutput());
+  // The job library leaves a rejection unhandled when it loses the database with jobs in hand.
+  // Those jobs are freed later, and a server that ended here would fail every call in progress.
+  process.on('unhandledRejection', (err) => log.error({ err }, 'unhandled rejection'));
   const database = openPostgres(environment.databaseUrl, environment.poolSize);
   await migrate(database);
   await claimDatabase(database, 'production');

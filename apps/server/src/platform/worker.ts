@@ -150,11 +150,12 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
       await schedule(recurring, () => new Date());
       let runner: Runner | null = null;
       // The library stops for good when it loses the database at the wrong moment.
+      events.on('pool:gracefulShutdown', ({ workerPool }) => {
+        if (workerPool === running) runner = null;
+      });
       async function keepUp(): Promise<void> {
         if (!runner) {
           runner = await run({ ...options, events, preset: { worker: batched } });
-          const forget = (): void => void (runner = null);
-          runner.promise.then(forget, forget);
         }
         await worker.scheduleRecurring();
         await worker.freeAbandoned(after(Date.now(), -ABANDONED_AFTER_MS));
