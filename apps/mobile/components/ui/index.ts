@@ -12,7 +12,7 @@ export { PagedList } from './PagedList';
 export { DetailLine, ErrorNotice, Notice, Panel } from './Panel';
 export { Screen } from './Screen';
 export { ConfirmSheet, Sheet } from './Sheet';
-export { EmptyState, Loading, QueryState } from './States';
+export { EmptyState, Loading, QueryState, shownData, type Query } from './States';
 export { GroupLabel, Text, useRich } from './Text';
 export type { Tone } from './theme';
 export { useWhen } from './when';

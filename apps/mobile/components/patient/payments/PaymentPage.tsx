@@ -2,7 +2,16 @@ import { screens, type Invoice } from '@portal/contract';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, Loading, Panel, QueryState, Screen, useRich } from '@/components/ui';
+import {
+  Button,
+  ErrorNotice,
+  Loading,
+  Panel,
+  QueryState,
+  Screen,
+  shownData,
+  useRich,
+} from '@/components/ui';
 import { useOnline } from '@/lib/connection';
 import { BankPage } from './BankPage';
 import { InvoiceSummary } from './InvoiceSummary';
@@ -21,8 +30,8 @@ interface Props {
 export function PaymentPage({ invoiceId, thenComplaint }: Props): ReactElement {
   const { t } = useTranslation();
   const query = useInvoice(invoiceId);
-  if (query.currentData)
-    return <LoadedPage invoice={query.currentData} thenComplaint={thenComplaint} />;
+  const invoice = shownData(query);
+  if (invoice) return <LoadedPage invoice={invoice} thenComplaint={thenComplaint} />;
   return (
     <Screen title={t('payments.title')} back="/invoices">
       <QueryState query={query}>{() => null}</QueryState>

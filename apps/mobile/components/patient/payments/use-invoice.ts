@@ -1,6 +1,6 @@
 import { SECOND_MS, type Invoice } from '@portal/contract';
-import { useState, type ComponentProps } from 'react';
-import type { QueryState } from '@/components/ui';
+import { useState } from 'react';
+import type { Query } from '@/components/ui';
 import { useInvoiceQuery } from '@/store/invoices';
 
 const POLL_MS = 2 * SECOND_MS;
@@ -9,7 +9,7 @@ const POLL_MS = 2 * SECOND_MS;
  * An invoice, polled while it is about to change. The socket is not enough: asking is also what
  * keeps the server's own questions to the bank frequent, and `failed` lapses without a message.
  */
-export function useInvoice(id: string): ComponentProps<typeof QueryState<Invoice>>['query'] {
+export function useInvoice(id: string): Query<Invoice> {
   const [moving, setMoving] = useState(false);
   const query = useInvoiceQuery({ params: { id } }, { pollingInterval: moving ? POLL_MS : 0 });
   const { status, refund } = query.currentData ?? {};

@@ -66,7 +66,7 @@ export const payments = {
   pay: 'Վճարել {{amount, amd}}',
   retry: 'Կրկնել',
   resume: 'Շարունակել բանկի էջում',
-  payLater: 'Վճարել ավելի ուշ',
+  payLater: 'Ավելի ուշ',
   leave: 'Շարունակել առանց սպասելու',
   openVisit: 'Բացել այցը',
   needsConnection: 'Վճարելու համար կապ է պետք։',
