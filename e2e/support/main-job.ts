@@ -62,6 +62,7 @@ export async function runMainJob(context: BrowserContext, dataFolder: string, cl
     await expect(shown(doctor, /penicillin/i)).toBeVisible();
     await inspect(doctor, 'main-doctor-record');
 
+    await patient.bringToFront();
     await patient.goto(`${demo.patientOrigin}/cards`);
     await expect(shown(patient, 'Visa •••• 1111')).toBeVisible();
     await patient.goto(demo.patientOrigin);
@@ -69,6 +70,7 @@ export async function runMainJob(context: BrowserContext, dataFolder: string, cl
     await expect(button(patient, `Revoke: ${DOCTOR}`)).toBeVisible();
     await inspect(patient, 'main-consents');
     await button(patient, `Revoke: ${DOCTOR}`).click();
+    await expect(button(patient, 'Leave as it is')).toBeInViewport({ ratio: 1 });
     await inspect(patient, 'main-revoke');
     await button(patient, 'Revoke access').click();
 
