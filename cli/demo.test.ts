@@ -78,6 +78,20 @@ test('data and the moved clock outlive a kill and a clean stop', async () => {
   expect((await sandbox('clock')).now >= to).toBe(true);
 }, 300_000);
 
+test('restarted around each of them, a visit still gets exactly two reminders', async () => {
+  const { patients } = await sandbox('checks/7', {});
+  const [{ phone }] = patients;
+  const [visit] = (await (await signIn(phone)).call(api.listVisits)).items;
+  for (const moment of visit.reminders) {
+    await sandbox('clock', { to: moment });
+    await demo.kill();
+    demo = await startDemoProcess(dataFolder);
+  }
+  await sandbox('clock', { to: visit.start });
+  const { items } = await (await signIn(phone)).call(api.listNotifications);
+  expect(items.filter(({ kind }) => kind === 'reminder')).toHaveLength(2);
+}, 300_000);
+
 test.each([
   [['demo', '--port', 'abc'], '--port takes a number'],
   [['demo', '--prot', '1'], "Unknown option '--prot'"],
