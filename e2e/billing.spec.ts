@@ -5,8 +5,8 @@ import type { World } from '@portal/sandbox/testing/open-world';
 import { movementsOf, payInvoice } from '@portal/sandbox/testing/paying';
 import { setUpCheck } from './support/checks';
 import { enlargeText, expect, inspect, pressByKeyboard, test } from './support/fixtures';
+import { button } from './support/locators';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const payButton = (page: Page) => button(page, /^Pay 5,000/);
 const onBankPage = (page: Page, name: string) =>
   page.frameLocator('iframe[title="The bank’s page"]').getByRole('button', { name });

@@ -10,9 +10,8 @@ import {
 } from '@portal/sandbox/testing/consenting';
 import { setUpCheck } from './support/checks';
 import { enlargeText, expect, inspect, pressByKeyboard, test } from './support/fixtures';
+import { button } from './support/locators';
 
-const button = (scope: Page | Locator, name: string | RegExp) =>
-  scope.getByRole('button', { name });
 const sheet = (page: Page) => page.getByRole('dialog').last();
 const noAccess = (page: Page) => page.getByRole('heading', { name: 'No access' });
 const allergy = (scope: Page | Locator) => scope.getByText(/penicillin/i);

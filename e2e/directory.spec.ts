@@ -4,10 +4,10 @@ import type { CheckSetUp } from '@portal/sandbox/control/index';
 import type { World } from '@portal/sandbox/testing/open-world';
 import { payInvoice } from '@portal/sandbox/testing/paying';
 import { enlargeText, expect, inspect, pressByKeyboard, test } from './support/fixtures';
+import { shown } from './support/locators';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 const inTwoDaysAt = (time: string) =>
   new Date(`${addToDay(dayOf(Date.now()), 2, 'day')}T${time}:00+04:00`);
 

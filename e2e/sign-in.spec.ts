@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import { lastCode } from '@portal/sandbox/signed-in-client';
 import { setUpCheck } from './support/checks';
 import { expect, inspect, test } from './support/fixtures';
+import { button } from './support/locators';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 

@@ -1,7 +1,7 @@
-import type { Page } from '@playwright/test';
 import { screens, texts, type Visit } from '@portal/contract';
 import { bookedVisit } from '@portal/server/features/visits/testing/bookings';
 import { expect, inspect, test } from './support/fixtures';
+import { shown } from './support/locators';
 
 test.describe.configure({ mode: 'parallel' });
 
@@ -37,9 +37,6 @@ const loadedScreens: LoadedScreen[] = [
 
 /** An address that does not start the app, so that a test begins with nothing cached. */
 const BEFORE_THE_APP = '/api/me';
-
-const shown = (page: Page, words: string | RegExp) =>
-  page.getByText(words).filter({ visible: true });
 
 /** Every empty state opens this way, as in "No visits yet." */
 const CLAIMS_EMPTINESS = /^(No (?!connection|end date)|Nobody|Nothing)/;

@@ -1,12 +1,10 @@
 import type { BrowserContext, Page } from '@playwright/test';
 import { startDemoProcess } from '@portal/sandbox/testing/demo-process';
 import { expect, inspect } from './fixtures';
+import { button, shown } from './locators';
 
 const PATIENT = 'Anahit Sargsyan';
 const DOCTOR = 'Dr Aram Petrosyan';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
 async function signInAs(context: BrowserContext, origin: string, name: string) {
   const page = await context.newPage();

@@ -46,8 +46,6 @@ export interface Worker {
   runDue(): Promise<void>;
   /** Runs every sync and sweep once, in the features' order. */
   runRecurring(): Promise<void>;
-  /** Makes sure that each recurring job is waiting for its next turn. */
-  scheduleRecurring(): Promise<void>;
   /** Frees the jobs whose server has shown no sign of life since before `moment`. */
   freeAbandoned(moment: Date): Promise<void>;
 }
@@ -157,7 +155,7 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
         if (!runner) {
           runner = await run({ ...options, events, preset: { worker: batched } });
         }
-        await worker.scheduleRecurring();
+        await schedule(recurring, nextTurn);
         await worker.freeAbandoned(after(Date.now(), -ABANDONED_AFTER_MS));
       }
 
@@ -181,7 +179,6 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
     async runRecurring() {
       for (const job of recurring) await runLogged(job);
     },
-    scheduleRecurring: () => schedule(recurring, nextTurn),
     async freeAbandoned(moment) {
       await renewLocks(pool, [...jobsInHand]);
       await turns.free(moment);
