@@ -1,7 +1,7 @@
 import { api } from '@portal/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { showsDanger } from '@/lib/danger-signs';
+import { showsDanger } from '@/components/patient/complaint/danger-signs';
 import { refuse, renderApp, server, settle } from '@/testing/app';
 
 const headache = { code: 'R51', name: 'Headache' };

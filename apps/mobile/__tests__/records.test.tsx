@@ -2,7 +2,6 @@ import { api, type Certificate, type CovidTest } from '@portal/contract';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import QRCode from 'react-native-qrcode-svg';
 import { Provider } from 'react-redux';
-import { renderDocument } from '@/lib/html-document';
 import { shareDocument } from '@/lib/share-document';
 import { account } from '@/store/account';
 import { refuse, renderApp, restartApp, server, setOnline, settle } from '@/testing/app';
@@ -70,7 +69,7 @@ test('the shared document keeps text as text, and a failure to share is shown', 
   await renderApp('/records');
   fireEvent.press(screen.getByText('Share as PDF'));
   await settle();
-  expect(renderDocument(jest.mocked(shareDocument).mock.calls[0]![0])).toContain('A&#60;1&#62;');
+  expect(jest.mocked(shareDocument).mock.calls[0]![0].render()).toContain('A&lt;1&gt;');
   expect(screen.getByText(/could not be made/)).toBeTruthy();
 });
 

@@ -1,4 +1,4 @@
-import type { Me, Person, Relation } from '@portal/contract';
+import { seesRecords, type Me, type Person, type Relation } from '@portal/contract';
 import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
 import { account } from '@/store/account';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -20,7 +20,7 @@ interface OpenProfile extends Profile {
 const ProfileContext = createContext<OpenProfile | null>(null);
 
 export function canSeeRecords({ relation }: Profile): boolean {
-  return relation !== 'other';
+  return seesRecords(relation);
 }
 
 function profilesOf({ person, associations }: Me): Profile[] {

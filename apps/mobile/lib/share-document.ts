@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { renderDocument, type HtmlDocument, type TextFile } from './html-document';
+import type { Printable, TextFile } from './shared-files';
 
 const A4_POINTS = { width: 595, height: 842 };
 /** iOS ignores the margins of `@page`. */
@@ -25,8 +25,8 @@ async function placeFor(fileName: string): Promise<File> {
 }
 
 /** Makes a PDF and opens the share sheet. It needs no connection. */
-export async function shareDocument(content: HtmlDocument): Promise<void> {
-  const html = renderDocument(content);
+export async function shareDocument(content: Printable): Promise<void> {
+  const html = content.render();
   const printed = await printToFileAsync({ html, ...A4_POINTS, margins: MARGIN_POINTS });
   const file = await placeFor(`${content.fileName}.pdf`);
   new File(printed.uri).move(file);

@@ -1,6 +1,6 @@
 import { NotoSansArmenian_400Regular } from '@expo-google-fonts/noto-sans-armenian/400Regular';
 import { Asset } from 'expo-asset';
-import { renderDocument, type HtmlDocument, type TextFile } from './html-document';
+import type { Printable, TextFile } from './shared-files';
 
 const DOWNLOAD_GRACE_MS = 10_000;
 
@@ -12,13 +12,13 @@ export async function forgetSharedFiles(): Promise<void> {
 }
 
 /** A browser makes PDFs only through its print dialog. */
-export async function shareDocument(content: HtmlDocument): Promise<void> {
+export async function shareDocument(content: Printable): Promise<void> {
   await forgetSharedFiles();
   const frame = document.createElement('iframe');
   printFrame = frame;
   frame.ariaHidden = 'true';
   frame.style.cssText = 'position: fixed; visibility: hidden';
-  frame.srcdoc = renderDocument(content, Asset.fromModule(NotoSansArmenian_400Regular).uri);
+  frame.srcdoc = content.render(Asset.fromModule(NotoSansArmenian_400Regular).uri);
   await new Promise((loaded) => {
     frame.onload = loaded;
     document.body.append(frame);

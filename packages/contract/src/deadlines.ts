@@ -1,6 +1,8 @@
-import { after, HOUR_MS, type Moment } from './time';
+import { after, DAY_MS, HOUR_MS, type Moment } from './time';
 
 export const MAX_FUTURE_VISITS = 3;
+/** No visit lasts longer, which lets an index on its start find the visits that have not ended. */
+export const LONGEST_VISIT_MS = 7 * DAY_MS;
 export const CANCEL_NOTICE_MS = 2 * HOUR_MS;
 export const PAY_NOTICE_MS = HOUR_MS;
 

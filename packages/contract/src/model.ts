@@ -21,6 +21,12 @@ export const Sex = z.enum(['male', 'female', 'other', 'unknown']);
 export type Sex = z.infer<typeof Sex>;
 export const Relation = z.enum(['child', 'ward', 'other']);
 export type Relation = z.infer<typeof Relation>;
+
+/** A guardian of kind `other` may see visits, book and pay, but not see records or consents. */
+export function seesRecords(relation: Relation | 'self'): boolean {
+  return relation !== 'other';
+}
+
 export const ServiceType = z.enum(['primary', 'consultation', 'lab', 'instrumental']);
 export type ServiceType = z.infer<typeof ServiceType>;
 export const VisitStatus = z.enum(['booked', 'cancelled', 'completed', 'no_show']);

@@ -14,7 +14,7 @@ import {
 } from '@/components/ui';
 import { CancelVisitButton } from '@/components/visits/CancelVisitButton';
 import { shownStatus, VisitStatusChip } from '@/components/visits/VisitStatusChip';
-import { useDirectoryWords } from '@/lib/directory-words';
+import { useDirectoryWords } from '@/components/directory/directory-words';
 import { followClock, useDoctorVisitQuery } from '@/store/visits';
 import { CallPatient } from './CallPatient';
 import { OutcomeButtons } from './OutcomeButtons';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Text, useWhen } from '@/components/ui';
 import { VisitStatusChip } from '@/components/visits/VisitStatusChip';
-import { useDirectoryWords } from '@/lib/directory-words';
+import { useDirectoryWords } from '@/components/directory/directory-words';
 
 export function DoctorVisitRow({ visit }: { visit: Visit }): ReactElement {
   const { t } = useTranslation();

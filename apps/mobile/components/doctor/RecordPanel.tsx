@@ -6,7 +6,7 @@ import { useOnline } from '@/lib/connection';
 import { useLiveConnected } from '@/lib/live';
 import { useCaptureBlocked } from '@/lib/screen-capture';
 import { useAccessRequestQuery, useRequestAccessMutation } from '@/store/consents';
-import { NoAccessCard, RecordView } from './RecordView';
+import { NoAccessCard, RecordView } from '@/components/record/RecordView';
 import { useRecord } from './use-record';
 
 /** The record is on the screen only while a revocation would be heard of at once. */

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { MoveVisit } from '@/components/patient/booking/MoveVisit';
 import { ProviderTimes, TimesScreen } from '@/components/patient/booking/ProviderTimes';
-import { useDirectoryWords } from '@/lib/directory-words';
+import { useDirectoryWords } from '@/components/directory/directory-words';
 
 export default function ProviderScreen(): ReactElement {
   const words = useDirectoryWords();

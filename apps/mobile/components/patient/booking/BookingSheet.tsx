@@ -8,7 +8,7 @@ import { useOnline } from '@/lib/connection';
 import { failureOf, type Failure } from '@/lib/failure';
 import { useBookingTermsQuery } from '@/store/visits';
 import { AccessChoice } from './AccessChoice';
-import type { Choice } from './offer';
+import type { ChosenSlot } from './chosen-slot';
 import { OtherTimes } from './OtherTimes';
 import { Terms } from './Terms';
 import { useConfirm } from './use-confirm';
@@ -23,10 +23,10 @@ const SLOT_REFUSALS: Failure['code'][] = [
 const NO_ANSWER: Failure['code'][] = ['timeout', 'offline'];
 
 interface Props {
-  choice: Choice;
+  choice: ChosenSlot;
   moving?: Visit;
   /** Another slot to confirm, or null to close the sheet. */
-  onChange(choice: Choice | null): void;
+  onChange(choice: ChosenSlot | null): void;
 }
 
 /** The Confirm sheet. Its owner holds the choice, so no refetch of a list can close it. */

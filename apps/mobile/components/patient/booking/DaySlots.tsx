@@ -14,7 +14,7 @@ import {
 } from '@/components/ui';
 import { useSlotsInfiniteQuery } from '@/store/directory';
 import { itemsOf } from '@/store/endpoints';
-import type { Offer } from './offer';
+import type { SlotFilter } from './chosen-slot';
 import { useBookingWords } from './use-booking-words';
 
 const PARTS_OF_DAY = ['night', 'morning', 'afternoon', 'evening'] as const;
@@ -25,7 +25,7 @@ function partOf(slot: Slot): (typeof PARTS_OF_DAY)[number] | undefined {
 }
 
 interface Props {
-  offer: Offer;
+  offer: SlotFilter;
   day: string;
   onChoose(slot: Slot): void;
 }

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Grid, GroupLabel, Option, useWhen } from '@/components/ui';
 import { useSlotsInfiniteQuery } from '@/store/directory';
 import { itemsOf } from '@/store/endpoints';
-import type { Choice } from './offer';
+import type { ChosenSlot } from './chosen-slot';
 
 const COUNT = 3;
 
 interface Props {
-  refused: Choice;
+  refused: ChosenSlot;
   onChoose(slot: Slot): void;
 }
 

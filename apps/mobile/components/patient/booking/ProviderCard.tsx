@@ -3,14 +3,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Grid, IconDisc, Item, Option, Text, useWhen } from '@/components/ui';
-import { useDirectoryWords } from '@/lib/directory-words';
+import { useDirectoryWords } from '@/components/directory/directory-words';
 import { DoctorItem } from './DoctorItem';
-import type { Choice } from './offer';
+import type { ChosenSlot } from './chosen-slot';
 import { joinFilled, useBookingWords } from './use-booking-words';
 
 interface Props {
   provider: Provider;
-  onChoose(choice: Choice): void;
+  onChoose(choice: ChosenSlot): void;
 }
 
 /** The first time, and beside it the first that can be cancelled, or else simply the second. */

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Button, EmptyState, PagedList, Pills, Screen, SearchField } from '@/components/ui';
-import { useDirectoryWords } from '@/lib/directory-words';
+import { useDirectoryWords } from '@/components/directory/directory-words';
 import { useProvidersInfiniteQuery, useSpecialtiesQuery } from '@/store/directory';
 import { BookingSheet } from './BookingSheet';
-import type { Choice } from './offer';
+import type { ChosenSlot } from './chosen-slot';
 import { ProviderCard } from './ProviderCard';
 import { ZoneNote } from './ZoneNote';
 
@@ -27,7 +27,7 @@ export function ProviderSearch({ serviceType }: { serviceType: ServiceType }): R
   const words = useDirectoryWords();
   const [typed, setTyped] = useState('');
   const [specialty, setSpecialty] = useState(ANY_SPECIALTY);
-  const [choice, setChoice] = useState<Choice | null>(null);
+  const [choice, setChoice] = useState<ChosenSlot | null>(null);
   const [q] = useDebounce(typed.trim().slice(0, MAX_SEARCH_LENGTH), TYPING_PAUSE_MS);
   const providers = useProvidersInfiniteQuery({
     query: { serviceType, q: q || undefined, specialty: specialty || undefined },

@@ -11,14 +11,14 @@ import {
   QueryState,
   Screen,
 } from '@/components/ui';
-import { useDirectoryWords } from '@/lib/directory-words';
+import { useDirectoryWords } from '@/components/directory/directory-words';
 import { refetchTags } from '@/store/api';
 import { useProviderQuery } from '@/store/directory';
 import { useAppDispatch } from '@/store/hooks';
 import { BookingSheet } from './BookingSheet';
 import { DaySlots } from './DaySlots';
 import { DoctorItem } from './DoctorItem';
-import type { Choice, Offer } from './offer';
+import type { ChosenSlot, SlotFilter } from './chosen-slot';
 import { addressOf } from './use-booking-words';
 import { ZoneNote } from './ZoneNote';
 
@@ -28,7 +28,7 @@ export function TimesScreen(props: { title: string; children: ReactNode }): Reac
 }
 
 interface Props {
-  offer: Offer;
+  offer: SlotFilter;
   /** The doctor, where the screen knows them before the calendar has loaded. */
   known?: DoctorAtFacility;
   moving?: Visit;
@@ -40,7 +40,7 @@ export function ProviderTimes({ offer, known, moving }: Props): ReactElement {
   const { providerId, ...filter } = offer;
   const calendar = useProviderQuery({ params: { id: providerId }, query: filter });
   const [pickedDay, setPickedDay] = useState('');
-  const [choice, setChoice] = useState<Choice | null>(null);
+  const [choice, setChoice] = useState<ChosenSlot | null>(null);
   const doctor = calendar.currentData ?? known;
   const service = calendar.currentData?.service;
 
@@ -78,7 +78,7 @@ export function ProviderTimes({ offer, known, moving }: Props): ReactElement {
 }
 
 interface NoTimesProps {
-  offer: Offer;
+  offer: SlotFilter;
   isMove: boolean;
   onRetry(): unknown;
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DetailLine, Panel, Text, useRich, useWhen } from '@/components/ui';
-import { useDirectoryWords } from '@/lib/directory-words';
+import { useDirectoryWords } from '@/components/directory/directory-words';
 import { addressOf, joinFilled, useBookingWords } from './use-booking-words';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { DoctorAtFacility, Facility } from '@portal/contract';
 import { useTranslation } from 'react-i18next';
 import { useWhen } from '@/components/ui';
-import { specialtyName } from '@/lib/directory-words';
+import { specialtyName } from '@/components/directory/directory-words';
 
 interface BookingWords {
   price(amount: number): string;

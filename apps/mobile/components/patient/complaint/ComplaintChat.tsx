@@ -10,7 +10,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, ErrorNotice, Panel, Screen, TextLink } from '@/components/ui';
 import { useOnline } from '@/lib/connection';
-import { showsDanger } from '@/lib/danger-signs';
+import { showsDanger } from '@/components/patient/complaint/danger-signs';
 import { useSaveComplaintMutation } from '@/store/complaints';
 import { DurationForm, durationWords, SeverityForm, TextForm } from './AnswerForms';
 import { Answer, Question } from './Bubbles';

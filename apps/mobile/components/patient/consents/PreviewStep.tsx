@@ -1,7 +1,7 @@
 import type { Consent } from '@portal/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NoAccessCard, RecordView } from '@/components/doctor/RecordView';
+import { NoAccessCard, RecordView } from '@/components/record/RecordView';
 import { QueryState, Text } from '@/components/ui';
 import { failureOf } from '@/lib/failure';
 import { useRecordPreviewQuery } from '@/store/consents';

@@ -1,6 +1,6 @@
 import type { Consent } from '@portal/contract';
 import type { TFunction } from 'i18next';
-import { specialtyName } from '@/lib/directory-words';
+import { specialtyName } from '@/components/directory/directory-words';
 
 /** A doctor's specialty and facility, or a facility's city. */
 export function describeGrantee(

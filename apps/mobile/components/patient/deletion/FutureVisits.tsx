@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, GroupLabel, Item, QueryState, Text, useWhen } from '@/components/ui';
 import { CancelVisitButton } from '@/components/visits/CancelVisitButton';
 import { useProfile } from '@/context/profile';
-import { useDirectoryWords } from '@/lib/directory-words';
+import { useDirectoryWords } from '@/components/directory/directory-words';
 import { upcomingOf, useUpcomingVisitsQuery } from '@/store/visits';
 
 /** The booked visits of everyone the account acts for, since it gets no more reminders of them. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { Loading, Notice } from '@/components/ui';
 import { apiOrigin } from '@/lib/api-address';
-import { isSafeBankAddress } from '@/lib/bank-address';
+import { isSafeBankAddress } from '@/components/patient/payments/bank-address';
 
 export function mayOpen(address: string): boolean {
   return isSafeBankAddress(address, __DEV__ ? apiOrigin : null);

@@ -1,9 +1,10 @@
 import { formatAmd, formatDate, type Invoice, type Language } from '@portal/contract';
 import type { TFunction } from 'i18next';
-import { detailsTable, html, type HtmlDocument } from '@/lib/html-document';
+import { detailsTable, html, printable } from '@/components/documents/html-document';
+import type { Printable } from '@/lib/shared-files';
 import { billedService, eventDetails, eventTitle, standingOf } from './words';
 
-export function receiptOf(invoice: Invoice, t: TFunction, language: Language): HtmlDocument {
+export function receiptOf(invoice: Invoice, t: TFunction, language: Language): Printable {
   const moment = (at: string): string =>
     `${formatDate(at, 'date', language)}, ${formatDate(at, 'time', language)}`;
   const details = detailsTable([
@@ -24,7 +25,7 @@ export function receiptOf(invoice: Invoice, t: TFunction, language: Language): H
         [eventTitle(t, event), ...eventDetails(t, event)].join(' · '),
       ]),
   );
-  return {
+  return printable({
     fileName: `receipt-${invoice.id.slice(0, 8)}`,
     title: t('payments.receipt.title'),
     language,
@@ -32,5 +33,5 @@ export function receiptOf(invoice: Invoice, t: TFunction, language: Language): H
       <h2>${formatAmd(invoice.amountAmd, language)}</h2>
       ${movements}
       <p>${t('payments.receipt.note')}</p>`,
-  };
+  });
 }

@@ -1,6 +1,6 @@
 import type { CardLabel, Invoice, InvoiceEvent } from '@portal/contract';
 import type { TFunction } from 'i18next';
-import { serviceName } from '@/lib/directory-words';
+import { serviceName } from '@/components/directory/directory-words';
 
 export type InvoiceStanding = Pick<Invoice, 'status' | 'refund' | 'voidedAt'>;
 export type Standing = Invoice['status'] | 'voided' | 'refundPending' | 'refunded';

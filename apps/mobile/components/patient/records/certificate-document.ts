@@ -1,7 +1,8 @@
 import { fullName, type Certificate, type Language, type Person } from '@portal/contract';
 import type { TFunction } from 'i18next';
 import { create } from 'qrcode';
-import { detailsTable, html, type Html, type HtmlDocument } from '@/lib/html-document';
+import { detailsTable, html, type Html, printable } from '@/components/documents/html-document';
+import type { Printable } from '@/lib/shared-files';
 import { recordedDate } from './recorded-date';
 
 /** Scanners need a blank border this many modules wide. */
@@ -24,13 +25,13 @@ export function certificateDocument(
   holder: Person,
   t: TFunction,
   language: Language,
-): HtmlDocument {
+): Printable {
   const dated = (date: string | null): string => recordedDate(date, language) ?? t('covid.undated');
   const doseRows = doses.map(({ date, vaccine, lot }, index): [string, string] => [
     t('covid.dose', { number: index + 1 }),
     [dated(date), vaccine, lot && t('covid.lot', { lot })].filter(Boolean).join(' · '),
   ]);
-  return {
+  return printable({
     fileName: 'covid-certificate',
     title: t('covid.documentTitle'),
     language,
@@ -42,5 +43,5 @@ export function certificateDocument(
       [t('covid.certId'), certId],
       ...doseRows,
     ])}`,
-  };
+  });
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { InvoiceChip } from '@/components/patient/payments/InvoiceChip';
 import { Card, Chip, IconDisc, Item, Text, useWhen } from '@/components/ui';
 import { VisitStatusChip } from '@/components/visits/VisitStatusChip';
-import { useDirectoryWords } from '@/lib/directory-words';
+import { useDirectoryWords } from '@/components/directory/directory-words';
 
 const icons: Record<ServiceType, ComponentProps<typeof IconDisc>['icon']> = {
   primary: 'user',

@@ -20,7 +20,7 @@ import {
 } from '@/components/ui';
 import { shownStatus } from '@/components/visits/VisitStatusChip';
 import { useOnline } from '@/lib/connection';
-import { useDirectoryWords } from '@/lib/directory-words';
+import { useDirectoryWords } from '@/components/directory/directory-words';
 import { providerLink } from './provider-link';
 import { VisitChips } from './VisitRow';
 

@@ -1,5 +1,7 @@
 import type { Language } from '@portal/contract';
+import escapingTag from 'html-template-tag';
 import { colors } from '@/components/ui/theme';
+import type { Printable } from '@/lib/shared-files';
 
 /** Markup that is safe to insert. Only the `html` tag makes it. */
 class Markup {
@@ -9,7 +11,7 @@ export type Html = Markup;
 
 type Content = Html | string | number | false | null | undefined | Content[];
 
-export interface HtmlDocument {
+interface HtmlDocument {
   /** Without an extension. */
   fileName: string;
   title: string;
@@ -17,18 +19,11 @@ export interface HtmlDocument {
   language: Language;
 }
 
-export interface TextFile {
-  /** With its extension. */
-  fileName: string;
-  mimeType: string;
-  text: string;
-}
-
 function render(content: Content): string {
   if (content instanceof Markup) return content.source;
   if (Array.isArray(content)) return content.map(render).join('');
   if (content === false || content === null || content === undefined) return '';
-  return String(content).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+  return escapingTag`${String(content)}`;
 }
 
 /** Escapes every value, except markup made by this tag. Attributes must be quoted. */
@@ -60,11 +55,7 @@ const STYLE = new Markup(`
   th { width: 35%; font-weight: normal; }
 `);
 
-/** Phones come with an Armenian font. A computer may have none, and is given its address. */
-export function renderDocument(
-  { title, body, language }: HtmlDocument,
-  armenianFontUrl?: string,
-): string {
+function renderDocument({ title, body, language }: HtmlDocument, armenianFontUrl?: string): string {
   const fontFace = `@font-face { font-family: Armenian; src: url(${JSON.stringify(armenianFontUrl)}); }`;
   return html`<!doctype html>
     <html lang="${language}">
@@ -82,4 +73,9 @@ export function renderDocument(
         ${body}
       </body>
     </html>`.source;
+}
+
+export function printable(content: HtmlDocument): Printable {
+  const { fileName, title } = content;
+  return { fileName, title, render: (fontUrl) => renderDocument(content, fontUrl) };
 }

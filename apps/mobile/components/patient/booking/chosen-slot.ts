@@ -1,7 +1,7 @@
 import type { ServiceType, Slot } from '@portal/contract';
 
 /** Which of a provider's slots are wanted. */
-export interface Offer {
+export interface SlotFilter {
   providerId: string;
   serviceType: ServiceType;
   serviceCode?: string;
@@ -10,7 +10,7 @@ export interface Offer {
 }
 
 /** The slot that the Confirm sheet is open for. */
-export interface Choice {
-  offer: Offer;
+export interface ChosenSlot {
+  offer: SlotFilter;
   slot: Slot;
 }
