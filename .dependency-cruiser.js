@@ -22,6 +22,16 @@ const featureOrder = FEATURES.slice(0, -1).map((feature, position) =>
   ),
 );
 
+const frontDoors = {
+  name: 'features-are-entered-by-their-front-door',
+  severity: 'error',
+  from: { path: '^apps/server/src/(?:features/(\\w+)/|[^/]+$)' },
+  to: {
+    path: '^apps/server/src/features/',
+    pathNot: ['^apps/server/src/features/$1/', '^apps/server/src/features/\\w+/index\\.ts$'],
+  },
+};
+
 export default {
   forbidden: [
     forbid('contract-stands-alone', '^packages/contract/', '^(apps|cli)/'),
@@ -38,6 +48,35 @@ export default {
       '^apps/server/src/features/',
       '^apps/server/src/gateways/\\w+/(?!index)',
     ),
+    forbid('db-stands-at-the-bottom', '^apps/server/src/db/', '^apps/server/src/(?!db/)'),
+    {
+      name: 'platform-knows-only-the-types-of-gateways',
+      severity: 'error',
+      from: { path: '^apps/server/src/platform/' },
+      to: { path: '^apps/server/src/gateways/', dependencyTypesNot: ['type-only'] },
+    },
+    forbid(
+      'jobs-need-no-http-server',
+      '^apps/server/src/(platform/jobs/|create-context)',
+      '^apps/server/src/platform/http/',
+    ),
+    {
+      name: 'lib-holds-only-the-device',
+      severity: 'error',
+      from: { path: '^apps/mobile/lib/' },
+      to: { path: '^apps/mobile/(app|components|context|store)/' },
+    },
+    forbid(
+      'patient-and-doctor-share-no-screens',
+      '^apps/mobile/components/patient/',
+      '^apps/mobile/components/doctor/',
+    ),
+    forbid(
+      'doctor-and-patient-share-no-screens',
+      '^apps/mobile/components/doctor/',
+      '^apps/mobile/components/patient/',
+    ),
+    frontDoors,
     ...featureOrder,
     {
       name: 'no-cycles',

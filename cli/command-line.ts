@@ -1,4 +1,4 @@
-import { StartupProblem } from '@portal/server/platform/startup-problem';
+import { StartupProblem } from '@portal/server/platform/config/startup-problem';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 

@@ -1,4 +1,4 @@
-import { StartupProblem } from '@portal/server/platform/startup-problem';
+import { StartupProblem } from '@portal/server/platform/config/startup-problem';
 import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import { Worker } from 'node:worker_threads';

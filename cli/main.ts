@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { StartupProblem } from '@portal/server/platform/startup-problem';
+import { StartupProblem } from '@portal/server/platform/config/startup-problem';
 import { parseCommandLine, USAGE } from './command-line';
 
 // Each command loads only what it needs: `serve` never loads the sandbox.

@@ -1,9 +1,7 @@
-import { openPostgres } from '@portal/server/db/database';
-import { migrate } from '@portal/server/db/migrate';
-import { readDatabaseUrl } from '@portal/server/platform/environment';
+import { readDatabaseUrl } from '@portal/server/platform/config/environment';
+import { migrateDatabase } from '@portal/server/platform/config/migrate-database';
 
 export async function runMigrate(): Promise<void> {
-  const database = openPostgres(readDatabaseUrl(process.env));
-  await migrate(database).finally(database.close);
+  await migrateDatabase(readDatabaseUrl(process.env));
   console.log('The database is up to date.');
 }

@@ -1,4 +1,4 @@
-import { readEnvironment } from '@portal/server/platform/environment';
+import { readEnvironment } from '@portal/server/platform/config/environment';
 import { serve } from '@portal/server/serve';
 import { setFlagsFromString } from 'node:v8';
 import { builtWebApp, stopOnSignal } from './process';

@@ -2,9 +2,9 @@ import { API_PREFIX } from '@portal/contract';
 import { openPostgres, type Database } from '@portal/server/db/database';
 import { openEmbedded } from '@portal/server/db/embedded';
 import { migrate } from '@portal/server/db/migrate';
-import { claimDatabase } from '@portal/server/db/purpose';
+import { claimDatabase } from '@portal/server/platform/config/purpose';
 import { createLog } from '@portal/server/platform/log';
-import type { Settings } from '@portal/server/platform/settings';
+import type { Settings } from '@portal/server/platform/config/settings';
 import { createPortal, type Portal } from '@portal/server/portal';
 import { randomBytes } from 'node:crypto';
 import type { AddressInfo } from 'node:net';
@@ -103,19 +103,21 @@ async function assemble(
     ...options.settings,
   };
   const log = options.log ?? createLog('warn');
-  const onJobsAdded = (): void => jobs.wake();
-  const portal = await createPortal({ settings, database, log, webFolder, onJobsAdded });
+  const portal = await createPortal({ settings, database, log, webFolder });
   const { app, worker } = portal;
-  // No other process works on this database, so a locked job was left by a crash.
-  await worker.freeAbandoned(new Date());
+  await worker.takeOver();
   const jobs = driveJobs({
     portal,
-    pool: database.pool,
     clock,
     beforeSync: async () => (demoPeople ? standIns.national.keepDemoStocked() : undefined),
     hasFault: () => Boolean(standIns.faults.bank ?? standIns.faults.ehealth),
   });
-  onClose(jobs.stop);
+  onClose(async () => {
+    await jobs.stop();
+    const closed = portal.close();
+    app.server.closeAllConnections();
+    await closed;
+  });
 
   let ready = false;
   injectFaults(app, ({ url }) => {
@@ -127,11 +129,6 @@ async function assemble(
   await app.register((scope) => controlRoutes(scope, () => demo));
   await jobs.sync();
 
-  onClose(() => {
-    const closed = app.close();
-    app.server.closeAllConnections();
-    return closed;
-  });
   await app.listen({ port: options.port, host: lanAddresses.length > 0 ? '0.0.0.0' : '127.0.0.1' });
   const { port } = app.server.address() as AddressInfo;
   const originAt = (host: string): string => `http://${host}:${port}`;

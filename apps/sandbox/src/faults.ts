@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { setTimeout } from 'node:timers/promises';
 import { z } from 'zod';
 
-const Fault = z.enum(['down', 'slow', 'lose_reply']).nullable();
+const Fault = z.enum(['down', 'slow', 'hang', 'lose_reply']).nullable();
 
 export const FaultChanges = z
   .object({ bank: Fault, ehealth: Fault, sms: Fault, portal: Fault })
@@ -24,6 +24,8 @@ export function injectFaults(
   app.addHook('onRequest', async (request, reply) => {
     const current = fault(request);
     if (current === 'slow') await setTimeout(SLOW_MS);
+    // The connection stays open until the caller gives up.
+    if (current === 'hang') reply.hijack();
     if (current === 'down') reply.hijack().raw.destroy();
   });
   app.addHook('onSend', async (request, reply) => {

@@ -1,88 +1,79 @@
 import { MINUTE_MS } from '@portal/contract';
-import type { Portal } from '@portal/server/portal';
-import type pg from 'pg';
+import { backlogOf } from '@portal/server/platform/jobs/backlog';
+import { features, type Portal } from '@portal/server/portal';
+import { sql } from 'drizzle-orm';
 import type { Clock } from './clock';
 
 const POLL_MS = 250;
-/** A round ends with its slowest job, so a few may overlap. */
-const MAX_ROUNDS = 3;
-/** More turns than any job needs to finish. One that cannot, for want of a handler say, is left. */
-const MAX_TURNS = 100;
-/** During a fault a job fails each minute, and a month of such turns would take hours. */
-const MAX_TURNS_IN_FAULT = 6;
+/** More runs than any work needs to finish. Work that cannot, for want of a handler say, is left. */
+const MAX_RUNS = 100;
+/** During a fault work fails each minute, and a month of such retries would take hours. */
+const MAX_RUNS_IN_FAULT = 6;
 
 export interface JobDriver {
-  /** Starts whatever is due, without waiting for it. */
-  wake(): void;
-  /** Waits until no job is running or due. */
+  /** Waits until no work is running or due. */
   settle(): Promise<void>;
-  /** Runs the syncs and sweeps once, and the jobs that they cause. */
+  /** Runs the schedules once, and the work that they cause. */
   sync(): Promise<void>;
-  /** Moves the clock to each waiting job's time in turn, up to `moment`, and then syncs. */
+  /** Moves the clock to each moment at which work falls due, up to `moment`, and then syncs. */
   advanceTo(moment: Date): Promise<void>;
+  /** Moves the clock as if no server ran meanwhile: all that falls due runs at `moment`. */
+  skipTo(moment: Date): Promise<void>;
   stop(): Promise<void>;
 }
 
 interface DriverOptions {
   portal: Portal;
-  pool: pg.Pool;
   clock: Clock;
   beforeSync(): Promise<void>;
-  /** Whether a system that jobs call is misbehaving. */
+  /** Whether a system that background work calls is misbehaving. */
   hasFault(): boolean;
 }
 
-interface WaitingJob {
-  /** It stays the same when a job books its own next turn. */
+interface Waiting {
+  /** It stays the same when work is retried or asks to run again. */
   name: string;
   at: Date;
 }
 
-/** Runs the portal's jobs in rounds, which suits the one-connection database and a movable clock. */
-export function driveJobs(options: DriverOptions): JobDriver {
-  const { portal, pool, clock, beforeSync, hasFault } = options;
+/** Polls the portal's worker in place of its own timers, so that the clock can be moved. */
+export function driveJobs({ portal, clock, beforeSync, hasFault }: DriverOptions): JobDriver {
   const { worker, context } = portal;
-  const rounds = new Set<Promise<void>>();
-  let turn: Promise<void> = Promise.resolve();
-  let stopped = false;
   const report = (err: unknown): void => context.log.error({ err }, 'running jobs failed');
+  let queue: Promise<void> = Promise.resolve();
+  let stopped = false;
 
-  async function nextJob(except: string[] = []): Promise<WaitingJob | undefined> {
-    const { rows } = await pool.query<WaitingJob>(
-      `select coalesce(key, id::text) as name, run_at as at from graphile_worker.jobs
-       where locked_at is null and attempts < max_attempts and coalesce(key, id::text) <> all($1)
-       order by run_at limit 1`,
-      [except],
-    );
-    return rows[0];
+  const findNext = context.db
+    .select({ name: sql<string>`name`, at: sql`at`.mapWith((at: string) => new Date(at)) })
+    .from(backlogOf(features))
+    .where(sql`name <> all(${sql.placeholder('except')})`)
+    .orderBy(sql`at`)
+    .limit(1)
+    .prepare('next_waiting');
+
+  async function nextWaiting(except: string[] = []): Promise<Waiting | undefined> {
+    return (await findNext.execute({ except }))[0];
   }
 
-  async function runIfDue(): Promise<void> {
-    const next = await nextJob();
-    if (next && next.at <= new Date()) await worker.runDue();
+  async function poll(): Promise<void> {
+    const next = await nextWaiting();
+    if (next && next.at <= new Date() && !stopped) await worker.startDue();
   }
 
-  function wake(): void {
-    if (stopped || rounds.size >= MAX_ROUNDS) return;
-    const round = runIfDue()
-      .catch(report)
-      .finally(() => rounds.delete(round));
-    rounds.add(round);
-  }
-
-  /** A job that has used up its turns no longer stops the clock, but runs whenever it does stop. */
+  /** Work that has used up its runs no longer stops the clock, but runs whenever it does stop. */
   async function runUntil(moment: () => Date): Promise<void> {
-    const turns = new Map<string, number>();
+    const runs = new Map<string, number>();
     while (!stopped) {
-      await Promise.all(rounds);
-      const limit = hasFault() ? MAX_TURNS_IN_FAULT : MAX_TURNS;
-      const usedUp = [...turns].filter(([, taken]) => taken >= limit).map(([name]) => name);
-      const next = await nextJob(usedUp);
-      if (rounds.size > 0) continue;
+      await worker.finish();
+      const limit = hasFault() ? MAX_RUNS_IN_FAULT : MAX_RUNS;
+      const usedUp = [...runs].filter(([, count]) => count >= limit).map(([name]) => name);
+      const next = await nextWaiting(usedUp);
+      // A poll has started something meanwhile, which may add work.
+      if (worker.isBusy()) continue;
       if (!next || next.at > moment()) return;
-      turns.set(next.name, (turns.get(next.name) ?? 0) + 1);
+      runs.set(next.name, (runs.get(next.name) ?? 0) + 1);
       clock.advanceTo(next.at);
-      wake();
+      await worker.startDue();
     }
   }
 
@@ -90,35 +81,46 @@ export function driveJobs(options: DriverOptions): JobDriver {
 
   async function sync(): Promise<void> {
     await beforeSync();
-    await worker.runRecurring();
+    await worker.runSchedules();
     await settle();
   }
 
-  function inTurn(work: () => Promise<void>): Promise<void> {
-    const done = turn.then(work);
-    turn = done.catch(() => undefined);
+  function queued(work: () => Promise<void>): Promise<void> {
+    const done = queue.then(work);
+    queue = done.catch(() => undefined);
     return done;
   }
 
+  function moveClock(moment: Date, runWork: () => Promise<void>): Promise<void> {
+    return queued(async () => {
+      await runWork();
+      clock.advanceTo(moment);
+      await sync();
+    });
+  }
+
+  let polling: Promise<void> | null = null;
   const timers = [
-    setInterval(wake, POLL_MS),
-    setInterval(() => inTurn(sync).catch(report), MINUTE_MS),
+    setInterval(
+      () =>
+        (polling ??= poll()
+          .catch(report)
+          .finally(() => (polling = null))),
+      POLL_MS,
+    ),
+    setInterval(() => queued(sync).catch(report), MINUTE_MS),
   ];
 
   return {
-    wake,
     settle,
-    sync: () => inTurn(sync),
-    advanceTo: (moment) =>
-      inTurn(async () => {
-        await runUntil(() => moment);
-        clock.advanceTo(moment);
-        await sync();
-      }),
+    sync: () => queued(sync),
+    advanceTo: (moment) => moveClock(moment, () => runUntil(() => moment)),
+    skipTo: (moment) => moveClock(moment, settle),
     async stop() {
       stopped = true;
       timers.forEach(clearInterval);
-      await Promise.all([turn, ...rounds]);
+      await Promise.all([queue, polling]);
+      await worker.finish();
     },
   };
 }

@@ -1,4 +1,4 @@
-import { appendFileSync, existsSync, readFileSync, truncateSync } from 'node:fs';
+import { appendFileSync, existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 export interface Journal<Entry> {
@@ -7,18 +7,24 @@ export interface Journal<Entry> {
   append(...entries: Entry[]): void;
 }
 
+/** A torn line was never acknowledged, so nothing is lost with it. */
+function readLine<Entry>(line: string): Entry[] {
+  try {
+    return [JSON.parse(line)];
+  } catch {
+    return [];
+  }
+}
+
 /** Keeps a stand-in's state across restarts, a JSON line per change. Without a folder it keeps nothing. */
 export function openJournal<Entry>(folder: string | undefined, name: string): Journal<Entry> {
   if (!folder) return { past: [], append: () => undefined };
   const file = join(folder, `${name}.jsonl`);
-  const bytes = existsSync(file) ? readFileSync(file) : Buffer.alloc(0);
-  // A line cut short by a crash was never acknowledged.
-  const whole = bytes.subarray(0, bytes.lastIndexOf('\n') + 1);
-  if (whole.length < bytes.length) truncateSync(file, whole.length);
-  const lines = whole.toString().split('\n').slice(0, -1);
+  const text = existsSync(file) ? readFileSync(file, 'utf8') : '';
   return {
-    past: lines.map((line): Entry => JSON.parse(line)),
+    past: text.split('\n').flatMap(readLine<Entry>),
+    // The newline comes first, so that a line torn by a crash or a full disk spoils no later one.
     append: (...entries) =>
-      appendFileSync(file, entries.map((entry) => `${JSON.stringify(entry)}\n`).join('')),
+      appendFileSync(file, entries.map((entry) => `\n${JSON.stringify(entry)}`).join('') + '\n'),
   };
 }

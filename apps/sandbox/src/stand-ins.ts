@@ -1,4 +1,4 @@
-import type { Settings } from '@portal/server/platform/settings';
+import type { Settings } from '@portal/server/platform/config/settings';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { createBank, type SandboxBank } from './bank';
 import { injectFaults, noFaults, type Faults } from './faults';

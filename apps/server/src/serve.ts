@@ -1,13 +1,16 @@
+import { SECOND_MS } from '@portal/contract';
 import { openPostgres } from './db/database';
-import { migrate } from './db/migrate';
-import { claimDatabase } from './db/purpose';
-import type { Environment } from './platform/environment';
+import { migrateDatabase } from './platform/config/migrate-database';
+import { claimDatabase } from './platform/config/purpose';
+import type { Environment } from './platform/config/environment';
 import { bufferedOutput, createLog } from './platform/log';
-import { createMetricsServer } from './platform/metrics';
-import { explainListenFailure } from './platform/startup-problem';
+import { createMetricsServer } from './platform/http/metrics';
+import { explainListenFailure } from './platform/config/startup-problem';
 import { createPortal, features } from './portal';
 
 const IDLE_CHECK_MS = 100;
+/** Well under the 15 seconds that the app waits, so that a user gets an answer. */
+const DATABASE_TIME_LIMIT_MS = 8 * SECOND_MS;
 
 /** The production server: the API, the web app, the jobs and the metrics, on PostgreSQL. */
 export async function serve(
@@ -16,11 +19,11 @@ export async function serve(
 ): Promise<{ stop(): Promise<void> }> {
   const { settings, certificate } = environment;
   const log = createLog(environment.logLevel, bufferedOutput());
-  // The job library leaves a rejection unhandled when it loses the database with jobs in hand.
-  // Those jobs are freed later, and a server that ended here would fail every call in progress.
-  process.on('unhandledRejection', (err) => log.error({ err }, 'unhandled rejection'));
-  const database = openPostgres(environment.databaseUrl, environment.poolSize);
-  await migrate(database);
+  await migrateDatabase(environment.databaseUrl);
+  const database = openPostgres(environment.databaseUrl, {
+    size: environment.poolSize,
+    timeLimitMs: DATABASE_TIME_LIMIT_MS,
+  });
   await claimDatabase(database, 'production');
 
   const portal = await createPortal({ settings, database, log, webFolder, certificate });
@@ -31,7 +34,7 @@ export async function serve(
   await portal.app
     .listen(environment.address)
     .catch((error: Error) => explainListenFailure(error, 'Set PORT and HOST.'));
-  const jobs = await portal.worker.runForever();
+  await portal.worker.start();
   log.info('ready');
 
   return {
@@ -39,7 +42,7 @@ export async function serve(
       log.info('stopping');
       // A kept-alive connection would otherwise stay open long after its last reply.
       setInterval(() => portal.app.server.closeIdleConnections(), IDLE_CHECK_MS).unref();
-      await Promise.all([portal.app.close(), jobs.stop()]);
+      await portal.close();
       await metrics.close();
       await database.close();
     },

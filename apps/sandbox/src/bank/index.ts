@@ -1,4 +1,4 @@
-import type { Settings } from '@portal/server/platform/settings';
+import type { Settings } from '@portal/server/platform/config/settings';
 import type { FastifyInstance } from 'fastify';
 import { Books, type LedgerEntry } from './books';
 import { holderPages } from './holder-pages';

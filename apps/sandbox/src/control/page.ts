@@ -10,7 +10,13 @@ import { signInUrl, type CheckSetUp } from './scene';
 const SHOWN_MESSAGES = 5;
 const JUMPS = { '30 minutes': 30, '1 hour': 60, '1 day': 1440, '14 days': 20_160 };
 const SYSTEMS = { ehealth: 'National system', bank: 'Bank', sms: 'SMS' } as const;
-const STATES = { Working: null, Down: 'down', Slow: 'slow', 'Loses replies': 'lose_reply' };
+const STATES = {
+  Working: null,
+  Down: 'down',
+  Slow: 'slow',
+  Hangs: 'hang',
+  'Loses replies': 'lose_reply',
+};
 
 interface Action {
   id: string;

@@ -8,7 +8,7 @@ import {
 import { FhirRouter, type FhirResponse } from '@medplum/fhir-router';
 import type { Bundle, Resource } from '@medplum/fhirtypes';
 import { HOUR_MS, SECOND_MS } from '@portal/contract';
-import type { Settings } from '@portal/server/platform/settings';
+import type { Settings } from '@portal/server/platform/config/settings';
 import formbody from '@fastify/formbody';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { randomUUID } from 'node:crypto';

@@ -1,6 +1,6 @@
 import type { Resource } from '@medplum/fhirtypes';
 import type { CovidTest, Facility, Relation, Service, ServiceType, Sex } from '@portal/contract';
-import type { Settings } from '@portal/server/platform/settings';
+import type { Settings } from '@portal/server/platform/config/settings';
 import type { FastifyInstance } from 'fastify';
 
 /** What someone types to sign in and identify. */

@@ -32,12 +32,6 @@ export async function movementsOf({ db, bank }: Pick<World, 'db' | 'bank'>, invo
 }
 
 /** Lets time pass as if no server ran meanwhile: the jobs that fall due all run at its end. */
-export async function stallJobs(world: World, ms: number) {
-  await world.settle();
-  const end = after(Date.now(), ms);
-  await world.demo.database.pool.query(
-    'update graphile_worker._private_jobs set run_at = $1 where run_at < $1',
-    [end],
-  );
-  await world.advanceTo(end);
+export function stallJobs(world: World, ms: number) {
+  return world.demo.jobs.skipTo(after(Date.now(), ms));
 }

@@ -2,7 +2,7 @@ import { after, api, DAY_MS } from '@portal/contract';
 import type { Database } from '@portal/server/db/database';
 import { migrate } from '@portal/server/db/migrate';
 import { createLog } from '@portal/server/platform/log';
-import type { Settings } from '@portal/server/platform/settings';
+import type { Settings } from '@portal/server/platform/config/settings';
 import { createPortal } from '@portal/server/portal';
 import { runMainJob } from './main-job';
 import type { World } from './open-world';
@@ -38,13 +38,13 @@ export async function repliesFrom(
   { token, paths }: { token: string; paths: string[] },
 ) {
   await migrate(database);
-  const { app } = await createPortal({ database, settings, log: createLog('error') });
+  const { app, close } = await createPortal({ database, settings, log: createLog('error') });
   const replies: Record<string, unknown> = {};
   for (const url of paths) {
     const reply = await app.inject({ url, headers: { authorization: `Bearer ${token}` } });
     if (reply.statusCode !== 200) throw new Error(`${url} answered ${reply.body}`);
     replies[url] = reply.json();
   }
-  await app.close();
+  await close();
   return replies;
 }

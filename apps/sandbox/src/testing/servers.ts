@@ -1,12 +1,10 @@
 import { dbOn, openPostgres } from '@portal/server/db/database';
-import { addJobs, queuedJob } from '@portal/server/platform/job-queue';
 import { features } from '@portal/server/portal';
-import { randomUUID } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
 import { ApiClient } from '../api-client';
 import type { NewDoctor, NewPatient } from '../national';
 import { signInAndIdentify } from '../signed-in-client';
 import { startStandIns } from '../stand-ins';
+import { runScheduleNow } from './run-schedule';
 import { serveEnvironment, startServer } from './server-process';
 import { createTestDatabase } from './test-database';
 
@@ -21,12 +19,8 @@ export async function startServers(environment: Record<string, string> = {}, ser
 
   /** Has the servers run each sync and sweep now, and waits for them. */
   async function sync() {
-    for (const { name } of features.flatMap(({ recurring = [] }) => recurring)) {
-      const job = { ...queuedJob(name, {}, { key: randomUUID() }), queue_name: name };
-      await addJobs(pool, [job]);
-      const waiting = () =>
-        pool.query('select from graphile_worker.jobs where key = $1', [job.job_key]);
-      while ((await waiting()).rowCount) await setTimeout(50);
+    for (const schedule of features.flatMap(({ schedules = [] }) => schedules)) {
+      await runScheduleNow(pool, schedule);
     }
   }
 

@@ -21,17 +21,17 @@ export function batched<Asked, Answer>(
 }
 
 /**
- * Hides a value from the planner. Shown a small limit or a short list, PostgreSQL finds its kept plan
- * too dear, and plans the statement again at every call.
+ * A placeholder whose value the query planner cannot see. When PostgreSQL sees a small limit or a
+ * short list, it judges its cached plan too costly and plans the statement again at every call.
  */
-export function unseen(placeholder: string, type: string): SQL {
+export function hiddenFromPlanner(placeholder: string, type: string): SQL {
   return sql`(select ${sql.placeholder(placeholder)}::${sql.raw(type)})`;
 }
 
 /** The condition of a statement that is given to `lookUp`. */
 export function isAskedFor(column: Column): SQL {
   const list = `${column.getSQLType()}[]`;
-  return sql`${column} = any(${unseen('keys', list)}::${sql.raw(list)})`;
+  return sql`${column} = any(${hiddenFromPlanner('keys', list)}::${sql.raw(list)})`;
 }
 
 /** Finds a row by its key, spelled as the database spells it, in batches. */

@@ -1,29 +1,45 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
-import { oncePer } from '../platform/once-per';
+import { oncePer } from './once-per';
 
 export type Db = NodePgDatabase;
 
 export interface Database {
   pool: pg.Pool;
-  /** The embedded database has one connection, so nothing may hold it. */
-  embedded: boolean;
+  /** Null for the embedded database, which has one connection that nothing may hold. */
+  url: string | null;
   close(): Promise<void>;
 }
 
 export const CONNECT_TIMEOUT_MS = 5000;
-const QUERY_TIMEOUT_MS = 30_000;
 
-export function openPostgres(connectionString: string, poolSize = 16): Database {
+interface PoolOptions {
+  size?: number;
+  /** How long a statement or transaction may take. Migrations and loaders need no limit. */
+  timeLimitMs?: number;
+}
+
+export function openPostgres(url: string, { size = 16, timeLimitMs }: PoolOptions = {}): Database {
   const pool = new pg.Pool({
-    connectionString,
-    max: poolSize,
+    connectionString: url,
+    max: size,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    statement_timeout: timeLimitMs,
     // A server that died inside a transaction must not keep a person's row locked.
-    idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: timeLimitMs,
   });
   surviveLostConnections(pool);
-  return { pool, embedded: false, close: () => pool.end() };
+  if (timeLimitMs) closeOverdueConnections(pool, timeLimitMs);
+  return { pool, url, close: () => pool.end() };
+}
+
+/** A connection that has gone silent raises no error. Closing it fails its query and frees its place. */
+function closeOverdueConnections(pool: pg.Pool, limitMs: number): void {
+  const deadlines = new WeakMap<pg.PoolClient, NodeJS.Timeout>();
+  pool.on('acquire', (client) => {
+    deadlines.set(client, setTimeout(() => void client.end(), limitMs).unref());
+  });
+  pool.on('release', (_error, client) => clearTimeout(deadlines.get(client)));
 }
 
 /** A lost connection fails its own query and the pool opens another; unheard, it ends the process. */

@@ -31,7 +31,7 @@ export async function openEmbedded(folder?: string): Promise<Database> {
 
   return {
     pool,
-    embedded: true,
+    url: null,
     async close() {
       clearInterval(tidying);
       await pool.end();

@@ -1,5 +1,6 @@
 import { Agent, request, type Dispatcher } from 'undici';
-import { Outage, rootCause } from '../platform/errors';
+import { rootCause } from '../db/root-cause';
+import { Outage } from '../platform/errors';
 
 const MAX_REPLY_BYTES = 8 * 1024 * 1024;
 

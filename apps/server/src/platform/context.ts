@@ -4,7 +4,7 @@ import type { Db } from '../db/database';
 import type { BankGateway } from '../gateways/bank';
 import type { EhealthGateway } from '../gateways/ehealth';
 import type { SmsGateway } from '../gateways/sms';
-import type { Settings } from './settings';
+import type { Settings } from './config/settings';
 import type { Transact } from './transaction';
 
 /** All that an operation may reach. Inside `transact`, use neither `db` nor a gateway. */

@@ -29,20 +29,19 @@ export class Outage extends Error {
   }
 }
 
+/** An outside system understood a write and refused it, so sending it again would change nothing. */
+export class Rejection extends Error {
+  /** `code` is logged and stored, so it is a status or a fixed code, never part of a reply. */
+  constructor(
+    readonly system: Outage['system'],
+    readonly code: string,
+  ) {
+    super(`${system}: rejected with ${code}`);
+  }
+}
+
 /** Somebody else's object and a missing one get the same answer. */
 export function found<Value>(value: Value | null | undefined): Value {
   if (value === null || value === undefined) throw new Refusal('not_found');
   return value;
-}
-
-/** The driver's own errors have no code, so they are given the SQLSTATE of a failed connection. */
-const LOST_CONNECTION =
-  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
-
-/** The SQLSTATE or system code of an error, and the constraint that it broke, however it is wrapped. */
-export function rootCause(error: unknown): { code?: string; constraint?: string } {
-  if (!(error instanceof Error)) return {};
-  if (error.cause instanceof Error) return rootCause(error.cause);
-  const { code, constraint } = error as { code?: string; constraint?: string };
-  return { code: code ?? (LOST_CONNECTION.test(error.message) ? '08006' : undefined), constraint };
 }

@@ -1,7 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from './context';
-import type { JobHandlers, RecurringJob } from './jobs';
-import type { Route } from './route';
+import type { JobHandlers } from './jobs/catalogue';
+import type { OwedWork } from './jobs/owed-work';
+import type { Schedule } from './jobs/schedules';
+import type { Route } from './http/route';
 
 export interface Gauge {
   name: string;
@@ -15,7 +17,8 @@ export interface Feature {
   /** Public HTML pages, which are not part of the API's contract. */
   pages?: (app: FastifyInstance, context: Context) => void;
   jobs?: JobHandlers;
-  recurring?: RecurringJob[];
+  owed?: OwedWork[];
+  schedules?: Schedule[];
   /** Figures for the operator's metrics. */
   gauges?: Gauge[];
 }

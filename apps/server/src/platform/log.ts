@@ -1,10 +1,13 @@
 import { destination as openDestination, pino, type DestinationStream, type Logger } from 'pino';
-import { Outage, Refusal, rootCause } from './errors';
+import { rootCause } from '../db/root-cause';
+import { Outage, Refusal, Rejection } from './errors';
 
 /** An error's message can quote a query's values or a reply, so only its kind and place are kept. */
 function describeError(error: unknown): object {
   if (error instanceof Outage)
     return { type: 'Outage', system: error.system, reason: error.reason };
+  if (error instanceof Rejection)
+    return { type: 'Rejection', system: error.system, code: error.code };
   if (error instanceof Refusal) return { type: 'Refusal', code: error.code };
   if (!(error instanceof Error)) return { type: typeof error };
   const stack = error.stack ?? '';
@@ -30,6 +33,14 @@ export function createLog(level: string, destination?: DestinationStream): Logge
       },
     },
     destination,
+  );
+}
+
+/** Trouble with an outside system is expected, and only a warning. */
+export function logFailure(log: Logger, err: unknown, message: string, about: object = {}): void {
+  log[err instanceof Outage || err instanceof Rejection ? 'warn' : 'error'](
+    { err, ...about },
+    message,
   );
 }
 

@@ -1,9 +1,9 @@
 import type { LiveUpdate } from '@portal/contract';
 import type pg from 'pg';
 import { dbOn, type Db } from '../db/database';
-import { addJobsWithin, queuedJob, type QueuedJob } from './job-queue';
-import type { JobName, JobOptions, JobPayloads } from './jobs';
-import type { Live, Room } from './live';
+import type { JobName, JobPayloads } from './jobs/catalogue';
+import { addJob, type JobOptions } from './jobs/enqueue';
+import type { Effect, Relay, Room } from './live/effects';
 
 /** One database transaction. Its jobs commit with it; its live updates go out after the commit. */
 export interface Tx {
@@ -16,25 +16,23 @@ export interface Tx {
 
 export type Transact = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
 
-export function createTransact(pool: pg.Pool, live: Live, onJobsAdded: () => void): Transact {
+export function createTransact(pool: pg.Pool, relay: Relay): Transact {
   return async (work) => {
-    const jobs: QueuedJob[] = [];
-    const afterCommit: (() => void)[] = [];
+    const jobs: [JobName, object, JobOptions?][] = [];
+    const effects: Effect[] = [];
     const client = await pool.connect();
     try {
       await client.query('begin');
       const result = await work({
         db: dbOn(client),
-        enqueue: (name, payload, options) => jobs.push(queuedJob(name, payload, options)),
-        publish: (rooms, update) => afterCommit.push(() => live.publish(rooms, update)),
-        disconnect: (rooms) => afterCommit.push(() => live.disconnect(rooms)),
+        enqueue: (...job) => jobs.push(job),
+        publish: (rooms, update) => effects.push({ rooms, update }),
+        disconnect: (rooms) => effects.push({ rooms }),
       });
-      if (jobs.length > 0) {
-        await addJobsWithin(client, jobs);
-        afterCommit.push(onJobsAdded);
-      }
+      for (const job of jobs) await addJob(client, ...job);
       await client.query('commit');
-      for (const effect of afterCommit) effect();
+      // An empty list of rooms would mean everybody.
+      for (const effect of effects) if (effect.rooms.length > 0) relay.send(effect);
       return result;
     } catch (error) {
       // Where the connection is lost the database has rolled back, and the first error says why.

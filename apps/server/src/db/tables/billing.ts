@@ -18,6 +18,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
+import { owedIndex, reportColumns, reportIndexes, type ReportColumnName } from './owed';
 import { persons } from './people';
 import { visits } from './visits';
 
@@ -42,6 +43,7 @@ export const invoices = pgTable(
     /** When the patient was told that it is still unpaid. */
     remindedAt: instant(),
     createdAt: instant().notNull(),
+    ...reportColumns,
   },
   (table) => [
     index().on(table.personId, table.createdAt, table.id),
@@ -51,9 +53,10 @@ export const invoices = pgTable(
     index('invoices_to_remind')
       .on(table.createdAt)
       .where(sql`status <> 'paid' and voided_at is null and reminded_at is null`),
+    ...reportIndexes('invoices', table),
   ],
 );
-export type InvoiceRow = typeof invoices.$inferSelect;
+export type InvoiceRow = Omit<typeof invoices.$inferSelect, ReportColumnName>;
 
 /**
  * How far the user's attempt has come. The first four are open: `starting` cannot take money yet,
@@ -110,8 +113,12 @@ export const bankOrders = pgTable(
     refundOwedAt: instant(),
     refundedAt: instant(),
 
-    /** When the bank is next asked about it. Null once nothing more can happen or is owed. */
+    /** Nothing more can happen to it at the bank, and no refund is owed. */
+    settled: boolean().notNull().default(false),
+    /** When the bank is next asked about it. */
     nextCheckAt: instant(),
+    checkLease: instant(),
+    checkFailures: integer().notNull().default(0),
   },
   (table) => [
     index().on(table.invoiceId),
@@ -124,9 +131,10 @@ export const bankOrders = pgTable(
     uniqueIndex('bank_orders_one_open_attempt')
       .on(table.invoiceId, table.userId)
       .where(sql`state in ('starting', 'charging', 'on_page', 'undecided')`),
-    index('bank_orders_unsettled')
-      .on(table.nextCheckAt)
-      .where(sql`next_check_at is not null`),
+    index('bank_orders_not_settled')
+      .on(table.createdAt)
+      .where(sql`not settled`),
+    owedIndex('bank_orders_to_check', table.nextCheckAt, table.checkLease),
   ],
 );
 export type OrderRow = typeof bankOrders.$inferSelect;
@@ -157,7 +165,14 @@ export const cards = pgTable(
 export type CardRow = typeof cards.$inferSelect;
 
 /** Tokens of cards that are gone here, kept only until the bank has forgotten them too. */
-export const discardedTokens = pgTable('discarded_tokens', {
-  id: uuid().primaryKey(),
-  token: text().notNull(),
-});
+export const discardedTokens = pgTable(
+  'discarded_tokens',
+  {
+    id: uuid().primaryKey(),
+    token: text().notNull(),
+    forgetAt: instant(),
+    forgetLease: instant(),
+    forgetFailures: integer().notNull().default(0),
+  },
+  (table) => [owedIndex('discarded_tokens_to_forget', table.forgetAt, table.forgetLease)],
+);

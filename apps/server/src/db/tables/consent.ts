@@ -13,6 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
+import { reportColumns, reportIndexes, type ReportColumnName } from './owed';
 import { persons } from './people';
 import { visits } from './visits';
 
@@ -30,13 +31,17 @@ export const consents = pgTable(
     expiryLogged: boolean().notNull().default(false),
     version: integer().notNull(),
     changedAt: instant().notNull(),
+    /** Names the entry in the log and to the operator, without naming the patient. */
+    reportId: uuid().notNull().unique().defaultRandom(),
+    ...reportColumns,
   },
   (table) => [
     primaryKey({ columns: [table.personId, table.granteeType, table.granteeId] }),
     check('consents_only_grants_end', sql`state = 'granted' or until is null`),
+    ...reportIndexes('consents', table),
   ],
 );
-export type ConsentRow = typeof consents.$inferSelect;
+export type ConsentRow = Omit<typeof consents.$inferSelect, ReportColumnName | 'reportId'>;
 
 /** Append-only, by a trigger. Names are kept as they were at the time. */
 export const accessLog = pgTable(

@@ -4,6 +4,7 @@ export * from './complaints';
 export * from './consent';
 export * from './directory';
 export * from './inbox';
+export * from './owed';
 export * from './people';
 export * from './platform';
 export * from './visits';

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { doctors, facilities } from './directory';
+import { owedIndex, reportColumns, reportIndexes, type ReportColumnName } from './owed';
 import { persons } from './people';
 
 /** A visit keeps the time, place, service and price that it was booked with. */
@@ -35,6 +36,12 @@ export const visits = pgTable(
     createdAt: instant().notNull(),
     /** The last move. Reminders whose moment had passed by then, or by booking, are skipped. */
     movedAt: instant(),
+
+    ...reportColumns,
+    /** When a reminder, the block or the lapse may next fall due. */
+    dueAt: instant(),
+    dueLease: instant(),
+    dueFailures: integer().notNull().default(0),
   },
   (table) => [
     uniqueIndex('visits_one_per_slot')
@@ -47,6 +54,11 @@ export const visits = pgTable(
     index().on(table.personId, table.status, table.start, table.id),
     index().on(table.doctorId, table.start, table.id),
     index().on(table.personId, table.doctorId),
+    ...reportIndexes('visits', table),
+    owedIndex('visits_due', table.dueAt, table.dueLease),
   ],
 );
-export type VisitRow = typeof visits.$inferSelect;
+export type VisitRow = Omit<
+  typeof visits.$inferSelect,
+  ReportColumnName | 'dueAt' | 'dueLease' | 'dueFailures'
+>;

@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import { statement, type Db } from '../../db/database';
 import { doctors, persons, users, type PersonRow, type UserRow } from '../../db/tables';
 import { Refusal } from '../../platform/errors';
-import type { Settings } from '../../platform/settings';
+import type { Settings } from '../../platform/config/settings';
 
 /** An account with the record that it is linked to, if any. */
 export interface Account {

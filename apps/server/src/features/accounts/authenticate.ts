@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { isAskedFor, lookUp } from '../../db/batch';
 import { accessTokens, devices, doctors, persons, users } from '../../db/tables';
-import type { Authenticate } from '../../platform/route';
+import type { Authenticate } from '../../platform/http/route';
 import { standingLink } from './account';
 import { keyedHash } from './secrets';
 

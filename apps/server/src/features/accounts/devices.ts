@@ -2,7 +2,7 @@ import { after, DAY_MS, MINUTE_MS } from '@portal/contract';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { accessTokens, devices, refreshTokens } from '../../db/tables';
-import type { Settings } from '../../platform/settings';
+import type { Settings } from '../../platform/config/settings';
 import type { Tx } from '../../platform/transaction';
 import { keyedHash } from './secrets';
 

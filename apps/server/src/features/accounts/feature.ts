@@ -1,7 +1,7 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import { api, MINUTE_MS } from '@portal/contract';
 import type { Feature } from '../../platform/feature';
-import { bearerToken, route } from '../../platform/route';
+import { bearerToken, route } from '../../platform/http/route';
 import { identify } from './identify';
 import { getMe, updateMe } from './me';
 import { refresh } from './refresh';
@@ -10,13 +10,6 @@ import { sendCode } from './send-code';
 import { signOut } from './sign-out';
 import { deleteSpentRows, reviewLink, unlinkLapsedAccounts } from './sweeps';
 import { verifyCode } from './verify-code';
-
-declare module '../../platform/jobs' {
-  interface JobPayloads {
-    /** A person's phones changed, or their record closed. */
-    'accounts.reviewLink': { personId: string };
-  }
-}
 
 export const accountsFeature: Feature = {
   routes: [
@@ -42,8 +35,13 @@ export const accountsFeature: Feature = {
     route(api.updateMe, (context, { caller, body }) => updateMe(context, caller, body)),
   ],
   jobs: { 'accounts.reviewLink': reviewLink },
-  recurring: [
-    { name: 'accounts.unlinkLapsed', everyMs: MINUTE_MS, run: unlinkLapsedAccounts },
-    { name: 'accounts.deleteSpentRows', everyMs: 10 * MINUTE_MS, run: deleteSpentRows },
+  schedules: [
+    { name: 'accounts.unlinkLapsed', everyMs: MINUTE_MS, lane: 'local', run: unlinkLapsedAccounts },
+    {
+      name: 'accounts.deleteSpentRows',
+      everyMs: 10 * MINUTE_MS,
+      lane: 'local',
+      run: deleteSpentRows,
+    },
   ],
 };

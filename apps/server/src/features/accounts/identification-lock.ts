@@ -3,7 +3,7 @@ import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { identificationFailures as failures } from '../../db/tables';
 import { Refusal } from '../../platform/errors';
-import type { Settings } from '../../platform/settings';
+import type { Settings } from '../../platform/config/settings';
 import type { Tx } from '../../platform/transaction';
 import { keyedHash } from './secrets';
 

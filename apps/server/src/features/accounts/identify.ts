@@ -4,10 +4,9 @@ import { devices, users, type UserRow } from '../../db/tables';
 import type { Caller, Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
-import { storeDoctors, storeFacilities } from '../directory/store';
-import { notifyUser } from '../inbox/notify';
-import { ADULT_AGE } from '../people/associations';
-import { saveCopy } from '../people/save-copy';
+import { storeDoctors, storeFacilities } from '../directory';
+import { notifyUser } from '../inbox';
+import { ADULT_AGE, saveCopy } from '../people';
 import { isLinked } from './account';
 import { endDevices } from './devices';
 import {

@@ -2,11 +2,10 @@ import { after, DAY_MS } from '@portal/contract';
 import { eq } from 'drizzle-orm';
 import { users, type UserRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
-import type { Settings } from '../../platform/settings';
+import type { Settings } from '../../platform/config/settings';
 import type { Tx } from '../../platform/transaction';
-import { eraseInbox } from '../inbox/erase';
-import { isStale } from '../people/copy';
-import { refreshCopyIfQuick } from '../people/refresh';
+import { eraseInbox } from '../inbox';
+import { isStale, refreshCopyIfQuick } from '../people';
 import { isLinked, NO_LINK, readAccount, standingLink, type Account } from './account';
 
 const DORMANT_AFTER_MS = 180 * DAY_MS;

@@ -1,6 +1,6 @@
 import type { Caller, Context } from '../../platform/context';
-import type { Room } from '../../platform/live';
-import { allows, associatesOf } from '../people/acting';
+import type { Room } from '../../platform/live/effects';
+import { allows, associatesOf } from '../people';
 
 export async function roomsOf(context: Context, caller: Caller): Promise<Room[]> {
   const own: Room[] = [`device:${caller.deviceId}`, `user:${caller.userId}`];

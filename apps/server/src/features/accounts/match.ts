@@ -1,7 +1,7 @@
 import type { Facility, Person } from '@portal/contract';
 import type { NationalDoctor } from '../../gateways/ehealth';
 import type { Context } from '../../platform/context';
-import type { NationalReading } from '../people/save-copy';
+import { type NationalReading } from '../people';
 
 export interface Claim {
   nationalId: string;

@@ -2,13 +2,13 @@ import type { Me } from '@portal/contract';
 import { eq } from 'drizzle-orm';
 import { users, type UserRow } from '../../db/tables';
 import type { Caller, Context } from '../../platform/context';
-import { associatesOf } from '../people/acting';
+import { associatesOf } from '../people';
 import { presentUser, readAccount } from './account';
 
 export async function getMe(context: Context, caller: Caller): Promise<Me> {
   // First, because it refreshes the copy from which the account is then read.
-  const { associates, vouched } = caller.deletionRequestedAt
-    ? { associates: [], vouched: true }
+  const { associates, freshEnough } = caller.deletionRequestedAt
+    ? { associates: [], freshEnough: true }
     : await associatesOf(context, caller);
   const account = await readAccount(context.db, caller.userId);
   const user = presentUser(context.settings, account);
@@ -18,7 +18,7 @@ export async function getMe(context: Context, caller: Caller): Promise<Me> {
     now: new Date().toISOString(),
     person: open ? account.person : null,
     associations: open ? associates : [],
-    ...(open && !vouched && { associationsUnavailable: true }),
+    ...(open && !freshEnough && { associationsUnavailable: true }),
     doctor: open ? account.doctor : null,
     emergencyNumber: context.settings.emergencyNumber,
   };

@@ -2,7 +2,7 @@ import type { CookieSerializeOptions } from '@fastify/cookie';
 import { API_PREFIX, type SignedIn } from '@portal/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../../platform/context';
-import { originOf } from '../../platform/route';
+import { originOf } from '../../platform/http/route';
 import type { SignIn } from './verify-code';
 
 interface RefreshCookie {

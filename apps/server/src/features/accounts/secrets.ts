@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { createHmac } from 'node:crypto';
-import type { Settings } from '../../platform/settings';
+import type { Settings } from '../../platform/config/settings';
 import type { Tx } from '../../platform/transaction';
 
 /** Each use has its own hashes, so that nothing stored is also a token. */

@@ -6,7 +6,7 @@ import { listen } from '@portal/sandbox/testing/live-client';
 import { onPostgres, useWorld } from '@portal/sandbox/testing/world';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { accessTokens, devices, refreshTokens, signInCodes } from '../../db/tables';
-import type { Settings } from '../../platform/settings';
+import type { Settings } from '../../platform/config/settings';
 
 const world = useWorld();
 

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { signInCodes, users } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import { found, Refusal } from '../../platform/errors';
-import { refreshCopyForSignIn } from '../people/refresh';
+import { refreshCopyForSignIn } from '../people';
 import { NO_LINK, presentUser, readAccount } from './account';
 import { startDevice, type Tokens } from './devices';
 import { reviewedAccount } from './link';

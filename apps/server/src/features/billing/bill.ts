@@ -5,13 +5,6 @@ import { visits, type VisitRow } from '../../db/tables/visits';
 import type { Tx } from '../../platform/transaction';
 import { isDue } from './invoice-state';
 import { isOpen } from './orders';
-import { enqueueReport } from './report';
-
-declare module '../../platform/jobs' {
-  interface JobPayloads {
-    'billing.followOrder': { orderId: string };
-  }
-}
 
 /** An invoice with all its orders, read under the person's lock. The functions below keep it current. */
 export interface Bill {
@@ -34,11 +27,6 @@ export async function readBill(tx: Tx, whichInvoice: SQL): Promise<Bill | null> 
   return { invoice: first.invoice, visit: first.visit, orders };
 }
 
-export function enqueueFollow(tx: Tx, orderId: string, at: Date): void {
-  tx.enqueue('billing.followOrder', { orderId }, { key: orderId, at });
-}
-
-/** Setting `nextCheckAt` also books the job that asks the bank then. */
 export async function saveOrder(
   tx: Tx,
   order: OrderRow,
@@ -46,7 +34,6 @@ export async function saveOrder(
 ): Promise<void> {
   await tx.db.update(bankOrders).set(changes).where(eq(bankOrders.id, order.id));
   Object.assign(order, changes);
-  if (changes.nextCheckAt) enqueueFollow(tx, order.id, changes.nextCheckAt);
 }
 
 function statusOf(invoice: InvoiceRow, orders: OrderRow[], justFailed: boolean): InvoiceStatus {
@@ -75,9 +62,11 @@ export async function saveBill(
     status !== invoice.status || refund !== invoice.refund || Object.keys(changes).length > 0;
   if (changed) {
     const update = { ...changes, status, refund };
-    await tx.db.update(invoices).set(update).where(eq(invoices.id, invoice.id));
+    await tx.db
+      .update(invoices)
+      .set({ ...update, reportAt: new Date() })
+      .where(eq(invoices.id, invoice.id));
     Object.assign(invoice, update);
-    enqueueReport(tx, invoice.id);
     tx.publish([`person:${invoice.personId}`], { kind: 'visit', id: invoice.visitId });
   }
   // Paying lifts a block, which the doctor's page shows.

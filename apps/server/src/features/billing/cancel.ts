@@ -16,6 +16,6 @@ export async function closeInvoiceOfCancelledVisit(tx: Tx, visitId: string): Pro
 
   const payment = bill.orders.find((order) => order.chargeKind === 'payment');
   if (!payment || payment.refundOwedAt) return;
-  await saveOrder(tx, payment, { refundOwedAt: now, nextCheckAt: now });
+  await saveOrder(tx, payment, { refundOwedAt: now, settled: false, nextCheckAt: now });
   await saveBill(tx, bill);
 }

@@ -1,4 +1,4 @@
-import { dayOf, type CardLabel } from '@portal/contract';
+import { dayOf, MINUTE_MS, type CardLabel } from '@portal/contract';
 import { and, desc, eq, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../db/database';
@@ -12,14 +12,8 @@ import {
 } from '../../db/tables/billing';
 import type { Charge } from '../../gateways/bank';
 import type { Context } from '../../platform/context';
+import type { OwedWork } from '../../platform/jobs/owed-work';
 import type { Tx } from '../../platform/transaction';
-
-declare module '../../platform/jobs' {
-  interface JobPayloads {
-    'billing.forgetCards': { userId: string };
-    'billing.forgetToken': { id: string };
-  }
-}
 
 /** An account together with the person it is linked to. */
 export interface CardOwner {
@@ -55,9 +49,7 @@ async function linkedPersonId(db: Db, userId: string): Promise<string | null> {
 }
 
 export async function discardToken(tx: Tx, token: string): Promise<void> {
-  const id = randomUUID();
-  await tx.db.insert(discardedTokens).values({ id, token });
-  tx.enqueue('billing.forgetToken', { id });
+  await tx.db.insert(discardedTokens).values({ id: randomUUID(), token, forgetAt: new Date() });
 }
 
 export async function deleteCards(tx: Tx, which: SQL | undefined): Promise<void> {
@@ -124,9 +116,19 @@ export function forgetFormerCards(context: Context, userId: string): Promise<voi
   });
 }
 
-export async function forgetToken({ db, bank }: Context, id: string): Promise<void> {
-  const [discarded] = await db.select().from(discardedTokens).where(eq(discardedTokens.id, id));
-  if (!discarded) return;
-  await bank.forgetCard(discarded.token);
-  await db.delete(discardedTokens).where(eq(discardedTokens.id, id));
-}
+export const tokensToForget: OwedWork<typeof discardedTokens> = {
+  name: 'billing.forgetToken',
+  lane: 'bank',
+  table: discardedTokens,
+  columns: {
+    key: discardedTokens.id,
+    dueAt: discardedTokens.forgetAt,
+    lease: discardedTokens.forgetLease,
+    failures: discardedTokens.forgetFailures,
+  },
+  leaseMs: MINUTE_MS,
+  async run({ db, bank }, { id, token }) {
+    await bank.forgetCard(token);
+    await db.delete(discardedTokens).where(eq(discardedTokens.id, id));
+  },
+};

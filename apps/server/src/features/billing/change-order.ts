@@ -5,8 +5,8 @@ import { bankOrders, invoices, type OrderRow } from '../../db/tables/billing';
 import type { Context } from '../../platform/context';
 import { found } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
-import { notifyPerson } from '../inbox/notify';
-import { lockPerson } from '../people/lock';
+import { notifyPerson } from '../inbox';
+import { lockPerson } from '../people';
 import { readBill, saveBill, saveOrder, type Bill } from './bill';
 import { isOpen } from './orders';
 

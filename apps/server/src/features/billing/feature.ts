@@ -1,13 +1,13 @@
 import { api } from '@portal/contract';
 import type { Feature } from '../../platform/feature';
-import { originOf, route } from '../../platform/route';
-import { forgetFormerCards, forgetToken } from './cards';
-import { followOrder } from './follow-order';
+import { originOf, route } from '../../platform/http/route';
+import { forgetFormerCards, tokensToForget } from './cards';
+import { unsettledOrders } from './follow-order';
 import { listCards, removeCard, setDefaultCard } from './manage-cards';
 import { paymentPages } from './pages';
 import { payInvoice } from './pay';
 import { getInvoice, listInvoices } from './read-invoices';
-import { reportInvoice } from './report';
+import { invoiceReports } from './report';
 import { billingGauges, billingSweeps } from './sweeps';
 
 export const billingFeature: Feature = {
@@ -30,12 +30,8 @@ export const billingFeature: Feature = {
     route(api.removeCard, (context, { caller, params }) => removeCard(context, caller, params.id)),
   ],
   pages: paymentPages,
-  jobs: {
-    'billing.followOrder': (context, { orderId }) => followOrder(context, orderId),
-    'billing.reportInvoice': (context, { invoiceId }) => reportInvoice(context, invoiceId),
-    'billing.forgetCards': (context, { userId }) => forgetFormerCards(context, userId),
-    'billing.forgetToken': (context, { id }) => forgetToken(context, id),
-  },
-  recurring: billingSweeps,
+  owed: [unsettledOrders, invoiceReports, tokensToForget],
+  jobs: { 'billing.forgetCards': (context, { userId }) => forgetFormerCards(context, userId) },
+  schedules: billingSweeps,
   gauges: billingGauges,
 };

@@ -1,10 +1,10 @@
 import { after, MINUTE_MS, SECOND_MS } from '@portal/contract';
-import { and, eq, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
 import { bankOrders, invoices, type OrderRow } from '../../db/tables/billing';
 import type { Context } from '../../platform/context';
 import { Outage } from '../../platform/errors';
-import { enqueueFollow } from './bill';
+import type { OwedWork } from '../../platform/jobs/owed-work';
 import { claimOrder, releaseOrder, type SeenOrder } from './change-order';
 import { isBusy, refOf } from './orders';
 import { checkOrder } from './record-status';
@@ -27,17 +27,6 @@ const findOrder = statement((db) =>
 function nextCheckOf(order: OrderRow, now: Date): Date {
   const age = now.getTime() - (order.refundOwedAt ?? order.createdAt).getTime();
   return after(now, Math.min(Math.max(age * WAIT_PER_AGE, SHORTEST_WAIT_MS), LONGEST_WAIT_MS));
-}
-
-function reschedule(context: Context, orderId: string, at: Date, onlyIf: SQL): Promise<void> {
-  return context.transact(async (tx) => {
-    const moved = await tx.db
-      .update(bankOrders)
-      .set({ nextCheckAt: at })
-      .where(and(eq(bankOrders.id, orderId), onlyIf))
-      .returning({ id: bankOrders.id });
-    if (moved.length > 0) enqueueFollow(tx, orderId, at);
-  });
 }
 
 /** A refund takes no idempotency key, so the status is read before each try, by one server at a time. */
@@ -66,29 +55,47 @@ async function takeNextStep(context: Context, seen: SeenOrder): Promise<void> {
   if (wasFree && (await claimOrder(context.db, order, CLAIM_MS))) await startOrder(context, seen);
 }
 
-/** Does whatever an order needs now, and books its own next turn until the order is settled. */
-export async function followOrder(context: Context, orderId: string): Promise<void> {
+/** Does whatever an order needs now, and gives the moment of its next check until it is settled. */
+async function followOrder(context: Context, { id: orderId }: OrderRow): Promise<Date | null> {
   const [seen] = await findOrder(context.db).execute({ orderId });
-  if (!seen?.order.nextCheckAt) return;
+  if (!seen || seen.order.settled) return null;
   try {
     await takeNextStep(context, seen);
   } catch (err) {
     if (!(err instanceof Outage)) throw err;
     context.log.warn({ err, orderId }, 'the bank will be asked again');
   }
-  // Whoever changed the time meanwhile has settled the order or booked a turn of their own.
-  const untouched = eq(bankOrders.nextCheckAt, seen.order.nextCheckAt);
-  await reschedule(context, orderId, nextCheckOf(seen.order, new Date()), untouched);
+  return nextCheckOf(seen.order, new Date());
+}
+
+export const unsettledOrders: OwedWork<typeof bankOrders> = {
+  name: 'billing.followOrder',
+  lane: 'bank',
+  table: bankOrders,
+  columns: {
+    key: bankOrders.id,
+    dueAt: bankOrders.nextCheckAt,
+    lease: bankOrders.checkLease,
+    failures: bankOrders.checkFailures,
+  },
+  leaseMs: MINUTE_MS,
+  run: followOrder,
+};
+
+async function checkBy({ db }: Context, orderId: string, at: Date): Promise<void> {
+  await db
+    .update(bankOrders)
+    .set({ nextCheckAt: sql`least(${bankOrders.nextCheckAt}, ${at})` })
+    .where(and(eq(bankOrders.id, orderId), not(bankOrders.settled)));
 }
 
 /** For an order whose user has just come back from the bank. */
 export function followNow(context: Context, orderId: string): Promise<void> {
-  return reschedule(context, orderId, new Date(), isNotNull(bankOrders.nextCheckAt));
+  return checkBy(context, orderId, new Date());
 }
 
 /** Keeps the wait short while a user is watching: a decline on the bank's page leads nowhere by itself. */
 export async function followClosely(context: Context, order: OrderRow): Promise<void> {
   const soon = after(Date.now(), SHORTEST_WAIT_MS);
-  if (!order.nextCheckAt || order.nextCheckAt <= soon) return;
-  await reschedule(context, order.id, soon, gt(bankOrders.nextCheckAt, soon));
+  if (order.nextCheckAt && order.nextCheckAt > soon) await checkBy(context, order.id, soon);
 }

@@ -4,7 +4,6 @@ import { statement } from '../../db/database';
 import { invoices, type InvoiceRow } from '../../db/tables/billing';
 import type { VisitRow } from '../../db/tables/visits';
 import type { Tx } from '../../platform/transaction';
-import { enqueueReport } from './report';
 
 const insertInvoice = statement((db) =>
   db
@@ -16,6 +15,7 @@ const insertInvoice = statement((db) =>
       amountAmd: sql.placeholder('amountAmd'),
       status: 'unpaid',
       createdAt: sql.placeholder('createdAt'),
+      reportAt: sql.placeholder('createdAt'),
     })
     .prepare('issue_invoice'),
 );
@@ -39,6 +39,5 @@ export async function issueInvoice(
     createdAt: new Date(),
   };
   await insertInvoice(tx.db).execute(invoice);
-  enqueueReport(tx, invoice.id);
   return invoice;
 }

@@ -1,11 +1,10 @@
-import { PortalId, type api, type Card, type Page, type ParsedRequestOf } from '@portal/contract';
-import { and, desc, eq, sql } from 'drizzle-orm';
-import { z } from 'zod';
+import { type api, type Card, type Page, type ParsedRequestOf } from '@portal/contract';
+import { and, eq, sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
 import { cards, type CardRow } from '../../db/tables/billing';
 import type { Context } from '../../platform/context';
 import { found, Refusal } from '../../platform/errors';
-import { CursorInstant, readCursor, toPage } from '../../platform/paging';
+import { InstantAndId, keyset, LOWEST_ID, pageLimit, readPage } from '../../platform/http/paging';
 import type { Tx } from '../../platform/transaction';
 import {
   deleteCards,
@@ -16,7 +15,7 @@ import {
   type CardOwner,
 } from './cards';
 
-const Cursor = z.tuple([CursorInstant, PortalId]);
+const newestFirst = keyset('desc', cards.createdAt, cards.id);
 
 const findPage = statement((db) =>
   db
@@ -26,13 +25,11 @@ const findPage = statement((db) =>
       and(
         eq(cards.userId, sql.placeholder('userId')),
         eq(cards.personId, sql.placeholder('personId')),
-        sql`((${cards.createdAt}, ${cards.id}) <
-          (${sql.placeholder('beforeAt')}::timestamptz, ${sql.placeholder('beforeId')}::uuid)
-        ) is not false`,
+        newestFirst.beyondCursor,
       ),
     )
-    .orderBy(desc(cards.createdAt), desc(cards.id))
-    .limit(sql.placeholder('limit'))
+    .orderBy(...newestFirst.order)
+    .limit(pageLimit)
     .prepare('list_cards'),
 );
 
@@ -41,20 +38,18 @@ function presentCard(card: CardRow): Card {
   return { id, userId, brand, mask, expiry, isDefault, expired: hasExpired(card, new Date()) };
 }
 
-export async function listCards(
+export function listCards(
   { db }: Context,
   { userId, personId }: CardOwner,
-  { cursor, limit }: ParsedRequestOf<typeof api.listCards>['query'],
+  query: ParsedRequestOf<typeof api.listCards>['query'],
 ): Promise<Page<Card>> {
-  const [beforeAt = null, beforeId = null] = readCursor(cursor, Cursor) ?? [];
-  const rows = await findPage(db).execute({
-    userId,
-    personId,
-    beforeAt,
-    beforeId,
-    limit: limit + 1,
+  return readPage(query, {
+    key: InstantAndId,
+    first: ['infinity', LOWEST_ID],
+    keyOf: (card: CardRow) => [card.createdAt, card.id],
+    read: (page) => findPage(db).execute({ userId, personId, ...page }),
+    present: presentCard,
   });
-  return toPage(rows, limit, (card) => [card.createdAt, card.id], presentCard);
 }
 
 function changeCard(

@@ -2,7 +2,7 @@ import { after, api, HOUR_MS, MINUTE_MS, type PayWith } from '@portal/contract';
 import { answerChallenge, payOnPage } from '@portal/sandbox/bank/card-holder';
 import { movementsOf, stallJobs } from '@portal/sandbox/testing/paying';
 import { useWorld, type TestPatient } from '@portal/sandbox/testing/world';
-import { isNotNull } from 'drizzle-orm';
+import { not } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { bankOrders } from '../../db/tables';
@@ -136,7 +136,7 @@ test(
       for (const [at, { audit }] of bookings.entries()) {
         await audit(JSON.stringify({ SEED, batch, weather, ...sequences[at] }));
       }
-      expect(await world.db.$count(bankOrders, isNotNull(bankOrders.nextCheckAt))).toBe(0);
+      expect(await world.db.$count(bankOrders, not(bankOrders.settled))).toBe(0);
       // Past the day's last slot, so that the next bookings overlap none.
       await stallJobs(world, 11 * HOUR_MS);
     }

@@ -84,7 +84,7 @@ export function paymentPages(app: FastifyInstance, context: Context): void {
 
   app.get(orderPages.return, hidden, async (request, reply) => {
     const order = await findOrder(request);
-    if (order?.nextCheckAt) await followNow(context, order.id);
+    if (order) await followNow(context, order.id);
     return sendReturnPage(reply, order?.language ?? languageOf(request));
   });
   app.get(orderPages.verify, hidden, async (request, reply) => {

@@ -10,9 +10,11 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { bankOrders, type CardRow, type OrderRow } from '../../db/tables/billing';
 import type { Context, PatientCaller } from '../../platform/context';
-import { found, Outage, Refusal } from '../../platform/errors';
+import { found, Refusal } from '../../platform/errors';
+import { logFailure } from '../../platform/log';
 import type { Tx } from '../../platform/transaction';
-import { enqueueFollow, saveBill, saveOrder, type Bill } from './bill';
+import { waitAtMost } from '../../platform/wait';
+import { saveBill, saveOrder, type Bill } from './bill';
 import { hasExpired, readCards } from './cards';
 import { lockBill } from './change-order';
 import { SHORTEST_WAIT_MS } from './follow-order';
@@ -39,17 +41,10 @@ interface PayRequest {
   language: Language;
 }
 
-/** Waits for `work` no longer than `ms`. It carries on afterwards, and must not reject unheard. */
-async function waitAtMost(ms: number, work: Promise<unknown>): Promise<void> {
-  const done = new AbortController();
-  const timeUp = setTimeout(Math.max(ms, 0), undefined, done).catch(() => undefined);
-  await Promise.race([work, timeUp]).finally(() => done.abort());
-}
-
 /** A page may have been paid or declined a moment ago. Knowing it spares a second charge and its refund. */
 function lookBack(context: Context, { invoice, orders }: InvoiceView): Promise<unknown> {
   const { personId, amountAmd } = invoice;
-  const payable = orders.filter((order) => order.pageUrl && order.nextCheckAt && !order.chargedAt);
+  const payable = orders.filter((order) => order.pageUrl && !order.settled && !order.chargedAt);
   return Promise.allSettled(
     payable
       .slice(-MAX_LOOK_BACKS)
@@ -111,7 +106,6 @@ async function openAttempt(tx: Tx, bill: Bill, request: PayRequest): Promise<Ord
     })
     .returning();
   const order = found(inserted);
-  enqueueFollow(tx, order.id, nextCheckAt);
   bill.orders.push(order);
   await saveBill(tx, bill);
   return order;
@@ -145,7 +139,7 @@ export async function payInvoice(context: Context, request: PayRequest): Promise
   );
   if (order) {
     const started = startOrder(context, { order, personId, amountAmd }).catch((err: unknown) => {
-      context.log[err instanceof Outage ? 'warn' : 'error']({ err }, 'a payment did not start');
+      logFailure(context.log, err, 'a payment did not start');
       // A saved card's payment goes on in the job; without a page there is nothing to go on with.
       if (!order.cardId) throw err;
     });

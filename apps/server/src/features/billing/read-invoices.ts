@@ -1,26 +1,21 @@
-import {
-  PortalId,
-  type api,
-  type Invoice,
-  type Page,
-  type ParsedRequestOf,
-} from '@portal/contract';
-import { desc, eq, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
-import { unseen } from '../../db/batch';
+import { type api, type Invoice, type Page, type ParsedRequestOf } from '@portal/contract';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { hiddenFromPlanner } from '../../db/batch';
 import { statement, type Db } from '../../db/database';
 import { bankOrders, doctors, facilities, invoices, persons, visits } from '../../db/tables';
 import type { OrderRow } from '../../db/tables/billing';
 import type { Context, PatientCaller } from '../../platform/context';
 import { found } from '../../platform/errors';
-import { CursorInstant, readCursor, toPage } from '../../platform/paging';
-import { actedForIds, actFor } from '../people/acting';
+import { InstantAndId, keyset, LOWEST_ID, pageLimit, readPage } from '../../platform/http/paging';
+import { actedForIds, actFor } from '../people';
 import { followClosely } from './follow-order';
 import { attemptOf } from './orders';
 import { presentInvoice, type InvoiceView } from './present';
 
 type ViewRow = Omit<InvoiceView, 'orders'> & { order: OrderRow | null };
 type ViewQuery = (db: Db) => { execute(values: Record<string, unknown>): Promise<ViewRow[]> };
+
+const newestFirst = keyset('desc', invoices.createdAt, invoices.id);
 
 function viewQuery(name: string, which: SQL): ViewQuery {
   const { serviceType, serviceCode, serviceName, start, end } = visits;
@@ -41,24 +36,22 @@ function viewQuery(name: string, which: SQL): ViewQuery {
       .innerJoin(facilities, eq(facilities.id, visits.facilityId))
       .leftJoin(bankOrders, eq(bankOrders.invoiceId, invoices.id))
       .where(which)
-      .orderBy(desc(invoices.createdAt), desc(invoices.id), bankOrders.createdAt)
+      .orderBy(...newestFirst.order, bankOrders.createdAt)
       .prepare(name),
   );
 }
 
 /** One short index scan for each person, however many invoices they have. */
 function pageQuery(name: string, filter: SQL): ViewQuery {
-  const limit = unseen('limit', 'int');
   return viewQuery(
     `list_invoices_${name}`,
     sql`${invoices.id} = any(array(
-      select newest.id from unnest(${unseen('personIds', 'text[]')}) as person, lateral (
+      select newest.id from unnest(${hiddenFromPlanner('personIds', 'text[]')}) as person, lateral (
         select id, created_at from ${invoices}
-        where person_id = person and ${filter} and (created_at, id) <
-          (${sql.placeholder('beforeAt')}::timestamptz, ${sql.placeholder('beforeId')}::uuid)
-        order by created_at desc, id desc limit ${limit}
+        where person_id = person and ${filter} and ${newestFirst.beyondCursor}
+        order by created_at desc, id desc limit ${pageLimit}
       ) as newest
-      order by newest.created_at desc, newest.id desc limit ${limit}))`,
+      order by newest.created_at desc, newest.id desc limit ${pageLimit}))`,
   );
 }
 
@@ -68,9 +61,6 @@ const findPage = {
   unpaid: pageQuery('unpaid', sql`status <> 'paid' and voided_at is null`),
   paid: pageQuery('paid', sql`status = 'paid'`),
 };
-
-const Cursor = z.tuple([CursorInstant, PortalId]);
-const FIRST_PAGE = { beforeAt: 'infinity', beforeId: '00000000-0000-0000-0000-000000000000' };
 
 function toViews(rows: ViewRow[]): InvoiceView[] {
   const views = new Map<string, InvoiceView>();
@@ -111,21 +101,19 @@ export async function getInvoice(
 export async function listInvoices(
   context: Context,
   caller: PatientCaller,
-  { personId, scope, status, cursor, limit }: ParsedRequestOf<typeof api.listInvoices>['query'],
+  { personId, scope, status, ...paging }: ParsedRequestOf<typeof api.listInvoices>['query'],
 ): Promise<Page<Invoice>> {
   const personIds =
     scope === 'everyone' && !personId
       ? await actedForIds(context, caller, 'visits')
       : [await actFor(context, caller, personId, 'visits')];
-  const last = readCursor(cursor, Cursor);
-  const before = last ? { beforeAt: last[0].toISOString(), beforeId: last[1] } : FIRST_PAGE;
   const query = findPage[status ?? 'all'](context.db);
-  const views = toViews(await query.execute({ personIds, ...before, limit: limit + 1 }));
   const now = new Date();
-  return toPage(
-    views,
-    limit,
-    ({ invoice }) => [invoice.createdAt, invoice.id],
-    (view) => presentInvoice(view, caller, now),
-  );
+  return readPage(paging, {
+    key: InstantAndId,
+    first: ['infinity', LOWEST_ID],
+    keyOf: ({ invoice }: InvoiceView) => [invoice.createdAt, invoice.id],
+    read: async (page) => toViews(await query.execute({ personIds, ...page })),
+    present: (view) => presentInvoice(view, caller, now),
+  });
 }

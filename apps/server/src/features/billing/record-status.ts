@@ -44,6 +44,7 @@ async function recordCharge(locked: LockedOrder, charge: Charge): Promise<void> 
     card,
     reference: charge.reference,
     refundOwedAt: pays ? null : now,
+    settled: pays,
     nextCheckAt: pays ? null : now,
   });
   await saveBill(tx, bill, pays ? { paidAt: now } : {});
@@ -56,7 +57,7 @@ async function recordCharge(locked: LockedOrder, charge: Charge): Promise<void> 
 
 async function recordRefund({ tx, bill, order, now }: LockedOrder): Promise<void> {
   if (!order.refundOwedAt || order.refundedAt) return;
-  await saveOrder(tx, order, { refundedAt: now, nextCheckAt: null });
+  await saveOrder(tx, order, { refundedAt: now, settled: true, nextCheckAt: null });
   await saveBill(tx, bill);
   await tellPatient(
     tx,
@@ -71,7 +72,7 @@ function closing(end: Consequence): Consequence {
   return async (locked) => {
     if (locked.order.chargedAt) return;
     await end(locked);
-    await saveOrder(locked.tx, locked.order, { nextCheckAt: null });
+    await saveOrder(locked.tx, locked.order, { settled: true, nextCheckAt: null });
   };
 }
 

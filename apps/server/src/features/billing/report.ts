@@ -1,27 +1,9 @@
-import { isAskedFor, lookUp } from '../../db/batch';
-import { invoices } from '../../db/tables/billing';
+import { invoices, owedReport, type InvoiceRow } from '../../db/tables';
+import { REPORT_LEASE_MS } from '../../gateways/ehealth';
 import type { Context } from '../../platform/context';
-import type { Tx } from '../../platform/transaction';
+import type { OwedWork } from '../../platform/jobs/owed-work';
 
-declare module '../../platform/jobs' {
-  interface JobPayloads {
-    'billing.reportInvoice': { invoiceId: string };
-  }
-}
-
-const findInvoice = lookUp(
-  (db) => db.select().from(invoices).where(isAskedFor(invoices.id)).prepare('invoice_to_report'),
-  ({ id }) => id,
-);
-
-export function enqueueReport(tx: Tx, invoiceId: string): void {
-  tx.enqueue('billing.reportInvoice', { invoiceId }, { key: invoiceId, serialBy: invoiceId });
-}
-
-/** Sends the invoice as it stands now, so that a late report never undoes a newer one. */
-export async function reportInvoice(context: Context, invoiceId: string): Promise<void> {
-  const invoice = await findInvoice(context.db, invoiceId);
-  if (!invoice) return;
+async function reportInvoice(context: Context, invoice: InvoiceRow): Promise<void> {
   const { id, visitId, personId, amountAmd, status, refund, createdAt } = invoice;
   await context.ehealth.reportInvoice({
     id,
@@ -35,3 +17,12 @@ export async function reportInvoice(context: Context, invoiceId: string): Promis
     createdAt,
   });
 }
+
+export const invoiceReports: OwedWork<typeof invoices> = {
+  name: 'billing.reportInvoice',
+  lane: 'ehealth',
+  table: invoices,
+  columns: owedReport(invoices, invoices.id),
+  leaseMs: REPORT_LEASE_MS,
+  run: reportInvoice,
+};

@@ -1,34 +1,18 @@
-import { after, DAY_MS, MINUTE_MS, payDeadline, SECOND_MS } from '@portal/contract';
-import { and, between, eq, isNotNull, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { after, DAY_MS, MINUTE_MS, payDeadline } from '@portal/contract';
+import { and, between, eq, isNotNull, isNull, lt, not, sql, type SQL } from 'drizzle-orm';
 import { bankOrders, invoices } from '../../db/tables/billing';
 import type { Context } from '../../platform/context';
 import type { Gauge } from '../../platform/feature';
-import type { RecurringJob } from '../../platform/jobs';
-import { enqueueFollow } from './bill';
+import type { Schedule } from '../../platform/jobs/schedules';
 import { lockBill, tellPatient } from './change-order';
 import { isDue } from './invoice-state';
 
 const BATCH = 500;
-const OVERDUE_AFTER_MS = 30 * SECOND_MS;
 const REMIND_AFTER_MS = 30 * MINUTE_MS;
 const STUCK_AFTER_MS = 30 * MINUTE_MS;
 const UNCONFIRMED_AFTER_MS = 3 * DAY_MS;
 
 const ago = (ms: number): Date => after(Date.now(), -ms);
-
-/** An order misses its turn only when a server died while following it. */
-async function followOverdueOrders(context: Context): Promise<void> {
-  const overdue = await context.db
-    .select({ id: bankOrders.id })
-    .from(bankOrders)
-    .where(lt(bankOrders.nextCheckAt, ago(OVERDUE_AFTER_MS)))
-    .orderBy(bankOrders.nextCheckAt)
-    .limit(BATCH);
-  if (overdue.length === 0) return;
-  await context.transact(async (tx) => {
-    for (const { id } of overdue) enqueueFollow(tx, id, new Date());
-  });
-}
 
 /** Tells those who chose to pay later, once. Past the deadline, the visit's own notice says more. */
 async function remindOfUnpaid(context: Context): Promise<void> {
@@ -54,14 +38,13 @@ async function remindOfUnpaid(context: Context): Promise<void> {
   }
 }
 
-export const billingSweeps: RecurringJob[] = [
-  { name: 'billing.followOverdueOrders', everyMs: OVERDUE_AFTER_MS, run: followOverdueOrders },
-  { name: 'billing.remindOfUnpaid', everyMs: MINUTE_MS, run: remindOfUnpaid },
+export const billingSweeps: Schedule[] = [
+  { name: 'billing.remindOfUnpaid', everyMs: MINUTE_MS, lane: 'local', run: remindOfUnpaid },
 ];
 
 function unsettledOrders(name: string, help: string, which: () => SQL | undefined): Gauge {
   const read: Gauge['read'] = ({ db }) =>
-    db.$count(bankOrders, and(isNotNull(bankOrders.nextCheckAt), which()));
+    db.$count(bankOrders, and(not(bankOrders.settled), which()));
   return { name, help, read };
 }
 

@@ -1,5 +1,6 @@
 import { fullName } from '@portal/contract';
-import { and, eq, gt, isNull, ne, or } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { guardianSeesRecords, guardianshipHolds } from '../../db/guardianship';
 import { associations, persons } from '../../db/tables';
 import type { PatientCaller } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
@@ -23,8 +24,8 @@ export async function actorOf(tx: Tx, caller: PatientCaller, personId: string): 
       and(
         eq(associations.guardianPersonId, actorPersonId),
         eq(associations.personId, personId),
-        ne(associations.relation, 'other'),
-        or(isNull(associations.endsAt), gt(associations.endsAt, new Date())),
+        guardianSeesRecords,
+        guardianshipHolds(new Date()),
       ),
     );
   if (!guardian) throw new Refusal('records_closed');

@@ -1,22 +1,12 @@
 import type { VisitRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
+import type { JobPayloads } from '../../platform/jobs/catalogue';
 import type { Tx } from '../../platform/transaction';
-import { lockPerson } from '../people/lock';
+import { lockPerson } from '../people';
 import { MAX_SHOWN_MS } from './announce';
 import { readDoctorsVisit } from './doctors-visit';
 import { decideForVisit } from './visit-access';
 import { logAttempt, type Logged } from './write-log';
-
-interface VisitOfDoctor {
-  visitId: string;
-  doctorId: string;
-}
-
-declare module '../../platform/jobs' {
-  interface JobPayloads {
-    'consent.visitAccessEnds': VisitOfDoctor;
-  }
-}
 
 export function logRefusal(tx: Tx, visit: VisitRow, doctor: Logged, at: Date): Promise<void> {
   return logAttempt(tx, visit.personId, {
@@ -50,7 +40,10 @@ export async function attemptRead(tx: Tx, seen: VisitRow): Promise<number | null
   return Math.min(MAX_SHOWN_MS, (endsAt?.getTime() ?? Infinity) - at.getTime());
 }
 
-export function announceVisitEnd(context: Context, visit: VisitOfDoctor): Promise<void> {
+export function announceVisitEnd(
+  context: Context,
+  visit: JobPayloads['consent.visitAccessEnds'],
+): Promise<void> {
   return context.transact(async (tx) =>
     tx.publish([`doctor:${visit.doctorId}`], { kind: 'record', id: visit.visitId }),
   );

@@ -10,14 +10,13 @@ import { accessRequests, consents } from '../../db/tables';
 import type { PatientCaller } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
-import { notifyPerson } from '../inbox/notify';
+import { notifyPerson } from '../inbox';
 import { actorOf, type Actor } from './actor';
 import { announceChange } from './announce';
 import { decide } from './decide';
 import { logExpiry, scheduleEnd } from './end-dates';
 import { entryOf, planChange, type Plan } from './plan-change';
 import { presentConsent } from './present-consent';
-import { enqueueReport } from './report';
 import { loadStanding, readGrantee, type Entry, type Standing } from './standing';
 import { logEvents } from './write-log';
 
@@ -37,7 +36,7 @@ export async function changeConsent(
   if (before) await logExpiry(tx, before, standing.now);
 
   const plan = planChange(standing, grantee, choice);
-  await save(tx, [plan.entry, ...plan.withdrawn]);
+  await save(tx, plan);
   await closeAnsweredRequests(tx, plan.outcome);
   await recordChange(tx, plan, actor);
   await tellOtherGuardians(tx, plan, actor, caller);
@@ -53,10 +52,15 @@ function checkGrant({ until, version }: ConsentChoice, before: Entry | undefined
   if (until && until < dayOf(now)) throw new Refusal('end_date_past', { field: 'until' });
 }
 
-async function save(tx: Tx, entries: Entry[]): Promise<void> {
+async function save(tx: Tx, plan: Plan): Promise<void> {
+  const changed = changedBy(plan);
+  const rows = [plan.entry, ...plan.withdrawn].map((entry) => ({
+    ...entry,
+    reportAt: changed.includes(entry) ? plan.outcome.now : null,
+  }));
   await tx.db
     .insert(consents)
-    .values(entries)
+    .values(rows)
     .onConflictDoUpdate({
       target: [consents.personId, consents.granteeType, consents.granteeId],
       set: {
@@ -65,6 +69,7 @@ async function save(tx: Tx, entries: Entry[]): Promise<void> {
         expiryLogged: sql`excluded.expiry_logged`,
         version: sql`excluded.version`,
         changedAt: sql`excluded.changed_at`,
+        reportAt: sql`least(${consents.reportAt}, excluded.report_at)`,
       },
     });
 }
@@ -99,10 +104,7 @@ async function recordChange(tx: Tx, plan: Plan, actor: Actor): Promise<void> {
       ...actor,
     })),
   );
-  for (const entry of changed) {
-    enqueueReport(tx, entry);
-    scheduleEnd(tx, entry, now);
-  }
+  for (const entry of changed) scheduleEnd(tx, entry, now);
 }
 
 async function tellOtherGuardians(

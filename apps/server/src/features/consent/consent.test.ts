@@ -16,7 +16,7 @@ import { listen } from '@portal/sandbox/testing/live-client';
 import { useWorld } from '@portal/sandbox/testing/world';
 import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-import { rootCause } from '../../platform/errors';
+import { rootCause } from '../../db/root-cause';
 
 const world = useWorld();
 

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { decide, presentAccess, type Choice, type VisitFacts } from './decide';
+import { decide, presentAccess, type EntryFacts, type VisitFacts } from './decide';
 
 const NOW = new Date('2027-05-10T08:00:00Z');
 
@@ -52,7 +52,11 @@ const TABLE = `
   .split('\n')
   .map((line) => line.trim().split(/\s+/));
 
-function choices(doctor: EntryName, bookedAt: EntryName, worksAt: EntryName | 'same'): Choice[] {
+function choices(
+  doctor: EntryName,
+  bookedAt: EntryName,
+  worksAt: EntryName | 'same',
+): EntryFacts[] {
   const named = [
     ['doctor', 'd', doctor],
     ['facility', 'old', bookedAt],

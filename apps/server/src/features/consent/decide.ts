@@ -12,7 +12,7 @@ import type { ConsentRow } from '../../db/tables';
 /** How long after a visit's end its doctor keeps implicit access. */
 export const IMPLICIT_ACCESS_MS = DAY_MS;
 
-export type Choice = Pick<ConsentRow, 'granteeType' | 'granteeId' | 'state' | 'until'>;
+export type EntryFacts = Pick<ConsentRow, 'granteeType' | 'granteeId' | 'state' | 'until'>;
 
 export interface VisitFacts {
   status: VisitStatus;
@@ -34,14 +34,14 @@ export interface Decision {
 }
 
 /** Whether a visit's doctor sees the patient's record at a moment. The first rule that fits wins. */
-export function decide(visit: VisitFacts, choices: readonly Choice[], at: Date): Decision {
+export function decide(visit: VisitFacts, choices: readonly EntryFacts[], at: Date): Decision {
   if (visit.status === 'cancelled') return refusal('cancelled');
 
-  const own = findChoice(choices, 'doctor', visit.doctorId);
+  const own = findEntry(choices, 'doctor', visit.doctorId);
   if (own) return decideByChoice(own, at);
 
   const ofFacilities = [visit.facilityId, visit.doctorFacilityId].flatMap(
-    (id) => findChoice(choices, 'facility', id) ?? [],
+    (id) => findEntry(choices, 'facility', id) ?? [],
   );
   const closed = ofFacilities.find((choice) => !isLive(choice, at));
   if (closed) {
@@ -60,14 +60,14 @@ export function decide(visit: VisitFacts, choices: readonly Choice[], at: Date):
 }
 
 /** What one entry says by itself. */
-export function decideByChoice(choice: Choice, at: Date): Decision {
+export function decideByChoice(choice: EntryFacts, at: Date): Decision {
   if (isLive(choice, at)) return { allowed: true, reason: 'granted', endsAt: endOf(choice) };
   return refusal(choice.state === 'granted' ? 'expired' : 'revoked');
 }
 
-export function findChoice<Found extends Choice>(
+export function findEntry<Found extends EntryFacts>(
   choices: readonly Found[],
-  type: Choice['granteeType'],
+  type: EntryFacts['granteeType'],
   id: string,
 ): Found | undefined {
   return choices.find(
@@ -76,7 +76,7 @@ export function findChoice<Found extends Choice>(
   );
 }
 
-export function isLive(choice: Choice, at: Date): boolean {
+export function isLive(choice: EntryFacts, at: Date): boolean {
   const end = endOf(choice);
   return choice.state === 'granted' && (end === null || at < end);
 }
@@ -94,7 +94,7 @@ export function presentAccess({ allowed, reason, endsAt }: Decision): VisitAcces
   return { allowed, reason, lastDay: endsAt && dayOf(after(endsAt, -1)) };
 }
 
-function endOf({ until }: Choice): Date | null {
+function endOf({ until }: EntryFacts): Date | null {
   return until === null ? null : endOfDay(until);
 }
 

@@ -11,20 +11,13 @@ import {
 import { consents } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/transaction';
-import { notifyPerson } from '../inbox/notify';
-import { lockPerson } from '../people/lock';
+import { notifyPerson } from '../inbox';
+import { lockPerson } from '../people';
 import { announceChange } from './announce';
-import { findChoice, isLive } from './decide';
-import { hasKey, keyOf } from './report';
+import { findEntry, isLive } from './decide';
+import { hasKey, keyOf } from './entry-key';
 import { loadStanding, type Entry } from './standing';
 import { logEvents } from './write-log';
-
-declare module '../../platform/jobs' {
-  interface JobPayloads {
-    'consent.warnOfEnd': ConsentKey & { until: string };
-    'consent.expire': ConsentKey;
-  }
-}
 
 const WARNING_DAYS = 3;
 const WARNING_TIME_OF_DAY_MS = 9 * HOUR_MS;
@@ -46,7 +39,7 @@ export async function warnOfEnd(
   await context.transact(async (tx) => {
     await lockPerson(tx, key.personId);
     const { entries, now } = await loadStanding(tx.db, key.personId);
-    const entry = findChoice(entries, key.granteeType, key.granteeId);
+    const entry = findEntry(entries, key.granteeType, key.granteeId);
     if (entry?.until !== until || !isLive(entry, now)) return;
     await notifyPerson(tx, key.personId, {
       kind: 'consent',
@@ -71,7 +64,7 @@ export async function expireConsent(context: Context, key: ConsentKey): Promise<
   await context.transact(async (tx) => {
     await lockPerson(tx, key.personId);
     const standing = await loadStanding(tx.db, key.personId);
-    const entry = findChoice(standing.entries, key.granteeType, key.granteeId);
+    const entry = findEntry(standing.entries, key.granteeType, key.granteeId);
     if (entry && (await logExpiry(tx, entry, standing.now))) {
       await announceChange(tx, standing, entry.grantee);
     }

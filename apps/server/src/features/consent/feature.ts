@@ -8,9 +8,8 @@ import {
 import type { Context, PatientCaller } from '../../platform/context';
 import { found } from '../../platform/errors';
 import type { Feature } from '../../platform/feature';
-import { route } from '../../platform/route';
-import { actFor } from '../people/acting';
-import { lockPerson } from '../people/lock';
+import { route } from '../../platform/http/route';
+import { actFor, lockPerson } from '../people';
 import { declineRequest, readRequestState, requestAccess } from './access-requests';
 import { announceVisitEnd } from './attempt-read';
 import { changeConsent } from './change-consent';
@@ -18,7 +17,7 @@ import { expireConsent, warnOfEnd } from './end-dates';
 import { followMerge } from './follow-merge';
 import { listAccessLog } from './list-access-log';
 import { listConsents } from './list-consents';
-import { reportConsent } from './report';
+import { consentReports } from './report';
 import { searchGrantees } from './search-grantees';
 
 async function setConsent(
@@ -63,9 +62,9 @@ export const consentFeature: Feature = {
       declineRequest(context, caller, params.id),
     ),
   ],
+  owed: consentReports,
   jobs: {
     'consent.followMerge': followMerge,
-    'consent.report': reportConsent,
     'consent.warnOfEnd': warnOfEnd,
     'consent.expire': expireConsent,
     'consent.visitAccessEnds': announceVisitEnd,

@@ -1,11 +1,12 @@
 import { fullName, type AccessLogEntry, type Page } from '@portal/contract';
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { statement, type Db } from '../../db/database';
 import { accessLog, persons } from '../../db/tables';
-import { CursorInstant, readCursor, toPage } from '../../platform/paging';
+import { CursorInstant, keyset, pageLimit, readPage } from '../../platform/http/paging';
 
 const Cursor = z.tuple([CursorInstant, z.int()]);
+const newestFirst = keyset('desc', accessLog.at, accessLog.id);
 
 const linesBefore = statement((db) =>
   db
@@ -25,26 +26,25 @@ const linesBefore = statement((db) =>
       and(
         eq(accessLog.personId, sql.placeholder('personId')),
         isNull(accessLog.repeatOf),
-        sql`(${accessLog.at}, ${accessLog.id}) < (${sql.placeholder('at')}, ${sql.placeholder('id')})`,
+        newestFirst.beyondCursor,
       ),
     )
-    .orderBy(desc(accessLog.at), desc(accessLog.id))
-    .limit(sql.placeholder('limit'))
+    .orderBy(...newestFirst.order)
+    .limit(pageLimit)
     .prepare('access_log_lines'),
 );
 
-export async function listAccessLog(
+export function listAccessLog(
   db: Db,
   callerPersonId: string,
-  { personId, cursor, limit }: { personId: string; cursor?: string; limit: number },
+  { personId, ...paging }: { personId: string; cursor?: string; limit: number },
 ): Promise<Page<AccessLogEntry>> {
-  const [at, id] = readCursor(cursor, Cursor) ?? ['infinity', 0];
-  const rows = await linesBefore(db).execute({ personId, at, id, limit: limit + 1 });
-  return toPage(
-    rows,
-    limit,
-    ({ line }) => [line.at, line.id],
-    ({ line, patient, repeats, lastAt }) => ({
+  return readPage(paging, {
+    key: Cursor,
+    first: ['infinity', 0],
+    read: (page) => linesBefore(db).execute({ personId, ...page }),
+    keyOf: ({ line }) => [line.at, line.id],
+    present: ({ line, patient, repeats, lastAt }) => ({
       id: String(line.id),
       kind: line.kind,
       at: line.at.toISOString(),
@@ -58,5 +58,5 @@ export async function listAccessLog(
       count: repeats + 1,
       lastAt: lastAt.toISOString(),
     }),
-  );
+  });
 }

@@ -1,6 +1,6 @@
 import { type Consent, type ConsentList } from '@portal/contract';
 import type { Db } from '../../db/database';
-import { decide, findChoice } from './decide';
+import { decide, findEntry } from './decide';
 import { presentConsent } from './present-consent';
 import { loadStanding } from './standing';
 
@@ -10,7 +10,7 @@ export async function listConsents(db: Db, personId: string): Promise<ConsentLis
   const chosen = entries.filter(({ state }) => state !== 'withdrawn').map(({ grantee }) => grantee);
   const treating = new Map(
     visits
-      .filter(({ doctorId }) => !findChoice(entries, 'doctor', doctorId))
+      .filter(({ doctorId }) => !findEntry(entries, 'doctor', doctorId))
       .map(({ doctor }) => [doctor.id, doctor]),
   );
   const items = [...chosen, ...treating.values()]

@@ -2,7 +2,7 @@ import { consentId, type Consent } from '@portal/contract';
 import {
   decide,
   decideByChoice,
-  findChoice,
+  findEntry,
   isLive,
   onTheDay,
   presentAccess,
@@ -16,14 +16,14 @@ import { touches, type Entry, type Standing, type StandingVisit } from './standi
 /** Where one doctor or facility stands with a patient, and why. */
 export function presentConsent(standing: Standing, grantee: Grantee): Consent {
   const { personId, now, entries } = standing;
-  const own = findChoice(entries, grantee.type, grantee.id);
+  const own = findEntry(entries, grantee.type, grantee.id);
   const visits = standing.visits.filter((visit) => touches(grantee, visit));
   const decision = own ? decideByChoice(own, now) : implicitDecision(standing, grantee, visits);
   const { allowed, reason, lastDay } = presentAccess(decision);
   const key = { personId, granteeType: grantee.type, granteeId: grantee.id };
   const facility = own
     ? overriddenFacility(standing, own)
-    : findChoice(entries, 'facility', decision.facilityId ?? '');
+    : findEntry(entries, 'facility', decision.facilityId ?? '');
 
   return {
     ...key,
@@ -68,7 +68,7 @@ function overriddenFacility({ entries, visits, now }: Standing, own: Entry): Ent
   if (own.granteeType !== 'doctor' || own.state === 'withdrawn') return undefined;
   const bookedAt = visits.flatMap((visit) => (touches(own.grantee, visit) ? visit.facilityId : []));
   return [own.grantee.facilityId, ...bookedAt]
-    .map((id) => findChoice(entries, 'facility', id))
+    .map((id) => findEntry(entries, 'facility', id))
     .find((facility) => facility && isLive(facility, now) !== isLive(own, now));
 }
 

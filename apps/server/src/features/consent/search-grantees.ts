@@ -2,7 +2,7 @@ import { MAX_GRANTEE_MATCHES, type GranteeMatch, type Page } from '@portal/contr
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { statement, type Db } from '../../db/database';
 import { consents, doctors, facilities, persons, visits } from '../../db/tables';
-import { searchPatterns } from '../directory/search-text';
+import { searchPatterns } from '../directory';
 import { doctorWords, granteeColumns, grantees, granteeWith } from './grantees';
 import { presentConsent } from './present-consent';
 import { loadStanding } from './standing';

@@ -1,4 +1,4 @@
-import { after, DAY_MS, type ConsentKey } from '@portal/contract';
+import { after, DAY_MS, type ConsentKey, LONGEST_VISIT_MS } from '@portal/contract';
 import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import { statement, type Db } from '../../db/database';
 import { accessRequests, consents, visits, type ConsentRow } from '../../db/tables';
@@ -24,9 +24,6 @@ export interface Standing {
   /** Coming and just finished visits, and any with an open request; soonest first. */
   visits: StandingVisit[];
 }
-
-/** Lets the index on a visit's start bound a search by its end. */
-const LONGEST_VISIT_MS = DAY_MS;
 
 const personId = sql.placeholder('personId');
 

@@ -1,6 +1,6 @@
 import { api, HOUR_MS, MINUTE_MS, SECOND_MS } from '@portal/contract';
 import type { Feature } from '../../platform/feature';
-import { route } from '../../platform/route';
+import { route } from '../../platform/http/route';
 import { listProviders } from './list-providers';
 import { listSlots } from './list-slots';
 import { listSpecialties } from './list-specialties';
@@ -20,10 +20,15 @@ export const directoryFeature: Feature = {
       readPhysician(context, caller, params.id),
     ),
   ],
-  recurring: [
-    { name: 'directory.sync', everyMs: MINUTE_MS, run: syncDirectory },
+  schedules: [
+    { name: 'directory.sync', everyMs: MINUTE_MS, lane: 'ehealth', run: syncDirectory },
     // Its own job, since bookings and the clock move on while the national system is down.
-    { name: 'directory.refreshOfferings', everyMs: 20 * SECOND_MS, run: refreshOfferings },
-    { name: 'directory.sweepSlots', everyMs: HOUR_MS, run: sweepSlots },
+    {
+      name: 'directory.refreshOfferings',
+      everyMs: 20 * SECOND_MS,
+      lane: 'local',
+      run: refreshOfferings,
+    },
+    { name: 'directory.sweepSlots', everyMs: HOUR_MS, lane: 'local', run: sweepSlots },
   ],
 };

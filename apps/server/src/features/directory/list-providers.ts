@@ -13,10 +13,9 @@ import {
 } from '@portal/contract';
 import { and, eq, like, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import { unseen } from '../../db/batch';
 import { statement, type Db } from '../../db/database';
 import { offerings } from '../../db/tables';
-import { CursorInstant, readCursor, toPage } from '../../platform/paging';
+import { CursorInstant, keyset, pageLimit, readPage } from '../../platform/http/paging';
 import { earliestSlots, freeInOffering } from './free-slots';
 import { presentFreeSlot, presentService, type FreeSlot } from './present';
 import { searchPatterns } from './search-text';
@@ -57,6 +56,7 @@ interface Prepared {
 /** Walks the offerings in order. Subqueries, unlike joins, run only for the rows of the page. */
 function prepare(db: Db, name: string, ...filters: SQL[]): Prepared {
   const { firstFreeAt, providerId, serviceCode, serviceName } = offerings;
+  const { beyondCursor, order } = keyset('asc', firstFreeAt, providerId, serviceCode);
   return db
     .select({
       firstFreeAt,
@@ -70,13 +70,13 @@ function prepare(db: Db, name: string, ...filters: SQL[]): Prepared {
     .where(
       and(
         eq(offerings.serviceType, sql.placeholder('serviceType')),
-        sql`${firstFreeAt} is not null and (${firstFreeAt}, ${providerId}, ${serviceCode}) >
-          (${sql.placeholder('at')}, ${sql.placeholder('providerId')}, ${sql.placeholder('code')})`,
+        sql`${firstFreeAt} is not null`,
+        beyondCursor,
         ...filters,
       ),
     )
-    .orderBy(firstFreeAt, providerId, serviceCode)
-    .limit(unseen('count', 'int') as never)
+    .orderBy(...order)
+    .limit(pageLimit)
     .prepare(name);
 }
 
@@ -97,31 +97,21 @@ const statements = statement((db) => ({
 }));
 
 export async function listProviders(db: Db, query: Query): Promise<Page<Provider>> {
-  const { serviceType, specialty, q = '', limit } = query;
-  const [at, providerId, code] = readCursor(query.cursor, Cursor) ?? ['-infinity', '', ''];
+  const { serviceType, specialty, q = '' } = query;
   const now = new Date();
   const cancellableAfter = after(now, CANCEL_NOTICE_MS);
   const patterns = searchPatterns(q).sort((one, other) => other.length - one.length);
   const finders = statements(db)[patterns.length > 0 ? 'search' : 'browse'];
-  const rows = await finders[specialty ? 'specialty' : 'all'].execute({
-    specialty,
-    patterns,
-    longest: patterns[0],
-    count: limit + 1,
-    serviceType,
-    at,
-    providerId,
-    code,
-    now,
-    cancellableAfter,
-  });
+  const finder = finders[specialty ? 'specialty' : 'all'];
+  const filter = { serviceType, specialty, patterns, longest: patterns[0], now, cancellableAfter };
 
-  const { items, next } = toPage(
-    rows,
-    limit,
-    (row) => [row.firstFreeAt, row.providerId, row.serviceCode],
-    (row) => presentProvider(row, serviceType, cancellableAfter),
-  );
+  const { items, next } = await readPage(query, {
+    key: Cursor,
+    first: ['-infinity', '', ''],
+    read: (page) => finder.execute({ ...filter, ...page }),
+    keyOf: (row) => [row.firstFreeAt, row.providerId, row.serviceCode],
+    present: (row) => presentProvider(row, serviceType, cancellableAfter),
+  });
   // The offerings' order is some seconds old; within the page, the slots just read decide.
   const firstStart = (provider: Provider): number => Date.parse(provider.slots[0]?.start ?? '');
   const listed = items.filter((provider) => provider !== null);

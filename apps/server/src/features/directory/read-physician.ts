@@ -3,8 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
 import { doctors, facilities } from '../../db/tables';
 import type { Context, PatientCaller } from '../../platform/context';
-import { actFor } from '../people/acting';
-import { freshPerson } from '../people/copy';
+import { actFor, freshPerson } from '../people';
 import { presentDoctorAt } from './present';
 
 const findActiveDoctor = statement((db) =>

@@ -7,15 +7,6 @@ import { presentDoctor, presentFacility } from './present';
 import { namesOf, searchTextOf } from './search-text';
 import { upsertChanged } from './upsert';
 
-declare module '../../platform/jobs' {
-  interface JobPayloads {
-    /** A taken slot was withdrawn, retimed or given to another doctor. */
-    'directory.slotChanged': { slotId: string };
-    /** A doctor was deactivated, or moved to another facility. */
-    'directory.doctorChanged': { doctorId: string };
-  }
-}
-
 export async function storeFacilities(tx: Tx, items: Facility[]): Promise<void> {
   const rows = items.map((facility) => ({
     ...presentFacility(facility),

@@ -2,22 +2,17 @@ import { after, DAY_MS, erasureDeadline } from '@portal/contract';
 import { and, eq, isNull, lte } from 'drizzle-orm';
 import { associations, users, visits } from '../../db/tables';
 import type { Context } from '../../platform/context';
+import type { JobPayloads } from '../../platform/jobs/catalogue';
 import type { Tx } from '../../platform/transaction';
-import { endDevices } from '../accounts/devices';
-import { eraseCards } from '../billing/cards';
-import { eraseInbox } from '../inbox/erase';
-import { eraseCopy } from '../people/save-copy';
-import { eraseComplaints } from '../records/complaints/erase';
+import { endDevices } from '../accounts';
+import { eraseCards } from '../billing';
+import { eraseInbox } from '../inbox';
+import { eraseCopy } from '../people';
+import { eraseComplaints } from '../records';
 import { lockHousehold } from './household';
 
 const ABANDONED_AFTER_MS = 365 * DAY_MS;
 const SWEEP_BATCH = 500;
-
-export interface Erasure {
-  userId: string;
-  /** Whom the account was linked to when it asked. */
-  personId: string | null;
-}
 
 async function deleteAccount(tx: Tx, userId: string): Promise<void> {
   await endDevices(tx, userId);
@@ -46,7 +41,10 @@ async function erasePerson(tx: Tx, personId: string): Promise<void> {
 }
 
 /** Visits, payments, consents and the access log are the national record, and stay. */
-export function erase(context: Context, { userId, personId }: Erasure): Promise<void> {
+export function erase(
+  context: Context,
+  { userId, personId }: JobPayloads['erasure.erase'],
+): Promise<void> {
   return context.transact(async (tx) => {
     const household = await lockHousehold(tx, personId);
     const [user] = await tx.db.select().from(users).where(eq(users.id, userId)).for('update');

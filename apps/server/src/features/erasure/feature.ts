@@ -1,14 +1,8 @@
 import { api, MINUTE_MS } from '@portal/contract';
 import type { Feature } from '../../platform/feature';
-import { route } from '../../platform/route';
-import { deleteAbandonedAccounts, erase, type Erasure } from './erase';
+import { route } from '../../platform/http/route';
+import { deleteAbandonedAccounts, erase } from './erase';
 import { requestDeletion, withdrawDeletion } from './request';
-
-declare module '../../platform/jobs' {
-  interface JobPayloads {
-    'erasure.erase': Erasure;
-  }
-}
 
 export const erasureFeature: Feature = {
   routes: [
@@ -16,5 +10,7 @@ export const erasureFeature: Feature = {
     route(api.withdrawDeletion, (context, { caller }) => withdrawDeletion(context, caller)),
   ],
   jobs: { 'erasure.erase': erase },
-  recurring: [{ name: 'erasure.sweep', everyMs: 10 * MINUTE_MS, run: deleteAbandonedAccounts }],
+  schedules: [
+    { name: 'erasure.sweep', everyMs: 10 * MINUTE_MS, lane: 'local', run: deleteAbandonedAccounts },
+  ],
 };

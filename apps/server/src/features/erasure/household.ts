@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { associations } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
-import { lockPeople } from '../people/lock';
+import { lockPeople } from '../people';
 
 /** Locks a person and everyone they act for, and gives their ids. A doctor's account has nobody. */
 export async function lockHousehold(tx: Tx, personId: string | null): Promise<string[]> {

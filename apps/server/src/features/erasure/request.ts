@@ -3,9 +3,8 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { users } from '../../db/tables';
 import type { Caller, Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import { presentUser, readAccount } from '../accounts/account';
-import { endDevices } from '../accounts/devices';
-import { cancelUnreachableConsultations } from '../visits/unreachable';
+import { endDevices, presentUser, readAccount } from '../accounts';
+import { cancelUnreachableConsultations } from '../visits';
 import { lockHousehold } from './household';
 
 export function requestDeletion(context: Context, { userId, personId }: Caller): Promise<User> {

@@ -1,11 +1,11 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { associations } from '../../db/tables';
+import { guardianSeesRecords, guardianshipHolds } from '../../db/guardianship';
 
 /**
  * Whether the `associations` row in scope lets its guardian hear of a notice: it has not ended, and
  * an `other` guardian hears nothing of records or consents. Asked on sending and again on reading.
  */
 export function guardianMayHear(kind: SQLWrapper, at: SQLWrapper): SQL {
-  return sql`(${associations.endsAt} is null or ${associations.endsAt} > ${at})
-    and (${associations.relation} <> 'other' or ${kind} not in ('consent', 'result'))`;
+  return sql`${guardianshipHolds(at)}
+    and (${guardianSeesRecords} or ${kind} not in ('consent', 'result'))`;
 }

@@ -2,7 +2,8 @@ import type { NotificationKind } from '@portal/contract';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { ParseKeys } from 'i18next';
 import { statement, type Db } from '../../db/database';
-import { associations, notifications, users } from '../../db/tables';
+import { personAndGuardians } from '../../db/guardianship';
+import { notifications, users } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 import { guardianMayHear } from './audience';
 
@@ -58,10 +59,8 @@ function insertFor(name: string, recipients: SQL): (db: Db) => Insert {
 
 const insertForPerson = insertFor(
   'notify_person',
-  sql`${users.personId} = any(${personId} || array(
-      select ${associations.guardianPersonId} from ${associations}
-      where ${associations.personId} = ${personId} and ${guardianMayHear(kind, now)}
-    )) and ${users.id} is distinct from ${sql.placeholder('exceptUserId')}::uuid`,
+  sql`${users.personId} = ${personAndGuardians(personId, guardianMayHear(kind, now))}
+    and ${users.id} is distinct from ${sql.placeholder('exceptUserId')}::uuid`,
 );
 
 const insertForUser = insertFor('notify_user', eq(users.id, sql.placeholder('userId')));

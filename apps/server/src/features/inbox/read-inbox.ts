@@ -1,35 +1,30 @@
-import {
-  MAX_UNREAD_COUNT,
-  PortalId,
-  type api,
-  type Notification,
-  type Page,
-} from '@portal/contract';
-import { and, count, desc, eq, sql } from 'drizzle-orm';
-import { z } from 'zod';
+import { MAX_UNREAD_COUNT, type api, type Notification, type Page } from '@portal/contract';
+import { and, count, eq, sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
 import { associations, notifications, persons } from '../../db/tables';
 import type { Context, PatientCaller } from '../../platform/context';
 import { translatorFor } from '../../platform/language';
-import { CursorInstant, readCursor, toPage } from '../../platform/paging';
-import type { Call } from '../../platform/route';
+import { InstantAndId, keyset, LOWEST_ID, pageLimit, readPage } from '../../platform/http/paging';
+import type { Call } from '../../platform/http/route';
 import { guardianMayHear } from './audience';
 import type { NoticeKey } from './notify';
 
-const Cursor = z.tuple([CursorInstant, PortalId]);
-const BEFORE_ALL = ['infinity', '00000000-0000-0000-0000-000000000000'];
+const newestFirst = keyset('desc', notifications.createdAt, notifications.id);
 
 /** Brings a guardian's stored associations up to date; false when they are too old to act on. */
-export type Vouch = (context: Context, caller: PatientCaller) => Promise<boolean>;
+export type FreshnessCheck = (context: Context, caller: PatientCaller) => Promise<boolean>;
 
 type Reader = PatientCaller & { guardianId: string | null };
 
 export async function readerOf(
   context: Context,
   caller: PatientCaller,
-  vouch: Vouch,
+  areAssociationsFresh: FreshnessCheck,
 ): Promise<Reader> {
-  return { ...caller, guardianId: (await vouch(context, caller)) ? caller.personId : null };
+  return {
+    ...caller,
+    guardianId: (await areAssociationsFresh(context, caller)) ? caller.personId : null,
+  };
 }
 
 /** An association can end between two sweeps, so each reading asks again. */
@@ -50,14 +45,9 @@ const findPage = statement((db) =>
     })
     .from(notifications)
     .leftJoin(persons, eq(persons.id, notifications.personId))
-    .where(
-      and(
-        isForCaller,
-        sql`(${notifications.createdAt}, ${notifications.id}) < (${sql.placeholder('at')}, ${sql.placeholder('id')})`,
-      ),
-    )
-    .orderBy(desc(notifications.createdAt), desc(notifications.id))
-    .limit(sql.placeholder('limit'))
+    .where(and(isForCaller, newestFirst.beyondCursor))
+    .orderBy(...newestFirst.order)
+    .limit(pageLimit)
     .prepare('list_notifications'),
 );
 
@@ -70,25 +60,18 @@ const findUnread = statement((db) => {
   return db.select({ count: count() }).from(unread.as('unread')).prepare('count_unread');
 });
 
-export async function listNotifications(
+export function listNotifications(
   { db }: Context,
   reader: Reader,
   { query, language }: Call<typeof api.listNotifications>,
 ): Promise<Page<Notification>> {
-  const [at, id] = readCursor(query.cursor, Cursor) ?? BEFORE_ALL;
-  const rows = await findPage(db).execute({
-    ...reader,
-    at,
-    id,
-    now: new Date(),
-    limit: query.limit + 1,
-  });
   const t = translatorFor(language);
-  return toPage(
-    rows,
-    query.limit,
-    ({ notice }) => [notice.createdAt, notice.id],
-    ({ notice, patient }) => {
+  return readPage(query, {
+    key: InstantAndId,
+    first: ['infinity', LOWEST_ID],
+    read: (page) => findPage(db).execute({ ...reader, ...page, now: new Date() }),
+    keyOf: ({ notice }) => [notice.createdAt, notice.id],
+    present: ({ notice, patient }) => {
       const key = notice.key as NoticeKey;
       const values = { ...notice.params, patient };
       return {
@@ -98,7 +81,7 @@ export async function listNotifications(
         createdAt: notice.createdAt.toISOString(),
       };
     },
-  );
+  });
 }
 
 export async function countUnread({ db }: Context, reader: Reader): Promise<number> {

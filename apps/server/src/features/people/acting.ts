@@ -1,6 +1,7 @@
-import { DAY_MS, type Relation } from '@portal/contract';
-import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
+import { DAY_MS, seesRecords, type Relation } from '@portal/contract';
+import { and, eq, sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
+import { guardianshipHolds } from '../../db/guardianship';
 import { associations, persons, type PersonRow } from '../../db/tables';
 import type { Caller, Context } from '../../platform/context';
 import { found, Refusal } from '../../platform/errors';
@@ -9,14 +10,14 @@ import { refreshCopy, refreshCopyIfQuick } from './refresh';
 
 /** `visits` is seeing, booking and paying. `records` adds the medical record and consents. */
 type Need = 'visits' | 'records';
-type Actor = Pick<Caller, 'personId' | 'personRefreshedAt'>;
+type Guardian = Pick<Caller, 'personId' | 'personRefreshedAt'>;
 
 interface Associate {
   relation: Relation;
   person: PersonRow;
 }
 
-const VOUCHES_FOR_MS = DAY_MS;
+const TRUSTED_FOR_MS = DAY_MS;
 
 const findAssociates = statement((db) =>
   db
@@ -26,68 +27,70 @@ const findAssociates = statement((db) =>
     .where(
       and(
         eq(associations.guardianPersonId, sql.placeholder('guardianId')),
-        or(isNull(associations.endsAt), gt(associations.endsAt, sql.placeholder('now'))),
+        guardianshipHolds(sql.placeholder('now')),
       ),
     )
     .orderBy(persons.birthDate, persons.id)
     .prepare('find_associates'),
 );
 
-/** `vouched` is false when the copy is too old to act on and could not be refreshed. */
+/** `freshEnough` is false when the copy is too old to act on and could not be refreshed. */
 async function readAssociates(
   context: Context,
-  { personId: guardianId, personRefreshedAt }: Actor,
-): Promise<{ associates: Associate[]; vouched: boolean }> {
-  if (!guardianId) return { associates: [], vouched: true };
+  { personId: guardianId, personRefreshedAt }: Guardian,
+): Promise<{ associates: Associate[]; freshEnough: boolean }> {
+  if (!guardianId) return { associates: [], freshEnough: true };
   const read = (): Promise<Associate[]> =>
     findAssociates(context.db).execute({ guardianId, now: new Date().toISOString() });
 
   const fresh = !isStale(personRefreshedAt) || (await refreshCopyIfQuick(context, guardianId));
   const associates = await read();
-  const recent = Date.now() - (personRefreshedAt?.getTime() ?? 0) <= VOUCHES_FOR_MS;
-  if (fresh || recent || associates.length === 0) return { associates, vouched: true };
+  const recent = Date.now() - (personRefreshedAt?.getTime() ?? 0) <= TRUSTED_FOR_MS;
+  if (fresh || recent || associates.length === 0) return { associates, freshEnough: true };
   const refreshed = await refreshCopy(context, guardianId);
-  return refreshed ? { associates: await read(), vouched: true } : { associates, vouched: false };
+  return refreshed
+    ? { associates: await read(), freshEnough: true }
+    : { associates, freshEnough: false };
 }
 
 export function allows(relation: Relation, need: Need): boolean {
-  return need === 'visits' || relation !== 'other';
+  return need === 'visits' || seesRecords(relation);
 }
 
-/** The people whom the caller may act for now, besides themselves: nobody, unless `vouched`. */
+/** The people whom the caller may act for now, besides themselves: nobody, unless `freshEnough`. */
 export async function associatesOf(
   context: Context,
-  caller: Actor,
-): Promise<{ associates: Associate[]; vouched: boolean }> {
-  const { associates, vouched } = await readAssociates(context, caller);
-  return { associates: vouched ? associates : [], vouched };
+  caller: Guardian,
+): Promise<{ associates: Associate[]; freshEnough: boolean }> {
+  const { associates, freshEnough } = await readAssociates(context, caller);
+  return { associates: freshEnough ? associates : [], freshEnough };
 }
 
 /** Whether the caller's stored associations can be acted on, after a refresh if they need one. */
-export async function copyVouches(context: Context, caller: Actor): Promise<boolean> {
+export async function areAssociationsFresh(context: Context, caller: Guardian): Promise<boolean> {
   if (!isStale(caller.personRefreshedAt)) return true;
   const now = new Date().toISOString();
   const stored = await findAssociates(context.db).execute({ guardianId: caller.personId, now });
-  return stored.length === 0 || (await readAssociates(context, caller)).vouched;
+  return stored.length === 0 || (await readAssociates(context, caller)).freshEnough;
 }
 
 /** The most that the caller may do for a person. A stranger is not found. */
 export async function authorityOver(
   context: Context,
-  caller: Actor,
+  caller: Guardian,
   personId: string,
 ): Promise<Need> {
   if (personId === caller.personId) return 'records';
-  const { associates, vouched } = await readAssociates(context, caller);
+  const { associates, freshEnough } = await readAssociates(context, caller);
   const { relation } = found(associates.find(({ person }) => person.id === personId));
-  if (!vouched) throw new Refusal('ehealth_unavailable');
+  if (!freshEnough) throw new Refusal('ehealth_unavailable');
   return allows(relation, 'records') ? 'records' : 'visits';
 }
 
 /** The id of the person that a call is about, once it is known that the caller may act for them. */
 export async function actFor(
   context: Context,
-  caller: Actor,
+  caller: Guardian,
   personId: string | undefined,
   need: Need,
 ): Promise<string> {
@@ -98,7 +101,11 @@ export async function actFor(
 }
 
 /** The caller's own id, and then those of everyone they may act for. */
-export async function actedForIds(context: Context, caller: Actor, need: Need): Promise<string[]> {
+export async function actedForIds(
+  context: Context,
+  caller: Guardian,
+  need: Need,
+): Promise<string[]> {
   if (!caller.personId) return [];
   const { associates } = await associatesOf(context, caller);
   const allowed = associates.filter(({ relation }) => allows(relation, need));

@@ -1,10 +1,10 @@
-import { addToDay, ageOn, startOfDay, type Relation } from '@portal/contract';
+import { addToDay, ageOn, seesRecords, startOfDay, type Relation } from '@portal/contract';
 import { and, eq, lte } from 'drizzle-orm';
 import { associations, users } from '../../db/tables';
 import type { NationalAssociation } from '../../gateways/ehealth';
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/transaction';
-import { eraseInbox } from '../inbox/erase';
+import { eraseInbox } from '../inbox';
 import { lockPerson } from './lock';
 
 export const ADULT_AGE = 18;
@@ -72,7 +72,10 @@ export async function replaceAssociations(
   const changed = before.filter((row) => relationNow.get(row.personId) !== row.relation);
   if (changed.length === 0 && before.length === rows.length) return;
   // Someone who is now only `other` may no longer read notices about records and consents.
-  const lost = changed.filter((row) => (relationNow.get(row.personId) ?? 'other') === 'other');
+  const lost = changed.filter((row) => {
+    const relation = relationNow.get(row.personId);
+    return !relation || !seesRecords(relation);
+  });
   await tellGuardian(
     tx,
     guardianId,

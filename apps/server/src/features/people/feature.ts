@@ -3,5 +3,7 @@ import type { Feature } from '../../platform/feature';
 import { sweepEndedAssociations } from './associations';
 
 export const peopleFeature: Feature = {
-  recurring: [{ name: 'people.sweep', everyMs: MINUTE_MS, run: sweepEndedAssociations }],
+  schedules: [
+    { name: 'people.sweep', everyMs: MINUTE_MS, lane: 'local', run: sweepEndedAssociations },
+  ],
 };

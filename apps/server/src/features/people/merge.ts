@@ -9,13 +9,6 @@ import {
 } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 
-declare module '../../platform/jobs' {
-  interface JobPayloads {
-    /** These two people's entries changed in a merge, and need reporting and their end dates set. */
-    'consent.followMerge': { formerId: string; survivorId: string };
-  }
-}
-
 /** A revocation before any grant, and a grant before one that ends later. */
 function givesLess(one: ConsentRow, other: ConsentRow): boolean {
   if (other.state !== 'granted') return other.state === 'withdrawn';
@@ -36,7 +29,17 @@ async function moveConsents(tx: Tx, formerId: string, survivorId: string): Promi
         granteeType === entry.granteeType && granteeId === entry.granteeId,
     );
     if (rival && !givesLess(entry, rival)) continue;
-    const moved = { ...entry, personId: survivorId, version: (rival?.version ?? 0) + 1 };
+    const { granteeType, granteeId, state, until, expiryLogged, changedAt } = entry;
+    const moved = {
+      personId: survivorId,
+      granteeType,
+      granteeId,
+      state,
+      until,
+      expiryLogged,
+      changedAt,
+      version: (rival?.version ?? 0) + 1,
+    };
     await tx.db
       .insert(consents)
       .values(moved)

@@ -3,7 +3,8 @@ import { eq } from 'drizzle-orm';
 import { persons, users } from '../../db/tables';
 import type { NationalPerson } from '../../gateways/ehealth';
 import type { Context } from '../../platform/context';
-import { found, Outage } from '../../platform/errors';
+import { found } from '../../platform/errors';
+import { logFailure } from '../../platform/log';
 import { saveCopy, saveDetails } from './save-copy';
 
 /** How long a call that the copy can serve waits for a fresher one. */
@@ -59,7 +60,7 @@ export function refreshCopy(context: Context, personId: string): Refresh {
   if (joined) return joined;
   const refresh: Refresh = readAndSave(context, personId)
     .catch((err: unknown) => {
-      context.log[err instanceof Outage ? 'warn' : 'error']({ err }, 'refreshing a copy failed');
+      logFailure(context.log, err, 'refreshing a copy failed');
       return null;
     })
     .finally(() => {

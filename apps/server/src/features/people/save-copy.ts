@@ -55,7 +55,7 @@ export async function saveCopy(
   const { phones, active } = person;
   const own = { ...detailsOf(person), phones, active, refreshedAt: askedAt, erasedAt: null };
   await saveRow(tx, person.id, own, own);
-  // Their phones and `refreshedAt` belong to their own refresh, which vouches for their account.
+  // Their phones and `refreshedAt` belong to their own refresh, which keeps their account linked.
   for (const other of current.toSorted((a, b) => a.person.id.localeCompare(b.person.id))) {
     const details = { ...detailsOf(other.person), erasedAt: null };
     await saveRow(tx, other.person.id, { ...details, phones: [], refreshedAt: askedAt }, details);

@@ -6,5 +6,5 @@ import { recordRoutes } from './summary/routes';
 
 export const recordsFeature: Feature = {
   routes: [...recordRoutes, ...complaintRoutes, ...covidRoutes],
-  recurring: [announceResultsJob],
+  schedules: [announceResultsJob],
 };

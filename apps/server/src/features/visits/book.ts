@@ -5,14 +5,12 @@ import { z } from 'zod';
 import { visits, type VisitRow } from '../../db/tables';
 import type { Context, PatientCaller } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import type { Call } from '../../platform/route';
-import { issueInvoice } from '../billing/issue';
-import { allowThroughDay } from '../consent/allow-through-day';
-import { freshPerson } from '../people/copy';
-import { lockPerson } from '../people/lock';
+import type { Call } from '../../platform/http/route';
+import { issueInvoice } from '../billing';
+import { allowThroughDay } from '../consent';
+import { freshPerson, lockPerson } from '../people';
 import { claimSlot } from './claim-slot';
-import { awaitFirstDue } from './due';
-import { readOffer } from './offer';
+import { readSlotDetails } from './slot-details';
 import { presentVisit } from './present';
 import { insertVisit } from './save';
 import { viewStatement } from './view';
@@ -38,7 +36,7 @@ async function bookAnew(
   idempotencyKey: string | null,
 ): Promise<Visit> {
   const viewer = await viewerFor(context, caller, personId);
-  const { slot: offered, doctor, facility } = await readOffer(context.db, slotId);
+  const { slot: offered, doctor, facility } = await readSlotDetails(context.db, slotId);
   if (offered.taken) throw new Refusal('slot_taken');
   // Only primary care depends on the enrolment, which is worth a call to the national system.
   if (offered.serviceType === 'primary') await freshPerson(context, personId);
@@ -71,7 +69,6 @@ async function bookAnew(
     await insertVisit(tx, visit);
     const invoice = visit.priceAmd > 0 ? await issueInvoice(tx, visit) : null;
     if (allowAccess) await allowThroughDay(tx, caller, visit);
-    awaitFirstDue(tx, { visit, invoice });
     const view = { visit, invoice, patient, doctor, facility, complaintId: null };
     return presentVisit(view, viewer, now);
   });

@@ -3,15 +3,15 @@ import ical from 'ical-generator';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { translatorFor } from '../../platform/language';
-import type { Call } from '../../platform/route';
-import { openVisit } from './viewer';
+import type { Call } from '../../platform/http/route';
+import { readVisitAs } from './viewer';
 
 /** Calendars show on lock screens and get shared, so the event names no specialty or test. */
 export async function readCalendarFile(
   context: Context,
   { caller, params, language }: Call<typeof api.readCalendarFile>,
 ): Promise<ReplyOf<typeof api.readCalendarFile>> {
-  const { visit, doctor, facility, patient } = (await openVisit(context, caller, params.id)).view;
+  const { visit, doctor, facility, patient } = (await readVisitAs(context, caller, params.id)).view;
   if (visit.status !== 'booked') throw new Refusal('visit_closed');
   const t = translatorFor(language);
   const calendar = ical({ prodId: '//national-patient-health//visits//EN' });

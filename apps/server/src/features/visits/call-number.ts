@@ -1,12 +1,13 @@
 import { fullName, type api, type ReplyOf } from '@portal/contract';
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { statement, type Db } from '../../db/database';
-import { associations, persons, users, type VisitRow } from '../../db/tables';
+import { guardianshipHolds, personAndGuardians } from '../../db/guardianship';
+import { persons, users, type VisitRow } from '../../db/tables';
 import type { Context, DoctorCaller } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import { actedForIds } from '../people/acting';
+import { actedForIds } from '../people';
 import { isBlocked } from './schedule';
-import { openVisit } from './viewer';
+import { readVisitAs } from './viewer';
 
 interface CallTaker {
   userId: string;
@@ -34,10 +35,10 @@ const findTakers = statement((db) =>
     .where(
       and(
         isNull(users.deletionRequestedAt),
-        sql`${users.personId} = any(${patientId} || array(
-          select ${associations.guardianPersonId} from ${associations}
-          where ${associations.personId} = ${patientId}
-            and coalesce(${associations.endsAt} > ${sql.placeholder('now')}, true)))`,
+        eq(
+          users.personId,
+          personAndGuardians(patientId, guardianshipHolds(sql.placeholder('now'))),
+        ),
       ),
     )
     .orderBy(
@@ -58,7 +59,7 @@ export async function readCallNumber(
   caller: DoctorCaller,
   visitId: string,
 ): Promise<ReplyOf<typeof api.readCallNumber>> {
-  const { view } = await openVisit(context, caller, visitId);
+  const { view } = await readVisitAs(context, caller, visitId);
   const { visit } = view;
   if (visit.serviceType !== 'consultation') throw new Refusal('forbidden');
   if (visit.status !== 'booked') throw new Refusal('visit_closed');

@@ -2,14 +2,14 @@ import type { CancelReason, Visit } from '@portal/contract';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
-import { closeInvoiceOfCancelledVisit } from '../billing/cancel';
-import { freeSlot } from '../directory/slot-holding';
+import { closeInvoiceOfCancelledVisit } from '../billing';
+import { freeSlot } from '../directory';
 import { tellPatient, type VisitNotice } from './notices';
 import { presentVisit } from './present';
 import { updateVisit } from './save';
 import { isOpenToChange } from './schedule';
 import { lockView, readView, type VisitView } from './view';
-import { mayChange, openVisit, type Party } from './viewer';
+import { mayChange, readVisitAs, type Party } from './viewer';
 
 const noticeOf: Record<CancelReason, VisitNotice> = {
   patient: 'cancelled',
@@ -41,7 +41,7 @@ export async function cancelOnRequest(
   caller: Party,
   visitId: string,
 ): Promise<Visit> {
-  const opened = await openVisit(context, caller, visitId);
+  const opened = await readVisitAs(context, caller, visitId);
   if (!mayChange(opened.viewer, opened.view.visit)) throw new Refusal('forbidden');
 
   const cancelled = await context.transact(async (tx) => {

@@ -1,11 +1,10 @@
-import { after, MAX_FUTURE_VISITS } from '@portal/contract';
+import { after, MAX_FUTURE_VISITS, LONGEST_VISIT_MS } from '@portal/contract';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
 import { visits, type PersonRow, type SlotRow } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 import { Refusal } from '../../platform/errors';
-import { takeSlot } from '../directory/slot-holding';
-import { LONGEST_VISIT_MS } from './schedule';
+import { takeSlot } from '../directory';
 
 const findHeld = statement((db) =>
   db

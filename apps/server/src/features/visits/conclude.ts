@@ -1,13 +1,13 @@
 import type { Visit } from '@portal/contract';
 import type { Context, DoctorCaller } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import { closeInvoiceOfCancelledVisit } from '../billing/cancel';
+import { closeInvoiceOfCancelledVisit } from '../billing';
 import { tellPatient } from './notices';
 import { presentVisit } from './present';
 import { updateVisit } from './save';
 import { completeFrom, isBlocked } from './schedule';
 import { lockView } from './view';
-import { openVisit } from './viewer';
+import { readVisitAs } from './viewer';
 
 /** The doctor records how a visit ended. A repeat changes nothing; the other outcome is refused. */
 export async function concludeVisit(
@@ -16,7 +16,7 @@ export async function concludeVisit(
   visitId: string,
   outcome: 'completed' | 'no_show',
 ): Promise<Visit> {
-  const opened = await openVisit(context, caller, visitId);
+  const opened = await readVisitAs(context, caller, visitId);
   const concluded = await context.transact(async (tx) => {
     const view = await lockView(tx, opened.view.visit);
     const { visit, invoice } = view;

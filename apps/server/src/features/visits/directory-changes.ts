@@ -1,10 +1,9 @@
-import { after, type CancelReason } from '@portal/contract';
+import { after, type CancelReason, LONGEST_VISIT_MS } from '@portal/contract';
 import { and, eq, gt, ne, type SQL } from 'drizzle-orm';
 import { slots, visits, type SlotRow, type VisitRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/transaction';
 import { cancelVisit } from './cancel';
-import { LONGEST_VISIT_MS } from './schedule';
 import { lockView, type VisitView } from './view';
 
 /** A visit that has ended may well have taken place, so it is left for its doctor to mark. */

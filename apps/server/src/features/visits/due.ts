@@ -1,31 +1,13 @@
-import { after, payDeadline } from '@portal/contract';
-import type { VisitRow } from '../../db/tables';
+import { payDeadline, SECOND_MS } from '@portal/contract';
+import { visits, type VisitRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
+import type { OwedWork } from '../../platform/jobs/owed-work';
 import type { Tx } from '../../platform/transaction';
 import { cancelVisit } from './cancel';
 import { tellPatient, type VisitNotice } from './notices';
 import { publishVisit } from './save';
-import { awaitsPayment, isBlocked, lapseOf, reminderMoments, type BilledVisit } from './schedule';
+import { awaitsPayment, isBlocked, lapseOf, nextDueOf, reminderMoments } from './schedule';
 import { lockView, type VisitView } from './view';
-
-declare module '../../platform/jobs' {
-  interface JobPayloads {
-    'visits.due': Pick<VisitRow, 'id' | 'personId'>;
-  }
-}
-
-/** A visit has one waiting job, for the first thing that falls due after `since`. */
-export function awaitNextDue(tx: Tx, billed: BilledVisit, since: Date): void {
-  const { id, personId } = billed.visit;
-  const moments = [...reminderMoments(billed.visit), lapseOf(billed)?.at];
-  const at = moments.find((moment) => moment && moment > since);
-  if (at) tx.enqueue('visits.due', { id, personId }, { at, key: id });
-}
-
-/** For a visit whose time has just been chosen. A reminder due at that very moment is still sent. */
-export function awaitFirstDue(tx: Tx, billed: BilledVisit): void {
-  awaitNextDue(tx, billed, after(billed.visit.movedAt ?? billed.visit.createdAt, -1));
-}
 
 function reminderAt(moment: Date, view: VisitView): VisitNotice {
   const isLast = moment >= payDeadline(view.visit.start);
@@ -42,8 +24,11 @@ async function remind(tx: Tx, view: VisitView, now: Date): Promise<void> {
   await tellPatient(tx, view, reminderAt(moment, view), { once });
 }
 
-/** Goes by the visit as it is now, so a job that runs late, twice or after a move does no harm. */
-export function runDue(context: Context, due: Pick<VisitRow, 'id' | 'personId'>): Promise<void> {
+/** Goes by the visit as it is now, so running late, twice or after a move does no harm. */
+export function runDue(
+  context: Context,
+  due: Pick<VisitRow, 'id' | 'personId'>,
+): Promise<Date | null | void> {
   return context.transact(async (tx) => {
     const view = await lockView(tx, due);
     if (view.visit.status !== 'booked') return;
@@ -57,6 +42,20 @@ export function runDue(context: Context, due: Pick<VisitRow, 'id' | 'personId'>)
 
     await remind(tx, view, now);
     if (isBlocked(view, now)) publishVisit(tx, view.visit);
-    awaitNextDue(tx, view, now);
+    return nextDueOf(view, now);
   });
 }
+
+export const dueVisits: OwedWork<typeof visits> = {
+  name: 'visits.due',
+  lane: 'local',
+  table: visits,
+  columns: {
+    key: visits.id,
+    dueAt: visits.dueAt,
+    lease: visits.dueLease,
+    failures: visits.dueFailures,
+  },
+  leaseMs: 30 * SECOND_MS,
+  run: runDue,
+};

@@ -1,6 +1,6 @@
 import { api } from '@portal/contract';
 import type { Feature } from '../../platform/feature';
-import { route } from '../../platform/route';
+import { route } from '../../platform/http/route';
 import { bookVisit } from './book';
 import { readCalendarFile } from './calendar-file';
 import { readCallNumber } from './call-number';
@@ -8,11 +8,11 @@ import { cancelOnRequest } from './cancel';
 import { concludeVisit } from './conclude';
 import { followDoctor, followSlot } from './directory-changes';
 import { readDoctorDays } from './doctor-days';
-import { runDue } from './due';
+import { dueVisits } from './due';
 import { listVisits } from './list-visits';
 import { moveVisit } from './move';
 import { readVisit } from './read-visit';
-import { reportVisit } from './report';
+import { visitReports } from './report';
 import { readBookingTerms } from './terms';
 
 export const visitsFeature: Feature = {
@@ -39,9 +39,8 @@ export const visitsFeature: Feature = {
       readDoctorDays(context, caller, query.day),
     ),
   ],
+  owed: [dueVisits, visitReports],
   jobs: {
-    'visits.due': runDue,
-    'visits.report': reportVisit,
     'directory.slotChanged': followSlot,
     'directory.doctorChanged': followDoctor,
   },

@@ -1,29 +1,25 @@
 import {
   after,
   endOfDay,
-  PortalId,
   startOfDay,
   type api,
   type Page,
   type Visit,
+  LONGEST_VISIT_MS,
 } from '@portal/contract';
-import { and, asc, desc, eq, gt, gte, lt, lte, sql } from 'drizzle-orm';
-import { z } from 'zod';
+import { and, eq, gt, gte, lt, lte, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { visits } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import { CursorInstant, readCursor, toPage } from '../../platform/paging';
-import type { Call } from '../../platform/route';
+import { InstantAndId, keyset, LOWEST_ID, pageLimit, readPage } from '../../platform/http/paging';
+import type { Call } from '../../platform/http/route';
 import { presentVisit } from './present';
-import { LONGEST_VISIT_MS } from './schedule';
 import { viewStatement, type ViewStatement } from './view';
 import { viewerFor, type Viewer } from './viewer';
 
 type Listing = Call<typeof api.listVisits>;
 
-const Cursor = z.tuple([CursorInstant, PortalId]);
-const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 const value = sql.placeholder;
 const statements = new Map<string, (db: Db) => ViewStatement>();
 
@@ -34,12 +30,11 @@ function pageStatement(
   { when, status }: Listing['query'],
 ): (db: Db) => ViewStatement {
   const name = `list_visits_${owner}_${ascending}_${when}_${Boolean(status)}`;
-  const direction = ascending ? asc : desc;
-  const beyond = ascending ? gt : lt;
   const prepared =
     statements.get(name) ??
-    viewStatement(name, (query) =>
-      query
+    viewStatement(name, (query) => {
+      const { beyondCursor, order } = keyset(ascending ? 'asc' : 'desc', visits.start, visits.id);
+      return query
         .where(
           and(
             eq(visits[owner], value('ownerId')),
@@ -47,12 +42,12 @@ function pageStatement(
             // The near bound comes as the cursor: given both, the scan may begin at the wrong one.
             (ascending ? lt : gte)(visits.start, value('farBound')),
             when && (when === 'upcoming' ? gt : lte)(visits.end, value('now')),
-            beyond(sql`(${visits.start}, ${visits.id})`, sql`(${value('start')}, ${value('id')})`),
+            beyondCursor,
           ),
         )
-        .orderBy(direction(visits.start), direction(visits.id))
-        .limit(value('limit')),
-    );
+        .orderBy(...order)
+        .limit(pageLimit);
+    });
   statements.set(name, prepared);
   return prepared;
 }
@@ -77,19 +72,19 @@ async function ownerOf(
 }
 
 export async function listVisits(context: Context, listing: Listing): Promise<Page<Visit>> {
-  const { when, day, status, cursor, limit } = listing.query;
+  const { when, day, status } = listing.query;
   const { ownerId, viewer } = await ownerOf(context, listing);
   const owner = viewer.side === 'doctor' ? 'doctorId' : 'personId';
   const ascending = when === 'upcoming' || day !== undefined;
   const now = new Date();
-  const page = pageStatement(owner, ascending, listing.query)(context.db);
+  const statement = pageStatement(owner, ascending, listing.query)(context.db);
   const bounds = boundsOf(listing.query, now);
   const [nearBound, farBound] = ascending ? bounds : bounds.toReversed();
-  const [start, id] = readCursor(cursor, Cursor) ?? [nearBound, LOWEST_ID];
-  return toPage(
-    await page.execute({ now, farBound, ownerId, status, start, id, limit: limit + 1 }),
-    limit,
-    ({ visit }) => [visit.start, visit.id],
-    (view) => presentVisit(view, viewer, now),
-  );
+  return readPage(listing.query, {
+    key: InstantAndId,
+    first: [nearBound, LOWEST_ID],
+    read: (page) => statement.execute({ now, farBound, ownerId, status, ...page }),
+    keyOf: ({ visit }) => [visit.start, visit.id],
+    present: (view) => presentVisit(view, viewer, now),
+  });
 }

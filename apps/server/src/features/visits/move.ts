@@ -2,19 +2,18 @@ import type { api, Visit } from '@portal/contract';
 import type { SlotRow, VisitRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import type { Call } from '../../platform/route';
-import { allowThroughDay } from '../consent/allow-through-day';
-import { freeSlot } from '../directory/slot-holding';
-import { lockPerson } from '../people/lock';
+import type { Call } from '../../platform/http/route';
+import { allowThroughDay } from '../consent';
+import { freeSlot } from '../directory';
+import { lockPerson } from '../people';
 import { claimSlot } from './claim-slot';
-import { awaitFirstDue } from './due';
 import { tellPatient } from './notices';
-import { readOffer } from './offer';
+import { readSlotDetails } from './slot-details';
 import { presentVisit } from './present';
 import { updateVisit } from './save';
 import { isOpenToChange } from './schedule';
 import { readView } from './view';
-import { mayChange, openVisit } from './viewer';
+import { mayChange, readVisitAs } from './viewer';
 
 export function requireSameService(visit: VisitRow, slot: SlotRow): void {
   const same =
@@ -30,9 +29,9 @@ export async function moveVisit(
   context: Context,
   { caller, params, body: { slotId, allowAccess } }: Call<typeof api.moveVisit>,
 ): Promise<Visit> {
-  const { view: opened, viewer } = await openVisit(context, caller, params.id);
+  const { view: opened, viewer } = await readVisitAs(context, caller, params.id);
   if (!mayChange(viewer, opened.visit)) throw new Refusal('forbidden');
-  const offer = await readOffer(context.db, slotId);
+  const details = await readSlotDetails(context.db, slotId);
 
   const moved = await context.transact(async (tx) => {
     const patient = await lockPerson(tx, opened.visit.personId);
@@ -42,7 +41,7 @@ export async function moveVisit(
     if (status !== 'booked') throw new Refusal('visit_closed');
     if (before.visit.slotId === slotId) return before;
     if (!isOpenToChange(start, now)) throw new Refusal('move_closed');
-    requireSameService(before.visit, offer.slot);
+    requireSameService(before.visit, details.slot);
 
     const slot = await claimSlot(tx, { patient, slotId, doctorId, movedVisitId: id }, now);
     // The national system may have repriced the slot since it was read.
@@ -52,7 +51,6 @@ export async function moveVisit(
     await freeSlot(tx, before.visit.slotId);
     if (allowAccess) await allowThroughDay(tx, caller, view.visit);
     await tellPatient(tx, view, 'moved', { exceptUserId: caller.userId });
-    awaitFirstDue(tx, view);
     return view;
   });
   return presentVisit(moved, viewer);

@@ -1,6 +1,6 @@
 import { payDeadline, screens, type texts } from '@portal/contract';
 import type { Tx } from '../../platform/transaction';
-import { notifyPerson } from '../inbox/notify';
+import { notifyPerson } from '../inbox';
 import type { VisitView } from './view';
 
 export type VisitNotice = keyof typeof texts.en.visitNotices;

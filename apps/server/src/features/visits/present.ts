@@ -1,6 +1,6 @@
 import { ageOn, cancelDeadline, dayOf, fullName, payDeadline, type Visit } from '@portal/contract';
-import { invoiceStatusAt } from '../billing/invoice-state';
-import { presentDoctor, presentService } from '../directory/present';
+import { invoiceStatusAt } from '../billing';
+import { presentDoctor, presentService } from '../directory';
 import {
   awaitsPayment,
   completeFrom,

@@ -1,10 +1,10 @@
 import type { VisitDetail } from '@portal/contract';
 import type { VisitRow } from '../../db/tables';
 import type { Context, PatientCaller } from '../../platform/context';
-import { accessForVisit } from '../consent/visit-access';
+import { accessForVisit } from '../consent';
 import { callTakers } from './call-number';
 import { presentVisit } from './present';
-import { openVisit, type Party } from './viewer';
+import { readVisitAs, type Party } from './viewer';
 
 /** The caller's number if the doctor would call it. Nobody is shown another account's number. */
 export async function ownCallNumber(
@@ -23,7 +23,7 @@ export async function readVisit(
   caller: Party,
   visitId: string,
 ): Promise<VisitDetail> {
-  const { view, viewer } = await openVisit(context, caller, visitId);
+  const { view, viewer } = await readVisitAs(context, caller, visitId);
   const { visit } = view;
   const seesRecords = viewer.side === 'patient';
   const hasChat = visit.serviceType === 'primary' || visit.serviceType === 'consultation';

@@ -1,10 +1,12 @@
+import { after } from '@portal/contract';
 import { eq, sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
 import { visits, type VisitRow } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
-import { enqueueReport } from './report';
+import { nextDueOf } from './schedule';
 
-const value = (name: keyof VisitRow): ReturnType<typeof sql.placeholder> => sql.placeholder(name);
+const value = (name: keyof typeof visits.$inferSelect): ReturnType<typeof sql.placeholder> =>
+  sql.placeholder(name);
 
 const insert = statement((db) =>
   db
@@ -25,6 +27,8 @@ const insert = statement((db) =>
       bookedByUserId: value('bookedByUserId'),
       idempotencyKey: value('idempotencyKey'),
       createdAt: value('createdAt'),
+      reportAt: value('createdAt'),
+      dueAt: sql`${value('dueAt')}`,
     })
     .prepare('insert_visit'),
 );
@@ -39,6 +43,8 @@ const update = statement((db) =>
       start: sql`${value('start')}`,
       end: sql`${value('end')}`,
       movedAt: sql`${value('movedAt')}`,
+      reportAt: sql`${value('reportAt')}`,
+      dueAt: sql`${value('dueAt')}`,
     })
     .where(eq(visits.id, value('id')))
     .prepare('update_visit'),
@@ -50,13 +56,15 @@ export function publishVisit(tx: Tx, { id, personId, doctorId }: VisitRow): void
 
 /** A visit gives its doctor access, so the consents that the patient sees change with it. */
 function announce(tx: Tx, visit: VisitRow): void {
-  enqueueReport(tx, visit.id);
   publishVisit(tx, visit);
   tx.publish([`person:${visit.personId}`], { kind: 'consent', id: visit.personId });
 }
 
 export async function insertVisit(tx: Tx, visit: VisitRow): Promise<void> {
-  await insert(tx.db).execute(visit);
+  const invoice = visit.priceAmd > 0 ? ({ status: 'unpaid' } as const) : null;
+  // A reminder that is due at the very moment of booking is still sent.
+  const dueAt = nextDueOf({ visit, invoice }, after(visit.createdAt, -1));
+  await insert(tx.db).execute({ ...visit, dueAt });
   announce(tx, visit);
 }
 
@@ -67,7 +75,10 @@ type Changes = Partial<
 /** `visit` must have been read under its person's lock. */
 export async function updateVisit(tx: Tx, visit: VisitRow, changes: Changes): Promise<VisitRow> {
   const changed = { ...visit, ...changes };
-  await update(tx.db).execute(changed);
+  const now = new Date();
+  // Being due at once has the visit's next moment worked out anew.
+  const dueAt = changed.status === 'booked' ? now : null;
+  await update(tx.db).execute({ ...changed, reportAt: now, dueAt });
   announce(tx, changed);
   tx.publish([`doctor:${visit.doctorId}`], { kind: 'record', id: visit.id });
   return changed;

@@ -13,8 +13,6 @@ import type { InvoiceRow, VisitRow } from '../../db/tables';
 const REMINDER_LEADS_MS = [DAY_MS, HOUR_MS];
 const COMPLETE_EARLY_MS = 15 * MINUTE_MS;
 const CONSULTATION_LAPSES_AFTER_MS = DAY_MS;
-/** Lets an index on `start` find the visits that have not ended. */
-export const LONGEST_VISIT_MS = 7 * DAY_MS;
 
 /** A visit with as much of its invoice as its timing depends on. */
 export interface BilledVisit {
@@ -52,4 +50,10 @@ export function lapseOf(billed: BilledVisit): { at: Date; reason: CancelReason }
   if (awaitsPayment(billed)) return { at: end, reason: 'unpaid' };
   if (serviceType !== 'consultation') return null;
   return { at: after(end, CONSULTATION_LAPSES_AFTER_MS), reason: 'not_held' };
+}
+
+/** The first reminder or lapse after `since`. */
+export function nextDueOf(billed: BilledVisit, since: Date): Date | null {
+  const moments = [...reminderMoments(billed.visit), lapseOf(billed)?.at];
+  return moments.find((moment) => moment && moment > since) ?? null;
 }

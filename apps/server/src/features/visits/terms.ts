@@ -6,15 +6,15 @@ import {
   type BookingTerms,
 } from '@portal/contract';
 import type { Context, PatientCaller } from '../../platform/context';
-import type { Call } from '../../platform/route';
-import { accessForVisit } from '../consent/visit-access';
-import { presentDoctor, presentService, presentSlot } from '../directory/present';
-import { freshPerson } from '../people/copy';
+import type { Call } from '../../platform/http/route';
+import { accessForVisit } from '../consent';
+import { presentDoctor, presentService, presentSlot } from '../directory';
+import { freshPerson } from '../people';
 import { requireSameService } from './move';
-import { readOffer, type Offer } from './offer';
+import { readSlotDetails, type SlotDetails } from './slot-details';
 import { ownCallNumber } from './read-visit';
 import { awaitsPayment, isOpenToChange } from './schedule';
-import { openVisit, viewerFor, type Viewer } from './viewer';
+import { readVisitAs, viewerFor, type Viewer } from './viewer';
 
 /** What differs between a new booking and a move. */
 interface Basis extends Pick<BookingTerms, 'patient' | 'facility' | 'callNumber'> {
@@ -25,7 +25,7 @@ interface Basis extends Pick<BookingTerms, 'patient' | 'facility' | 'callNumber'
 async function ofBooking(
   context: Context,
   caller: PatientCaller,
-  { slot, facility }: Offer,
+  { slot, facility }: SlotDetails,
   personId = caller.personId,
 ): Promise<Basis> {
   const viewer = await viewerFor(context, caller, personId);
@@ -41,10 +41,10 @@ async function ofBooking(
 async function ofMove(
   context: Context,
   caller: PatientCaller,
-  { slot }: Offer,
+  { slot }: SlotDetails,
   visitId: string,
 ): Promise<Basis> {
-  const { view, viewer } = await openVisit(context, caller, visitId);
+  const { view, viewer } = await readVisitAs(context, caller, visitId);
   requireSameService(view.visit, slot);
   return {
     viewer,
@@ -60,11 +60,11 @@ export async function readBookingTerms(
   context: Context,
   { caller, query }: Call<typeof api.readBookingTerms>,
 ): Promise<BookingTerms> {
-  const offer = await readOffer(context.db, query.slotId);
+  const details = await readSlotDetails(context.db, query.slotId);
   const { viewer, owesPayment, ...basis } = query.moveVisitId
-    ? await ofMove(context, caller, offer, query.moveVisitId)
-    : await ofBooking(context, caller, offer, query.personId);
-  const { slot, doctor } = offer;
+    ? await ofMove(context, caller, details, query.moveVisitId)
+    : await ofBooking(context, caller, details, query.personId);
+  const { slot, doctor } = details;
   const { start, end } = slot;
   const parties = {
     personId: basis.patient.id,

@@ -1,10 +1,9 @@
-import { after } from '@portal/contract';
+import { after, LONGEST_VISIT_MS } from '@portal/contract';
 import { and, eq, gt } from 'drizzle-orm';
 import { visits } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 import { callTakers } from './call-number';
 import { cancelVisit } from './cancel';
-import { LONGEST_VISIT_MS } from './schedule';
 import { readView } from './view';
 
 /** Cancels a locked person's coming online consultations if no account is left to take the call. */

@@ -15,7 +15,7 @@ import type { Doctor, Facility } from '@portal/contract';
 import type { PgSelect } from 'drizzle-orm/pg-core';
 import { found } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
-import { lockPerson } from '../people/lock';
+import { lockPerson } from '../people';
 
 /** A visit with all that is shown beside it. */
 export interface VisitView {

@@ -1,7 +1,7 @@
 import type { VisitRow } from '../../db/tables';
 import type { Context, DoctorCaller, PatientCaller } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import { authorityOver } from '../people/acting';
+import { authorityOver } from '../people';
 import { readView, type VisitView } from './view';
 
 /** Who is looking at a visit. A `helper` is an `other` guardian, who may book and pay and no more. */
@@ -23,7 +23,7 @@ export async function viewerFor(
 }
 
 /** Every call that names a visit starts here. Anybody else's visit is not found. */
-export async function openVisit(
+export async function readVisitAs(
   context: Context,
   caller: Party,
   visitId: string,

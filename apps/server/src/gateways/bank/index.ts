@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@portal/contract';
 import type { z } from 'zod';
 import { Outage } from '../../platform/errors';
-import type { Settings } from '../../platform/settings';
+import type { Settings } from '../../platform/config/settings';
 import { callOutside, parseReply } from '../http';
 import { AMD, LUMA_PER_AMD, toOrderStatus } from './order-status';
 import { BindingReply, PlainReply, RegisterReply, StatusReply } from './replies';

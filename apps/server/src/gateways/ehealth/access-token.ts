@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@portal/contract';
 import { z } from 'zod';
 import { Outage } from '../../platform/errors';
-import type { Settings } from '../../platform/settings';
+import type { Settings } from '../../platform/config/settings';
 import { callOutside, parseReply } from '../http';
 
 /** A token is renewed once this share of its life has passed. */

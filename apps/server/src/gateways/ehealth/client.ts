@@ -2,8 +2,8 @@ import type { ExtractResource, Resource, ResourceType } from '@medplum/fhirtypes
 import { NationalRef, SECOND_MS } from '@portal/contract';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { Outage } from '../../platform/errors';
-import type { Settings } from '../../platform/settings';
+import { Outage, Rejection } from '../../platform/errors';
+import type { Settings } from '../../platform/config/settings';
 import { callOutside, parseReply } from '../http';
 import { accessTokens } from './access-token';
 import { instantOf } from './elements';
@@ -14,6 +14,8 @@ const PAGE_SIZE = 200;
 const MAX_PAGES = 25;
 /** Keeps a search's address under the 4 kB that some proxies allow. */
 const VALUES_PER_SEARCH = 40;
+/** FHIR's answers to a resource that is malformed, or that breaks the server's rules. */
+const REJECTED = [400, 422];
 const FHIR_JSON = 'application/fhir+json';
 
 export type Stored<Type extends ResourceType> = ExtractResource<Type> & { id: string };
@@ -164,6 +166,8 @@ export class FhirClient {
     const bearer = await this.accessToken();
     let reply = await attempt(bearer);
     if (reply.status === 401) reply = await attempt(await this.accessToken(bearer));
+    if (resource && REJECTED.includes(reply.status))
+      throw new Rejection('ehealth', String(reply.status));
     if (!expected.includes(reply.status)) throw new Outage('ehealth', `status ${reply.status}`);
     return reply;
   }

@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '@portal/contract';
 import type { Logger } from 'pino';
 import { Outage } from '../../platform/errors';
-import type { Settings } from '../../platform/settings';
+import type { Settings } from '../../platform/config/settings';
 import { FhirClient } from './client';
 import { changedCovidResults, readCertificate, readCovidTests } from './covid';
 import { changedDoctors, changedFacilities, findPractitioner } from './doctors';
@@ -11,6 +12,9 @@ import { changedSlots } from './slots';
 import type { EhealthGateway } from './types';
 
 export type * from './types';
+
+/** Longer than all the calls of one report can take together. */
+export const REPORT_LEASE_MS = 1.5 * MINUTE_MS;
 
 export function createEhealthGateway(settings: Settings['ehealth'], log: Logger): EhealthGateway {
   const client = new FhirClient(settings, log);

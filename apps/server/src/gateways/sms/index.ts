@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@portal/contract';
 import { Outage } from '../../platform/errors';
-import type { Settings } from '../../platform/settings';
+import type { Settings } from '../../platform/config/settings';
 import { callOutside } from '../http';
 
 const TIMEOUT_MS = 10 * SECOND_MS;

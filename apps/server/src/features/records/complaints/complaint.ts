@@ -5,7 +5,7 @@ import { statement } from '../../../db/database';
 import { complaints, visits } from '../../../db/tables';
 import type { Context, PatientCaller } from '../../../platform/context';
 import { found, Refusal } from '../../../platform/errors';
-import { actFor } from '../../people/acting';
+import { actFor } from '../../people';
 import { nameTerms } from './terms';
 
 type ComplaintRow = typeof complaints.$inferSelect;
@@ -45,7 +45,7 @@ export function presentComplaint(row: ComplaintRow, language: Language): Complai
 }
 
 /** A visit with its complaint, for someone who may see the patient's medical data. */
-export async function openVisit(
+export async function readVisitComplaint(
   context: Context,
   caller: PatientCaller,
   visitId: string,
@@ -62,7 +62,7 @@ export async function saveComplaint(
   visitId: string,
   answers: ComplaintAnswers,
 ): Promise<ComplaintRow> {
-  const { personId, doctorId } = await openVisit(context, caller, visitId);
+  const { personId, doctorId } = await readVisitComplaint(context, caller, visitId);
   const values = {
     ...answers,
     icdCodes: [...new Set(answers.icdCodes)],

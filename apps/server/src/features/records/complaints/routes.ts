@@ -1,6 +1,6 @@
 import { api } from '@portal/contract';
-import { route, type Route } from '../../../platform/route';
-import { openVisit, presentComplaint, saveComplaint } from './complaint';
+import { route, type Route } from '../../../platform/http/route';
+import { readVisitComplaint, presentComplaint, saveComplaint } from './complaint';
 import { suggestTerms } from './suggest-terms';
 import { nameTerms } from './terms';
 
@@ -12,7 +12,7 @@ export const complaintRoutes: Route[] = [
     presentComplaint(await saveComplaint(context, caller, params.id, body), language),
   ),
   route(api.readComplaint, async (context, { caller, params, language }) => {
-    const { complaint } = await openVisit(context, caller, params.id);
+    const { complaint } = await readVisitComplaint(context, caller, params.id);
     return { complaint: complaint && presentComplaint(complaint, language) };
   }),
 ];

@@ -1,9 +1,9 @@
 import { after, DAY_MS, MINUTE_MS, screens } from '@portal/contract';
 import type { CovidResultNews } from '../../../gateways/ehealth';
-import type { RecurringJob } from '../../../platform/jobs';
+import type { Schedule } from '../../../platform/jobs/schedules';
 import type { Tx } from '../../../platform/transaction';
-import { follow } from '../../directory/sync';
-import { notifyPerson } from '../../inbox/notify';
+import { follow } from '../../directory';
+import { notifyPerson } from '../../inbox';
 
 /** An older result that is written again, say by a migration, is not news. */
 const NEWS_FOR_MS = 14 * DAY_MS;
@@ -19,8 +19,9 @@ async function announce(tx: Tx, results: CovidResultNews[]): Promise<void> {
 }
 
 /** The notice says that there is a result, never what it is. */
-export const announceResultsJob: RecurringJob = {
+export const announceResultsJob: Schedule = {
   name: 'records.announceResults',
   everyMs: MINUTE_MS,
+  lane: 'ehealth',
   run: (context) => follow(context, 'covid-results', context.ehealth.changedCovidResults, announce),
 };

@@ -1,9 +1,12 @@
 import type { api, CovidTest, Page } from '@portal/contract';
 import { z } from 'zod';
 import type { Context } from '../../../platform/context';
-import { readCursor, toPage } from '../../../platform/paging';
-import type { Call } from '../../../platform/route';
-import { actFor } from '../../people/acting';
+import { readPage } from '../../../platform/http/paging';
+import type { Call } from '../../../platform/http/route';
+import { actFor } from '../../people';
+
+const AFTER_ALL = '~';
+const keyOf = ({ takenAt, id }: CovidTest): string => `${takenAt ?? ''} ${id}`;
 
 /** The national system has no cursor to pass on, and one person's tests are few: all are read. */
 export async function listCovidTests(
@@ -11,15 +14,14 @@ export async function listCovidTests(
   { caller, query }: Call<typeof api.listCovidTests>,
 ): Promise<Page<CovidTest>> {
   const personId = await actFor(context, caller, query.personId, 'records');
-  const lastSent = readCursor(query.cursor, z.string());
-  const rows = (await context.ehealth.readCovidTests(personId))
-    .map((test) => ({ test, key: `${test.takenAt ?? ''} ${test.id}` }))
-    .filter(({ key }) => lastSent === null || key < lastSent)
-    .sort((a, b) => (a.key < b.key ? 1 : -1));
-  return toPage(
-    rows,
-    query.limit,
-    ({ key }) => key,
-    ({ test }) => test,
-  );
+  return readPage(query, {
+    key: z.tuple([z.string()]),
+    first: [AFTER_ALL],
+    read: async ({ key0 }) =>
+      (await context.ehealth.readCovidTests(personId))
+        .filter((test) => keyOf(test) < String(key0))
+        .sort((a, b) => (keyOf(a) < keyOf(b) ? 1 : -1)),
+    keyOf: (test) => [keyOf(test)],
+    present: (test) => test,
+  });
 }

@@ -1,6 +1,6 @@
 import { api } from '@portal/contract';
-import { route, type Route } from '../../../platform/route';
-import { actFor } from '../../people/acting';
+import { route, type Route } from '../../../platform/http/route';
+import { actFor } from '../../people';
 import { listCovidTests } from './list-tests';
 
 export const covidRoutes: Route[] = [

@@ -3,8 +3,8 @@ import { eq } from 'drizzle-orm';
 import { visits } from '../../../db/tables';
 import type { Context, PatientCaller } from '../../../platform/context';
 import { found, Refusal } from '../../../platform/errors';
-import { decideForVisit } from '../../consent/visit-access';
-import { actFor } from '../../people/acting';
+import { decideForVisit } from '../../consent';
+import { actFor } from '../../people';
 import { composeRecord } from './compose-record';
 
 /** The patient's own look is not an access by anyone, so it is not logged. */

@@ -1,5 +1,5 @@
 import { api } from '@portal/contract';
-import { route, type Route } from '../../../platform/route';
+import { route, type Route } from '../../../platform/http/route';
 import { previewRecord } from './preview-record';
 import { serveRecord } from './serve-record';
 

@@ -1,9 +1,7 @@
 import type { Language, ServedRecord } from '@portal/contract';
 import type { Context, DoctorCaller } from '../../../platform/context';
 import { Refusal } from '../../../platform/errors';
-import { attemptRead, logRefusal } from '../../consent/attempt-read';
-import { readDoctorsVisit } from '../../consent/doctors-visit';
-import { decideForVisit } from '../../consent/visit-access';
+import { attemptRead, decideForVisit, logRefusal, readDoctorsVisit } from '../../consent';
 import { composeRecord } from './compose-record';
 
 /**

@@ -2,9 +2,9 @@ import type { FastifyRateLimitStore, FastifyRateLimitStoreCtor } from '@fastify/
 import { MINUTE_MS } from '@portal/contract';
 import { lt, sql } from 'drizzle-orm';
 import { createHmac } from 'node:crypto';
-import type { Db } from '../db/database';
-import { requestCounts } from '../db/tables';
-import type { Settings } from './settings';
+import type { Db } from '../../db/database';
+import { requestCounts } from '../../db/tables';
+import type { Settings } from '../config/settings';
 
 /** A server tells the others about an address each time it has used this much of the limit. */
 const SHARE_EVERY = 0.02;

@@ -6,12 +6,12 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import type { Db } from '../db/database';
+import type { Db } from '../../db/database';
 import { sendError } from './error-reply';
-import { oncePer } from './once-per';
+import { oncePer } from '../../db/once-per';
 import { requestCounter } from './request-counter';
 import { securityHeaders } from './security-headers';
-import type { Settings } from './settings';
+import type { Settings } from '../config/settings';
 
 const MAX_BODY_BYTES = 32 * 1024;
 const MAX_ID_LENGTH = 200;

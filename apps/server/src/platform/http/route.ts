@@ -9,9 +9,9 @@ import {
 } from '@portal/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { Caller, Context, DoctorCaller, PatientCaller } from './context';
-import { Refusal } from './errors';
-import { languageOf } from './language';
+import type { Caller, Context, DoctorCaller, PatientCaller } from '../context';
+import { Refusal } from '../errors';
+import { languageOf } from '../language';
 
 interface CallerOf {
   public: null;

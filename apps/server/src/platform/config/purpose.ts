@@ -1,6 +1,6 @@
-import { StartupProblem } from '../platform/startup-problem';
-import { dbOn, type Database } from './database';
-import { databasePurpose } from './tables';
+import { StartupProblem } from './startup-problem';
+import { dbOn, type Database } from '../../db/database';
+import { databasePurpose } from '../../db/tables';
 
 /**
  * A demo on real data would settle real invoices with a pretend bank, and a real server on demo data

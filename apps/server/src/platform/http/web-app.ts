@@ -1,7 +1,7 @@
 import staticFiles from '@fastify/static';
 import { API_PREFIX } from '@portal/contract';
 import type { FastifyInstance } from 'fastify';
-import { Refusal } from './errors';
+import { Refusal } from '../errors';
 
 /** Serves the web build, if there is one. Every page address is the app's; the app routes it. */
 export async function serveWebApp(app: FastifyInstance, folder?: string): Promise<void> {

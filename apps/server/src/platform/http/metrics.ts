@@ -1,34 +1,9 @@
 import { SECOND_MS } from '@portal/contract';
-import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Gauge as PrometheusGauge, Histogram, Registry } from 'prom-client';
-import type { Context } from './context';
-import type { Feature, Gauge } from './feature';
-
-const queueGauges: Gauge[] = [
-  {
-    name: 'report_backlog',
-    help: 'Reports that the national system has not yet accepted',
-    async read({ db }) {
-      const { rows } = await db.execute<{ count: string }>(sql`
-        select count(*) from graphile_worker._private_jobs
-        where task_id in (select id from graphile_worker._private_tasks where identifier ilike '%report%')
-          and run_at < ${new Date(Date.now() + 120 * SECOND_MS)}`);
-      return Number(rows[0]?.count);
-    },
-  },
-  {
-    name: 'job_delay_seconds',
-    help: 'How long the oldest due job has been waiting',
-    async read({ db }) {
-      const now = new Date();
-      const { rows } = await db.execute<{ seconds: string | null }>(sql`
-        select extract(epoch from ${now} - min(run_at)) as seconds from graphile_worker._private_jobs
-        where is_available and priority = 0 and run_at <= ${now}`);
-      return Number(rows[0]?.seconds);
-    },
-  },
-];
+import type { Context } from '../context';
+import type { Feature } from '../feature';
+import { backlogGauges } from '../jobs/backlog';
 
 /** Prometheus metrics about `app`, on a server of their own so that the public port never shows them. */
 export function createMetricsServer(
@@ -52,7 +27,7 @@ export function createMetricsServer(
   });
 
   for (const { name, help, read } of [
-    ...queueGauges,
+    ...backlogGauges(features),
     ...features.flatMap(({ gauges = [] }) => gauges),
   ]) {
     new PrometheusGauge({

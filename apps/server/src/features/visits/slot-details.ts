@@ -7,13 +7,13 @@ import { found } from '../../platform/errors';
 import { doctorColumns, facilityColumns } from './view';
 
 /** A slot, free or not, with who would see the patient and where. */
-export interface Offer {
+export interface SlotDetails {
   slot: SlotRow;
   doctor: Doctor & { active: boolean };
   facility: Facility;
 }
 
-const findOffer = lookUp(
+const findSlotDetails = lookUp(
   (db) =>
     db
       .select({ slot: slots, doctor: doctorColumns, facility: facilityColumns })
@@ -21,10 +21,10 @@ const findOffer = lookUp(
       .innerJoin(doctors, eq(doctors.id, slots.providerId))
       .innerJoin(facilities, eq(facilities.id, doctors.facilityId))
       .where(isAskedFor(slots.id))
-      .prepare('find_offer'),
+      .prepare('find_slot_details'),
   ({ slot }) => slot.id,
 );
 
-export async function readOffer(db: Db, slotId: string): Promise<Offer> {
-  return found(await findOffer(db, slotId));
+export async function readSlotDetails(db: Db, slotId: string): Promise<SlotDetails> {
+  return found(await findSlotDetails(db, slotId));
 }

@@ -1,8 +1,9 @@
 import { describeIssue, errorStatus, type ApiError } from '@portal/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { Outage, Refusal, rootCause } from './errors';
-import { languageOf, translatorFor } from './language';
+import { rootCause } from '../../db/root-cause';
+import { Outage, Refusal } from '../errors';
+import { languageOf, translatorFor } from '../language';
 
 /** The database is unreachable, restarting or out of connections, or chose this call to give way. */
 const PASSING_TROUBLE = /^(ECONN|EPIPE|08|53|57|40)/;

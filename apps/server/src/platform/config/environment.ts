@@ -3,7 +3,7 @@ import { isIP } from 'node:net';
 import { createSecureContext } from 'node:tls';
 import pg from 'pg';
 import { z } from 'zod';
-import type { Certificate } from './http-server';
+import type { Certificate } from '../http/http-server';
 import type { Settings } from './settings';
 import { StartupProblem } from './startup-problem';
 

@@ -1,7 +1,7 @@
 import helmet from 'helmet';
 import { IncomingMessage, ServerResponse, type OutgoingHttpHeaders } from 'node:http';
 import { Socket } from 'node:net';
-import type { Settings } from './settings';
+import type { Settings } from '../config/settings';
 
 /** Helmet's headers, worked out once. Its Fastify plugin would work them out for each request. */
 export function securityHeaders(settings: Settings): OutgoingHttpHeaders {

@@ -1,0 +1,36 @@
+import type { Logger } from 'pino';
+import { dbOn, type Database } from './db/database';
+import { createBankGateway } from './gateways/bank';
+import { createEhealthGateway } from './gateways/ehealth';
+import { createSmsGateway } from './gateways/sms';
+import type { Settings } from './platform/config/settings';
+import type { Context } from './platform/context';
+import { createLocalRelay, type Relay } from './platform/live/effects';
+import { createPostgresRelay } from './platform/live/postgres-relay';
+import { createTransact } from './platform/transaction';
+
+export interface ContextOptions {
+  settings: Settings;
+  /** Already migrated. The caller closes it, after the relay. */
+  database: Database;
+  log: Logger;
+}
+
+/** All that operations need, with no HTTP server. Their live updates reach the servers that run. */
+export function createContext({ settings, database, log }: ContextOptions): {
+  context: Context;
+  relay: Relay;
+} {
+  const { pool, url } = database;
+  const relay = url ? createPostgresRelay(url, pool, log) : createLocalRelay();
+  const context: Context = {
+    db: dbOn(pool),
+    transact: createTransact(pool, relay),
+    ehealth: createEhealthGateway(settings.ehealth, log),
+    bank: createBankGateway(settings.bank),
+    sms: createSmsGateway(settings.sms),
+    settings,
+    log,
+  };
+  return { context, relay };
+}

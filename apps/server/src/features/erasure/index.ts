@@ -1,0 +1,1 @@
+export { erasureFeature } from './feature';

@@ -1,0 +1,3 @@
+export { eraseInbox } from './erase';
+export { createInboxFeature } from './feature';
+export { notifyPerson, notifyUser } from './notify';

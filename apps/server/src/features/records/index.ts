@@ -1,0 +1,2 @@
+export { eraseComplaints } from './complaints/erase';
+export { recordsFeature } from './feature';

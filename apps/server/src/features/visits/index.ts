@@ -1,0 +1,2 @@
+export { visitsFeature } from './feature';
+export { cancelUnreachableConsultations } from './unreachable';

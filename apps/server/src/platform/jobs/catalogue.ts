@@ -1,0 +1,39 @@
+import type { ConsentKey } from '@portal/contract';
+import type { Context } from '../context';
+
+/**
+ * Every one-off job, named after the feature that causes or handles it. An earlier feature enqueues
+ * one to reach a later feature, which it may not import. Payloads hold ids only.
+ */
+export interface JobPayloads {
+  /** A taken slot was withdrawn, retimed or given to another doctor. */
+  'directory.slotChanged': { slotId: string };
+  /** A doctor was deactivated, or moved to another facility. */
+  'directory.doctorChanged': { doctorId: string };
+
+  /** A person's phones changed, or their record closed. */
+  'accounts.reviewLink': { personId: string };
+
+  /** These two people's entries changed in a merge, and need reporting and their end dates set. */
+  'consent.followMerge': { formerId: string; survivorId: string };
+  'consent.warnOfEnd': ConsentKey & { until: string };
+  'consent.expire': ConsentKey;
+  /** The access that a visit gives has ended, and its doctor's page may be open. */
+  'consent.visitAccessEnds': { visitId: string; doctorId: string };
+
+  /** An account was unlinked from the person for whom it saved cards. */
+  'billing.forgetCards': { userId: string };
+
+  /** `personId` is whom the account was linked to when it asked. */
+  'erasure.erase': { userId: string; personId: string | null };
+}
+
+export type JobName = keyof JobPayloads;
+
+/**
+ * One-off jobs run in the local lane, so a handler calls no outside system. It must be short and safe
+ * to run twice, and must check that its work is still due. One that throws is retried.
+ */
+export type JobHandlers = {
+  [Name in JobName]?: (context: Context, payload: JobPayloads[Name]) => Promise<void>;
+};

@@ -1,0 +1,30 @@
+import type pg from 'pg';
+
+/** The library's default of 25 would give up after four days. */
+const MAX_ATTEMPTS = 10_000;
+
+export interface JobOptions {
+  /** At once when left out. */
+  at?: Date;
+  /** Replaces the waiting job of the same name and key. */
+  key?: string;
+}
+
+export async function addJob(
+  connection: pg.Pool | pg.PoolClient,
+  name: string,
+  payload: object,
+  { at = new Date(), key }: JobOptions = {},
+): Promise<void> {
+  let id;
+  // The library adds nothing if a worker takes the job that this one replaces at the same moment.
+  while (!id) {
+    const { rows } = await connection.query<{ id: string | null }>({
+      name: 'add_job',
+      text: `select id from graphile_worker.add_job(
+        $1, $2, run_at => $3, job_key => $4, max_attempts => ${MAX_ATTEMPTS})`,
+      values: [name, JSON.stringify(payload), at, key && `${name}:${key}`],
+    });
+    id = rows[0]?.id;
+  }
+}

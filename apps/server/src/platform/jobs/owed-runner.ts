@@ -1,0 +1,85 @@
+import { after, MINUTE_MS, SECOND_MS } from '@portal/contract';
+import type { Context } from '../context';
+import { Rejection } from '../errors';
+import { logFailure } from '../log';
+import type { Runner } from './job-runner';
+import { createLeases, type Claimed, type Leases, type Outcome } from './leases';
+import type { OwedWork } from './owed-work';
+
+const LONGEST_RETRY_DELAY_MS = MINUTE_MS;
+
+async function attempt(context: Context, work: OwedWork, claimed: Claimed): Promise<Outcome> {
+  try {
+    const nextAt = (await work.run(context, claimed.row)) ?? null;
+    return { nextAt, failures: 0, rejection: null };
+  } catch (err) {
+    const about = { work: work.name, id: claimed.key };
+    if (err instanceof Rejection && work.columns.rejection) {
+      logFailure(context.log, err, 'work was set aside', about);
+      return { nextAt: null, failures: 0, rejection: err.code };
+    }
+    logFailure(context.log, err, 'work will be retried', about);
+    const delayMs = Math.min(SECOND_MS * 2 ** claimed.failures, LONGEST_RETRY_DELAY_MS);
+    return { nextAt: after(Date.now(), delayMs), failures: claimed.failures + 1, rejection: null };
+  }
+}
+
+/** Does one lane's owed work, at most `width` rows at a time, until `stopping` is aborted. */
+export function createOwedRunner(
+  context: Context,
+  works: OwedWork[],
+  width: number,
+  stopping: AbortSignal,
+): Runner {
+  const kinds = works.map((work) => ({ work, leases: createLeases(context.db, work) }));
+  const urgent = kinds.filter(({ work }) => work.urgent);
+  const others = kinds.filter(({ work }) => !work.urgent);
+  const running = new Set<Promise<unknown>>();
+  let claiming: Promise<void> | null = null;
+  let moreIsDue = false;
+
+  async function perform(work: OwedWork, leases: Leases, claimed: Claimed): Promise<Outcome> {
+    const outcome = await attempt(context, work, claimed);
+    await leases.release(claimed, outcome).catch((err: unknown) => {
+      context.log.warn({ err, work: work.name, id: claimed.key }, 'a lease was left to lapse');
+    });
+    return outcome;
+  }
+
+  function start(work: OwedWork, leases: Leases, claimed: Claimed): void {
+    const task = perform(work, leases, claimed).then(({ failures }) => {
+      running.delete(task);
+      // Refilling by halves keeps claims large. After a failure the lane waits for the next poll,
+      // so that a long backlog does not flood a system that is down.
+      if (moreIsDue && failures === 0 && running.size <= width / 2) void startDue();
+    });
+    running.add(task);
+  }
+
+  async function claimAndStart(): Promise<void> {
+    // Each kind goes first in its turn, so that one backlog cannot starve another.
+    others.push(...others.splice(0, 1));
+    moreIsDue = false;
+    for (const { work, leases } of [...urgent, ...others]) {
+      if (stopping.aborted) return;
+      const room = width - running.size;
+      const rows = room > 0 ? await leases.claim(room) : [];
+      for (const claimed of rows) start(work, leases, claimed);
+      moreIsDue ||= rows.length === room;
+    }
+  }
+
+  function startDue(): Promise<void> {
+    if (claiming) return claiming;
+    const claim = claimAndStart()
+      .catch((err: unknown) => context.log.warn({ err }, 'claiming work failed'))
+      .finally(() => {
+        claiming = null;
+        running.delete(claim);
+      });
+    running.add(claim);
+    return (claiming = claim);
+  }
+
+  return { running, startDue };
+}
