@@ -20,7 +20,7 @@ import { and, eq } from 'drizzle-orm';
 import { afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { notifications } from '../../db/tables';
 import { Outage } from '../../platform/errors';
-import { billingGauges } from './sweeps';
+import { billingGauges } from './invoices/remind';
 
 const world = useWorld();
 let doctorId: string;

@@ -1,14 +1,14 @@
 import { api } from '@portal/contract';
 import type { Feature } from '../../platform/feature';
 import { originOf, route } from '../../platform/http/route';
-import { forgetFormerCards, tokensToForget } from './cards';
-import { unsettledOrders } from './follow-order';
-import { listCards, removeCard, setDefaultCard } from './manage-cards';
-import { paymentPages } from './pages';
-import { payInvoice } from './pay';
-import { getInvoice, listInvoices } from './read-invoices';
-import { invoiceReports } from './report';
-import { billingGauges, billingSweeps } from './sweeps';
+import { forgetFormerCards, tokensToForget } from './cards/saved-cards';
+import { unsettledOrders } from './orders/follow-order';
+import { listCards, removeCard, setDefaultCard } from './cards/manage-cards';
+import { paymentPages } from './orders/pages';
+import { payInvoice } from './orders/pay';
+import { getInvoice, listInvoices } from './invoices/read-invoices';
+import { invoiceReports } from './invoices/report';
+import { billingGauges, billingSweeps } from './invoices/remind';
 
 export const billingFeature: Feature = {
   routes: [

@@ -1,5 +1,5 @@
-export { closeInvoiceOfCancelledVisit } from './cancel';
-export { eraseCards } from './cards';
+export { closeInvoiceOfCancelledVisit } from './invoices/cancel';
+export { eraseCards } from './cards/saved-cards';
 export { billingFeature } from './feature';
-export { invoiceStatusAt } from './invoice-state';
-export { issueInvoice } from './issue';
+export { invoiceStatusAt } from './invoices/invoice-state';
+export { issueInvoice } from './invoices/issue';

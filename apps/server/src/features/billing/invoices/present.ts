@@ -1,8 +1,8 @@
 import { fullName, payDeadline, type Invoice, type InvoiceEvent } from '@portal/contract';
-import type { InvoiceRow, OrderRow, PersonRow, VisitRow } from '../../db/tables';
-import type { CardOwner } from './cards';
+import type { InvoiceRow, OrderRow, PersonRow, VisitRow } from '../../../db/tables';
+import type { CardOwner } from '../cards/saved-cards';
 import { invoiceStatusAt, isDue, isPayable } from './invoice-state';
-import { attemptOf, canReplace, isMadeBy, isOpen, pageToResume } from './orders';
+import { attemptOf, canReplace, isMadeBy, isOpen, pageToResume } from '../orders/order';
 
 /** All that an invoice is shown with. Its orders are oldest first. */
 export interface InvoiceView {

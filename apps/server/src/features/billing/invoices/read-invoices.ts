@@ -1,15 +1,21 @@
 import { type api, type Invoice, type Page, type ParsedRequestOf } from '@portal/contract';
 import { eq, sql, type SQL } from 'drizzle-orm';
-import { hiddenFromPlanner } from '../../db/batch';
-import { statement, type Db } from '../../db/database';
-import { bankOrders, doctors, facilities, invoices, persons, visits } from '../../db/tables';
-import type { OrderRow } from '../../db/tables/billing';
-import type { Context, PatientCaller } from '../../platform/context';
-import { found } from '../../platform/errors';
-import { InstantAndId, keyset, LOWEST_ID, pageLimit, readPage } from '../../platform/http/paging';
-import { actedForIds, actFor } from '../people';
-import { followClosely } from './follow-order';
-import { attemptOf } from './orders';
+import { hiddenFromPlanner } from '../../../db/batch';
+import { statement, type Db } from '../../../db/database';
+import { bankOrders, doctors, facilities, invoices, persons, visits } from '../../../db/tables';
+import type { OrderRow } from '../../../db/tables/billing';
+import type { Context, PatientCaller } from '../../../platform/context';
+import { found } from '../../../platform/errors';
+import {
+  InstantAndId,
+  keyset,
+  LOWEST_ID,
+  pageLimit,
+  readPage,
+} from '../../../platform/http/paging';
+import { actedForIds, actFor } from '../../people';
+import { followClosely } from '../orders/follow-order';
+import { attemptOf } from '../orders/order';
 import { presentInvoice, type InvoiceView } from './present';
 
 type ViewRow = Omit<InvoiceView, 'orders'> & { order: OrderRow | null };

@@ -1,12 +1,12 @@
 import { after, MINUTE_MS, SECOND_MS } from '@portal/contract';
 import { and, eq, not, sql } from 'drizzle-orm';
-import { statement } from '../../db/database';
-import { bankOrders, invoices, type OrderRow } from '../../db/tables/billing';
-import type { Context } from '../../platform/context';
-import { Outage } from '../../platform/errors';
-import type { OwedWork } from '../../platform/jobs/owed-work';
+import { statement } from '../../../db/database';
+import { bankOrders, invoices, type OrderRow } from '../../../db/tables/billing';
+import type { Context } from '../../../platform/context';
+import { Outage } from '../../../platform/errors';
+import type { OwedWork } from '../../../platform/jobs/owed-work';
 import { claimOrder, releaseOrder, type SeenOrder } from './change-order';
-import { isBusy, refOf } from './orders';
+import { isBusy, refOf } from './order';
 import { checkOrder } from './record-status';
 import { CLAIM_MS, startOrder } from './start-order';
 

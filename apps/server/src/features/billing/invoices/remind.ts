@@ -1,10 +1,10 @@
 import { after, DAY_MS, MINUTE_MS, payDeadline } from '@portal/contract';
 import { and, between, eq, isNotNull, isNull, lt, not, sql, type SQL } from 'drizzle-orm';
-import { bankOrders, invoices } from '../../db/tables/billing';
-import type { Context } from '../../platform/context';
-import type { Gauge } from '../../platform/feature';
-import type { Schedule } from '../../platform/jobs/schedules';
-import { lockBill, tellPatient } from './change-order';
+import { bankOrders, invoices } from '../../../db/tables/billing';
+import type { Context } from '../../../platform/context';
+import type { Gauge } from '../../../platform/feature';
+import type { Schedule } from '../../../platform/jobs/schedules';
+import { lockBill, tellPatient } from '../orders/change-order';
 import { isDue } from './invoice-state';
 
 const BATCH = 500;

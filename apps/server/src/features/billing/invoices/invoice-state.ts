@@ -1,5 +1,5 @@
 import { after, FAILED_FOR_MS, type InvoiceStatus } from '@portal/contract';
-import type { InvoiceRow } from '../../db/tables/billing';
+import type { InvoiceRow } from '../../../db/tables/billing';
 
 /** `failed` lapses into `unpaid` by the clock, so that no job has to run for the user to retry. */
 export function invoiceStatusAt(

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { statement } from '../../db/database';
-import { invoices, type InvoiceRow } from '../../db/tables/billing';
-import type { VisitRow } from '../../db/tables/visits';
-import type { Tx } from '../../platform/transaction';
+import { statement } from '../../../db/database';
+import { invoices, type InvoiceRow } from '../../../db/tables/billing';
+import type { VisitRow } from '../../../db/tables/visits';
+import type { Tx } from '../../../platform/transaction';
 
 const insertInvoice = statement((db) =>
   db

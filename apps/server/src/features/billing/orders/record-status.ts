@@ -1,9 +1,9 @@
 import { after, MINUTE_MS } from '@portal/contract';
-import type { ChargeKind, InvoiceRow, OrderRow } from '../../db/tables/billing';
-import type { Charge, OrderStatus } from '../../gateways/bank';
-import type { Context } from '../../platform/context';
-import { saveBill, saveOrder } from './bill';
-import { attachCard, discardToken, lockPayer } from './cards';
+import type { ChargeKind, InvoiceRow, OrderRow } from '../../../db/tables/billing';
+import type { Charge, OrderStatus } from '../../../gateways/bank';
+import type { Context } from '../../../platform/context';
+import { saveBill, saveOrder } from '../invoices/bill';
+import { attachCard, discardToken, lockPayer } from '../cards/saved-cards';
 import {
   changeOrder,
   failAttempt,
@@ -12,7 +12,7 @@ import {
   type LockedOrder,
   type SeenOrder,
 } from './change-order';
-import { isBusy, isOpen, refOf } from './orders';
+import { isBusy, isOpen, refOf } from './order';
 
 /** Long enough for a registration that was held up on its way to have lapsed as well. */
 const UNKNOWN_FOR_MS = 25 * MINUTE_MS;

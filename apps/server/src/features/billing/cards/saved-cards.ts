@@ -1,19 +1,19 @@
 import { dayOf, MINUTE_MS, type CardLabel } from '@portal/contract';
 import { and, desc, eq, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import type { Db } from '../../db/database';
-import { users } from '../../db/tables/accounts';
+import type { Db } from '../../../db/database';
+import { users } from '../../../db/tables/accounts';
 import {
   bankOrders,
   cards,
   discardedTokens,
   type CardRow,
   type OrderRow,
-} from '../../db/tables/billing';
-import type { Charge } from '../../gateways/bank';
-import type { Context } from '../../platform/context';
-import type { OwedWork } from '../../platform/jobs/owed-work';
-import type { Tx } from '../../platform/transaction';
+} from '../../../db/tables/billing';
+import type { Charge } from '../../../gateways/bank';
+import type { Context } from '../../../platform/context';
+import type { OwedWork } from '../../../platform/jobs/owed-work';
+import type { Tx } from '../../../platform/transaction';
 
 /** An account together with the person it is linked to. */
 export interface CardOwner {

@@ -1,12 +1,12 @@
 import { after, SECOND_MS } from '@portal/contract';
 import { and, eq } from 'drizzle-orm';
-import type { Db } from '../../db/database';
-import { users } from '../../db/tables/accounts';
-import { cards, type CardRow, type OrderRow } from '../../db/tables/billing';
-import { CALL_TIMEOUT_MS, CHARGE_TIMEOUT_MS, type NewOrder } from '../../gateways/bank';
-import type { Context } from '../../platform/context';
-import { Outage } from '../../platform/errors';
-import { saveBill, saveOrder } from './bill';
+import type { Db } from '../../../db/database';
+import { users } from '../../../db/tables/accounts';
+import { cards, type CardRow, type OrderRow } from '../../../db/tables/billing';
+import { CALL_TIMEOUT_MS, CHARGE_TIMEOUT_MS, type NewOrder } from '../../../gateways/bank';
+import type { Context } from '../../../platform/context';
+import { Outage } from '../../../platform/errors';
+import { saveBill, saveOrder } from '../invoices/bill';
 import {
   changeOrder,
   failAttempt,
@@ -15,8 +15,8 @@ import {
   type LockedOrder,
   type SeenOrder,
 } from './change-order';
-import { isPayable } from './invoice-state';
-import { hasLapsed, orderPageUrl, refOf } from './orders';
+import { isPayable } from '../invoices/invoice-state';
+import { hasLapsed, orderPageUrl, refOf } from './order';
 import { checkOrder } from './record-status';
 
 const MARGIN_MS = 5 * SECOND_MS;

@@ -1,11 +1,17 @@
 import { type api, type Card, type Page, type ParsedRequestOf } from '@portal/contract';
 import { and, eq, sql } from 'drizzle-orm';
-import { statement } from '../../db/database';
-import { cards, type CardRow } from '../../db/tables/billing';
-import type { Context } from '../../platform/context';
-import { found, Refusal } from '../../platform/errors';
-import { InstantAndId, keyset, LOWEST_ID, pageLimit, readPage } from '../../platform/http/paging';
-import type { Tx } from '../../platform/transaction';
+import { statement } from '../../../db/database';
+import { cards, type CardRow } from '../../../db/tables/billing';
+import type { Context } from '../../../platform/context';
+import { found, Refusal } from '../../../platform/errors';
+import {
+  InstantAndId,
+  keyset,
+  LOWEST_ID,
+  pageLimit,
+  readPage,
+} from '../../../platform/http/paging';
+import type { Tx } from '../../../platform/transaction';
 import {
   deleteCards,
   hasExpired,
@@ -13,7 +19,7 @@ import {
   makeDefault,
   readCards,
   type CardOwner,
-} from './cards';
+} from './saved-cards';
 
 const newestFirst = keyset('desc', cards.createdAt, cards.id);
 

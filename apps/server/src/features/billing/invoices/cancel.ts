@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
-import { invoices } from '../../db/tables/billing';
-import type { Tx } from '../../platform/transaction';
+import { invoices } from '../../../db/tables/billing';
+import type { Tx } from '../../../platform/transaction';
 import { readBill, saveBill, saveOrder } from './bill';
 import { isDue } from './invoice-state';
 

@@ -1,7 +1,7 @@
-import { invoices, owedReport, type InvoiceRow } from '../../db/tables';
-import { REPORT_LEASE_MS } from '../../gateways/ehealth';
-import type { Context } from '../../platform/context';
-import type { OwedWork } from '../../platform/jobs/owed-work';
+import { invoices, owedReport, type InvoiceRow } from '../../../db/tables';
+import { REPORT_LEASE_MS } from '../../../gateways/ehealth';
+import type { Context } from '../../../platform/context';
+import type { OwedWork } from '../../../platform/jobs/owed-work';
 
 async function reportInvoice(context: Context, invoice: InvoiceRow): Promise<void> {
   const { id, visitId, personId, amountAmd, status, refund, createdAt } = invoice;

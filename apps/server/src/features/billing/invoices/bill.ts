@@ -1,10 +1,10 @@
 import type { InvoiceStatus, RefundStatus } from '@portal/contract';
 import { eq, type SQL } from 'drizzle-orm';
-import { bankOrders, invoices, type InvoiceRow, type OrderRow } from '../../db/tables/billing';
-import { visits, type VisitRow } from '../../db/tables/visits';
-import type { Tx } from '../../platform/transaction';
+import { bankOrders, invoices, type InvoiceRow, type OrderRow } from '../../../db/tables/billing';
+import { visits, type VisitRow } from '../../../db/tables/visits';
+import type { Tx } from '../../../platform/transaction';
 import { isDue } from './invoice-state';
-import { isOpen } from './orders';
+import { isOpen } from '../orders/order';
 
 /** An invoice with all its orders, read under the person's lock. The functions below keep it current. */
 export interface Bill {

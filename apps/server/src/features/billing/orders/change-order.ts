@@ -1,14 +1,14 @@
 import { after, screens, type FailureReason } from '@portal/contract';
 import { and, eq, isNull, lte, or } from 'drizzle-orm';
-import type { Db } from '../../db/database';
-import { bankOrders, invoices, type OrderRow } from '../../db/tables/billing';
-import type { Context } from '../../platform/context';
-import { found } from '../../platform/errors';
-import type { Tx } from '../../platform/transaction';
-import { notifyPerson } from '../inbox';
-import { lockPerson } from '../people';
-import { readBill, saveBill, saveOrder, type Bill } from './bill';
-import { isOpen } from './orders';
+import type { Db } from '../../../db/database';
+import { bankOrders, invoices, type OrderRow } from '../../../db/tables/billing';
+import type { Context } from '../../../platform/context';
+import { found } from '../../../platform/errors';
+import type { Tx } from '../../../platform/transaction';
+import { notifyPerson } from '../../inbox';
+import { lockPerson } from '../../people';
+import { readBill, saveBill, saveOrder, type Bill } from '../invoices/bill';
+import { isOpen } from './order';
 
 /** An order as it was read outside any lock, with what never changes about its invoice. */
 export interface SeenOrder {

@@ -3,12 +3,12 @@ import { eq } from 'drizzle-orm';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import html from 'html-template-tag';
 import { randomBytes } from 'node:crypto';
-import { bankOrders, type OrderRow } from '../../db/tables/billing';
-import type { Challenge } from '../../gateways/bank';
-import type { Context } from '../../platform/context';
-import { languageOf, translatorFor } from '../../platform/language';
+import { bankOrders, type OrderRow } from '../../../db/tables/billing';
+import type { Challenge } from '../../../gateways/bank';
+import type { Context } from '../../../platform/context';
+import { languageOf, translatorFor } from '../../../platform/language';
 import { followNow } from './follow-order';
-import { orderPages, pageToResume } from './orders';
+import { orderPages, pageToResume } from './order';
 
 const STYLE = `
   body { margin: 0; padding: 48px 24px; font: 17px/1.5 system-ui, sans-serif; color: #111827;

@@ -1,7 +1,7 @@
 import { after } from '@portal/contract';
-import type { AttemptState, OrderRow } from '../../db/tables/billing';
-import { ORDER_LIFE_MS, type OrderRef } from '../../gateways/bank';
-import type { CardOwner } from './cards';
+import type { AttemptState, OrderRow } from '../../../db/tables/billing';
+import { ORDER_LIFE_MS, type OrderRef } from '../../../gateways/bank';
+import type { CardOwner } from '../cards/saved-cards';
 
 const OPEN_STATES: AttemptState[] = ['starting', 'charging', 'on_page', 'undecided'];
 
