@@ -34,6 +34,9 @@ export const SignedIn = z.object({
 });
 export type SignedIn = z.infer<typeof SignedIn>;
 
+export const DeviceKind = z.enum(['android', 'ios', 'browser', 'unknown']);
+export type DeviceKind = z.infer<typeof DeviceKind>;
+
 /** Without `refreshToken`, the cookie is read. */
 const refreshBody = z.object({ refreshToken: z.string().max(200).optional() });
 

@@ -1,4 +1,4 @@
-import type { Language, Role } from '@portal/contract';
+import type { DeviceKind, Language, Role } from '@portal/contract';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
@@ -21,6 +21,10 @@ export const users = pgTable(
     /** Identified against a record that listed no phone. */
     linkedWithoutPhone: boolean().notNull().default(false),
     unlinkedAt: instant(),
+    /** The last identification, or sign-in that needed none. Null while the account is not linked. */
+    provedAt: instant(),
+    /** Everyone whom the linked person has been seen to act for, also where that has ended. */
+    dependantIds: text().array().notNull().default([]),
     language: text().$type<Language>().notNull(),
     pushToken: text(),
     lastSeenAt: instant().notNull(),
@@ -45,6 +49,9 @@ export const devices = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    kind: text().$type<DeviceKind>().notNull().default('unknown'),
+    /** Whether it may act as the person to whom the account is linked. */
+    identified: boolean().notNull().default(false),
     signedInAt: instant().notNull(),
     /** That of its newest refresh token. */
     expiresAt: instant().notNull(),
@@ -79,13 +86,19 @@ export const signInCodes = pgTable(
     id: uuid().primaryKey(),
     phoneHash: text().notNull(),
     codeHash: text().notNull(),
+    /** The network address that it counts against. Null for a code that could not be sent. */
+    addressHash: text(),
     guesses: integer().notNull().default(0),
     sentAt: instant().notNull(),
   },
-  (table) => [index().on(table.phoneHash, table.sentAt), index().on(table.sentAt)],
+  (table) => [
+    index().on(table.phoneHash, table.sentAt),
+    index().on(table.addressHash, table.sentAt),
+    index().on(table.sentAt),
+  ],
 );
 
-/** Codes sent this hour for one network address, or to all foreign numbers. */
+/** Codes sent to foreign numbers this hour: all of them, or those of one network address. */
 export const codeTallies = pgTable(
   'code_tallies',
   { key: text().primaryKey(), count: integer().notNull(), expiresAt: instant().notNull() },
