@@ -11,6 +11,7 @@ import { visitsApi } from './visits';
 
 export * from './accounts';
 export * from './billing';
+export * from './call';
 export * from './complaints';
 export * from './consent';
 export * from './covid';

@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './billing';
 export * from './complaints';
 export * from './consent';
+export * from './consultations';
 export * from './directory';
 export * from './erasures';
 export * from './inbox';

@@ -36,6 +36,12 @@ export const visits = pgTable(
     createdAt: instant().notNull(),
     /** The last move. Reminders whose moment had passed by then, or by booking, are skipped. */
     movedAt: instant(),
+    /** How late the doctor has said that they will be. */
+    delayMinutes: integer().notNull().default(0),
+    /** The account chosen to take a consultation's call; null leaves it to the default. */
+    callTakerUserId: uuid(),
+    /** When it stopped being booked. Unknown for what release 0.1.0 closed. */
+    closedAt: instant(),
 
     ...reportColumns,
     /** When a reminder, the block or the lapse may next fall due. */

@@ -65,6 +65,9 @@ async function bookAnew(
       idempotencyKey,
       createdAt: now,
       movedAt: null,
+      delayMinutes: 0,
+      callTakerUserId: null,
+      closedAt: null,
     };
     await insertVisit(tx, visit);
     const invoice = visit.priceAmd > 0 ? await issueInvoice(tx, visit) : null;
