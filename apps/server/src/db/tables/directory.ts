@@ -19,10 +19,11 @@ export const doctors = pgTable(
     name: text().notNull(),
     specialty: text().notNull(),
     specialtyCode: text(),
-    /** Where the doctor works now. A visit keeps the facility that it was booked at. */
+    /** That of the main post, like the specialty. It is for display: rights follow `posts`. */
     facilityId: text()
       .notNull()
       .references(() => facilities.id),
+    /** False once the doctor has certainly left every post. Doubt leaves it true. */
     active: boolean().notNull(),
     /** E.164 work numbers, on which the doctor can sign in. */
     phones: text().array().notNull(),
@@ -31,6 +32,37 @@ export const doctors = pgTable(
   (table) => [index().on(table.facilityId), index().on(table.name, table.id)],
 );
 export type DoctorRow = typeof doctors.$inferSelect;
+
+/** `unclear`: the national system no longer shows it plainly, but has not said that it is over. */
+export type PostStanding = 'active' | 'unclear' | 'closed';
+
+/** A doctor's role at a facility. It is `active` only while its doctor is too. */
+export const posts = pgTable(
+  'posts',
+  {
+    id: text().notNull(),
+    doctorId: text()
+      .notNull()
+      .references(() => doctors.id),
+    facilityId: text()
+      .notNull()
+      .references(() => facilities.id),
+    specialty: text().notNull(),
+    specialtyCode: text(),
+    standing: text().$type<PostStanding>().notNull(),
+    startsAt: instant(),
+    /** The first instant at which it is no longer held. */
+    endsAt: instant(),
+    /** The doctor's own work numbers and those of this post, in E.164. */
+    phones: text().array().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.doctorId, table.id] }),
+    index().on(table.id),
+    index().on(table.facilityId),
+  ],
+);
+export type PostRow = typeof posts.$inferSelect;
 
 export const slots = pgTable(
   'slots',

@@ -1,6 +1,6 @@
 import type { Facility } from '@portal/contract';
 import { and, eq, inArray, or, sql } from 'drizzle-orm';
-import { doctors, facilities, offerings, slots, type SlotRow } from '../../db/tables';
+import { doctors, facilities, offerings, posts, slots, type SlotRow } from '../../db/tables';
 import type { NationalDoctor, NationalSlot } from '../../gateways/ehealth';
 import type { Tx } from '../../platform/transaction';
 import { presentDoctor, presentFacility } from './present';
@@ -33,7 +33,14 @@ export async function storeDoctors(tx: Tx, items: NationalDoctor[]): Promise<voi
       ...namesOf('specialties', doctor.specialtyCode),
     ),
   }));
-  for (const { before, after } of await upsertChanged(tx, doctors, rows)) {
+  const written = await upsertChanged(tx, doctors, rows);
+  for (const { before, after } of written) {
+    const { id, facilityId, specialty, specialtyCode, phones } = after;
+    const post = { id, facilityId, specialty, specialtyCode, phones };
+    await tx.db.delete(posts).where(eq(posts.doctorId, id));
+    await tx.db
+      .insert(posts)
+      .values({ ...post, doctorId: id, standing: after.active ? 'active' : 'closed' });
     if (before && ((before.active && !after.active) || before.facilityId !== after.facilityId)) {
       tx.enqueue('directory.doctorChanged', { doctorId: after.id }, { key: after.id });
       // An open record page blanks, and its access is decided again.
