@@ -6,6 +6,7 @@ export * from './format';
 export * from './input';
 export * from './live';
 export * from './model';
+export * from './record-parts';
 export * from './screens';
 export * from './time';
 export * from './translate';

@@ -118,9 +118,9 @@ export const AccessLogEntry = z.object({
   /** The doctor, patient or guardian who acted. For an expiry, whose access ended. */
   actorName: z.string(),
   byCaller: z.boolean(),
-  granteeType: GranteeType,
-  granteeId: z.string(),
-  granteeName: z.string(),
+  granteeType: GranteeType.nullable(),
+  granteeId: z.string().nullable(),
+  granteeName: z.string().nullable(),
   /** Where the doctor worked at the time. */
   facilityName: z.string().nullable(),
   until: Day.nullable(),

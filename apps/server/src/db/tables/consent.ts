@@ -1,4 +1,4 @@
-import type { AccessLogKind, GranteeType } from '@portal/contract';
+import { ALL_PARTS, type AccessLogKind, type GranteeType, type RecordPart } from '@portal/contract';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -17,6 +17,8 @@ import { reportColumns, reportIndexes, type ReportColumnName } from './owed';
 import { persons } from './people';
 import { visits } from './visits';
 
+const partList = () => text().array().$type<RecordPart[]>();
+
 export const consents = pgTable(
   'consents',
   {
@@ -28,6 +30,12 @@ export const consents = pgTable(
     /** A `withdrawn` grant counts as no entry. Its row stays so that the version never restarts. */
     state: text().$type<'granted' | 'revoked' | 'withdrawn'>().notNull(),
     until: date(),
+    parts: partList().notNull().default(ALL_PARTS),
+    includePrivate: boolean().notNull().default(false),
+    /** The last grant that was not merely a narrowing. It lifts earlier outside refusals. */
+    grantedAt: instant(),
+    /** The last revocation or narrowing. Sharing chosen before it no longer decides alone. */
+    narrowedAt: instant(),
     expiryLogged: boolean().notNull().default(false),
     version: integer().notNull(),
     changedAt: instant().notNull(),
@@ -43,6 +51,65 @@ export const consents = pgTable(
 );
 export type ConsentRow = Omit<typeof consents.$inferSelect, ReportColumnName | 'reportId'>;
 
+/**
+ * What a patient chose to share for single visits. A new choice adds a row, because a visit without
+ * a choice of its own is limited by the latest one made before it was booked.
+ */
+export const visitSharings = pgTable(
+  'visit_sharings',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    personId: text()
+      .notNull()
+      .references(() => persons.id),
+    doctorId: text().notNull(),
+    visitId: uuid()
+      .notNull()
+      .references(() => visits.id),
+    parts: partList().notNull(),
+    includePrivate: boolean().notNull(),
+    /** False for a visit that was narrowed along with another: it limits access and gives none. */
+    decidesAlone: boolean().notNull(),
+    chosenAt: instant().notNull(),
+  },
+  (table) => [index().on(table.personId, table.doctorId)],
+);
+export type VisitSharingRow = typeof visitSharings.$inferSelect;
+
+/** Where the patient's choice differs from the national system's label. It holds ids, never text. */
+export const privateEntries = pgTable(
+  'private_entries',
+  {
+    personId: text()
+      .notNull()
+      .references(() => persons.id),
+    entryId: text().notNull(),
+    private: boolean().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.personId, table.entryId] })],
+);
+
+/** The denials that others have recorded in the national system, as last read from it. */
+export const outsideRefusals = pgTable(
+  'outside_refusals',
+  {
+    personId: text()
+      .notNull()
+      .references(() => persons.id),
+    /** The id and version of the national Consent, so that a changed one is a new refusal. */
+    source: text().notNull(),
+    granteeType: text().$type<GranteeType | 'everybody'>().notNull(),
+    /** Empty for everybody. */
+    granteeId: text().notNull(),
+    refusedAt: instant().notNull(),
+    firstSeenAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.personId, table.source, table.granteeType, table.granteeId] }),
+  ],
+);
+export type OutsideRefusalRow = typeof outsideRefusals.$inferSelect;
+
 /** Append-only, by a trigger. Names are kept as they were at the time. */
 export const accessLog = pgTable(
   'access_log',
@@ -55,12 +122,16 @@ export const accessLog = pgTable(
     /** The patient or guardian who acted; null for a doctor's act and for an expiry. */
     actorPersonId: text(),
     guardianName: text(),
-    granteeType: text().$type<GranteeType>().notNull(),
-    granteeId: text().notNull(),
-    granteeName: text().notNull(),
+    /** Null where the line is about a private entry, or about a refusal of everybody. */
+    granteeType: text().$type<GranteeType>(),
+    granteeId: text(),
+    granteeName: text(),
     facilityName: text(),
     visitId: uuid(),
     until: date(),
+    /** What was read, granted or shared. Lines older than this column mean all four parts. */
+    parts: partList(),
+    includePrivate: boolean().notNull().default(false),
     /** The earlier read or refusal on whose line this one is shown. */
     repeatOf: bigint({ mode: 'number' }),
   },
@@ -68,6 +139,12 @@ export const accessLog = pgTable(
     index('access_log_lines')
       .on(table.personId, table.at, table.id)
       .where(sql`repeat_of is null`),
+    index('access_log_by_grantee')
+      .on(table.personId, table.granteeId, table.at, table.id)
+      .where(sql`repeat_of is null`),
+    index('access_log_reads')
+      .on(table.visitId, table.id)
+      .where(sql`kind = 'read'`),
     index('access_log_repeats')
       .on(table.repeatOf)
       .where(sql`repeat_of is not null`),
@@ -87,6 +164,8 @@ export const accessRequests = pgTable(
       .notNull()
       .references(() => persons.id),
     status: text().$type<'open' | 'allowed' | 'declined'>().notNull(),
+    /** The parts that the doctor did not see when asking. */
+    parts: partList().notNull().default(ALL_PARTS),
   },
   (table) => [
     index('access_requests_open')

@@ -48,7 +48,9 @@ export function listAccessLog(
       id: String(line.id),
       kind: line.kind,
       at: line.at.toISOString(),
-      actorName: line.actorPersonId ? (line.guardianName ?? fullName(patient)) : line.granteeName,
+      actorName: line.actorPersonId
+        ? (line.guardianName ?? fullName(patient))
+        : (line.granteeName ?? ''),
       byCaller: line.actorPersonId === callerPersonId,
       granteeType: line.granteeType,
       granteeId: line.granteeId,

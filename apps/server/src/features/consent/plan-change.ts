@@ -1,4 +1,4 @@
-import type { ConsentChoice } from '@portal/contract';
+import { USUAL_SCOPE, type ConsentChoice } from '@portal/contract';
 import { isLive } from './decide';
 import { sameGrantee, type Grantee } from './grantees';
 import type { Entry, Standing } from './standing';
@@ -34,6 +34,9 @@ export function planChange(standing: Standing, grantee: Grantee, choice: Consent
     grantee,
     state,
     until,
+    ...USUAL_SCOPE,
+    grantedAt: choice.granted ? now : null,
+    narrowedAt: null,
     expiryLogged: false,
     version: (before?.version ?? 0) + 1,
     changedAt: differs ? now : before.changedAt,
