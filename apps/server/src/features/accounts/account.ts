@@ -50,7 +50,7 @@ export function presentUser(settings: Settings, account: Account): User {
   };
 }
 
-const findAccount = statement((db) =>
+const selectAccount = statement((db) =>
   db
     .select({ user: users, person: persons, doctor: doctors })
     .from(users)
@@ -60,8 +60,13 @@ const findAccount = statement((db) =>
     .prepare('find_account'),
 );
 
+export async function findAccount(db: Db, userId: string): Promise<Account | undefined> {
+  return (await selectAccount(db).execute({ userId }))[0];
+}
+
+/** A caller's account, which may have been erased since the call began. */
 export async function readAccount(db: Db, userId: string): Promise<Account> {
-  const [account] = await findAccount(db).execute({ userId });
+  const account = await findAccount(db, userId);
   if (!account) throw new Refusal('unauthorized');
   return account;
 }

@@ -2,6 +2,7 @@ import { normalizeIP } from '@fastify/rate-limit';
 import { api, MINUTE_MS } from '@portal/contract';
 import type { Feature } from '../../platform/feature';
 import { bearerToken, route } from '../../platform/http/route';
+import { accountSms } from './announce';
 import { identify } from './identify';
 import { getMe, updateMe } from './me';
 import { refresh } from './refresh';
@@ -35,6 +36,7 @@ export const accountsFeature: Feature = {
     route(api.updateMe, (context, { caller, body }) => updateMe(context, caller, body)),
   ],
   jobs: { 'accounts.reviewLink': reviewLink },
+  owed: [accountSms.delivery],
   schedules: [
     { name: 'accounts.unlinkLapsed', everyMs: MINUTE_MS, lane: 'local', run: unlinkLapsedAccounts },
     {

@@ -1,13 +1,13 @@
-import { after, ageOn, DAY_MS, dayOf, screens, type Person } from '@portal/contract';
+import { after, ageOn, DAY_MS, dayOf, type Person } from '@portal/contract';
 import { and, eq, lte, ne } from 'drizzle-orm';
 import { devices, users, type UserRow } from '../../db/tables';
 import type { Caller, Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
 import { storeDoctors, storeFacilities } from '../directory';
-import { notifyUser } from '../inbox';
 import { ADULT_AGE, saveCopy } from '../people';
 import { isLinked } from './account';
+import { announceRefusedClaim } from './announce';
 import { endDevices } from './devices';
 import {
   clearFailures,
@@ -75,12 +75,7 @@ async function linkTo(
     return new Refusal('unauthorized');
   }
   if (holder && linkedWithoutPhone) {
-    await notifyUser(tx, holder.id, {
-      kind: 'consent',
-      key: 'accountNotices.claimRefused',
-      targetRoute: screens.profile,
-      once: `claim-refused:${dayOf(Date.now())}`,
-    });
+    await announceRefusedClaim(tx, holder.id);
     return new Refusal('already_linked');
   }
   if (holder) {

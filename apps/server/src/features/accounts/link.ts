@@ -1,12 +1,12 @@
 import { after, DAY_MS } from '@portal/contract';
 import { eq } from 'drizzle-orm';
-import { users, type UserRow } from '../../db/tables';
+import { smsOutbox, users, type UserRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import type { Settings } from '../../platform/config/settings';
 import type { Tx } from '../../platform/transaction';
 import { eraseInbox } from '../inbox';
 import { isStale, refreshCopyIfQuick } from '../people';
-import { isLinked, NO_LINK, readAccount, standingLink, type Account } from './account';
+import { findAccount, isLinked, NO_LINK, readAccount, standingLink, type Account } from './account';
 
 const DORMANT_AFTER_MS = 180 * DAY_MS;
 
@@ -22,6 +22,7 @@ export function dormantBefore(): Date {
 export async function setLink(tx: Tx, userId: string, link: LinkColumns): Promise<void> {
   await tx.db.update(users).set(link).where(eq(users.id, userId));
   await eraseInbox(tx, userId);
+  await tx.db.delete(smsOutbox).where(eq(smsOutbox.userId, userId));
   tx.publish([`user:${userId}`], { kind: 'me', id: userId });
   tx.disconnect([`user:${userId}`]);
 }
@@ -54,13 +55,22 @@ export async function reviewedAccount(
   context: Context,
   userId: string,
   refreshCopy: typeof refreshCopyIfQuick = refreshCopyIfQuick,
-): Promise<Account> {
-  const known = await readAccount(context.db, userId);
-  const { person } = known;
+): Promise<Account | undefined> {
+  const known = await findAccount(context.db, userId);
+  const person = known?.person;
   const refreshed =
     person && isStale(person.refreshedAt) && (await refreshCopy(context, person.id));
-  const account = refreshed ? await readAccount(context.db, userId) : known;
-  if (!hasLapsed(context.settings, account)) return account;
+  const account = refreshed ? await findAccount(context.db, userId) : known;
+  if (!account || !hasLapsed(context.settings, account)) return account;
   await unlinkIfLapsed(context, userId);
-  return readAccount(context.db, userId);
+  return findAccount(context.db, userId);
+}
+
+/**
+ * The account, if its number may be texted or given to a doctor: the record still lists the number
+ * after the usual refresh, and no deletion is pending. Not for use inside a transaction.
+ */
+export async function reachableAccount(context: Context, userId: string): Promise<Account | null> {
+  const account = await reviewedAccount(context, userId);
+  return account && isLinked(account.user) && !account.user.deletionRequestedAt ? account : null;
 }

@@ -41,6 +41,7 @@ export async function refresh(context: Context, token: string | undefined): Prom
   if (!device) throw new Refusal('unauthorized');
   const { deviceId, userId } = device;
   const account = await reviewedAccount(context, userId);
+  if (!account) throw new Refusal('unauthorized');
   const successor = keyedHash(settings, 'successor', token);
 
   const tokens = await context.transact(async (tx) => {

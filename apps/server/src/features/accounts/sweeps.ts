@@ -1,4 +1,4 @@
-import { after, HOUR_MS } from '@portal/contract';
+import { after, DAY_MS, HOUR_MS } from '@portal/contract';
 import { and, eq, isNotNull, lte, not, or, sql } from 'drizzle-orm';
 import {
   accessTokens,
@@ -8,18 +8,22 @@ import {
   identificationFailures,
   refreshTokens,
   signInCodes,
+  smsOutbox,
   users,
 } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import { dormantBefore, unlinkIfLapsed } from './link';
 
 const UNLINK_BATCH = 500;
+/** How long a lapsed text message still keeps another with the same `once` from being sent. */
+const SMS_KEPT_MS = 2 * DAY_MS;
 
 export async function deleteSpentRows({ db }: Context): Promise<void> {
   const now = new Date();
   const expiring = [accessTokens, refreshTokens, devices, codeTallies, identificationFailures];
   for (const table of expiring) await db.delete(table).where(lte(table.expiresAt, now));
   await db.delete(signInCodes).where(lte(signInCodes.sentAt, after(now, -HOUR_MS)));
+  await db.delete(smsOutbox).where(lte(smsOutbox.expiresAt, after(now, -SMS_KEPT_MS)));
 }
 
 /** Unlinks dormant accounts, and doctors whom the directory has closed or given another phone. */

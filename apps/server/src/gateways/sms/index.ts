@@ -5,29 +5,40 @@ import { callOutside } from '../http';
 
 const TIMEOUT_MS = 10 * SECOND_MS;
 const ACCEPTED = 202;
+/** Kannel's answer to a valid login that names no receiver. */
+const NO_RECEIVER = 400;
 const UCS2 = { coding: '2', charset: 'UTF-8' };
+
+/** The gateway answered that it did not take the request, so nothing was sent. */
+export class SmsRefused extends Outage {
+  constructor(status: number) {
+    super('sms', `status ${status}`);
+  }
+}
 
 export interface SmsGateway {
   /** Resolves once the SMS gateway has accepted the message, which lapses after `validMinutes`. */
   send(phone: string, text: string, validMinutes: number): Promise<void>;
+  /** Resolves if the gateway answers and accepts the login. It sends nothing. */
+  checkLogin(): Promise<void>;
 }
 
 /** Kannel's HTTP interface. */
 export function createSmsGateway(settings: Settings['sms']): SmsGateway {
+  async function call(fields: Record<string, string>, expected: number): Promise<void> {
+    const url = new URL(settings.url);
+    const { userName: username, password, sender: from } = settings;
+    url.search = new URLSearchParams({ username, password, from, ...fields }).toString();
+    const { status } = await callOutside('sms', url, { method: 'GET', timeoutMs: TIMEOUT_MS });
+    if (status !== expected) throw new SmsRefused(status);
+  }
+
   return {
-    async send(phone, text, validMinutes) {
-      const url = new URL(settings.url);
-      url.search = new URLSearchParams({
-        username: settings.userName,
-        password: settings.password,
-        from: settings.sender,
-        to: phone,
-        text,
-        validity: String(validMinutes),
-        ...(/[^\n -~]/.test(text) && UCS2),
-      }).toString();
-      const { status } = await callOutside('sms', url, { method: 'GET', timeoutMs: TIMEOUT_MS });
-      if (status !== ACCEPTED) throw new Outage('sms', `status ${status}`);
-    },
+    send: (to, text, validMinutes) =>
+      call(
+        { to, text, validity: String(validMinutes), ...(/[^\n -~]/.test(text) && UCS2) },
+        ACCEPTED,
+      ),
+    checkLogin: () => call({}, NO_RECEIVER),
   };
 }

@@ -79,5 +79,7 @@ test.runIf(existsSync(FAKE_CENTRE))(
 
     const wrongLogin = createSmsGateway({ ...sms, password: 'wrong' });
     await expect(wrongLogin.send(phone, 'Hello', 5)).rejects.toThrow('sms: status 403');
+    await expect(wrongLogin.checkLogin()).rejects.toThrow('sms: status 403');
+    await expect(createSmsGateway(sms).checkLogin()).resolves.toBeUndefined();
   },
 );
