@@ -26,7 +26,7 @@ export function createContext({ settings, database, log }: ContextOptions): {
   const context: Context = {
     db: dbOn(pool),
     transact: createTransact(pool, relay),
-    ehealth: createEhealthGateway(settings.ehealth, log),
+    ehealth: createEhealthGateway(settings.ehealth, log, dbOn(pool)),
     bank: createBankGateway(settings.bank),
     sms: createSmsGateway(settings.sms),
     settings,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-/** An id given by the national system: people, doctors, facilities and slots. */
-export const NationalRef = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9.-]{0,63}$/);
+/** An id given by the national system, in any form that FHIR allows. */
+export const NationalRef = z.string().regex(/^[A-Za-z0-9.-]{1,64}$/);
 /** An id given by the portal. */
 export const PortalId = z.guid();
 /** An ISO 8601 instant in UTC, in replies. */

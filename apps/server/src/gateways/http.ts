@@ -1,6 +1,7 @@
 import { Agent, request, type Dispatcher } from 'undici';
 import { rootCause } from '../db/root-cause';
 import { Outage } from '../platform/errors';
+import { Throttled } from './throttled';
 
 const MAX_REPLY_BYTES = 8 * 1024 * 1024;
 
@@ -15,12 +16,28 @@ export interface OutsideCall {
   timeoutMs: number;
 }
 
-/** One call to an outside system. No answer, a late one or an oversized one is an Outage. */
+export interface OutsideReply {
+  status: number;
+  headers: Dispatcher.ResponseData['headers'];
+  text: string;
+}
+
+/** One call to an outside system. No answer, a late or oversized one, or a 429 is an Outage. */
 export async function callOutside(
   system: Outage['system'],
   url: string | URL,
+  call: OutsideCall,
+): Promise<OutsideReply> {
+  const reply = await exchange(system, url, call);
+  if (reply.status === 429) throw new Throttled(system, reply.headers);
+  return reply;
+}
+
+async function exchange(
+  system: Outage['system'],
+  url: string | URL,
   { method, headers, body, timeoutMs }: OutsideCall,
-): Promise<{ status: number; text: string }> {
+): Promise<OutsideReply> {
   const formType = body instanceof URLSearchParams && {
     'content-type': 'application/x-www-form-urlencoded; charset=utf-8',
   };
@@ -32,7 +49,7 @@ export async function callOutside(
       body: body?.toString(),
       signal: AbortSignal.timeout(timeoutMs),
     });
-    return { status: reply.statusCode, text: await reply.body.text() };
+    return { status: reply.statusCode, headers: reply.headers, text: await reply.body.text() };
   } catch (error) {
     throw new Outage(system, `no answer (${rootCause(error).code})`);
   }

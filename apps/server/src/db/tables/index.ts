@@ -9,5 +9,6 @@ export * from './inbox';
 export * from './owed';
 export * from './people';
 export * from './platform';
+export * from './results';
 export * from './sms';
 export * from './visits';

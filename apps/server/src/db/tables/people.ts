@@ -1,29 +1,49 @@
 import type { Relation, Sex } from '@portal/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from './columns';
+import { owedIndex } from './owed';
 
 /**
  * A short-lived copy of the national record. Erasure blanks the details and keeps the row, which
  * visits and consents refer to. Whatever changes a person's visits, invoices or consents locks it first.
  */
-export const persons = pgTable('persons', {
-  id: text().primaryKey(),
-  nationalId: text(),
-  firstName: text().notNull(),
-  lastName: text().notNull(),
-  birthDate: date(),
-  sex: text().$type<Sex>().notNull(),
-  address: text().notNull(),
-  /** E.164 mobile numbers on file in the national record. */
-  phones: text().array().notNull(),
-  enrolledPhysicianId: text(),
-  /** False once the national record is closed or gone. */
-  active: boolean().notNull().default(true),
-  refreshedAt: instant().notNull(),
-  /** While set, the details are blank and a refresh stores nothing. */
-  erasedAt: instant(),
-});
+export const persons = pgTable(
+  'persons',
+  {
+    id: text().primaryKey(),
+    nationalId: text(),
+    firstName: text().notNull(),
+    lastName: text().notNull(),
+    birthDate: date(),
+    sex: text().$type<Sex>().notNull(),
+    address: text().notNull(),
+    /** E.164 mobile numbers on file in the national record. */
+    phones: text().array().notNull(),
+    enrolledPhysicianId: text(),
+    /** False while the national record is closed, or its holder is dead. */
+    active: boolean().notNull().default(true),
+    refreshedAt: instant().notNull(),
+    /** While set, the details are blank and a refresh stores nothing. */
+    erasedAt: instant(),
+    /** The record that replaced this one in a merge, and now holds everything that this one held. */
+    mergedInto: text(),
+  },
+  (table) => [
+    index()
+      .on(table.mergedInto)
+      .where(sql`merged_into is not null`),
+  ],
+);
 export type PersonRow = typeof persons.$inferSelect;
 
 export const associations = pgTable(
@@ -46,4 +66,21 @@ export const associations = pgTable(
       .on(table.endsAt)
       .where(sql`ends_at is not null`),
   ],
+);
+
+/** A person's national record must be read again, though they may never open the app. */
+export const personRefreshes = pgTable(
+  'person_refreshes',
+  {
+    /** Names the work in the log, without naming the patient. */
+    id: uuid().primaryKey().defaultRandom(),
+    personId: text()
+      .notNull()
+      .unique()
+      .references(() => persons.id),
+    dueAt: instant(),
+    dueLease: instant(),
+    dueFailures: integer().notNull().default(0),
+  },
+  (table) => [owedIndex('person_refreshes_due', table.dueAt, table.dueLease)],
 );

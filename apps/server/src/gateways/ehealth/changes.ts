@@ -7,8 +7,8 @@ import type { Changes } from './types';
 
 /** A write is stamped before it commits, so it can surface behind a mark. Marks lag by this much. */
 const SETTLING_MS = 30 * SECOND_MS;
-/** Bounds the pages of one instant, which a bulk import can make many. */
-const MAX_TIED_PAGES = 10_000;
+/** Bounds the resources of one instant, which a bulk import can make many. */
+const MAX_TIED_RESOURCES = 2_000_000;
 const MAX_TIED_WALKS = 10;
 
 export const BEGINNING = new Date(0).toISOString();
@@ -57,7 +57,7 @@ export async function* changedSince<Type extends ResourceType>(
     let last = { items: [] as Stored<Type>[], newest: from, hasMore: false };
     let followedLinks = false;
 
-    for await (const page of client.pages(type, query, MAX_TIED_PAGES)) {
+    for await (const page of client.pages(type, query, MAX_TIED_RESOURCES)) {
       const { resources: items, hasMore } = page;
       settled ??= settledMark(page.searchedAt);
       last = { items, hasMore, newest: newestStamp(items, from) };

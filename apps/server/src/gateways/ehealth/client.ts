@@ -1,41 +1,27 @@
-import type { ExtractResource, Resource, ResourceType } from '@medplum/fhirtypes';
-import { NationalRef, SECOND_MS } from '@portal/contract';
+import type { Resource, ResourceType } from '@medplum/fhirtypes';
+import { NationalRef } from '@portal/contract';
 import type { Logger } from 'pino';
-import { z } from 'zod';
-import { Outage, Rejection } from '../../platform/errors';
+import type { Db } from '../../db/database';
 import type { Settings } from '../../platform/config/settings';
-import { callOutside, parseReply } from '../http';
-import { accessTokens } from './access-token';
-import { instantOf } from './elements';
+import { Outage, Rejection } from '../../platform/errors';
+import { parseReply } from '../http';
+import { isStored, toSearchPage, typeOf, type SearchPage, type Stored } from './search-page';
+import { createTransport, type Transport } from './transport';
 
-const TIMEOUT_MS = 10 * SECOND_MS;
+export type { Stored };
+
 const PAGE_SIZE = 200;
 /** Beyond this a search fails: a list cut short would pass for a whole one. */
-const MAX_PAGES = 25;
+const MAX_RESOURCES = 5000;
+/** A server that filters after paging sends empty pages, but not without end. */
+const MAX_EMPTY_PAGES_IN_A_ROW = 100;
 /** Keeps a search's address under the 4 kB that some proxies allow. */
 const VALUES_PER_SEARCH = 40;
 /** FHIR's answers to a resource that is malformed, or that breaks the server's rules. */
 const REJECTED = [400, 422];
-const FHIR_JSON = 'application/fhir+json';
 
-export type Stored<Type extends ResourceType> = ExtractResource<Type> & { id: string };
 /** A list of values repeats the parameter, so all must hold. */
 export type Query = Record<string, string | string[]>;
-
-interface SearchPage<Type extends ResourceType> {
-  resources: Stored<Type>[];
-  hasMore: boolean;
-  /** The national system's clock, if it tells it. */
-  searchedAt: Date | null;
-}
-
-const SearchReply = z.object({
-  resourceType: z.literal('Bundle'),
-  timestamp: z.unknown().optional(),
-  meta: z.object({ lastUpdated: z.unknown().optional() }).optional(),
-  link: z.array(z.object({ relation: z.string(), url: z.string() })).default([]),
-  entry: z.array(z.unknown()).default([]),
-});
 
 /** Makes a value stand for itself in a search. */
 export function literal(value: string): string {
@@ -46,65 +32,81 @@ export function token(system: string, code: string): string {
   return `${literal(system)}|${literal(code)}`;
 }
 
-function isStored<Type extends ResourceType>(type: Type, value: unknown): value is Stored<Type> {
-  const { resourceType, id } = Object(value) as Partial<Resource>;
-  return resourceType === type && NationalRef.safeParse(id).success;
-}
-
-/** FHIR's REST interactions. Each throws an Outage when it gets no usable answer. */
+/** FHIR's reads and searches. Each throws an Outage when it gets no usable answer. */
 export class FhirClient {
-  private readonly base: URL;
-  private readonly accessToken: ReturnType<typeof accessTokens>;
+  readonly transport: Transport;
 
   constructor(
     readonly settings: Settings['ehealth'],
-    private readonly log: Logger,
+    readonly log: Logger,
+    db?: Db,
   ) {
-    this.base = new URL(settings.baseUrl.replace(/\/?$/, '/'));
-    this.accessToken = accessTokens(settings, TIMEOUT_MS);
+    this.transport = createTransport(settings, db);
   }
 
-  async read<Type extends ResourceType>(type: Type, id: string): Promise<Stored<Type> | null> {
-    if (!NationalRef.safeParse(id).success) return null;
-    const { status, text } = await this.send(`${type}/${id}`, [200, 404, 410]);
-    const resource = parseReply('ehealth', text || 'null');
-    // A proxy's own "not found" must not pass for the national system's.
-    if (status !== 200 && Object(resource).resourceType === 'OperationOutcome') return null;
+  /** `deleted` is the system's own word. `unknown` may also be a resource that it hides from us. */
+  async lookUp<Type extends ResourceType>(
+    type: Type,
+    id: string,
+  ): Promise<Stored<Type> | 'deleted' | 'unknown'> {
+    if (!NationalRef.safeParse(id).success) return 'unknown';
+    // These are valid ids, but in a path they would name a folder.
+    if (id === '.' || id === '..') return this.searchById(type, id);
+    const { status, text } = await this.transport.send({ method: 'GET', address: `${type}/${id}` });
+    // A mistyped base answers 404 as well, but it cannot answer a search.
+    if (status === 404) return this.searchById(type, id);
+    if (status !== 200 && status !== 410) throw new Outage('ehealth', `status ${status}`);
+    const resource = parseReply('ehealth', text);
+    if (status === 410 && typeOf(resource) === 'OperationOutcome') return 'deleted';
     if (isStored(type, resource) && resource.id === id) return resource;
     throw new Outage('ehealth', 'the reply is not the resource asked for');
+  }
+
+  /** Null for a resource that is deleted or unknown. */
+  async read<Type extends ResourceType>(type: Type, id: string): Promise<Stored<Type> | null> {
+    const resource = await this.lookUp(type, id);
+    return typeof resource === 'string' ? null : resource;
   }
 
   async *pages<Type extends ResourceType>(
     type: Type,
     query: Query,
-    maxPages = MAX_PAGES,
+    maxResources = MAX_RESOURCES,
   ): AsyncGenerator<SearchPage<Type>> {
     const pairs = Object.entries({ _count: String(PAGE_SIZE), ...query }).flatMap(
       ([name, values]) => [values].flat().map((value): [string, string] => [name, value]),
     );
     let address: string | undefined = `${type}?${new URLSearchParams(pairs)}`;
-    for (let count = 0; address; count++) {
-      if (count === maxPages) throw new Outage('ehealth', 'a search has too many pages');
-      const { text } = await this.send(address, [200]);
-      const { data: bundle } = SearchReply.safeParse(parseReply('ehealth', text));
-      if (!bundle) throw new Outage('ehealth', 'the reply is not a Bundle');
-      address = bundle.link.find(({ relation }) => relation === 'next')?.url;
-      yield {
-        resources: bundle.entry
-          .map((entry): unknown => Object(entry).resource)
-          .filter((resource) => isStored(type, resource)),
-        hasMore: Boolean(address),
-        searchedAt: instantOf(bundle.meta?.lastUpdated ?? bundle.timestamp),
-      };
+    let count = 0;
+    let emptyInARow = 0;
+    while (address !== undefined) {
+      const { status, text } = await this.transport.send({ method: 'GET', address });
+      if (status !== 200) throw new Outage('ehealth', `status ${status}`);
+      const page: SearchPage<Type> = toSearchPage(type, parseReply('ehealth', text));
+      count += page.resources.length;
+      emptyInARow = page.resources.length > 0 ? 0 : emptyInARow + 1;
+      if (count > maxResources) throw new Outage('ehealth', 'a search finds too many resources');
+      if (emptyInARow > MAX_EMPTY_PAGES_IN_A_ROW) {
+        throw new Outage('ehealth', 'a search does not end');
+      }
+      yield page;
+      address = page.next;
     }
   }
 
-  /** A server may ignore a parameter that it does not know, so callers check what they get. */
+  /**
+   * Every match, or an Outage. A server may ignore a parameter that it does not know, so callers
+   * check what they get.
+   */
   async search<Type extends ResourceType>(type: Type, query: Query): Promise<Stored<Type>[]> {
     const found = new Map<string, Stored<Type>>();
-    for await (const { resources } of this.pages(type, query)) {
+    let promised = 0;
+    for await (const { resources, unreadable, total } of this.pages(type, query)) {
+      if (unreadable > 0) throw new Outage('ehealth', 'an entry is unreadable');
       for (const resource of resources) found.set(resource.id, resource);
+      promised = total ?? promised;
     }
+    if (found.size < promised) throw new Outage('ehealth', 'a search is incomplete');
     return [...found.values()];
   }
 
@@ -124,7 +126,10 @@ export class FhirClient {
   }
 
   async put(resource: Resource & { id: string }): Promise<void> {
-    await this.send(`${resource.resourceType}/${resource.id}`, [200, 201], resource);
+    const address = `${resource.resourceType}/${resource.id}`;
+    const { status } = await this.transport.send({ method: 'PUT', address, resource });
+    if (REJECTED.includes(status)) throw new Rejection('ehealth', String(status));
+    if (status !== 200 && status !== 201) throw new Outage('ehealth', `status ${status}`);
   }
 
   /** Reads each resource, passing over any for which `read` gives null or that is malformed. */
@@ -144,31 +149,11 @@ export class FhirClient {
     });
   }
 
-  private async send(
-    address: string,
-    expected: number[],
-    resource?: Resource,
-  ): Promise<{ status: number; text: string }> {
-    const url = URL.canParse(address, this.base.href) ? new URL(address, this.base) : null;
-    if (url?.origin !== this.base.origin) throw new Outage('ehealth', 'a link leads elsewhere');
-    const attempt = (bearer: string): ReturnType<typeof callOutside> =>
-      callOutside('ehealth', url, {
-        method: resource ? 'PUT' : 'GET',
-        headers: {
-          authorization: `Bearer ${bearer}`,
-          accept: FHIR_JSON,
-          prefer: 'handling=strict',
-          ...(resource && { 'content-type': FHIR_JSON }),
-        },
-        body: resource && JSON.stringify(resource),
-        timeoutMs: TIMEOUT_MS,
-      });
-    const bearer = await this.accessToken();
-    let reply = await attempt(bearer);
-    if (reply.status === 401) reply = await attempt(await this.accessToken(bearer));
-    if (resource && REJECTED.includes(reply.status))
-      throw new Rejection('ehealth', String(reply.status));
-    if (!expected.includes(reply.status)) throw new Outage('ehealth', `status ${reply.status}`);
-    return reply;
+  private async searchById<Type extends ResourceType>(
+    type: Type,
+    id: string,
+  ): Promise<Stored<Type> | 'unknown'> {
+    const found = await this.search(type, { _id: id });
+    return found.find((resource) => resource.id === id) ?? 'unknown';
   }
 }

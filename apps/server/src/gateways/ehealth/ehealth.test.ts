@@ -108,7 +108,7 @@ test('a next link to another origin, or without end, is an outage', async () => 
   const astray = await answering(() => next(`${standIns.settings.ehealth.baseUrl}Patient`));
   await expect(astray.findPerson('1234567890')).rejects.toThrow('leads elsewhere');
   const endless = await answering(next);
-  await expect(endless.findPerson('1234567890')).rejects.toThrow('too many pages');
+  await expect(endless.findPerson('1234567890')).rejects.toThrow('does not end');
 });
 
 test("a server that ignores the search leaks nobody else's record", async () => {

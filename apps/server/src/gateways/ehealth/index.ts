@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@portal/contract';
 import type { Logger } from 'pino';
+import type { Db } from '../../db/database';
 import { Outage } from '../../platform/errors';
 import type { Settings } from '../../platform/config/settings';
 import { FhirClient } from './client';
@@ -16,8 +17,13 @@ export type * from './types';
 /** Longer than all the calls of one report can take together. */
 export const REPORT_LEASE_MS = 1.5 * MINUTE_MS;
 
-export function createEhealthGateway(settings: Settings['ehealth'], log: Logger): EhealthGateway {
-  const client = new FhirClient(settings, log);
+/** With `db`, a pause that the national system asks for holds for all servers. */
+export function createEhealthGateway(
+  settings: Settings['ehealth'],
+  log: Logger,
+  db?: Db,
+): EhealthGateway {
+  const client = new FhirClient(settings, log, db);
 
   /** A resource that is not shaped like FHIR is one more kind of unusable answer. */
   function lookUp<Found>(
