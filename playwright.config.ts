@@ -3,6 +3,7 @@ import { browserPath } from './e2e/support/browser';
 
 export default defineConfig({
   testDir: 'e2e',
+  outputDir: 'test-results/browser',
   // Each worker has a demo of its own, so a test may move the clock or start a fault.
   workers: '50%',
   timeout: process.env.SCREENSHOTS ? 600_000 : 180_000,

@@ -6,6 +6,7 @@ export default defineConfig({
   ...base,
   testDir: '.',
   testMatch: '*.check.ts',
+  outputDir: '../../test-results/package',
   workers: 1,
   timeout: 1_200_000,
 });
