@@ -59,7 +59,7 @@ export const visits = pgTable(
     index().on(table.personId, table.start, table.id),
     index().on(table.personId, table.status, table.start, table.id),
     index().on(table.doctorId, table.start, table.id),
-    index().on(table.personId, table.doctorId),
+    index().on(table.personId, table.doctorId, table.facilityId, table.start),
     ...reportIndexes('visits', table),
     owedIndex('visits_due', table.dueAt, table.dueLease),
   ],

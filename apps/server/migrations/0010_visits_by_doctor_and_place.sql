@@ -1,0 +1,2 @@
+DROP INDEX "visits_person_id_doctor_id_index";--> statement-breakpoint
+CREATE INDEX "visits_person_id_doctor_id_facility_id_start_index" ON "visits" USING btree ("person_id","doctor_id","facility_id","start");
