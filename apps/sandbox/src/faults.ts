@@ -2,10 +2,13 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { setTimeout } from 'node:timers/promises';
 import { z } from 'zod';
 
-const Fault = z.enum(['down', 'slow', 'hang', 'lose_reply']).nullable();
+const FAULTS = ['down', 'slow', 'hang', 'lose_reply'] as const;
+const Fault = z.enum(FAULTS).nullable();
+/** The national system's API answers `throttle` itself, with 429. */
+const NationalFault = z.enum([...FAULTS, 'throttle']).nullable();
 
 export const FaultChanges = z
-  .object({ bank: Fault, ehealth: Fault, sms: Fault, portal: Fault })
+  .object({ bank: Fault, ehealth: NationalFault, sms: Fault, portal: Fault })
   .partial();
 export type Faults = Required<z.infer<typeof FaultChanges>>;
 
@@ -19,7 +22,7 @@ export function noFaults(): Faults {
 /** Makes the routes of `app` misbehave as `fault` says at the moment of each request. */
 export function injectFaults(
   app: FastifyInstance,
-  fault: (request: FastifyRequest) => z.infer<typeof Fault>,
+  fault: (request: FastifyRequest) => z.infer<typeof NationalFault>,
 ): void {
   app.addHook('onRequest', async (request, reply) => {
     const current = fault(request);

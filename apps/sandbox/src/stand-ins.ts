@@ -40,7 +40,7 @@ export async function startStandIns(
   for (const name of ['ehealth', 'bank', 'sms'] as const) {
     await app.register(async (scope) => {
       injectFaults(scope, () => faults[name]);
-      await systems[name].api(scope);
+      await systems[name].api(scope, () => faults[name] === 'throttle');
     });
   }
   await app.register(pages);

@@ -113,7 +113,7 @@ export async function controlRoutes(app: FastifyInstance, demo: () => Demo): Pro
   app.get('/sandbox/faults', () => demo().standIns.faults);
   app.post('/sandbox/faults', ({ body }) => {
     const expected =
-      'Set bank, ehealth, sms or portal to "down", "slow", "hang", "lose_reply" or null.';
+      'Set bank, ehealth, sms or portal to "down", "slow", "hang", "lose_reply" or null; ehealth also takes "throttle".';
     return Object.assign(demo().standIns.faults, read(FaultChanges.strict(), body, expected));
   });
 }

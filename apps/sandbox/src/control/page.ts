@@ -17,6 +17,7 @@ const STATES = {
   Hangs: 'hang',
   'Loses replies': 'lose_reply',
 };
+const NATIONAL_STATES = { ...STATES, 'Over quota': 'throttle' };
 
 interface Action {
   id: string;
@@ -136,15 +137,16 @@ function faultSwitches(faults: Faults): string {
     pressed: grounded,
   });
   const groups = Object.entries(SYSTEMS).map(([system, name]) => {
-    const choices = Object.entries(STATES).map(([label, fault]) =>
-      button({
-        id: `${system}-${fault}`,
-        label,
-        path: 'faults',
-        body: { [system]: fault },
-        pressed: faults[system as keyof Faults] === fault,
-        spoken: `${name}: ${label}`,
-      }),
+    const choices = Object.entries(system === 'ehealth' ? NATIONAL_STATES : STATES).map(
+      ([label, fault]) =>
+        button({
+          id: `${system}-${fault}`,
+          label,
+          path: 'faults',
+          body: { [system]: fault },
+          pressed: faults[system as keyof Faults] === fault,
+          spoken: `${name}: ${label}`,
+        }),
     );
     return html`<h3>${name}</h3>
       <div class="choices">${choices}</div>`;

@@ -1,28 +1,22 @@
 import {
+  allOk,
   badRequest,
-  getStatus,
   normalizeOperationOutcome,
   unauthorized,
   validateResource,
 } from '@medplum/core';
-import { FhirRouter, type FhirResponse } from '@medplum/fhir-router';
-import type { Bundle, Resource } from '@medplum/fhirtypes';
-import { HOUR_MS, SECOND_MS } from '@portal/contract';
+import type { Resource } from '@medplum/fhirtypes';
 import type { Settings } from '@portal/server/platform/config/settings';
-import formbody from '@fastify/formbody';
-import type { FastifyInstance, FastifyReply } from 'fastify';
-import { randomUUID } from 'node:crypto';
+import type { FastifyInstance } from 'fastify';
+import { capabilityStatement } from './capabilities';
+import { acceptFhirJson, callFhir, sendFhir } from './fhir-http';
 import { NATIONAL_ID_SYSTEM } from './identities';
+import { searchPage, type SearchRoute } from './search-page';
 import type { Store } from './store';
+import { throttle } from './throttle';
+import { LOGIN, TOKEN_PATH, tokenEndpoint } from './token-endpoint';
 
 const FHIR_PATH = '/sandbox/national/fhir/R4/';
-const TOKEN_PATH = '/sandbox/national/oauth2/token';
-const LOGIN = { clientId: 'portal', clientSecret: 'sandbox-national-secret' };
-const TOKEN_LIFE_MS = HOUR_MS;
-const DEFAULT_PAGE_SIZE = 20;
-const MAX_PAGE_SIZE = 1000;
-
-const router = new FhirRouter();
 
 export function fhirSettings(origin: string): Settings['ehealth'] {
   return {
@@ -33,76 +27,31 @@ export function fhirSettings(origin: string): Settings['ehealth'] {
   };
 }
 
-export function callFhir(
-  store: Store,
-  method: 'GET' | 'PUT' | 'POST',
-  url: string,
-  body?: unknown,
-): Promise<FhirResponse> {
-  return router.handleRequest({ method, url, body, pathname: '', params: {}, query: {} }, store);
+interface ApiHooks {
+  /** Hears of each search for a person by national ID. */
+  onLookUp(nationalId: string): Promise<void>;
+  isOverQuota(): boolean;
 }
 
-export function acceptFhirJson(app: FastifyInstance): void {
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser('application/fhir+json', { parseAs: 'string' }, parseJson);
-}
-
-export function sendFhir(reply: FastifyReply, [outcome, resource]: FhirResponse): FastifyReply {
-  return reply
-    .code(getStatus(outcome))
-    .type('application/fhir+json')
-    .send(JSON.stringify(resource ?? outcome));
-}
-
-/** Like a real server, it pages by absolute links and tells no total. */
-async function searchPage(store: Store, type: string, url: URL): Promise<FhirResponse> {
-  const query = url.searchParams;
-  const count = Math.min(Number(query.get('_count') ?? DEFAULT_PAGE_SIZE), MAX_PAGE_SIZE);
-  const nextOffset = Number(query.get('_offset')) + count;
-  query.set('_count', String(count));
-  const meta = { lastUpdated: new Date().toISOString() };
-  const [outcome, found] = await callFhir(store, 'GET', `${type}?${query}`);
-  if (!found) return [outcome];
-  const { total = 0, ...bundle } = found as Bundle;
-  query.set('_offset', String(nextOffset));
-  const link = nextOffset < total ? [{ relation: 'next', url: url.href }] : undefined;
-  return [outcome, { ...bundle, meta, link }];
-}
-
-/** `onLookUp` hears of each search for a person by national ID. */
-export async function fhirApi(
-  app: FastifyInstance,
-  store: Store,
-  onLookUp: (nationalId: string) => Promise<void>,
-): Promise<void> {
-  const expiries = new Map<string, number>();
-  await app.register(formbody);
+/** FHIR R4, as a real server offers it to an ordinary client. */
+export async function fhirApi(app: FastifyInstance, store: Store, hooks: ApiHooks): Promise<void> {
+  const isSignedIn = await tokenEndpoint(app);
   acceptFhirJson(app);
-
-  app.post<{ Body?: Record<string, unknown> }>(TOKEN_PATH, ({ body }, reply) => {
-    if (body?.grant_type !== 'client_credentials') {
-      return reply.code(400).send({ error: 'unsupported_grant_type' });
-    }
-    if (body.client_id !== LOGIN.clientId || body.client_secret !== LOGIN.clientSecret) {
-      return reply.code(401).send({ error: 'invalid_client' });
-    }
-    const token = randomUUID();
-    expiries.set(`Bearer ${token}`, Date.now() + TOKEN_LIFE_MS);
-    return { token_type: 'Bearer', access_token: token, expires_in: TOKEN_LIFE_MS / SECOND_MS };
-  });
+  app.get(`${FHIR_PATH}metadata`, (_request, reply) =>
+    sendFhir(reply, [allOk, capabilityStatement()]),
+  );
 
   await app.register(async (fhir) => {
-    fhir.addHook('preHandler', async ({ headers }, reply) => {
-      const expiry = expiries.get(headers.authorization ?? '') ?? 0;
-      return expiry <= Date.now() ? sendFhir(reply, [unauthorized]) : undefined;
-    });
+    fhir.addHook('preHandler', async ({ headers }, reply) =>
+      isSignedIn(headers.authorization) ? undefined : sendFhir(reply, [unauthorized]),
+    );
+    throttle(fhir, hooks.isOverQuota);
 
-    fhir.get<{ Params: { type: string } }>(`${FHIR_PATH}:type`, async (request, reply) => {
-      const url = new URL(request.url, `http://${request.host}`);
-      const { type } = request.params;
-      const nationalId = url.searchParams.get('identifier')?.split('|')[1];
-      if (type === 'Patient' && nationalId) await onLookUp(nationalId);
-      return sendFhir(reply, await searchPage(store, type, url));
+    type Search = SearchRoute & { Querystring: { identifier?: unknown } };
+    fhir.get<Search>(`${FHIR_PATH}:type`, async (request, reply) => {
+      const nationalId = String(request.query.identifier).split('|')[1];
+      if (request.params.type === 'Patient' && nationalId) await hooks.onLookUp(nationalId);
+      return sendFhir(reply, await searchPage(store, request));
     });
 
     type OneResource = { Params: { type: string; id: string }; Body?: Resource };

@@ -2,10 +2,12 @@ import { parseSearchRequest } from '@medplum/core';
 import type { Resource } from '@medplum/fhirtypes';
 import { loadDefinitions } from './definitions';
 import { openDemoStock } from './demo-stock';
-import { acceptFhirJson, fhirApi, fhirSettings, sendFhir } from './fhir-api';
+import { fhirApi, fhirSettings } from './fhir-api';
+import { acceptFhirJson, sendFhir } from './fhir-http';
 import { inventor } from './identities';
 import { loadRecords } from './load-records';
 import { createRegistry } from './registry';
+import { searchPage, type SearchRoute } from './search-page';
 import { Store } from './store';
 import type { NationalSystem } from './types';
 
@@ -22,12 +24,16 @@ export async function createNationalSystem(folder: string | undefined): Promise<
   return {
     ...registry,
     settings: fhirSettings,
-    api: (app) => fhirApi(app, store, stock.replaceIfUnclaimed),
+    api: (app, isOverQuota) =>
+      fhirApi(app, store, { onLookUp: stock.replaceIfUnclaimed, isOverQuota }),
     async pages(app) {
       acceptFhirJson(app);
       app.get('/sandbox/people', stock.people);
       app.post('/sandbox/records', { bodyLimit: MAX_BUNDLE_BYTES }, async ({ body }, reply) =>
         sendFhir(reply, await loadRecords(store, body)),
+      );
+      app.get<SearchRoute>('/sandbox/records/:type', async (request, reply) =>
+        sendFhir(reply, await searchPage(store, request)),
       );
     },
     keepDemoStocked: stock.keepStocked,

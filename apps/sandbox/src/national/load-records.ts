@@ -3,39 +3,46 @@ import type { FhirResponse } from '@medplum/fhir-router';
 import type { Bundle } from '@medplum/fhirtypes';
 import { NationalRef } from '@portal/contract';
 import { z } from 'zod';
-import { callFhir } from './fhir-api';
+import { callFhir } from './fhir-http';
 import type { Store } from './store';
+
+const ADDRESS = /^[A-Z][A-Za-z]+\/([A-Za-z0-9.-]{1,64})$/;
+
+const Write = z
+  .object({
+    fullUrl: z.string().optional(),
+    request: z.object({ method: z.enum(['POST', 'PUT']), url: z.string().optional() }).optional(),
+    resource: z.looseObject({
+      resourceType: z.string().regex(/^[A-Z][A-Za-z]+$/),
+      id: NationalRef.optional(),
+    }),
+  })
+  .transform(({ fullUrl, request, resource }) => {
+    const { resourceType, id = request?.url?.match(ADDRESS)?.[1] } = resource;
+    return id && request?.method !== 'POST'
+      ? {
+          fullUrl,
+          resource: { ...resource, id },
+          request: { method: 'PUT', url: `${resourceType}/${id}` },
+        }
+      : { fullUrl, resource, request: { method: 'POST', url: resourceType } };
+  });
+
+const Deletion = z.object({
+  request: z.object({ method: z.literal('DELETE'), url: z.string().regex(ADDRESS) }),
+});
 
 /** Only the envelope is checked, so that odd resources can be tried on the portal. */
 const Records = z.object({
   resourceType: z.literal('Bundle'),
-  entry: z
-    .array(
-      z.object({
-        fullUrl: z.string().optional(),
-        request: z.object({ method: z.enum(['POST', 'PUT']) }).optional(),
-        resource: z.looseObject({
-          resourceType: z.string().regex(/^[A-Z][A-Za-z]+$/),
-          id: NationalRef.optional(),
-        }),
-      }),
-    )
-    .default([]),
+  entry: z.array(z.union([Write, Deletion])).default([]),
 });
 
-/** A POST entry gets a new id; any other keeps its own. */
+/** A POST entry gets a new id, a DELETE entry deletes, and any other keeps its own id. */
 export async function loadRecords(store: Store, body: unknown): Promise<FhirResponse> {
   const { data, error } = Records.safeParse(body);
   if (!data) return [badRequest(z.prettifyError(error))];
-  const entry = data.entry.map(({ fullUrl, request, resource }) => ({
-    fullUrl,
-    resource,
-    request:
-      resource.id && request?.method !== 'POST'
-        ? { method: 'PUT', url: `${resource.resourceType}/${resource.id}` }
-        : { method: 'POST', url: resource.resourceType },
-  }));
-  const batch = { resourceType: 'Bundle', type: 'batch', entry };
+  const batch = { resourceType: 'Bundle', type: 'batch', entry: data.entry };
   const [outcome, results] = await callFhir(store, 'POST', '', batch);
   if (!results) return [outcome];
   const failure = (results as Bundle).entry

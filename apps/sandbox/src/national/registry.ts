@@ -147,6 +147,8 @@ export function createRegistry(store: Store, invent: Invent): Registry {
       await store.createResource(resource);
     },
 
+    remove: (type, id) => store.deleteResource(type, id),
+
     async associate(guardian, personId, relation) {
       await store.createResource({
         resourceType: 'RelatedPerson',

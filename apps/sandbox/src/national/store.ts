@@ -1,7 +1,9 @@
 import {
   evalFhirPath,
   getSearchParameter,
+  gone,
   matchesSearchRequest,
+  OperationOutcomeError,
   Operator,
   type Filter,
   type SearchRequest,
@@ -13,8 +15,9 @@ import type { Bundle, Resource } from '@medplum/fhirtypes';
 import { openJournal, type Journal } from '../journal';
 
 type Kept = WithId<Resource>;
+type Change = Kept | { removed: [type: string, id: string] };
 
-const INDEXED = new Set(['_id', 'identifier', 'subject', 'patient', 'practitioner']);
+const INDEXED = new Set(['_id', 'identifier', 'subject', 'patient', 'practitioner', 'slot']);
 
 /** Every reference and plain value in a resource: its identifiers and phones among them. */
 function keysOf(resource: Kept): string[] {
@@ -48,14 +51,17 @@ function isSince({ code, operator }: Filter): boolean {
 export class Store extends MemoryRepository {
   private readonly byType = new Map<string, Map<string, Kept>>();
   private readonly idsByKey = new Map<string, Set<string>>();
+  private readonly deleted = new Set<string>();
 
-  private constructor(private readonly journal: Journal<Kept>) {
+  private constructor(private readonly journal: Journal<Change>) {
     super();
   }
 
   static async open(folder: string | undefined): Promise<Store> {
     const store = new Store(openJournal(folder, 'national'));
-    for (const resource of store.journal.past.splice(0)) await store.keep(resource);
+    for (const change of store.journal.past.splice(0)) {
+      await ('removed' in change ? store.forget(...change.removed) : store.keep(change));
+    }
     return store;
   }
 
@@ -65,6 +71,18 @@ export class Store extends MemoryRepository {
     const kept = await this.keep({ ...resource, meta });
     this.journal.append(kept);
     return structuredClone(kept);
+  }
+
+  override async readResource<T extends Resource>(type: string, id: string): Promise<T> {
+    if (this.deleted.has(`${type}/${id}`)) throw new OperationOutcomeError(gone);
+    return super.readResource(type, id);
+  }
+
+  /** As FHIR asks, deleting what is not there succeeds. */
+  override async deleteResource(type: string, id: string): Promise<void> {
+    if (!this.byType.get(type)?.has(id)) return;
+    await this.forget(type, id);
+    this.journal.append({ removed: [type, id] });
   }
 
   /** Whether any resource has ever held this identifier, phone or reference. */
@@ -101,8 +119,15 @@ export class Store extends MemoryRepository {
     return [...new Set(ids)].flatMap((id) => all.get(id) ?? []);
   }
 
+  private async forget(type: string, id: string): Promise<void> {
+    await super.deleteResource(type, id);
+    this.byType.get(type)?.delete(id);
+    this.deleted.add(`${type}/${id}`);
+  }
+
   private async keep<T extends Resource>(resource: T): Promise<WithId<T>> {
     const kept = await super.createResource(resource);
+    this.deleted.delete(`${kept.resourceType}/${kept.id}`);
     const ofType = this.byType.get(kept.resourceType) ?? new Map<string, Kept>();
     this.byType.set(kept.resourceType, ofType.set(kept.id, kept));
     for (const key of keysOf(kept)) {

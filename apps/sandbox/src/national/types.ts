@@ -69,8 +69,8 @@ export type NewCovidTest = Partial<Omit<CovidTest, 'personId'>>;
 export interface NationalSystem {
   settings(origin: string): Settings['ehealth'];
   /** The token endpoint and FHIR R4, to which the national system's faults apply. */
-  api(app: FastifyInstance): Promise<void>;
-  /** `GET /sandbox/people` and `POST /sandbox/records`. */
+  api(app: FastifyInstance, isOverQuota: () => boolean): Promise<void>;
+  /** `GET /sandbox/people` and `/sandbox/records`. */
   pages(app: FastifyInstance): Promise<void>;
 
   /** Adds the demo's people if they are missing, and tops its slots up to 14 days ahead. */
@@ -87,6 +87,8 @@ export interface NationalSystem {
   addCovidTest(personId: string, test?: NewCovidTest): Promise<string>;
   /** Stores a resource as it is, however odd. */
   put(resource: Resource): Promise<void>;
+  /** Afterwards a read answers 410, and no search finds it. */
+  remove(type: Resource['resourceType'], id: string): Promise<void>;
 
   endAssociation(guardian: SandboxPatient, personId: string): Promise<void>;
   setPhone(personId: string, phone: string | null): Promise<void>;

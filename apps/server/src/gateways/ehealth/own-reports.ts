@@ -1,0 +1,27 @@
+import type { Appointment, Consent, Identifier, Invoice } from '@medplum/fhirtypes';
+import { createHash } from 'node:crypto';
+
+/** The national system chooses ids. Our reports are found again by an identifier in this system. */
+export const REPORT_SYSTEM = 'urn:national-patient-health:report';
+
+export type Report = Appointment | Consent | Invoice;
+
+export function reportIdentifier(reportId: string): Identifier {
+  return { system: REPORT_SYSTEM, value: reportId };
+}
+
+/** The id of the visit, invoice or consent entry that a resource reports, if it is ours. */
+export function reportIdOf({ identifier }: Report): string | null {
+  return identifier?.find(({ system }) => system === REPORT_SYSTEM)?.value ?? null;
+}
+
+/**
+ * `personIds` are the patient's id and those of the records that it replaces. Release 0.1.0 set no
+ * identifier, and made the id from the patient and the grantee.
+ */
+export function isOwnConsent(consent: Consent, personIds: string[]): boolean {
+  const grantee = consent.provision?.actor?.[0]?.reference?.reference;
+  const firstReleaseId = (personId: string): string =>
+    createHash('sha256').update(`${personId} ${grantee}`).digest('hex');
+  return reportIdOf(consent) !== null || personIds.some((id) => firstReleaseId(id) === consent.id);
+}
