@@ -34,6 +34,8 @@ export const reportColumns = {
   reportLease: instant(),
   reportFailures: integer().notNull().default(0),
   reportRejection: text(),
+  /** The id that the national system may hold the report under. Release 0.1.0 chose it. */
+  reportedId: text(),
 };
 export type ReportColumnName = keyof typeof reportColumns;
 type Reported = Record<ReportColumnName, PgColumn>;

@@ -1,10 +1,26 @@
 import type { CancelReason, ServiceType, VisitStatus } from '@portal/contract';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { doctors, facilities } from './directory';
 import { owedIndex, reportColumns, reportIndexes, type ReportColumnName } from './owed';
 import { persons } from './people';
+
+export interface FormerSlot {
+  slotId: string;
+  facilityId: string;
+  start: string;
+  end: string;
+}
 
 /** A visit keeps the time, place, service and price that it was booked with. */
 export const visits = pgTable(
@@ -43,7 +59,16 @@ export const visits = pgTable(
     /** When it stopped being booked. Unknown for what release 0.1.0 closed. */
     closedAt: instant(),
 
+    /** The national system has marked the slot busy for this visit, so the clinic's desk sees it. */
+    confirmed: boolean().notNull().default(false),
+    /** The slots that it was moved from, oldest first, until the national system has the move. */
+    formerSlots: jsonb().$type<FormerSlot[]>().notNull().default([]),
+
     ...reportColumns,
+    /** The status that the national system is known to have been given. */
+    reportedStatus: text().$type<VisitStatus>(),
+    /** Our report overwrites what the clinic entered on its Appointment up to this moment. */
+    overruledAt: instant(),
     /** When a reminder, the block or the lapse may next fall due. */
     dueAt: instant(),
     dueLease: instant(),
@@ -66,5 +91,5 @@ export const visits = pgTable(
 );
 export type VisitRow = Omit<
   typeof visits.$inferSelect,
-  ReportColumnName | 'dueAt' | 'dueLease' | 'dueFailures'
+  ReportColumnName | 'reportedStatus' | 'overruledAt' | 'dueAt' | 'dueLease' | 'dueFailures'
 >;

@@ -65,6 +65,8 @@ async function bookAnew(
       idempotencyKey,
       createdAt: now,
       movedAt: null,
+      confirmed: false,
+      formerSlots: [],
       delayMinutes: 0,
       callTakerUserId: null,
       closedAt: null,
