@@ -7,6 +7,7 @@ const FEATURES = [
   'billing',
   'visits',
   'records',
+  'support',
   'erasure',
 ];
 

@@ -25,6 +25,7 @@ export const allTags = [
   'physician',
   'covid',
   'certificate',
+  'problem',
 ] as const;
 
 export type Tag = (typeof allTags)[number];

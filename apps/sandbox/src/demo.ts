@@ -98,6 +98,7 @@ async function assemble(
     trustedProxies: [],
     identifyWithoutPhone: true,
     emergencyNumber: '103',
+    help: { supportPhone: '+37410000000', privacyUrl: 'https://portal.example/privacy' },
     limits: ROOMY_LIMITS,
     ...standIns.settings,
     ...options.settings,

@@ -42,13 +42,13 @@ describe('who may call', () => {
   const rows = async () =>
     (await everyRow(world)).split('\n').filter((row) => !/^(graphile_worker|\S+marks )/.test(row));
 
-  test('every route that is served has a case, and only sign-in is public', () => {
+  test('every route that is served has a case, and only sign-in and Help are public', () => {
     const served = features.flatMap(({ routes = [] }) => routes.map(({ endpoint }) => endpoint));
     const addresses = (all: Endpoint[]) => all.map(({ method, path }) => method + path).sort();
     expect(addresses(served)).toEqual(addresses(Object.values(api)));
     expect(Object.keys(fixture.cases).sort()).toEqual(names.toSorted());
     const open = served.filter(({ audience }) => audience === 'public');
-    expect(open.filter(({ path }) => !path.startsWith('/auth/'))).toEqual([]);
+    expect(open.filter(({ path }) => !path.startsWith('/auth/'))).toEqual([api.readHelp]);
   });
 
   test.each(names.filter((name) => api[name].audience !== 'public'))(

@@ -8,6 +8,7 @@ import { erasureFeature } from './features/erasure';
 import { createInboxFeature } from './features/inbox';
 import { areAssociationsFresh, peopleFeature } from './features/people';
 import { recordsFeature } from './features/records';
+import { supportFeature } from './features/support';
 import { visitsFeature } from './features/visits';
 import type { Context } from './platform/context';
 import type { Feature } from './platform/feature';
@@ -28,6 +29,7 @@ export const features: Feature[] = [
   billingFeature,
   visitsFeature,
   recordsFeature,
+  supportFeature,
   erasureFeature,
 ];
 

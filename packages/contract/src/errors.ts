@@ -40,6 +40,9 @@ export const errorStatus = {
   card_expired: 422,
   bank_unavailable: 503,
 
+  problem_already_sent: 409,
+  problem_too_late: 422,
+
   no_access: 403,
   records_closed: 403,
   consent_stale: 409,

@@ -2,6 +2,7 @@ import { describeIssue, formatPhone, PhoneInput } from '@portal/contract';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Help } from '@/components/account/Help';
 import { LanguagePills } from '@/components/account/LanguagePills';
 import { ErrorNotice, Field, Screen } from '@/components/ui';
 import { ContinueButton } from './ContinueButton';
@@ -51,6 +52,7 @@ export function PhoneForm({ initialPhone }: { initialPhone: string | null }): Re
         returnKeyType="done"
         onSubmitEditing={() => void submit(typed)}
       />
+      <Help as="button" />
       <DemoPeople
         onPick={({ phone }) => {
           setTyped(formatPhone(phone));

@@ -33,6 +33,8 @@ export async function ownerWithCases(world: World) {
   await world.advance(6 * MINUTE_MS);
   const [notice] = await storedNotices(world, owner);
 
+  const [logLine] = (await owner.call(api.listAccessLog, { query: {} })).items;
+
   const open = { about: 'open' } as const;
   const ofPerson = { about: 'owner', query: { personId } } as const;
   const withId = (id: string) => ({ about: 'owner', params: { id } }) as const;
@@ -79,6 +81,12 @@ export async function ownerWithCases(world: World) {
     },
     getRecord: ofVisit,
     previewRecord: { about: 'owner', query: { visitId: visit.id } },
+
+    readHelp: open,
+    readVisitProblem: withId(visit.id),
+    sendVisitProblem: { ...withId(visit.id), body: { text: 'Nobody called.' } },
+    readAccessProblem: withId(logLine!.id),
+    sendAccessProblem: { ...withId(logLine!.id), body: { text: 'I never saw this doctor.' } },
 
     listInvoices: ofPerson,
     getInvoice: withId(visit.invoiceId!),

@@ -7,6 +7,7 @@ import { directoryApi } from './directory';
 import { erasureApi } from './erasure';
 import { inboxApi } from './inbox';
 import { recordApi } from './record';
+import { supportApi } from './support';
 import { visitsApi } from './visits';
 
 export * from './accounts';
@@ -19,6 +20,7 @@ export * from './directory';
 export * from './erasure';
 export * from './inbox';
 export * from './record';
+export * from './support';
 export * from './visits';
 
 /** The route table: every endpoint of the API, by name. */
@@ -32,5 +34,6 @@ export const api = {
   ...erasureApi,
   ...inboxApi,
   ...recordApi,
+  ...supportApi,
   ...visitsApi,
 };

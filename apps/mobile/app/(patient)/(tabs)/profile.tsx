@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssociatedPersons } from '@/components/account/AssociatedPersons';
+import { Help } from '@/components/account/Help';
 import { LanguageRow } from '@/components/account/LanguageRow';
 import { PersonalData } from '@/components/account/PersonalData';
 import { SignOutRow } from '@/components/account/SignOutRow';
@@ -22,6 +23,9 @@ export default function ProfileRoute(): ReactElement {
   return (
     <Screen title={t('frame.tabs.profile')} tab>
       {person ? <PatientProfile person={person} /> : <PersonalData />}
+      <Rows>
+        <Help as="row" />
+      </Rows>
       <Rows danger>
         <SignOutRow />
       </Rows>

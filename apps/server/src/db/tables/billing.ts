@@ -76,6 +76,14 @@ export type AttemptState =
 /** What a charge turned out to be: the invoice's payment, too late for it, or one too many. */
 export type ChargeKind = 'payment' | 'late' | 'surplus';
 
+export interface PayerDevice {
+  userAgent: string;
+  accept: string;
+  screenWidth?: number;
+  screenHeight?: number;
+  timeZoneOffset?: number;
+}
+
 /** One attempt to pay, and the order that stands for it at the bank. Written before the bank hears of it. */
 export const bankOrders = pgTable(
   'bank_orders',
@@ -97,6 +105,8 @@ export const bankOrders = pgTable(
     state: text().$type<AttemptState>().notNull(),
     /** A server is starting this order at the bank, and no other should until then. */
     busyUntil: instant(),
+    /** What a saved card's issuer is told of the payer's device. Kept only until the charge is answered. */
+    device: jsonb().$type<PayerDevice>(),
     bankOrderId: text(),
     pageUrl: text(),
     /** The form that opens the card issuer's 3-D Secure page. */
@@ -134,6 +144,16 @@ export const bankOrders = pgTable(
     index('bank_orders_not_settled')
       .on(table.createdAt)
       .where(sql`not settled`),
+    // For support: a receipt's reference, and a day's statement.
+    index()
+      .on(table.reference)
+      .where(sql`reference is not null`),
+    index()
+      .on(table.chargedAt)
+      .where(sql`charged_at is not null`),
+    index()
+      .on(table.refundedAt)
+      .where(sql`refunded_at is not null`),
     owedIndex('bank_orders_to_check', table.nextCheckAt, table.checkLease),
   ],
 );

@@ -11,4 +11,5 @@ export * from './people';
 export * from './platform';
 export * from './results';
 export * from './sms';
+export * from './support';
 export * from './visits';

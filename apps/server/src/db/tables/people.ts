@@ -42,6 +42,8 @@ export const persons = pgTable(
     index()
       .on(table.mergedInto)
       .where(sql`merged_into is not null`),
+    // Only support looks anybody up by it.
+    index().on(table.nationalId),
   ],
 );
 export type PersonRow = typeof persons.$inferSelect;

@@ -9,6 +9,7 @@ import { eraseCards } from '../billing';
 import { eraseInbox } from '../inbox';
 import { eraseCopy } from '../people';
 import { eraseComplaints } from '../records';
+import { eraseProblemTexts } from '../support';
 import { lockHousehold } from './household';
 
 const ABANDONED_AFTER_MS = 365 * DAY_MS;
@@ -18,6 +19,7 @@ async function deleteAccount(tx: Tx, userId: string): Promise<void> {
   await endDevices(tx, userId);
   await eraseInbox(tx, userId);
   await eraseCards(tx, userId);
+  await eraseProblemTexts(tx, userId);
   await tx.db.delete(users).where(eq(users.id, userId));
 }
 

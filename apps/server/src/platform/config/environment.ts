@@ -96,6 +96,11 @@ const schema = z.object({
   LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'must be error, warn or info').default('info'),
   IDENTIFY_WITHOUT_PHONE: z.stringbool('must be true or false').default(false),
   EMERGENCY_NUMBER: text.regex(/^\+?\d{3,15}$/, 'must be a phone number').default('103'),
+  SUPPORT_PHONE: text
+    .transform((value) => value.replace(/[\s()-]/g, ''))
+    .pipe(z.string().regex(/^\+?\d{3,15}$/, 'must be a phone number'))
+    .optional(),
+  PRIVACY_URL: webAddress.optional(),
   REQUESTS_PER_ADDRESS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(6000),
   CODES_PER_ADDRESS_PER_HOUR: count.default(300),
   FOREIGN_CODES_PER_HOUR: count.default(200),
@@ -170,6 +175,7 @@ export function readEnvironment(variables: Variables): Environment {
       trustedProxies: env.TLS_PROXY,
       identifyWithoutPhone: env.IDENTIFY_WITHOUT_PHONE,
       emergencyNumber: env.EMERGENCY_NUMBER,
+      help: { supportPhone: env.SUPPORT_PHONE ?? null, privacyUrl: env.PRIVACY_URL ?? null },
       limits: {
         requestsPerAddressPerMinute: env.REQUESTS_PER_ADDRESS_PER_MINUTE,
         codesPerAddressPerHour: env.CODES_PER_ADDRESS_PER_HOUR,

@@ -10,6 +10,7 @@ export interface Settings {
   trustedProxies: string[];
   identifyWithoutPhone: boolean;
   emergencyNumber: string;
+  help: { supportPhone: string | null; privacyUrl: string | null };
   limits: {
     requestsPerAddressPerMinute: number;
     codesPerAddressPerHour: number;

@@ -36,6 +36,8 @@ export const errors = {
   invoice_voided: 'The visit was cancelled, so there is nothing to pay.',
   card_expired: 'This card has expired. Use another.',
   bank_unavailable: 'The bank is not answering. Try again in a moment.',
+  problem_already_sent: 'You have already reported a problem about this.',
+  problem_too_late: 'A problem can be reported for 14 days after a visit. Call support instead.',
   no_access: 'No access',
   records_closed:
     'You can book and pay for this person. Only they, a parent or a legal guardian can see their records and consents.',

@@ -10,6 +10,8 @@ import { doctor } from './doctor';
 import { erasure } from './erasure';
 import { errors } from './errors';
 import { frame } from './frame';
+import { help } from './help';
+import { helpNotices } from './help-notices';
 import { home } from './home';
 import { inbox } from './inbox';
 import { input } from './input';
@@ -35,6 +37,8 @@ export const en = {
   erasure,
   errors,
   frame,
+  help,
+  helpNotices,
   home,
   inbox,
   input,

@@ -1,0 +1,2 @@
+export { supportFeature } from './feature';
+export { eraseProblemTexts } from './problems';
