@@ -6,24 +6,41 @@ import { randomInt } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 
 const KILLS_PER_DATABASE_CRASH = 6;
+const DROPS_PER_KILL = 1.25;
 const OUTSIDE_FAULTS = [
   { bank: 'down', ehealth: 'slow' },
-  { bank: 'lose_reply' },
+  { bank: 'lose_reply', ehealth: 'hang' },
   { bank: 'slow', ehealth: 'down' },
-  { ehealth: 'lose_reply' },
+  { bank: 'hang', ehealth: 'lose_reply' },
   {},
 ] as const;
 
-/** Kills the servers in turn, each time under another outside fault, and crashes the database. */
+export interface Havoc {
+  databaseCrashes: number;
+  /** Times that all of the servers' connections were ended at once. */
+  connectionDrops: number;
+}
+
+async function dropConnections({ pool }: Servers): Promise<void> {
+  await pool.query(`select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and pid <> pg_backend_pid()`);
+}
+
+/** Kills each server alternately under changing outside faults, drops connections and crashes the database. */
 export async function wreakHavoc(
   cluster: Servers,
   postgres: Postgres,
   kills: number,
-): Promise<{ databaseCrashes: number }> {
+): Promise<Havoc> {
   let databaseCrashes = 0;
+  let connectionDrops = 0;
   for (let kill = 0; kill < kills; kill++) {
     Object.assign(cluster.faults, noFaults(), OUTSIDE_FAULTS[kill % OUTSIDE_FAULTS.length]);
-    await setTimeout(randomInt(2 * SECOND_MS, 5 * SECOND_MS));
+    for (; connectionDrops < (kill + 1) * DROPS_PER_KILL; connectionDrops++) {
+      await setTimeout(randomInt(SECOND_MS, 2 * SECOND_MS));
+      await dropConnections(cluster);
+    }
+    await setTimeout(randomInt(SECOND_MS, 3 * SECOND_MS));
     const server = cluster.servers[kill % 2 === 0 ? 0 : 1];
     if (!server.running())
       throw new Error(`A server ended by itself:\n${server.logLines.slice(-20).join('\n')}`);
@@ -37,5 +54,5 @@ export async function wreakHavoc(
     }
   }
   Object.assign(cluster.faults, noFaults());
-  return { databaseCrashes };
+  return { databaseCrashes, connectionDrops };
 }

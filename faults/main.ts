@@ -1,23 +1,22 @@
 // Books, pays and changes consents against two servers while everything around them fails, and then
 // checks that nothing was lost. See docs/faults.md.
 import { after, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, type Visit } from '@portal/contract';
-import { startPostgres } from '@portal/sandbox/testing/postgres';
+import { startPostgres, type Postgres } from '@portal/sandbox/testing/postgres';
 import { startServers, type Servers } from '@portal/sandbox/testing/servers';
 import { setTimeout } from 'node:timers/promises';
 import { audit, type Run } from './audit';
-import { wreakHavoc } from './havoc';
+import { wreakHavoc, type Havoc } from './havoc';
+import { lanesStayApart } from './lanes';
 import { RestlessPatient } from './patient';
+import { times } from './times';
 
-const { kills, patientCount } = process.argv.includes('--short')
+const short = process.argv.includes('--short');
+const { kills, patientCount } = short
   ? { kills: 5, patientCount: 10 }
   : { kills: 20, patientCount: 30 };
 const DOCTORS = 3;
 const THINKING_MS = 200;
 const CATCH_UP_LIMIT_MS = 6 * MINUTE_MS;
-
-function times<Item>(length: number, make: (position: number) => Promise<Item>): Promise<Item[]> {
-  return Promise.all(Array.from({ length }, (_, position) => make(position)));
-}
 
 async function setUp(cluster: Servers): Promise<Run> {
   const { national } = cluster;
@@ -56,13 +55,13 @@ async function setUp(cluster: Servers): Promise<Run> {
   };
 }
 
-async function withstand(run: Run, havoc: Promise<{ databaseCrashes: number }>): Promise<boolean> {
+async function withstand(run: Run, havoc: Promise<Havoc>): Promise<boolean> {
   const { cluster, patients, reminded } = run;
   let calm = false;
   const acting = patients.map(async (patient) => {
     while (!calm) await patient.act().then(() => setTimeout(THINKING_MS));
   });
-  const { databaseCrashes } = await havoc.finally(() => (calm = true));
+  const { databaseCrashes, connectionDrops } = await havoc.finally(() => (calm = true));
   await Promise.all(acting);
 
   console.log('The faults have ended. Waiting for the servers to catch up.');
@@ -82,6 +81,7 @@ async function withstand(run: Run, havoc: Promise<{ databaseCrashes: number }>):
   console.table({
     'Servers killed': kills,
     'Database crashes': databaseCrashes,
+    'Drops of all connections': connectionDrops,
     'Writes acknowledged': total(({ acknowledged }) => acknowledged),
     'Calls that failed or got no answer': total(({ unanswered }) => unanswered),
     'Of those, answered 500': total(({ internalErrors }) => internalErrors),
@@ -95,16 +95,24 @@ async function withstand(run: Run, havoc: Promise<{ databaseCrashes: number }>):
   return !Object.values(broken).some(Boolean) && ledger.length > 0 && reminded.length > 0;
 }
 
+async function losesNothing(postgres: Postgres): Promise<boolean> {
+  const cluster = await startServers({}, postgres.url);
+  try {
+    const run = await setUp(cluster);
+    console.log(`${patientCount} patients are acting while the servers are killed ${kills} times.`);
+    return await withstand(run, wreakHavoc(cluster, postgres, kills));
+  } finally {
+    await cluster.close().catch(console.error);
+  }
+}
+
 const postgres = await startPostgres();
-let cluster: Servers | undefined;
-let withstood = false;
+const results: boolean[] = [];
 try {
-  cluster = await startServers({}, postgres.url);
-  const run = await setUp(cluster);
-  console.log(`${patientCount} patients are acting while the servers are killed ${kills} times.`);
-  withstood = await withstand(run, wreakHavoc(cluster, postgres, kills));
+  // It compares timings, which the short run's busy machine would blur.
+  if (!short) results.push(await lanesStayApart(postgres.url));
+  if (!process.argv.includes('--lanes')) results.push(await losesNothing(postgres));
 } finally {
-  await cluster?.close().catch(console.error);
   await postgres.remove();
 }
-process.exit(withstood ? 0 : 1);
+process.exit(results.every(Boolean) ? 0 : 1);

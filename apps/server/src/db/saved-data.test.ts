@@ -1,19 +1,14 @@
 import { postgresProgram } from '@portal/sandbox/testing/postgres';
 import { fillWithSample, repliesFrom } from '@portal/sandbox/testing/sample';
+import { restoreSample, savedSamples } from '@portal/sandbox/testing/saved-data';
 import { createTestDatabase } from '@portal/sandbox/testing/test-database';
 import { onPostgres, useWorld } from '@portal/sandbox/testing/world';
-import { readMigrationFiles } from 'drizzle-orm/migrator';
-import { PgDialect } from 'drizzle-orm/pg-core';
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { dbOn, openPostgres } from './database';
+import { openPostgres } from './database';
 import { openEmbedded } from './embedded';
 
 const world = useWorld();
-const savedFolder = join(import.meta.dirname, 'saved-data');
-const migrationsFolder = join(import.meta.dirname, '../../migrations');
 
 async function emptyDatabase() {
   const created = onPostgres ? await createTestDatabase() : undefined;
@@ -22,26 +17,9 @@ async function emptyDatabase() {
   return database;
 }
 
-test.each(readdirSync(savedFolder))('data saved as %s opens whole', async (file) => {
-  const saved = JSON.parse(readFileSync(join(savedFolder, file), 'utf8'));
-  const released = readMigrationFiles({ migrationsFolder }).slice(0, saved.migrations.length);
-  expect(
-    released.map(({ hash }) => ({ hash })),
-    'a released migration never changes',
-  ).toEqual(saved.migrations);
-
+test.each(savedSamples)('data saved as $file opens whole', async (saved) => {
   const database = await emptyDatabase();
-  await new PgDialect().migrate(released, dbOn(database.pool)._.session as never, {
-    migrationsFolder,
-  });
-  const client = await database.pool.connect();
-  // Lets the tables be filled in any order.
-  await client.query('begin; set local session_replication_role = replica');
-  for (const [table, rows] of Object.entries(saved.tables)) {
-    const insert = `insert into ${table} overriding system value select * from json_populate_recordset(null::${table}, $1)`;
-    await client.query(insert, [JSON.stringify(rows)]);
-  }
-  await client.query('commit').finally(() => client.release());
+  await restoreSample(database, saved);
 
   vi.setSystemTime(saved.savedAt);
   onTestFinished(() => void vi.useRealTimers());

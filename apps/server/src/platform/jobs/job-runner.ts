@@ -17,7 +17,7 @@ export type Tasks = Record<string, (payload: never) => Promise<void>>;
 export interface Runner {
   /** Starts what is due now, without waiting for it to end. It never throws. */
   startDue(): Promise<void>;
-  running: ReadonlySet<Promise<unknown>>;
+  inHand(): Promise<unknown>[];
 }
 
 /**
@@ -50,7 +50,7 @@ export function createJobRunner(pool: pg.Pool, log: Log, tasks: Tasks): Runner {
 
   const running = new Set<Promise<unknown>>();
   return {
-    running,
+    inHand: () => [...running],
     async startDue() {
       if (running.size >= MAX_ROUNDS) return;
       const jobs = runOnce(options).catch((err: unknown) =>

@@ -57,7 +57,7 @@ export function createOwedRunner(
   }
 
   async function claimAndStart(): Promise<void> {
-    // Each kind goes first in its turn, so that one backlog cannot starve another.
+    // Each kind goes first in rotation, so that one backlog cannot starve another.
     others.push(...others.splice(0, 1));
     moreIsDue = false;
     for (const { work, leases } of [...urgent, ...others]) {
@@ -70,16 +70,11 @@ export function createOwedRunner(
   }
 
   function startDue(): Promise<void> {
-    if (claiming) return claiming;
-    const claim = claimAndStart()
+    claiming ??= claimAndStart()
       .catch((err: unknown) => context.log.warn({ err }, 'claiming work failed'))
-      .finally(() => {
-        claiming = null;
-        running.delete(claim);
-      });
-    running.add(claim);
-    return (claiming = claim);
+      .finally(() => (claiming = null));
+    return claiming;
   }
 
-  return { running, startDue };
+  return { startDue, inHand: () => (claiming ? [claiming, ...running] : [...running]) };
 }

@@ -79,7 +79,7 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
     .filter((tasks) => Object.keys(tasks).length > 0)
     .map((tasks) => createJobRunner(pool, log, tasks));
   const runners = [...owedRunners, ...jobRunners];
-  const inHand = (): Promise<unknown>[] => runners.flatMap(({ running }) => [...running]);
+  const inHand = (): Promise<unknown>[] => runners.flatMap((runner) => runner.inHand());
 
   async function startDue(some: Runner[]): Promise<void> {
     await Promise.all(some.map((runner) => runner.startDue()));
