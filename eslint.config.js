@@ -12,6 +12,19 @@ export default defineConfig([
     // The type checker resolves imports, the `@/` alias included.
     rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' },
   },
+  {
+    files: ['apps/mobile/{app,components}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Modal', 'Pressable', 'TouchableHighlight', 'TouchableOpacity'],
+          message: 'Use Pressable and Modal from components/ui, which guard against double taps.',
+        },
+      ],
+    },
+  },
   { files: ['**/*.{ts,mjs}'], ignores: ['apps/mobile/**'], extends: [typescript.configs.strict] },
   {
     files: ['**/*.{ts,tsx}'],

@@ -13,7 +13,7 @@ import { KeepFresh } from '@/components/frame/KeepFresh';
 import { stackOptions } from '@/components/frame/navigation';
 import { OfflineBanner } from '@/components/frame/OfflineBanner';
 import { SaveLanguage } from '@/components/frame/SaveLanguage';
-import { fonts } from '@/components/ui';
+import { fonts, TapShield } from '@/components/ui';
 import { DropRemindersAtSignOut } from '@/components/patient/inbox/PushBridge';
 import { ProfileProvider } from '@/context/profile';
 import { SessionProvider } from '@/context/session';
@@ -52,6 +52,7 @@ export default function RootLayout(): ReactElement | null {
                 </SafeAreaProvider>
               </View>
             </View>
+            <TapShield />
           </GestureHandlerRootView>
         </ProfileProvider>
       </SessionProvider>

@@ -2,8 +2,9 @@ import { createTransform, KEY_PREFIX, type PersistConfig } from 'redux-persist';
 import { cacheStorage } from '@/lib/cache-storage';
 import type { RootState } from '.';
 import type { SavedReplies } from './saved-replies';
+import { upgradeCache, type StoredState } from './upgrade-cache';
 
-/** Change the number when a stored reply changes shape: the old cache is then ignored. */
+/** Every release reads the cache under this name. */
 const CACHE_KEY = 'cache.1';
 export const STORED_NAME = KEY_PREFIX + CACHE_KEY;
 
@@ -19,6 +20,7 @@ export const persistence: PersistConfig<RootState> = {
   storage: cacheStorage,
   whitelist: ['account', 'savedReplies'],
   transforms: [patientsOnly],
+  migrate: async (stored) => stored && { ...stored, ...upgradeCache(stored as StoredState) },
   // A slow phone must not have its cache taken for missing and overwritten.
   timeout: 0,
 };

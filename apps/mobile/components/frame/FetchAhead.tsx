@@ -1,5 +1,6 @@
+import { seesRecords } from '@portal/contract';
 import type { ReactElement } from 'react';
-import { canSeeRecords, useProfile, type Profile } from '@/context/profile';
+import { useProfile, type Profile } from '@/context/profile';
 import { useFetchRecordsAhead } from '@/store/covid';
 import { usePhysicianQuery } from '@/store/directory';
 import { upcomingOf, useFetchVisitsAhead, useUpcomingVisitsQuery } from '@/store/visits';
@@ -9,7 +10,7 @@ function FetchFor({ profile }: { profile: Profile }): null {
   usePhysicianQuery({ params: { id: personId } });
   useUpcomingVisitsQuery(upcomingOf(personId));
   useFetchVisitsAhead(personId);
-  useFetchRecordsAhead(canSeeRecords(profile) ? personId : null);
+  useFetchRecordsAhead(seesRecords(profile.relation) ? personId : null);
   return null;
 }
 

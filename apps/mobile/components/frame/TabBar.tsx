@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { Badge, Icon, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Badge, Icon, Pressable, Text } from '@/components/ui';
 
 export const TABS = [
   { name: 'index', icon: 'home' },

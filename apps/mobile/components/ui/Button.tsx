@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './taps';
 import { Text } from './Text';
 import { colors, shadows, type ColorName } from './theme';
 
@@ -51,7 +52,7 @@ export function Button(props: ButtonProps): ReactElement {
       aria-label={props.accessibilityLabel ?? label}
       aria-busy={busy}
       disabled={disabled}
-      onPress={busy ? undefined : () => props.onPress()}
+      onPress={busy ? undefined : props.onPress}
       className={`flex-row items-center justify-center gap-2 border px-3 py-2 active:opacity-70 ${size} ${box} ${className}`}
       style={large && variant === 'success' && !disabled ? { boxShadow: shadows.glow } : undefined}
     >
@@ -101,7 +102,7 @@ export function TextLink(
       role="button"
       aria-label={props.accessibilityLabel ?? label}
       disabled={disabled}
-      onPress={() => props.onPress()}
+      onPress={props.onPress}
       className={`min-h-11 min-w-11 max-w-full justify-center active:opacity-60 ${className}`}
     >
       <Text
@@ -124,7 +125,7 @@ export function IconButton(
       role="button"
       aria-label={props.label}
       disabled={disabled}
-      onPress={() => props.onPress()}
+      onPress={props.onPress}
       className={`h-11 w-11 items-center justify-center rounded-full active:bg-line ${className}`}
     >
       <Icon name={icon} size={22} color={disabled ? 'outline' : color} />

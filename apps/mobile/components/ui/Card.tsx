@@ -1,6 +1,7 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, IconDisc, type IconName } from './Icon';
+import { Pressable } from './taps';
 import { Text } from './Text';
 import { colors, shadows, type Tone } from './theme';
 import { panelColors } from './tones';
@@ -51,7 +52,7 @@ export function Card({
       aria-checked={selected}
       aria-label={accessibilityLabel}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`active:opacity-70 ${classes}`}
       style={style}
     >
@@ -160,7 +161,7 @@ export function Row({
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="active:opacity-60"
     >
       {line}

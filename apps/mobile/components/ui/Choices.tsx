@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { Pressable } from './taps';
 import { Text } from './Text';
 import { useWhen } from './when';
 
@@ -100,7 +101,7 @@ export function Option({
       aria-checked={role === 'button' ? undefined : selected}
       aria-label={props.accessibilityLabel}
       disabled={disabled}
-      onPress={() => props.onPress()}
+      onPress={props.onPress}
       className={`min-h-11 grow items-center justify-center rounded-panel active:opacity-70 ${box} ${disabled ? 'opacity-50' : ''} ${className}`}
     >
       {children}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { ForWhom } from './ForWhom';
 import { usePull } from './refresh';
 import { Text } from './Text';
 
@@ -57,6 +58,7 @@ function Bar({ title, hideTitle, tab, back = !tab, actions }: ScreenProps): Reac
             {title}
           </Text>
         )}
+        <ForWhom />
       </View>
       {actions}
     </View>

@@ -5,11 +5,13 @@ import BottomSheet, {
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './Button';
+import { ForWhom } from './ForWhom';
 import { ErrorNotice } from './Panel';
+import { Modal, Pressable } from './taps';
 import { Text } from './Text';
 import { colors, GUTTER, radii } from './theme';
 
@@ -56,14 +58,7 @@ export function Sheet({
   const close = (): void => void (locked || onClose());
 
   return (
-    <Modal
-      visible={isFocused}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={close}
-    >
+    <Modal visible={isFocused} transparent aria-label={title} onRequestClose={close}>
       <GestureHandlerRootView>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: '#00000080' }}>
           <View className="w-full max-w-[480px] flex-1 self-center overflow-hidden">
@@ -93,6 +88,7 @@ export function Sheet({
                     <View className="flex-1">
                       <Text variant="title">{title}</Text>
                       {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+                      <ForWhom />
                     </View>
                     <IconButton
                       icon="x"

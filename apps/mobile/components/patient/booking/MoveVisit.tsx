@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Panel, QueryState, useRich, useWhen } from '@/components/ui';
+import { useActFor } from '@/context/profile';
 import { useVisitQuery } from '@/store/visits';
 import { ProviderTimes, TimesScreen } from './ProviderTimes';
 
@@ -10,6 +11,7 @@ export function MoveVisit({ visitId }: { visitId: string }): ReactElement {
   const rich = useRich();
   const when = useWhen();
   const query = useVisitQuery({ params: { id: visitId } });
+  useActFor(query.currentData?.personId);
   return (
     <TimesScreen title={t('booking.times.move')}>
       <QueryState query={query}>

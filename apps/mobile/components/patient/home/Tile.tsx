@@ -1,7 +1,7 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
-import { Icon, Text, type IconName } from '@/components/ui';
+import { useWindowDimensions, View } from 'react-native';
+import { Icon, Pressable, Text, type IconName } from '@/components/ui';
 
 interface TileProps {
   icon: IconName;

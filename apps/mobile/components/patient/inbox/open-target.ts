@@ -9,8 +9,9 @@ export function useOpenTarget(): (target: PushTarget) => void {
   return ({ targetRoute, personId }) => {
     if (personId) open(personId);
     // Read as a link of this app's own, a target can lead nowhere else.
-    router.navigate(
-      `/${parse(createURL(targetRoute, { isTripleSlashed: true })).path ?? ''}` as Href,
-    );
+    const pathname = `/${parse(createURL(targetRoute, { isTripleSlashed: true })).path ?? ''}`;
+    // Opened over another screen, the target would otherwise act for that screen's person.
+    const params = personId && router.canDismiss() ? { personId } : {};
+    router.navigate({ pathname, params } as Href);
   };
 }

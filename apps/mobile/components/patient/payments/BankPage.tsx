@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { Icon, IconButton, Notice, Text } from '@/components/ui';
+import { Icon, IconButton, Modal, Notice, Text } from '@/components/ui';
 import { BankFrame, mayOpen } from './BankFrame';
 
 interface Props {

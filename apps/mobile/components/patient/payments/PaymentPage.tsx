@@ -12,6 +12,7 @@ import {
   shownData,
   useRich,
 } from '@/components/ui';
+import { useActFor } from '@/context/profile';
 import { useOnline } from '@/lib/connection';
 import { BankPage } from './BankPage';
 import { InvoiceSummary } from './InvoiceSummary';
@@ -31,6 +32,7 @@ export function PaymentPage({ invoiceId, thenComplaint }: Props): ReactElement {
   const { t } = useTranslation();
   const query = useInvoice(invoiceId);
   const invoice = shownData(query);
+  useActFor(invoice?.personId);
   if (invoice) return <LoadedPage invoice={invoice} thenComplaint={thenComplaint} />;
   return (
     <Screen title={t('payments.title')} back="/invoices">

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InvoiceTimeline } from '@/components/patient/payments/InvoiceTimeline';
 import { QueryState, Screen } from '@/components/ui';
-import { useProfile } from '@/context/profile';
+import { useActFor, useProfile } from '@/context/profile';
 import { useOnline } from '@/lib/connection';
 import { followClock, useListedVisit, useVisitQuery } from '@/store/visits';
 import { ChangeVisit } from './ChangeVisit';
@@ -16,6 +16,7 @@ export function VisitPage({ visitId }: { visitId: string }): ReactElement {
   const online = useOnline();
   const query = useVisitQuery({ params: { id: visitId } }, followClock);
   const listed = useListedVisit(useProfile().personId, visitId);
+  useActFor(query.currentData?.personId);
   // A visit that was never opened can still be read without a connection, from its list.
   const standIn = listed &&
     !query.currentData && {

@@ -4,6 +4,8 @@ export const frame = {
   timeout: 'The server took too long to answer. Try again.',
   offlineBanner: 'You are offline. Changes need a connection.',
   cannotOpen: 'We could not reach the portal',
+  forPerson: 'For {{name}}',
+  notYourDependant: 'You cannot act for this person now',
   unreadTab: '{{label}}, {{unread}} unread',
   tabs: {
     index: 'Home',

@@ -4,6 +4,8 @@ export const frame = {
   timeout: 'Սերվերը ժամանակին չպատասխանեց։ Փորձեք կրկին։',
   offlineBanner: 'Կապ չկա։ Փոփոխությունների համար կապ է պետք։',
   cannotOpen: 'Չհաջողվեց կապվել պորտալի հետ',
+  forPerson: 'Պացիենտ՝ {{name}}',
+  notYourDependant: 'Այժմ չեք կարող գործել այս անձի անունից',
   unreadTab: '{{label}}, չկարդացված՝ {{unread}}',
   tabs: {
     index: 'Գլխավոր',

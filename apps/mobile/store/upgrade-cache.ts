@@ -1,0 +1,119 @@
+import type {
+  Certificate,
+  Consent,
+  ConsentList,
+  CovidTest,
+  Doctor,
+  DoctorAtFacility,
+  Facility,
+  Me,
+  Page,
+  Person,
+  Visit,
+  VisitDetail,
+} from '@portal/contract';
+import type { RootState } from '.';
+
+// What an earlier release stored lacks the fields that replies have gained since. When a stored
+// reply gains a field, give it a value here that claims nothing the old reply did not know. The
+// value is shown only until the next fetch. upgrade-cache.test.ts fails while one is missing.
+
+/** Fills the fields that `stored` lacks, and keeps all that it has. */
+function filled<Shape>(stored: Shape, added: NoInfer<Partial<Shape>>): Shape {
+  return { ...added, ...stored };
+}
+
+function person(stored: Person): Person {
+  return filled(stored, {});
+}
+
+function facility(stored: Facility): Facility {
+  return filled(stored, {});
+}
+
+function doctor(stored: Doctor): Doctor {
+  return filled(stored, {});
+}
+
+function physician(stored: DoctorAtFacility | null): DoctorAtFacility | null {
+  return (
+    stored && filled({ ...stored, ...doctor(stored), facility: facility(stored.facility) }, {})
+  );
+}
+
+function me(stored: Me): Me {
+  return {
+    ...filled(stored, {}),
+    person: stored.person && person(stored.person),
+    associations: stored.associations.map((it) => ({ ...it, person: person(it.person) })),
+    doctor: stored.doctor && doctor(stored.doctor),
+  };
+}
+
+function visit(stored: Visit): Visit {
+  return {
+    ...filled(stored, {}),
+    doctor: doctor(stored.doctor),
+    facility: facility(stored.facility),
+  };
+}
+
+function visitDetail(stored: VisitDetail): VisitDetail {
+  return filled({ ...stored, ...visit(stored) }, {});
+}
+
+function consent(stored: Consent): Consent {
+  return filled(stored, {});
+}
+
+function consentList(stored: ConsentList): ConsentList {
+  return {
+    ...filled(stored, {}),
+    items: stored.items.map(consent),
+    requests: stored.requests.map((it) => filled({ ...it, consent: consent(it.consent) }, {})),
+  };
+}
+
+function covidTest(stored: CovidTest): CovidTest {
+  return filled(stored, {});
+}
+
+function certificate(stored: Certificate): Certificate {
+  return filled(stored, {});
+}
+
+type Upgrade<Shape> = (stored: Shape) => Shape;
+
+function page<Item>(item: Upgrade<Item>): Upgrade<Page<Item>> {
+  return (stored) => ({ ...stored, items: stored.items.map(item) });
+}
+
+function pages<Item>(item: Upgrade<Item>): Upgrade<{ pages: Page<Item>[] }> {
+  return (stored) => ({ ...stored, pages: stored.pages.map(page(item)) });
+}
+
+/** By the name of the query that is marked `keep`. */
+const UPGRADES: Record<string, (stored: never) => unknown> = {
+  visits: pages(visit),
+  upcomingVisits: page(visit),
+  visit: visitDetail,
+  physician,
+  consents: consentList,
+  covidTests: pages(covidTest),
+  certificate,
+};
+
+/** A part is missing if the app closed before its first write. */
+export type StoredState = Partial<Pick<RootState, 'account' | 'savedReplies'>>;
+
+/** Brings a cache of any release to today's shape. One that has it already is left as it is. */
+export function upgradeCache({ account, savedReplies = {} }: StoredState): StoredState {
+  const replies = Object.entries(savedReplies).map(([key, reply]) => {
+    const upgrade = UPGRADES[reply.endpointName];
+    return [key, upgrade ? { ...reply, data: upgrade(reply.data as never) } : reply];
+  });
+  return {
+    ...(account && { account: { ...account, me: account.me && me(account.me) } }),
+    savedReplies: Object.fromEntries(replies),
+  };
+}
