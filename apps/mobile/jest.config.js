@@ -10,6 +10,7 @@ const SOURCE_PACKAGES = [
   '@gorhom',
   '@shopify/flash-list',
   '@reduxjs',
+  'html-element-attributes',
   'immer',
   'react-redux',
 ];
