@@ -6,6 +6,7 @@ const FEATURES = [
   'consent',
   'billing',
   'visits',
+  'consultation',
   'records',
   'support',
   'erasure',

@@ -10,7 +10,7 @@ import {
   startOfDay,
 } from '@portal/contract';
 import { payInvoice } from '@portal/sandbox/testing/paying';
-import { book, bookedVisit, fromNow } from '@portal/server/features/visits/testing/bookings';
+import { about, book, bookedVisit, fromNow } from '@portal/server/features/visits/testing/bookings';
 import { readFile } from 'node:fs/promises';
 import { setUpCheck } from './support/checks';
 import { expect, inspect, test } from './support/fixtures';
@@ -119,10 +119,12 @@ test('the doctor’s day fills live, and a no-show needs a confirmation', async 
   await inspect(page, 'visits-doctor-day-empty');
 
   const slot = { doctorId: doctor.doctorId, start: fromNow(5 * MINUTE_MS), price: 0 };
-  await book(patient, await world.slot(slot));
+  const visit = await book(patient, await world.slot(slot));
   await expect(text(page, patient.name)).toBeVisible();
   await inspect(page, 'visits-doctor-day');
   await world.advanceTo(slot.start);
+  await doctor.call(api.readCallNumber, about(visit));
+  await world.advance(5 * MINUTE_MS);
   await text(page, patient.name).click();
   await button(page, 'No-show').click();
   await button(page, 'Mark no-show').click();

@@ -16,6 +16,7 @@ export const liveTags = [
   'access-log',
   'record',
   'notification',
+  'call',
 ] as const satisfies LiveUpdate['kind'][];
 
 export const allTags = [

@@ -52,14 +52,17 @@ function me(stored: Me): Me {
 
 function visit(stored: Visit): Visit {
   return {
-    ...filled(stored, {}),
+    ...filled(stored, { expectedStart: stored.start, closedAt: null, consultation: null }),
     doctor: doctor(stored.doctor),
     facility: facility(stored.facility),
   };
 }
 
 function visitDetail(stored: VisitDetail): VisitDetail {
-  return filled({ ...stored, ...visit(stored) }, {});
+  return filled(
+    { ...stored, ...visit(stored) },
+    { callTaker: null, callTakerOptions: [], canJoin: false },
+  );
 }
 
 function consent(stored: Consent): Consent {

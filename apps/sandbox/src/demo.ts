@@ -99,6 +99,7 @@ async function assemble(
     identifyWithoutPhone: true,
     emergencyNumber: '103',
     help: { supportPhone: '+37410000000', privacyUrl: 'https://portal.example/privacy' },
+    video: 'direct',
     limits: ROOMY_LIMITS,
     ...standIns.settings,
     ...options.settings,

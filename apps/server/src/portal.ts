@@ -3,6 +3,7 @@ import { createContext, type ContextOptions } from './create-context';
 import { accountsFeature, authenticate, roomsOf } from './features/accounts';
 import { billingFeature } from './features/billing';
 import { consentFeature } from './features/consent';
+import { consultationFeature } from './features/consultation';
 import { directoryFeature } from './features/directory';
 import { erasureFeature } from './features/erasure';
 import { createInboxFeature } from './features/inbox';
@@ -28,6 +29,7 @@ export const features: Feature[] = [
   consentFeature,
   billingFeature,
   visitsFeature,
+  consultationFeature,
   recordsFeature,
   supportFeature,
   erasureFeature,

@@ -35,6 +35,8 @@ export async function serve(
     .listen(environment.address)
     .catch((error: Error) => explainListenFailure(error, 'Set PORT and HOST.'));
   await portal.worker.start();
+  if (settings.video === 'off')
+    log.warn('no relay is set (TURN_URLS), so consultations are by phone only');
   log.info('ready');
 
   return {

@@ -36,6 +36,16 @@ export const errorStatus = {
   visit_blocked: 409,
   too_early: 422,
 
+  no_attempt: 422,
+  patient_attended: 409,
+  doctor_called: 409,
+  call_taker_refused: 403,
+  not_call_taker: 403,
+  video_unavailable: 409,
+  seat_taken: 409,
+  seat_declined: 409,
+  seat_lost: 409,
+
   invoice_voided: 409,
   card_expired: 422,
   bank_unavailable: 503,

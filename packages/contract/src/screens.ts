@@ -7,5 +7,6 @@ export const screens = {
   profile: '/profile',
   consents: '/consents',
   visit: (id: string) => `/visits/${id}` as const,
+  room: (id: string) => `/visits/${id}/room` as const,
   invoice: (id: string) => `/invoices/${id}` as const,
 } as const;

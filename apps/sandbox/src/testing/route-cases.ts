@@ -102,6 +102,12 @@ export async function ownerWithCases(world: World) {
     readCalendarFile: ofVisit,
     readDoctorDays: { ...open, query: {} },
     moveVisit: { ...ofVisit, body: { slotId: laterSlotId } },
+    chooseCallTaker: { ...ofVisit, body: { personId } },
+    announceDelay: { ...open, body: { minutes: 15 } },
+    enterRoom: { ...ofVisit, body: {} },
+    answerSeatRequest: { ...ofVisit, body: { agree: false } },
+    leaveRoom: { ...ofVisit, query: {} },
+    stopWaiting: ofVisit,
     completeVisit: ofVisit,
     markNoShow: ofVisit,
 

@@ -1,5 +1,6 @@
 import { accountsApi } from './accounts';
 import { billingApi } from './billing';
+import { callApi } from './call';
 import { complaintsApi } from './complaints';
 import { consentApi } from './consent';
 import { covidApi } from './covid';
@@ -27,6 +28,7 @@ export * from './visits';
 export const api = {
   ...accountsApi,
   ...billingApi,
+  ...callApi,
   ...complaintsApi,
   ...consentApi,
   ...covidApi,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { endpoint, pageOf, pageQuery } from '../endpoint';
+import { ApiError } from '../errors';
 import { DayInput } from '../input';
 import {
   Day,
@@ -18,6 +19,7 @@ import {
   Slot,
   VisitStatus,
 } from '../model';
+import { Attempt } from './call';
 import { VisitAccess } from './consent';
 
 export const IDEMPOTENCY_HEADER = 'idempotency-key';
@@ -30,8 +32,29 @@ export const CancelReason = z.enum([
   'doctor_inactive',
   'not_held',
   'no_contact',
+  'doctor_late',
 ]);
 export type CancelReason = z.infer<typeof CancelReason>;
+
+export const DELAYS_IN_MINUTES = [15, 30, 45] as const;
+
+/** Where an online consultation stands, and what each side has done. */
+export const Consultation = z.object({
+  /** False where the portal has no relay, so that the doctor can only phone. */
+  video: z.boolean(),
+  roomOpen: z.boolean(),
+  patientInRoom: z.boolean(),
+  doctorInRoom: z.boolean(),
+  /** When the patient's latest stay in the room began. */
+  patientEnteredAt: Instant.nullable(),
+  connectedAt: Instant.nullable(),
+  /** Earliest first. */
+  attempts: z.array(Attempt),
+  /** Null once the doctor has called, or the visit is closed. */
+  stopWaitingFrom: Instant.nullable(),
+  canStopWaiting: z.boolean(),
+});
+export type Consultation = z.infer<typeof Consultation>;
 
 /** A doctor gets nothing about the invoice or the complaint, and no reminders. */
 export const Visit = z.object({
@@ -45,6 +68,11 @@ export const Visit = z.object({
   cancelReason: CancelReason.nullable(),
   start: Instant,
   end: Instant,
+  /** The start, put back by any delay that the doctor has announced. */
+  expectedStart: Instant,
+  closedAt: Instant.nullable(),
+  /** Only an online consultation has one. */
+  consultation: Consultation.nullable(),
   priceAmd: z.int(),
   invoiceId: z.string().nullable(),
   complaintId: z.string().nullable(),
@@ -76,16 +104,37 @@ export const Visit = z.object({
       canCall: z.boolean(),
       canComplete: z.boolean(),
       completeFrom: Instant,
+      /** Why the doctor is asked before completing. */
+      completionDoubt: z.enum(['not_started', 'no_attempt']).nullable(),
       canMarkNoShow: z.boolean(),
+      /** While a consultation lacks the attempt that it needs, the earliest that this could be. */
       noShowFrom: Instant,
+      /** The code with which a no-show would be refused now. */
+      noShowRefusal: ApiError.shape.code.nullable(),
     })
     .nullable(),
 });
 export type Visit = z.infer<typeof Visit>;
 
-const forPatient = {
+export const CallTaker = z.object({
+  personId: z.string(),
+  name: z.string(),
+  isPatient: z.boolean(),
+});
+export type CallTaker = z.infer<typeof CallTaker>;
+
+export const CallTakers = z.object({
   /** The caller's own number, where it is the one that the doctor would call. */
   callNumber: z.string().nullable(),
+  /** Who takes a booked consultation's call. */
+  callTaker: CallTaker.nullable(),
+  /** Those to whom the caller may give it. */
+  callTakerOptions: z.array(CallTaker),
+});
+export type CallTakers = z.infer<typeof CallTakers>;
+
+const forPatient = {
+  ...CallTakers.shape,
   /** The doctor's access at the visit. Null for a caller who may not see the patient's consents. */
   access: VisitAccess.nullable(),
 };
@@ -94,6 +143,8 @@ export const VisitDetail = Visit.extend({
   ...forPatient,
   /** Whether the caller can fill in or change the complaint now. */
   canDescribeComplaint: z.boolean(),
+  /** Whether the caller can enter the room now. */
+  canJoin: z.boolean(),
 });
 export type VisitDetail = z.infer<typeof VisitDetail>;
 
@@ -148,6 +199,8 @@ export const visitsApi = {
       ...personQuery,
       /** The price that the patient saw. */
       priceAmd: z.int().min(0).optional(),
+      /** The person who takes a consultation's call, among the terms' `callTakerOptions`. */
+      callTakerId: NationalRef.optional(),
     }),
     reply: Visit,
   }),
@@ -158,7 +211,7 @@ export const visitsApi = {
     summary:
       'Visits of a person or of the calling doctor: a day or upcoming ones earliest first, others latest first',
     query: z.object({
-      /** A visit of any status is upcoming until its slot ends. */
+      /** A visit is upcoming until its slot ends, and for 24 hours more while it is still booked. */
       when: z.enum(['upcoming', 'past']).optional(),
       status: VisitStatus.optional(),
       day: DayInput.optional(),
@@ -216,11 +269,37 @@ export const visitsApi = {
     params: idParams,
     reply: Visit,
   }),
+  stopWaiting: endpoint({
+    method: 'POST',
+    path: '/visits/:id/stop-waiting',
+    audience: 'patient',
+    summary: 'End a consultation with a full refund, when the doctor is 15 minutes late',
+    params: idParams,
+    reply: Visit,
+  }),
+  chooseCallTaker: endpoint({
+    method: 'PUT',
+    path: '/visits/:id/call-taker',
+    audience: 'patient',
+    summary: 'Choose who takes a consultation’s call',
+    params: idParams,
+    body: z.object({ personId: NationalRef }),
+    reply: VisitDetail,
+  }),
+  announceDelay: endpoint({
+    method: 'POST',
+    path: '/delays',
+    audience: 'doctor',
+    summary: 'Tell the patients of the next 3 hours that the calling doctor is running late',
+    body: z.object({ minutes: z.literal(DELAYS_IN_MINUTES) }),
+    reply: z.object({ delayed: z.int() }),
+  }),
   readCallNumber: endpoint({
     method: 'GET',
     path: '/visits/:id/call-number',
     audience: 'doctor',
-    summary: 'The number to call now for an online consultation; null when nobody can take it',
+    summary:
+      'Take the number to phone for an online consultation, which counts as an attempt; null when nobody can answer',
     params: idParams,
     reply: z.object({
       contact: z.object({ phone: z.string(), name: z.string(), isPatient: z.boolean() }).nullable(),

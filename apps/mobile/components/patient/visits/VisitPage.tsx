@@ -9,7 +9,14 @@ import { followClock, useListedVisit, useVisitQuery } from '@/store/visits';
 import { ChangeVisit } from './ChangeVisit';
 import { VisitSummary } from './VisitSummary';
 
-const NO_DETAIL = { callNumber: null, access: null, canDescribeComplaint: false };
+const NO_DETAIL = {
+  callNumber: null,
+  callTaker: null,
+  callTakerOptions: [],
+  canJoin: false,
+  access: null,
+  canDescribeComplaint: false,
+};
 
 export function VisitPage({ visitId }: { visitId: string }): ReactElement {
   const { t } = useTranslation();

@@ -9,6 +9,7 @@ import type { Call } from '../../platform/http/route';
 import { issueInvoice } from '../billing';
 import { allowThroughDay } from '../consent';
 import { freshPerson, lockPerson } from '../people';
+import { chosenTakerUserId } from './call-takers';
 import { claimSlot } from './claim-slot';
 import { readSlotDetails } from './slot-details';
 import { presentVisit } from './present';
@@ -32,7 +33,7 @@ const viewByRequest = viewStatement('view_visit_by_request', (query) =>
 async function bookAnew(
   context: Context,
   caller: PatientCaller,
-  { slotId, personId = caller.personId, priceAmd, allowAccess }: Booking['body'],
+  { slotId, personId = caller.personId, priceAmd, allowAccess, callTakerId }: Booking['body'],
   idempotencyKey: string | null,
 ): Promise<Visit> {
   const viewer = await viewerFor(context, caller, personId);
@@ -40,6 +41,11 @@ async function bookAnew(
   if (offered.taken) throw new Refusal('slot_taken');
   // Only primary care depends on the enrolment, which is worth a call to the national system.
   if (offered.serviceType === 'primary') await freshPerson(context, personId);
+  const call = { personId, bookedByUserId: caller.userId, callTakerUserId: null };
+  const callTakerUserId =
+    callTakerId && offered.serviceType === 'consultation'
+      ? await chosenTakerUserId(context.db, viewer, call, callTakerId)
+      : null;
 
   return context.transact(async (tx) => {
     const patient = await lockPerson(tx, personId);
@@ -68,13 +74,21 @@ async function bookAnew(
       confirmed: false,
       formerSlots: [],
       delayMinutes: 0,
-      callTakerUserId: null,
+      callTakerUserId,
       closedAt: null,
     };
     await insertVisit(tx, visit);
     const invoice = visit.priceAmd > 0 ? await issueInvoice(tx, visit) : null;
     if (allowAccess) await allowThroughDay(tx, caller, visit);
-    const view = { visit, invoice, patient, doctor, facility, complaintId: null };
+    const view = {
+      visit,
+      invoice,
+      patient,
+      doctor,
+      facility,
+      complaintId: null,
+      consultation: null,
+    };
     return presentVisit(view, viewer, now);
   });
 }

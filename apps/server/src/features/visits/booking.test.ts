@@ -277,6 +277,9 @@ test('lists filter by time and status, and page without gaps', async () => {
   await world.advanceTo(after(past.start, MINUTE_MS));
   expect(await ids({ when: 'upcoming', status: 'booked' })).toEqual([past.id, booked.id]);
   await world.advanceTo(new Date(past.end));
+  expect(await ids({ when: 'upcoming' })).toEqual([past.id, cancelled.id, booked.id]);
+  expect(await ids({ when: 'past' })).toEqual([]);
+  await world.advance(DAY_MS);
   expect(await ids({})).toEqual([booked.id, cancelled.id, past.id]);
   expect(await ids({ when: 'upcoming' })).toEqual([cancelled.id, booked.id]);
   expect(await ids({ when: 'past' })).toEqual([past.id]);

@@ -27,7 +27,7 @@ export async function readCalendarFile(
     description: t('visits.calendar.patient', { name: fullName(patient) }),
     location:
       visit.serviceType === 'consultation'
-        ? t('visits.calendar.byPhone')
+        ? t('visits.calendar.online')
         : [facility.name, facility.address, facility.city].filter(Boolean).join(', '),
   });
   return { fileName: `visit-${dayOf(visit.start)}.ics`, text: calendar.toString() };

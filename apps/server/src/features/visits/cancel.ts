@@ -19,6 +19,7 @@ const noticeOf: Record<CancelReason, VisitNotice> = {
   doctor_inactive: 'cancelledByClinic',
   not_held: 'cancelledNotHeld',
   no_contact: 'cancelled',
+  doctor_late: 'cancelled',
 };
 
 /** Every cancellation ends here, with a booked visit read under its person's lock. */

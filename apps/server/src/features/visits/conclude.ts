@@ -1,37 +1,39 @@
 import type { Visit } from '@portal/contract';
 import type { Context, DoctorCaller } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
+import type { Tx } from '../../platform/transaction';
 import { closeInvoiceOfCancelledVisit } from '../billing';
 import { tellPatient } from './notices';
+import { outcomeRefusal, refundsNoShow, type Outcome } from './outcome';
 import { presentVisit } from './present';
 import { updateVisit } from './save';
-import { completeFrom, isBlocked } from './schedule';
-import { lockView } from './view';
+import { lockView, type VisitView } from './view';
 import { readVisitAs } from './viewer';
 
-/** The doctor records how a visit ended. A repeat changes nothing; the other outcome is refused. */
+type Marked = Exclude<Outcome, 'doctor_late'>;
+
+/** Marks a visit that was read under its person's lock, or refuses. A repeat changes nothing. */
+export async function recordOutcome(tx: Tx, view: VisitView, outcome: Marked): Promise<VisitView> {
+  const { visit } = view;
+  if (visit.status === outcome) return view;
+  const refusal = outcomeRefusal(view, outcome, new Date());
+  if (refusal) throw new Refusal(refusal);
+
+  const missed = outcome === 'no_show';
+  if (missed && refundsNoShow(view)) await closeInvoiceOfCancelledVisit(tx, visit.id);
+  await tellPatient(tx, view, missed ? 'noShow' : 'completed');
+  return { ...view, visit: await updateVisit(tx, visit, { status: outcome }) };
+}
+
 export async function concludeVisit(
   context: Context,
   caller: DoctorCaller,
   visitId: string,
-  outcome: 'completed' | 'no_show',
+  outcome: Marked,
 ): Promise<Visit> {
   const opened = await readVisitAs(context, caller, visitId);
-  const concluded = await context.transact(async (tx) => {
-    const view = await lockView(tx, opened.view.visit);
-    const { visit, invoice } = view;
-    const now = new Date();
-    const missed = outcome === 'no_show';
-    if (visit.status === outcome) return view;
-    if (visit.status !== 'booked') throw new Refusal('visit_closed');
-    if (isBlocked(view, now)) throw new Refusal('visit_blocked');
-    if (now < (missed ? visit.start : completeFrom(visit))) throw new Refusal('too_early');
-
-    // The visit was blocked at its start, so the doctor could not have seen the patient on time.
-    const paidLate = invoice?.paidAt && invoice.paidAt > visit.start;
-    if (missed && paidLate) await closeInvoiceOfCancelledVisit(tx, visit.id);
-    await tellPatient(tx, view, missed ? 'noShow' : 'completed');
-    return { ...view, visit: await updateVisit(tx, visit, { status: outcome }) };
-  });
+  const concluded = await context.transact(async (tx) =>
+    recordOutcome(tx, await lockView(tx, opened.view.visit), outcome),
+  );
   return presentVisit(concluded, opened.viewer);
 }

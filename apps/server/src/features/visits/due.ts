@@ -5,7 +5,8 @@ import type { OwedWork } from '../../platform/jobs/owed-work';
 import type { Tx } from '../../platform/transaction';
 import { cancelVisit } from './cancel';
 import { tellPatient, type VisitNotice } from './notices';
-import { publishVisit } from './save';
+import { callRefusal } from './room';
+import { publishVisit, updateVisit } from './save';
 import { awaitsPayment, isBlocked, lapseOf, nextDueOf, reminderMoments } from './schedule';
 import { lockView, type VisitView } from './view';
 
@@ -34,14 +35,19 @@ export function runDue(
     if (view.visit.status !== 'booked') return;
     const now = new Date();
     const lapse = lapseOf(view);
-    if (lapse && now >= lapse.at) return cancelVisit(tx, view, lapse.reason);
+    if (lapse && now >= lapse.at) {
+      if (lapse.ending !== 'completed') return cancelVisit(tx, view, lapse.ending);
+      await updateVisit(tx, view.visit, { status: 'completed' });
+      return tellPatient(tx, view, 'completedByCall');
+    }
     // Catches a booking that committed just after its doctor's other visits were cancelled.
     if (!view.doctor.active && now < view.visit.end) {
       return cancelVisit(tx, view, 'doctor_inactive');
     }
 
     await remind(tx, view, now);
-    if (isBlocked(view, now)) publishVisit(tx, view.visit);
+    // Open screens must show that the visit is now blocked, or that its room has opened.
+    if (isBlocked(view, now) || !callRefusal(view, now)) publishVisit(tx, view.visit);
     return nextDueOf(view, now);
   });
 }

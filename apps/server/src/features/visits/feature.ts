@@ -1,10 +1,11 @@
 import { api } from '@portal/contract';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
+import { announceDelay } from './announce-delay';
 import { bookVisit } from './book';
 import { readCalendarFile } from './calendar-file';
-import { readCallNumber } from './call-number';
 import { cancelOnRequest } from './cancel';
+import { chooseCallTaker } from './choose-taker';
 import { concludeVisit } from './conclude';
 import { followDoctor, followSlot } from './directory-changes';
 import { readDoctorDays } from './doctor-days';
@@ -13,6 +14,8 @@ import { listVisits } from './list-visits';
 import { moveVisit } from './move';
 import { readVisit } from './read-visit';
 import { visitReports } from './report';
+import { visitSms } from './sms';
+import { stopWaiting } from './stop-waiting';
 import { readBookingTerms } from './terms';
 
 export const visitsFeature: Feature = {
@@ -32,14 +35,14 @@ export const visitsFeature: Feature = {
     route(api.markNoShow, (context, { caller, params }) =>
       concludeVisit(context, caller, params.id, 'no_show'),
     ),
-    route(api.readCallNumber, (context, { caller, params }) =>
-      readCallNumber(context, caller, params.id),
-    ),
+    route(api.stopWaiting, stopWaiting),
+    route(api.chooseCallTaker, chooseCallTaker),
+    route(api.announceDelay, announceDelay),
     route(api.readDoctorDays, (context, { caller, query }) =>
       readDoctorDays(context, caller, query.day),
     ),
   ],
-  owed: [dueVisits, visitReports],
+  owed: [dueVisits, visitSms.delivery, visitReports],
   jobs: {
     'directory.slotChanged': followSlot,
     'directory.doctorChanged': followDoctor,

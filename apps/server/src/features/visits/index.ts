@@ -1,2 +1,10 @@
+export { currentTaker } from './call-takers';
 export { visitsFeature } from './feature';
+export { tellPatient } from './notices';
+export { isPresent } from './presence';
+export { callRefusal, nameInRoom, roomRefusal } from './room';
+export { publishVisit } from './save';
+export { expectedStart } from './schedule';
 export { cancelUnreachableConsultations } from './unreachable';
+export { lockView, type VisitView } from './view';
+export { readVisitAs } from './viewer';

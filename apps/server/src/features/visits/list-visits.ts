@@ -1,5 +1,6 @@
 import {
   after,
+  CLOSING_TIME_MS,
   endOfDay,
   startOfDay,
   type api,
@@ -7,7 +8,7 @@ import {
   type Visit,
   LONGEST_VISIT_MS,
 } from '@portal/contract';
-import { and, eq, gt, gte, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, gte, lt, not, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { visits } from '../../db/tables';
 import type { Context } from '../../platform/context';
@@ -16,11 +17,13 @@ import { InstantAndId, keyset, LOWEST_ID, pageLimit, readPage } from '../../plat
 import type { Call } from '../../platform/http/route';
 import { presentVisit } from './present';
 import { viewStatement, type ViewStatement } from './view';
-import { viewerFor, type Viewer } from './viewer';
+import { viewerAs, viewerFor, type Viewer } from './viewer';
 
 type Listing = Call<typeof api.listVisits>;
 
 const value = sql.placeholder;
+const isUpcoming = sql`(${visits.end} > ${value('now')}
+  or (${visits.status} = 'booked' and ${visits.end} > ${value('openSince')}))`;
 const statements = new Map<string, (db: Db) => ViewStatement>();
 
 /** One prepared statement for each shape of list, so that each is planned along its own index. */
@@ -41,7 +44,7 @@ function pageStatement(
             status && eq(visits.status, value('status')),
             // The near bound comes as the cursor: given both, the scan may begin at the wrong one.
             (ascending ? lt : gte)(visits.start, value('farBound')),
-            when && (when === 'upcoming' ? gt : lte)(visits.end, value('now')),
+            when && (when === 'upcoming' ? isUpcoming : not(isUpcoming)),
             beyondCursor,
           ),
         )
@@ -55,7 +58,7 @@ function pageStatement(
 /** From when, and before when, the listed visits start. */
 function boundsOf({ when, day }: Listing['query'], now: Date): (Date | string)[] {
   if (day) return [startOfDay(day), endOfDay(day)];
-  if (when === 'upcoming') return [after(now, -LONGEST_VISIT_MS), 'infinity'];
+  if (when === 'upcoming') return [after(now, -LONGEST_VISIT_MS - CLOSING_TIME_MS), 'infinity'];
   return ['-infinity', when === 'past' ? now : 'infinity'];
 }
 
@@ -68,7 +71,7 @@ async function ownerOf(
     return { ownerId, viewer: await viewerFor(context, caller, ownerId) };
   }
   if (query.personId) throw new Refusal('not_found');
-  return { ownerId: caller.doctorId, viewer: { side: 'doctor', userId: caller.userId } };
+  return { ownerId: caller.doctorId, viewer: viewerAs('doctor', context, caller) };
 }
 
 export async function listVisits(context: Context, listing: Listing): Promise<Page<Visit>> {
@@ -80,10 +83,11 @@ export async function listVisits(context: Context, listing: Listing): Promise<Pa
   const statement = pageStatement(owner, ascending, listing.query)(context.db);
   const bounds = boundsOf(listing.query, now);
   const [nearBound, farBound] = ascending ? bounds : bounds.toReversed();
+  const openSince = after(now, -CLOSING_TIME_MS);
   return readPage(listing.query, {
     key: InstantAndId,
     first: [nearBound, LOWEST_ID],
-    read: (page) => statement.execute({ now, farBound, ownerId, status, ...page }),
+    read: (page) => statement.execute({ now, openSince, farBound, ownerId, status, ...page }),
     keyOf: ({ visit }) => [visit.start, visit.id],
     present: (view) => presentVisit(view, viewer, now),
   });

@@ -1,20 +1,24 @@
 import { payDeadline, screens, type texts } from '@portal/contract';
 import type { Tx } from '../../platform/transaction';
 import { notifyPerson } from '../inbox';
+import { expectedStart } from './schedule';
+import { textPatient } from './sms';
 import type { VisitView } from './view';
 
-export type VisitNotice = keyof typeof texts.en.visitNotices;
+export type VisitNotice = Exclude<keyof typeof texts.en.visitNotices, `${string}Sms`>;
 
 const ABOUT_MONEY: VisitNotice[] = ['cancelledUnpaid'];
 
 /** Tells the patient and their guardians, except for the account that made the change. */
-export function tellPatient(
+export async function tellPatient(
   tx: Tx,
-  { visit, doctor }: VisitView,
+  view: VisitView,
   notice: VisitNotice,
   { once, exceptUserId }: { once?: string; exceptUserId?: string } = {},
 ): Promise<void> {
-  return notifyPerson(
+  const { visit, doctor } = view;
+  await textPatient(tx, view, notice, once);
+  await notifyPerson(
     tx,
     visit.personId,
     {
@@ -23,6 +27,7 @@ export function tellPatient(
       params: {
         doctor: doctor.name,
         start: visit.start.toISOString(),
+        expected: expectedStart(visit).toISOString(),
         payBy: payDeadline(visit.start).toISOString(),
         price: visit.priceAmd,
       },

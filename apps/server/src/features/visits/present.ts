@@ -1,9 +1,12 @@
 import { ageOn, cancelDeadline, dayOf, fullName, payDeadline, type Visit } from '@portal/contract';
 import { invoiceStatusAt } from '../billing';
 import { presentDoctor, presentService } from '../directory';
+import { completionDoubt, noShowFrom, outcomeRefusal } from './outcome';
+import { callRefusal, presentConsultation } from './room';
 import {
   awaitsPayment,
   completeFrom,
+  expectedStart,
   isBlocked,
   isOpenToChange,
   reminderMoments,
@@ -24,7 +27,7 @@ type SidePart = Pick<
 
 function forDoctor(view: VisitView, now: Date): SidePart {
   const { visit } = view;
-  const canTakePlace = visit.status === 'booked' && !isBlocked(view, now);
+  const noShowRefusal = outcomeRefusal(view, 'no_show', now);
   return {
     invoiceId: null,
     invoice: null,
@@ -33,11 +36,13 @@ function forDoctor(view: VisitView, now: Date): SidePart {
     cancelUntil: null,
     reminders: [],
     doctorActions: {
-      canCall: canTakePlace && visit.serviceType === 'consultation',
-      canComplete: canTakePlace && now >= completeFrom(visit),
+      canCall: callRefusal(view, now) === null,
+      canComplete: outcomeRefusal(view, 'completed', now) === null,
       completeFrom: completeFrom(visit).toISOString(),
-      canMarkNoShow: canTakePlace && now >= visit.start,
-      noShowFrom: visit.start.toISOString(),
+      completionDoubt: completionDoubt(view, now),
+      canMarkNoShow: noShowRefusal === null,
+      noShowFrom: noShowFrom(view).toISOString(),
+      noShowRefusal,
     },
   };
 }
@@ -77,6 +82,10 @@ export function presentVisit(view: VisitView, viewer: Viewer, now = new Date()):
     cancelReason: visit.cancelReason,
     start: visit.start.toISOString(),
     end: visit.end.toISOString(),
+    expectedStart: expectedStart(visit).toISOString(),
+    closedAt: visit.closedAt?.toISOString() ?? null,
+    consultation:
+      visit.serviceType === 'consultation' ? presentConsultation(view, viewer, now) : null,
     priceAmd: visit.priceAmd,
     createdAt: visit.createdAt.toISOString(),
     patient: {

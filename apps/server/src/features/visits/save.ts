@@ -25,6 +25,7 @@ const insert = statement((db) =>
       status: value('status'),
       priceAmd: value('priceAmd'),
       bookedByUserId: value('bookedByUserId'),
+      callTakerUserId: value('callTakerUserId'),
       idempotencyKey: value('idempotencyKey'),
       createdAt: value('createdAt'),
       reportAt: value('createdAt'),
@@ -43,6 +44,8 @@ const update = statement((db) =>
       start: sql`${value('start')}`,
       end: sql`${value('end')}`,
       movedAt: sql`${value('movedAt')}`,
+      delayMinutes: sql`${value('delayMinutes')}`,
+      closedAt: sql`${value('closedAt')}`,
       reportAt: sql`${value('reportAt')}`,
       dueAt: sql`${value('dueAt')}`,
     })
@@ -74,12 +77,25 @@ type Changes = Partial<
 
 /** `visit` must have been read under its person's lock. */
 export async function updateVisit(tx: Tx, visit: VisitRow, changes: Changes): Promise<VisitRow> {
-  const changed = { ...visit, ...changes };
   const now = new Date();
+  const changed = { ...visit, ...changes };
+  if (changed.status !== visit.status) changed.closedAt = now;
+  if (changed.slotId !== visit.slotId) changed.delayMinutes = 0;
   // Being due at once has the visit's next moment worked out anew.
   const dueAt = changed.status === 'booked' ? now : null;
   await update(tx.db).execute({ ...changed, reportAt: now, dueAt });
   announce(tx, changed);
   tx.publish([`doctor:${visit.doctorId}`], { kind: 'record', id: visit.id });
   return changed;
+}
+
+/** For what neither the national system nor the visit's due work depends on. It needs the same lock. */
+export async function updateArrangements(
+  tx: Tx,
+  visit: VisitRow,
+  changes: Partial<Pick<VisitRow, 'delayMinutes' | 'callTakerUserId'>>,
+): Promise<VisitRow> {
+  await tx.db.update(visits).set(changes).where(eq(visits.id, visit.id));
+  publishVisit(tx, visit);
+  return { ...visit, ...changes };
 }

@@ -1,23 +1,26 @@
 import {
   after,
   cancelDeadline,
+  CLOSING_TIME_MS,
   DAY_MS,
   HOUR_MS,
   MINUTE_MS,
   payDeadline,
+  roomOpensAt,
   SECOND_MS,
+  unpaidDeadline,
   type CancelReason,
 } from '@portal/contract';
-import type { InvoiceRow, VisitRow } from '../../db/tables';
+import type { ConsultationRow, InvoiceRow, VisitRow } from '../../db/tables';
 
 const REMINDER_LEADS_MS = [DAY_MS, HOUR_MS];
 const COMPLETE_EARLY_MS = 15 * MINUTE_MS;
-const CONSULTATION_LAPSES_AFTER_MS = DAY_MS;
 
-/** A visit with as much of its invoice as its timing depends on. */
+/** A visit with as much of its invoice and its call as its timing depends on. */
 export interface BilledVisit {
   visit: VisitRow;
   invoice: Pick<InvoiceRow, 'status'> | null;
+  consultation?: Pick<ConsultationRow, 'connectedAt'> | null;
 }
 
 /** The deadline's own second still counts. */
@@ -27,6 +30,10 @@ export function isOpenToChange(start: Date, now: Date): boolean {
 
 export function completeFrom({ start }: VisitRow): Date {
   return after(start, -COMPLETE_EARLY_MS);
+}
+
+export function expectedStart({ start, delayMinutes }: VisitRow): Date {
+  return after(start, delayMinutes * MINUTE_MS);
 }
 
 export function awaitsPayment({ visit, invoice }: BilledVisit): boolean {
@@ -44,16 +51,21 @@ export function reminderMoments(visit: VisitRow): Date[] {
   return REMINDER_LEADS_MS.map((lead) => after(visit.start, -lead)).filter((at) => at >= chosenAt);
 }
 
-/** When and why a booked visit is cancelled if nobody does anything. */
-export function lapseOf(billed: BilledVisit): { at: Date; reason: CancelReason } | null {
-  const { end, serviceType } = billed.visit;
-  if (awaitsPayment(billed)) return { at: end, reason: 'unpaid' };
-  if (serviceType !== 'consultation') return null;
-  return { at: after(end, CONSULTATION_LAPSES_AFTER_MS), reason: 'not_held' };
+/** When and how a booked visit ends if nobody does anything. */
+export function lapseOf(
+  billed: BilledVisit,
+): { at: Date; ending: CancelReason | 'completed' } | null {
+  const { visit, consultation } = billed;
+  if (awaitsPayment(billed)) return { at: unpaidDeadline(visit), ending: 'unpaid' };
+  if (visit.serviceType !== 'consultation') return null;
+  const ending = consultation?.connectedAt ? 'completed' : 'not_held';
+  return { at: after(visit.end, CLOSING_TIME_MS), ending };
 }
 
-/** The first reminder or lapse after `since`. */
+/** The first reminder, opening of the room or lapse after `since`. */
 export function nextDueOf(billed: BilledVisit, since: Date): Date | null {
-  const moments = [...reminderMoments(billed.visit), lapseOf(billed)?.at];
+  const { visit } = billed;
+  const opening = visit.serviceType === 'consultation' ? roomOpensAt(visit.start) : undefined;
+  const moments = [...reminderMoments(visit), opening, lapseOf(billed)?.at];
   return moments.find((moment) => moment && moment > since) ?? null;
 }

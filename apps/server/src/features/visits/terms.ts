@@ -10,14 +10,15 @@ import type { Call } from '../../platform/http/route';
 import { accessForVisit } from '../consent';
 import { presentDoctor, presentService, presentSlot } from '../directory';
 import { freshPerson } from '../people';
+import { describeTakers, NO_CALL, type CallOf } from './call-takers';
 import { requireSameService } from './move';
 import { readSlotDetails, type SlotDetails } from './slot-details';
-import { ownCallNumber } from './read-visit';
 import { awaitsPayment, isOpenToChange } from './schedule';
 import { readVisitAs, viewerFor, type Viewer } from './viewer';
 
 /** What differs between a new booking and a move. */
-interface Basis extends Pick<BookingTerms, 'patient' | 'facility' | 'callNumber'> {
+interface Basis extends Pick<BookingTerms, 'patient' | 'facility'> {
+  call: CallOf;
   viewer: Viewer;
   owesPayment: boolean;
 }
@@ -33,7 +34,7 @@ async function ofBooking(
     viewer,
     patient: { id: personId, name: fullName(await freshPerson(context, personId)) },
     facility,
-    callNumber: slot.serviceType === 'consultation' ? caller.phone : null,
+    call: { personId, bookedByUserId: caller.userId, callTakerUserId: null },
     owesPayment: slot.price > 0,
   };
 }
@@ -50,7 +51,7 @@ async function ofMove(
     viewer,
     patient: { id: view.visit.personId, name: fullName(view.patient) },
     facility: view.facility,
-    callNumber: await ownCallNumber(context, caller, view.visit),
+    call: view.visit,
     owesPayment: awaitsPayment(view),
   };
 }
@@ -61,7 +62,7 @@ export async function readBookingTerms(
   { caller, query }: Call<typeof api.readBookingTerms>,
 ): Promise<BookingTerms> {
   const details = await readSlotDetails(context.db, query.slotId);
-  const { viewer, owesPayment, ...basis } = query.moveVisitId
+  const { viewer, owesPayment, call, ...basis } = query.moveVisitId
     ? await ofMove(context, caller, details, query.moveVisitId)
     : await ofBooking(context, caller, details, query.personId);
   const { slot, doctor } = details;
@@ -74,6 +75,9 @@ export async function readBookingTerms(
   const now = new Date();
   return {
     ...basis,
+    ...(slot.serviceType === 'consultation'
+      ? await describeTakers(context.db, viewer, call)
+      : NO_CALL),
     slot: presentSlot(slot),
     service: presentService(slot.serviceCode, slot.serviceName),
     doctor: presentDoctor(doctor),

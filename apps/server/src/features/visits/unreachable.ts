@@ -2,7 +2,7 @@ import { after, LONGEST_VISIT_MS } from '@portal/contract';
 import { and, eq, gt } from 'drizzle-orm';
 import { visits } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
-import { callTakers } from './call-number';
+import { callTakers } from './call-takers';
 import { cancelVisit } from './cancel';
 import { readView } from './view';
 

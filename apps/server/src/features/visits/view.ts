@@ -2,11 +2,13 @@ import { eq, sql } from 'drizzle-orm';
 import { statement, type Db } from '../../db/database';
 import {
   complaints,
+  consultations,
   doctors,
   facilities,
   invoices,
   persons,
   visits,
+  type ConsultationRow,
   type InvoiceRow,
   type PersonRow,
   type VisitRow,
@@ -25,6 +27,8 @@ export interface VisitView {
   facility: Facility;
   invoice: Pick<InvoiceRow, 'id' | 'status' | 'paidAt' | 'failedAt' | 'voidedAt' | 'refund'> | null;
   complaintId: string | null;
+  /** Null until somebody enters the room or the doctor takes the number. */
+  consultation: ConsultationRow | null;
 }
 
 export const doctorColumns = {
@@ -73,6 +77,7 @@ export function viewStatement(
           refund: invoices.refund,
         },
         complaintId: complaints.id,
+        consultation: consultations,
       })
       .from(visits)
       .innerJoin(persons, eq(persons.id, visits.personId))
@@ -80,6 +85,7 @@ export function viewStatement(
       .innerJoin(facilities, eq(facilities.id, visits.facilityId))
       .leftJoin(invoices, eq(invoices.visitId, visits.id))
       .leftJoin(complaints, eq(complaints.visitId, visits.id))
+      .leftJoin(consultations, eq(consultations.visitId, visits.id))
       .$dynamic();
     narrow(query);
     return query.prepare(name);

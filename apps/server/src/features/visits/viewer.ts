@@ -8,9 +8,15 @@ import { readView, type VisitView } from './view';
 export interface Viewer {
   side: 'doctor' | 'patient' | 'helper';
   userId: string;
+  /** Whether the portal that they reach can hold video calls. */
+  hasVideo: boolean;
 }
 
 export type Party = PatientCaller | DoctorCaller;
+
+export function viewerAs(side: Viewer['side'], { settings }: Context, { userId }: Party): Viewer {
+  return { side, userId, hasVideo: settings.video !== 'off' };
+}
 
 /** Refuses a caller who may not act for the person. */
 export async function viewerFor(
@@ -19,7 +25,7 @@ export async function viewerFor(
   personId: string,
 ): Promise<Viewer> {
   const authority = await authorityOver(context, caller, personId);
-  return { side: authority === 'records' ? 'patient' : 'helper', userId: caller.userId };
+  return viewerAs(authority === 'records' ? 'patient' : 'helper', context, caller);
 }
 
 /** Every call that names a visit starts here. Anybody else's visit is not found. */
@@ -33,10 +39,10 @@ export async function readVisitAs(
     return { view, viewer: await viewerFor(context, caller, view.visit.personId) };
   }
   if (view.visit.doctorId !== caller.doctorId) throw new Refusal('not_found');
-  return { view, viewer: { side: 'doctor', userId: caller.userId } };
+  return { view, viewer: viewerAs('doctor', context, caller) };
 }
 
 /** A helper may cancel or move only what they booked themselves. */
-export function mayChange(viewer: Viewer, visit: VisitRow): boolean {
+export function mayChange(viewer: Viewer, visit: Pick<VisitRow, 'bookedByUserId'>): boolean {
   return viewer.side !== 'helper' || visit.bookedByUserId === viewer.userId;
 }

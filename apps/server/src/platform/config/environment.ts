@@ -20,6 +20,7 @@ export interface Environment {
 type Variables = Record<string, string | undefined>;
 
 const MIN_SECRET_LENGTH = 32;
+const TURN_URL = /^turns?:([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?(\?transport=(udp|tcp))?$/i;
 
 function isLoopback(host: string): boolean {
   return (
@@ -46,6 +47,7 @@ function wholeNumber(min: number, max: number): z.ZodCoercedNumber {
   return z.coerce.number({ error }).int().min(min).max(max);
 }
 
+const secret = text.min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`);
 const port = wholeNumber(0, 65_535);
 const count = wholeNumber(0, 1_000_000_000);
 
@@ -79,7 +81,7 @@ const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const schema = z.object({
   DATABASE_URL: databaseUrl,
   DATABASE_POOL_SIZE: wholeNumber(8, 200).default(20),
-  SERVER_SECRET: text.min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
+  SERVER_SECRET: secret,
   PUBLIC_URL: list.pipe(z.array(webAddress.transform((value) => new URL(value).origin))),
   HOST: text.default('127.0.0.1'),
   PORT: port.default(8080),
@@ -118,6 +120,13 @@ const schema = z.object({
   SMS_USER: text,
   SMS_PASSWORD: text,
   SMS_SENDER: text,
+  TURN_URLS: list
+    .refine(
+      (urls) => urls.every((url) => TURN_URL.test(url)),
+      'must list addresses such as turn:relay.example.am:3478?transport=udp',
+    )
+    .optional(),
+  TURN_SECRET: secret.optional(),
 });
 
 function tlsProblems({ TLS_CERT_FILE, TLS_KEY_FILE, TLS_PROXY }: Variables): string[] {
@@ -133,6 +142,11 @@ function tlsProblems({ TLS_CERT_FILE, TLS_KEY_FILE, TLS_PROXY }: Variables): str
   } catch {
     return ['TLS_CERT_FILE and TLS_KEY_FILE must hold a certificate and its key, in PEM'];
   }
+}
+
+function relayProblems({ TURN_URLS, TURN_SECRET }: Variables): string[] {
+  const isPair = !TURN_URLS?.trim() === !TURN_SECRET?.trim();
+  return isPair ? [] : ['TURN_URLS and TURN_SECRET must be set together'];
 }
 
 /** Names every problem at once, and never quotes a value, which may be a secret. */
@@ -159,7 +173,7 @@ export function readDatabaseUrl(variables: Variables): string {
 }
 
 export function readEnvironment(variables: Variables): Environment {
-  const env = parse(schema, variables, tlsProblems(variables));
+  const env = parse(schema, variables, [...tlsProblems(variables), ...relayProblems(variables)]);
   return {
     databaseUrl: env.DATABASE_URL,
     poolSize: env.DATABASE_POOL_SIZE,
@@ -176,6 +190,8 @@ export function readEnvironment(variables: Variables): Environment {
       identifyWithoutPhone: env.IDENTIFY_WITHOUT_PHONE,
       emergencyNumber: env.EMERGENCY_NUMBER,
       help: { supportPhone: env.SUPPORT_PHONE ?? null, privacyUrl: env.PRIVACY_URL ?? null },
+      video:
+        env.TURN_URLS && env.TURN_SECRET ? { urls: env.TURN_URLS, secret: env.TURN_SECRET } : 'off',
       limits: {
         requestsPerAddressPerMinute: env.REQUESTS_PER_ADDRESS_PER_MINUTE,
         codesPerAddressPerHour: env.CODES_PER_ADDRESS_PER_HOUR,

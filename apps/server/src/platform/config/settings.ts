@@ -1,3 +1,9 @@
+/** A TURN server that checks logins against a shared secret. */
+export interface RelaySettings {
+  urls: string[];
+  secret: string;
+}
+
 /** What the portal needs to know, once it has been read from the environment or set by the demo. */
 export interface Settings {
   /** Keys the hashes of codes and tokens. Changing it signs everyone out. */
@@ -11,6 +17,8 @@ export interface Settings {
   identifyWithoutPhone: boolean;
   emergencyNumber: string;
   help: { supportPhone: string | null; privacyUrl: string | null };
+  /** How video calls travel. `direct` shows each side the other's address, so only the demo uses it. */
+  video: RelaySettings | 'direct' | 'off';
   limits: {
     requestsPerAddressPerMinute: number;
     codesPerAddressPerHour: number;

@@ -39,6 +39,24 @@ export const visitNotices = {
     title: 'Consultation cancelled',
     body: '{{doctor}} did not confirm that the consultation of {{patient}} on {{start, dayMonthTime}} took place. Anything paid is refunded in full.',
   },
+  delayed: {
+    title: 'The doctor is running late',
+    body: '{{doctor}} now expects to see {{patient}} at {{expected, time}}.',
+  },
+  doctorWaiting: {
+    title: 'The doctor is waiting',
+    body: '{{doctor}} is in the call and is waiting for {{patient}}.',
+  },
+  completedByCall: {
+    title: 'Consultation completed',
+    body: 'The consultation of {{patient}} with {{doctor}} on {{start, dayMonthTime}} took place, and is now closed.',
+  },
+  cancelledSms:
+    'eHealth: the visit on {{start, dayMonthTime}} is cancelled. Anything paid is refunded. Open the app.',
+  blockedSms:
+    'eHealth: the visit at {{start, time}} is not paid. Pay in the app now so that it can take place.',
+  delayedSms: 'eHealth: the doctor is running late, and expects to start at {{expected, time}}.',
+  doctorWaitingSms: 'eHealth: the doctor is waiting for you. Open the app and tap Join.',
   completed: {
     title: 'Visit completed',
     body: '{{doctor}} marked the visit of {{patient}} on {{start, dayMonthTime}} as completed.',

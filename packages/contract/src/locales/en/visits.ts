@@ -48,6 +48,7 @@ export const visits = {
     slot_withdrawn: 'The clinic withdrew this time, so the visit was cancelled.',
     doctor_inactive: 'The doctor no longer sees patients, so the visit was cancelled.',
     not_held: 'The consultation was not marked as held, so it was cancelled.',
+    doctor_late: 'The doctor did not come in time, so the consultation was cancelled.',
     no_contact: 'Nobody could take the call, so the consultation was cancelled.',
   },
   cancel: {
@@ -66,7 +67,7 @@ export const visits = {
   calendar: {
     title: 'Visit: {{doctor}}',
     patient: 'Patient: {{name}}',
-    byPhone: 'By phone: the doctor calls',
+    online: 'Online: open the app, or the doctor phones',
     failed: 'The calendar file could not be shared. Try again.',
   },
 };

@@ -39,6 +39,22 @@ export const visitNotices = {
     title: 'Խորհրդատվությունը չեղարկվել է',
     body: '{{patient}}․ բժիշկը ({{doctor}}) չի հաստատել, որ {{start, dayMonthTime}}-ի խորհրդատվությունը կայացել է։ Վճարված գումարն ամբողջությամբ կվերադարձվի։',
   },
+  delayed: {
+    title: 'Բժիշկն ուշանում է',
+    body: '{{patient}}․ բժիշկը ({{doctor}}) նախատեսում է սկսել ժամը {{expected, time}}-ին։',
+  },
+  doctorWaiting: {
+    title: 'Բժիշկը սպասում է',
+    body: '{{patient}}․ բժիշկը ({{doctor}}) միացել է զանգին և սպասում է։',
+  },
+  completedByCall: {
+    title: 'Խորհրդատվությունն ավարտված է',
+    body: '{{patient}}․ {{start, dayMonthTime}}-ի խորհրդատվությունը կայացել և փակվել է, բժիշկ՝ {{doctor}}։',
+  },
+  cancelledSms: 'eHealth. {{start, dayMonthTime}}-ի այցը չեղարկվել է։ Բացեք հավելվածը։',
+  blockedSms: 'eHealth. Ժամը {{start, time}}-ի այցը վճարված չէ։ Վճարեք հավելվածում։',
+  delayedSms: 'eHealth. Բժիշկն ուշանում է։ Սպասվող սկիզբը՝ {{expected, time}}։',
+  doctorWaitingSms: 'eHealth. Բժիշկը սպասում է ձեզ։ Բացեք հավելվածը և միացեք։',
   completed: {
     title: 'Այցն ավարտված է',
     body: '{{patient}}․ բժիշկը ({{doctor}}) {{start, dayMonthTime}}-ի այցը նշել է որպես ավարտված։',

@@ -39,6 +39,22 @@ export const visitNotices = {
     title: 'Консультация отменена',
     body: '{{patient}}: врач ({{doctor}}) не подтвердил, что консультация {{start, dayMonthTime}} состоялась. Всё оплаченное вернётся полностью.',
   },
+  delayed: {
+    title: 'Врач задерживается',
+    body: '{{patient}}: врач ({{doctor}}) рассчитывает начать в {{expected, time}}.',
+  },
+  doctorWaiting: {
+    title: 'Врач ждёт',
+    body: '{{patient}}: врач ({{doctor}}) уже на связи и ждёт.',
+  },
+  completedByCall: {
+    title: 'Консультация завершена',
+    body: '{{patient}}: консультация {{start, dayMonthTime}} состоялась и закрыта, врач — {{doctor}}.',
+  },
+  cancelledSms: 'eHealth: визит {{start, dayMonthTime}} отменён. Откройте приложение.',
+  blockedSms: 'eHealth: визит в {{start, time}} не оплачен. Оплатите его в приложении.',
+  delayedSms: 'eHealth: врач задерживается. Начало ожидается в {{expected, time}}.',
+  doctorWaitingSms: 'eHealth: врач ждёт вас. Откройте приложение и подключитесь.',
   completed: {
     title: 'Визит завершён',
     body: '{{patient}}: врач ({{doctor}}) отметил визит {{start, dayMonthTime}} как завершённый.',
