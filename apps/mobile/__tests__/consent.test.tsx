@@ -47,7 +47,19 @@ const revoked: Consent = {
 };
 
 const record: ServedRecord = {
-  diagnoses: [{ name: 'Hypertension', code: 'I10', since: '2021-03' }],
+  diagnoses: [
+    {
+      name: 'Hypertension',
+      code: 'I10',
+      since: '2021-03',
+      onsetAge: null,
+      onsetText: null,
+      recordedOn: null,
+      suspected: false,
+    },
+  ],
+  noKnownAllergies: [],
+  unavailable: [],
   allergies: [],
   recentVisits: [],
   complaint: null,

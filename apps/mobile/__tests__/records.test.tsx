@@ -14,7 +14,7 @@ jest.mock('@/lib/share-document', () => ({
 
 const certificate: Certificate = {
   personId: anahit.id,
-  doses: [{ date: '2021-10', vaccine: 'Spikevax', lot: 'A<1>' }],
+  doses: [{ number: 3, date: '2021-10', vaccine: 'Spikevax', lot: 'A<1>', subpotent: false }],
   certId: 'URN:UVCI:01:AM:TEST',
   qrPayload: 'HC1:6BF  %20+ ',
   demo: false,

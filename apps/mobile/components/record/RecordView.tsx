@@ -1,4 +1,4 @@
-import type { MedicalRecord } from '@portal/contract';
+import type { Allergy, Diagnosis, MedicalRecord } from '@portal/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +13,7 @@ import {
   useWhen,
   type Tone,
 } from '@/components/ui';
+import { onsetWords } from './record-words';
 
 interface RecordViewProps {
   record: MedicalRecord;
@@ -24,7 +25,7 @@ interface RecordViewProps {
 export function RecordView({ record, ofVisit }: RecordViewProps): ReactElement {
   const { t } = useTranslation();
   const when = useWhen();
-  const { allergies, diagnoses, recentVisits } = record;
+  const { allergies, noKnownAllergies, diagnoses, recentVisits } = record;
   const dateOf = (date: string): string =>
     date.length === 'YYYY-MM-DD'.length
       ? when.date(date, 'shortDate')
@@ -35,34 +36,25 @@ export function RecordView({ record, ofVisit }: RecordViewProps): ReactElement {
       {ofVisit && <ComplaintCard complaint={record.complaint} />}
       <Card>
         <Section label={t('record.allergies')}>
-          {allergies.map(({ name, severe, reactions }, position) => (
-            <View key={position} className="flex-row flex-wrap items-center gap-2">
-              <Chip
-                tone="danger"
-                icon="alert-circle"
-                label={severe ? t('record.severe', { name }) : name}
-              />
-              {reactions.length > 0 && (
-                <Text variant="caption" className="shrink">
-                  {reactions.join(', ')}
-                </Text>
-              )}
-            </View>
-          ))}
+          {allergies && [
+            ...allergies.map((allergy, position) => <AllergyLine key={position} {...allergy} />),
+            ...noKnownAllergies.map((kind) => (
+              <Text key={kind}>{t(`record.noKnown.${kind}`)}</Text>
+            )),
+          ]}
         </Section>
         <Divider />
         <Section label={t('record.diagnoses')}>
-          {diagnoses.map(({ name, since }, position) => (
-            <DetailLine key={position} icon="clipboard">
-              {since ? t('record.since', { name, year: since.slice(0, 4) }) : name}
-            </DetailLine>
+          {diagnoses?.map((diagnosis, position) => (
+            <DiagnosisLine key={position} {...diagnosis} />
           ))}
         </Section>
         <Divider />
         <Section label={t('record.recentVisits')}>
-          {recentVisits.map(({ date, title, facility }, position) => (
+          {recentVisits?.map(({ date, title, facility }, position) => (
             <DetailLine key={position} icon="calendar">
-              {[date && dateOf(date), title, facility].filter(Boolean).join(' · ')}
+              {[date && dateOf(date), title, facility].filter(Boolean).join(' · ') ||
+                t('record.unnamed.visit')}
             </DetailLine>
           ))}
         </Section>
@@ -87,12 +79,63 @@ export function NoAccessCard({
   );
 }
 
-function Section({ label, children }: { label: string; children: ReactElement[] }): ReactElement {
+interface SectionProps {
+  label: string;
+  /** No list at all means that the part could not be read, which must never look like "none". */
+  children: ReactElement[] | null | undefined;
+}
+
+function Section({ label, children }: SectionProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="gap-2">
       <GroupLabel>{label}</GroupLabel>
-      {children.length > 0 ? children : <Text>{t('record.none')}</Text>}
+      {children ?? (
+        <DetailLine icon="alert-triangle" color="warning-text" title={t('record.unreadable')}>
+          {t('record.unreadableHint')}
+        </DetailLine>
+      )}
+      {children?.length === 0 && <Text>{t('record.none')}</Text>}
+    </View>
+  );
+}
+
+function SuspectedChip(): ReactElement {
+  const { t } = useTranslation();
+  return <Chip tone="warning" icon="help-circle" label={t('record.suspected')} />;
+}
+
+function AllergyLine({ name, severe, reactions, suspected }: Allergy): ReactElement {
+  const { t } = useTranslation();
+  const substance = name || t('record.unnamed.allergy');
+  return (
+    <View className="flex-row flex-wrap items-center gap-2">
+      <Chip
+        tone="danger"
+        icon="alert-circle"
+        label={severe ? t('record.severe', { name: substance }) : substance}
+      />
+      {suspected && <SuspectedChip />}
+      {reactions.length > 0 && (
+        <Text variant="caption" className="shrink">
+          {reactions.join(', ')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function DiagnosisLine(diagnosis: Diagnosis): ReactElement {
+  const { t } = useTranslation();
+  const { name, suspected } = diagnosis;
+  return (
+    <View className="flex-row flex-wrap items-start gap-x-2 gap-y-1">
+      <DetailLine icon={suspected ? 'help-circle' : 'clipboard'} className="grow basis-44">
+        {[name || t('record.unnamed.diagnosis'), onsetWords(diagnosis, t)]
+          .filter(Boolean)
+          .join(', ')}
+      </DetailLine>
+      {suspected && <SuspectedChip />}
     </View>
   );
 }

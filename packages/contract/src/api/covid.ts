@@ -16,7 +16,15 @@ export const CovidTest = z.object({
 });
 export type CovidTest = z.infer<typeof CovidTest>;
 
-const Dose = z.object({ date: RecordedTime, vaccine: z.string(), lot: z.string().nullable() });
+const Dose = z.object({
+  /** As recorded, which need not be its place in the list. */
+  number: z.int().nullable(),
+  date: RecordedTime,
+  vaccine: z.string(),
+  lot: z.string().nullable(),
+  /** The record says that it was not a full dose. */
+  subpotent: z.boolean(),
+});
 
 export const Certificate = z.object({
   personId: z.string(),

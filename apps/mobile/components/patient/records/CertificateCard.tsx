@@ -7,6 +7,7 @@ import { useLanguage } from '@/lib/i18n';
 import { shareDocument } from '@/lib/share-document';
 import { certificateDocument } from './certificate-document';
 import { CertificateQr } from './CertificateQr';
+import { doseWords } from './dose-words';
 import { recordedDate } from './recorded-date';
 
 export function CertificateCard({ certificate }: { certificate: Certificate }): ReactElement {
@@ -44,17 +45,23 @@ export function CertificateCard({ certificate }: { certificate: Certificate }): 
           {t('covid.demo')}
         </Panel>
       )}
-      {doses.map(({ date, vaccine, lot }, index) => (
-        <Item
-          key={index}
-          leading={<IconDisc icon="check" tone="good" size="small" />}
-          title={[t('covid.dose', { number: index + 1 }), vaccine].filter(Boolean).join(' · ')}
-          subtitle={[
-            recordedDate(date, language) ?? t('covid.undated'),
-            ...(lot ? [t('covid.lot', { lot })] : []),
-          ].join(' · ')}
-        />
-      ))}
+      {doses.map((dose, position) => {
+        const { title, date, notes } = doseWords(dose, t, language);
+        return (
+          <Item
+            key={position}
+            leading={
+              dose.subpotent ? (
+                <IconDisc icon="alert-triangle" tone="warning" size="small" />
+              ) : (
+                <IconDisc icon="check" tone="good" size="small" />
+              )
+            }
+            title={[title, dose.vaccine].filter(Boolean).join(' · ')}
+            subtitle={[date, ...notes].join(' · ')}
+          />
+        );
+      })}
       {qrPayload && <ShareButton certificate={certificate} />}
     </Card>
   );

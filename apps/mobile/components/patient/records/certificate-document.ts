@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { create } from 'qrcode';
 import { detailsTable, html, type Html, printable } from '@/components/documents/html-document';
 import type { Printable } from '@/lib/shared-files';
+import { doseWords } from './dose-words';
 import { recordedDate } from './recorded-date';
 
 /** Scanners need a blank border this many modules wide. */
@@ -26,11 +27,10 @@ export function certificateDocument(
   t: TFunction,
   language: Language,
 ): Printable {
-  const dated = (date: string | null): string => recordedDate(date, language) ?? t('covid.undated');
-  const doseRows = doses.map(({ date, vaccine, lot }, index): [string, string] => [
-    t('covid.dose', { number: index + 1 }),
-    [dated(date), vaccine, lot && t('covid.lot', { lot })].filter(Boolean).join(' · '),
-  ]);
+  const doseRows = doses.map((dose): [string, string] => {
+    const { title, date, notes } = doseWords(dose, t, language);
+    return [title, [date, dose.vaccine, ...notes].filter(Boolean).join(' · ')];
+  });
   return printable({
     fileName: 'covid-certificate',
     title: t('covid.documentTitle'),
@@ -39,7 +39,7 @@ export function certificateDocument(
     ${qrPayload && qrImage(qrPayload, t('covid.qrLabel'))}
     ${detailsTable([
       [t('covid.holder'), fullName(holder)],
-      [t('covid.birthDate'), dated(holder.birthDate)],
+      [t('covid.birthDate'), recordedDate(holder.birthDate, language) ?? t('covid.undated')],
       [t('covid.certId'), certId],
       ...doseRows,
     ])}`,

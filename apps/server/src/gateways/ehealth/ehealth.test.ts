@@ -8,7 +8,6 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { createEhealthGateway, type Changes, type EhealthGateway } from '.';
-import { Outage } from '../../platform/errors';
 import { createLog } from '../../platform/log';
 
 const log = createLog('silent');
@@ -33,6 +32,7 @@ afterEach(async () => {
 
 const pass = (ms: number) => vi.setSystemTime(Date.now() + ms);
 const put = (resource: object) => national.put(resource as never);
+const owner = (id: string) => ({ id, formerIds: [] });
 const coded = (system: string, code: string) => ({ coding: [{ system, code }] });
 
 async function drain<Item>(changes: AsyncIterable<Changes<Item>>, onPage = async () => {}) {
@@ -124,11 +124,14 @@ test("a server that ignores the search leaks nobody else's record", async () => 
   ];
   const everything = (await Promise.all(types.map((type) => national.search(type)))).flat();
   const careless = await answering(() => ({ entry: everything.map((resource) => ({ resource })) }));
-  expect(await careless.readCovidTests(personId)).toHaveLength(3);
+  expect(await careless.readCovidTests(owner(personId))).toHaveLength(3);
   expect(await careless.findPerson('1234567890')).toBeNull();
-  expect(await careless.readCovidTests('other')).toEqual([]);
-  expect(await careless.readCertificate('other')).toMatchObject({ doses: [], qrPayload: null });
-  expect(Object.values(await careless.readRecordSummary('other')).flat()).toEqual([]);
+  expect(await careless.readCovidTests(owner('other'))).toEqual([]);
+  expect(await careless.readCertificate(owner('other'))).toMatchObject({
+    doses: [],
+    qrPayload: null,
+  });
+  expect(Object.values(await careless.readRecord(owner('other'))).flat()).toEqual([]);
 });
 
 test('an ID finds a merged record, but not one of two people, nor a list of IDs', async () => {
@@ -156,17 +159,17 @@ test.each([
   expect(await gateway.readAssociations(guardian.nationalId)).toEqual([]);
 });
 
-test('an unreadable result is never negative, and a malformed allergy fails the record', async () => {
+test('an unreadable result is never negative, and a malformed allergy fails its part', async () => {
   const subject = { reference: 'Patient/p' };
   const code = coded('http://loinc.org', '94500-6');
   const observation = { resourceType: 'Observation', subject, code, effectiveDateTime: '2021-03' };
   await put({ ...observation, status: 'final', valueString: 'see note' });
   await put({ ...observation, status: 'entered-in-error' });
-  expect(await gateway.readCovidTests('p')).toMatchObject([
+  expect(await gateway.readCovidTests(owner('p'))).toMatchObject([
     { result: 'inconclusive', takenAt: '2021-03' },
   ]);
   await put({ resourceType: 'AllergyIntolerance', patient: subject, reaction: 'rash' });
-  await expect(gateway.readRecordSummary('p')).rejects.toThrow(Outage);
+  expect(await gateway.readRecord(owner('p'))).toMatchObject({ allergies: null, diagnoses: [] });
 });
 
 test('every report is valid FHIR and replaces the last; a revocation is a denial', async () => {

@@ -3,11 +3,13 @@ import type { Logger } from 'pino';
 import type { Db } from '../../db/database';
 import { Outage } from '../../platform/errors';
 import type { Settings } from '../../platform/config/settings';
+import { readCertificate } from './certificate';
 import { FhirClient } from './client';
-import { changedCovidResults, readCertificate, readCovidTests } from './covid';
+import { changedCovidResults, readCovidTests } from './covid';
 import { changedDoctors, changedFacilities, findPractitioner } from './doctors';
+import { resolveOwner } from './merges';
 import { findPerson, readAssociations, readPerson } from './people';
-import { readRecordSummary } from './record';
+import { readRecord } from './record';
 import { toAppointment, toConsent, toInvoice } from './reports';
 import { changedSlots } from './slots';
 import type { EhealthGateway } from './types';
@@ -26,9 +28,9 @@ export function createEhealthGateway(
   const client = new FhirClient(settings, log, db);
 
   /** A resource that is not shaped like FHIR is one more kind of unusable answer. */
-  function lookUp<Found>(
-    read: (client: FhirClient, key: string) => Promise<Found>,
-  ): (key: string) => Promise<Found> {
+  function lookUp<Key, Found>(
+    read: (client: FhirClient, key: Key) => Promise<Found>,
+  ): (key: Key) => Promise<Found> {
     return (key) =>
       read(client, key).catch((err: unknown) => {
         if (err instanceof Outage) throw err;
@@ -42,7 +44,8 @@ export function createEhealthGateway(
     readPerson: lookUp(readPerson),
     readAssociations: lookUp(readAssociations),
     findPractitioner: lookUp(findPractitioner),
-    readRecordSummary: lookUp(readRecordSummary),
+    resolveOwner: lookUp(resolveOwner),
+    readRecord: (owner) => readRecord(client, owner),
     readCovidTests: lookUp(readCovidTests),
     readCertificate: lookUp(readCertificate),
     changedFacilities: (mark) => changedFacilities(client, mark),

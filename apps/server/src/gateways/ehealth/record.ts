@@ -1,115 +1,50 @@
-import type { AllergyIntolerance, Condition, Reference } from '@medplum/fhirtypes';
-import { literal, type FhirClient, type Query, type Stored } from './client';
-import { codesOf, idIn, newestFirst, recordedDate, text, wordsOf } from './elements';
-import type { RecordSummary } from './types';
+import { logFailure } from '../../platform/log';
+import { toAllergies } from './allergies';
+import type { FhirClient, Query, Stored } from './client';
+import { toDiagnoses } from './diagnoses';
+import { toVisits } from './encounters';
+import { assertReadable, searchRecord } from './search-record';
+import type { NationalDiagnosis, NationalRecord, RecordOwner } from './types';
 
-const RECENT_VISITS = 5;
-const OVER = ['inactive', 'remission', 'resolved'];
-const MISTAKEN = ['refuted', 'entered-in-error'];
-
-/** The element, and search parameter, by which each kind of resource names its patient. */
-const PATIENT_ELEMENT = {
-  AllergyIntolerance: 'patient',
-  Condition: 'subject',
-  DocumentReference: 'subject',
-  Encounter: 'subject',
-  Immunization: 'patient',
-  Observation: 'subject',
-} as const;
-type RecordType = keyof typeof PATIENT_ELEMENT;
-
-function patientQuery(type: RecordType, personId: string): Query {
-  return { [PATIENT_ELEMENT[type]]: `Patient/${literal(personId)}` };
+function isCurrentAllergy({ current, isAllergy }: NationalDiagnosis): boolean {
+  return current && isAllergy;
 }
 
-function belongsTo(personId: string): (resource: object) => boolean {
-  return (resource) => {
-    const elements = resource as {
-      resourceType: RecordType;
-      patient?: Reference;
-      subject?: Reference;
-    };
-    return idIn(elements[PATIENT_ELEMENT[elements.resourceType]], 'Patient') === personId;
-  };
-}
+/** Each part is whole or null: a doctor must not take a partial list for a whole one. */
+export async function readRecord(client: FhirClient, owner: RecordOwner): Promise<NationalRecord> {
+  async function entries<Type extends 'AllergyIntolerance' | 'Condition' | 'Encounter'>(
+    type: Type,
+    filter?: Query,
+  ): Promise<Stored<Type>[]> {
+    const found = await searchRecord(client, type, owner, filter);
+    found.forEach(assertReadable);
+    return found;
+  }
 
-/** One person's resources, and nobody else's even if the server sends them. */
-export async function searchRecord<Type extends RecordType>(
-  client: FhirClient,
-  type: Type,
-  personId: string,
-  filter: Query = {},
-): Promise<Stored<Type>[]> {
-  const found = await client.search(type, { ...patientQuery(type, personId), ...filter });
-  return found.filter(belongsTo(personId));
-}
+  function orNull<Part>(part: string, reading: Promise<Part>): Promise<Part | null> {
+    return reading.catch((err: unknown) => {
+      logFailure(client.log, err, 'a part of a record could not be read', { part });
+      return null;
+    });
+  }
 
-/** An entry without a status is shown: hiding it could harm more than showing it. */
-function stands({ clinicalStatus, verificationStatus }: Condition | AllergyIntolerance): boolean {
-  return (
-    !codesOf([clinicalStatus]).some((code) => OVER.includes(code)) &&
-    !codesOf([verificationStatus]).some((code) => MISTAKEN.includes(code))
-  );
-}
-
-function toDiagnosis(condition: Condition): RecordSummary['diagnoses'][number] {
-  const { code, onsetDateTime, onsetPeriod, recordedDate: recorded } = condition;
-  const icd = code?.coding?.find(({ system }) => text(system).includes('/sid/icd-10'));
-  return {
-    name: wordsOf(code),
-    code: text(icd?.code) || null,
-    since: recordedDate(onsetDateTime ?? onsetPeriod?.start ?? recorded),
-  };
-}
-
-function toAllergy(allergy: AllergyIntolerance): RecordSummary['allergies'][number] {
-  const { code, criticality, reaction = [] } = allergy;
-  const reactions = reaction.flatMap(({ manifestation = [] }) => manifestation.map(wordsOf));
-  return {
-    name: wordsOf(code ?? reaction.find(({ substance }) => substance)?.substance),
-    severe: criticality === 'high' || reaction.some(({ severity }) => severity === 'severe'),
-    reactions: [...new Set(reactions.filter(Boolean))],
-  };
-}
-
-async function recentVisits(
-  client: FhirClient,
-  personId: string,
-): Promise<RecordSummary['recentVisits']> {
-  const query = { ...patientQuery('Encounter', personId), status: 'finished', _sort: '-date' };
-  const firstPage = await client.pages('Encounter', { ...query, _count: '20' }).next();
-  return (firstPage.done ? [] : firstPage.value.resources)
-    .filter(belongsTo(personId))
-    .filter(({ status }) => status === 'finished')
-    .map((encounter) => ({
-      date: recordedDate(encounter.period?.start ?? encounter.period?.end),
-      title:
-        wordsOf(encounter.type?.[0] ?? encounter.serviceType) || text(encounter.class?.display),
-      facility: text(encounter.serviceProvider?.display) || null,
-    }))
-    .sort((a, b) => newestFirst(a.date, b.date))
-    .slice(0, RECENT_VISITS);
-}
-
-/** A malformed entry fails the read: a doctor must not take a partial record for a whole one. */
-export async function readRecordSummary(
-  client: FhirClient,
-  personId: string,
-): Promise<RecordSummary> {
-  const [conditions, allergies, visits] = await Promise.all([
-    searchRecord(client, 'Condition', personId),
-    searchRecord(client, 'AllergyIntolerance', personId),
-    recentVisits(client, personId),
+  const conditions = entries('Condition');
+  const encounters = entries('Encounter', { status: 'finished' });
+  const [allergic, diagnoses, visits] = await Promise.all([
+    orNull('allergies', entries('AllergyIntolerance').then(toAllergies)),
+    orNull('diagnoses', conditions.then(toDiagnoses)),
+    orNull(
+      'visits',
+      Promise.all([encounters, conditions]).then((both) => toVisits(...both)),
+    ),
   ]);
   return {
-    diagnoses: conditions
-      .filter(stands)
-      .map(toDiagnosis)
-      .sort((a, b) => newestFirst(a.since, b.since)),
-    allergies: allergies
-      .filter(stands)
-      .map(toAllergy)
-      .sort((a, b) => Number(b.severe) - Number(a.severe)),
-    recentVisits: visits,
+    diagnoses,
+    allergies: allergic?.allergies ?? null,
+    // An allergy that is kept among the diagnoses has no category, so it may contradict any denial.
+    noKnownAllergies:
+      allergic && !diagnoses?.some(isCurrentAllergy) ? allergic.noKnownAllergies : [],
+    // Without the diagnoses nothing shows which visits are private.
+    visits: diagnoses && visits,
   };
 }

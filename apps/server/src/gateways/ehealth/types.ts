@@ -1,10 +1,14 @@
 import type {
+  Allergy,
+  AllergyKind,
   Certificate,
   CovidTest,
+  Diagnosis,
   Doctor,
   Facility,
   GranteeType,
   InvoiceStatus,
+  PastVisit,
   Person,
   RefundStatus,
   Relation,
@@ -54,20 +58,46 @@ export interface Changes<Item> {
   mark: string;
 }
 
-/** Dates keep the record's precision: `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
-export interface RecordSummary {
-  diagnoses: { name: string; code: string | null; since: string | null }[];
-  allergies: { name: string; severe: boolean; reactions: string[] }[];
-  recentVisits: { date: string | null; title: string; facility: string | null }[];
+/** Whose record is read: the surviving record, and all those that were merged into it. */
+export interface RecordOwner {
+  id: string;
+  formerIds: string[];
 }
 
-/** That a test has a result, without the result itself. */
+export interface NationalDiagnosis extends Diagnosis {
+  id: string;
+  /** False for one that is over, refuted or entered in error. */
+  current: boolean;
+  /** The national system labels it `R` or `V`. */
+  restricted: boolean;
+  /** It is coded as an allergy. */
+  isAllergy: boolean;
+}
+
+export interface NationalVisit extends PastVisit {
+  id: string;
+  restricted: boolean;
+  /** The diagnoses that the record links it to, current or not. */
+  diagnosisIds: string[];
+}
+
+/** A part that could not be read whole is null. */
+export interface NationalRecord {
+  diagnoses: NationalDiagnosis[] | null;
+  allergies: Allergy[] | null;
+  noKnownAllergies: AllergyKind[];
+  /** Every finished visit, newest first. Null whenever `diagnoses` is. */
+  visits: NationalVisit[] | null;
+}
+
+/** A test was written to. */
 export interface CovidResultNews {
   testId: string;
   personId: string;
   issuedAt: Date;
-  /** It replaces a result that was wrong. */
-  corrected: boolean;
+  result: CovidTest['result'] | 'withdrawn';
+  /** Its status says that it was changed after it was finished. */
+  revised: boolean;
 }
 
 export interface VisitReport {
@@ -117,9 +147,11 @@ export interface EhealthGateway {
   changedDoctors(mark: string | null): AsyncIterable<Changes<NationalDoctor>>;
   changedSlots(mark: string | null): AsyncIterable<Changes<NationalSlot>>;
 
-  readRecordSummary(personId: string): Promise<RecordSummary>;
-  readCovidTests(personId: string): Promise<CovidTest[]>;
-  readCertificate(personId: string): Promise<Certificate>;
+  resolveOwner(personId: string): Promise<RecordOwner>;
+  /** The one call that never throws: a part that fails is null. */
+  readRecord(owner: RecordOwner): Promise<NationalRecord>;
+  readCovidTests(owner: RecordOwner): Promise<CovidTest[]>;
+  readCertificate(owner: RecordOwner): Promise<Certificate>;
   /** Starts from the present when `mark` is null. */
   changedCovidResults(mark: string | null): AsyncIterable<Changes<CovidResultNews>>;
 

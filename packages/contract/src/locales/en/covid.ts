@@ -13,6 +13,8 @@ export const covid = {
   demo: 'Demo certificate. Not valid for travel or entry.',
   earlierTests: 'Earlier tests',
   dose: 'Dose {{number}}',
+  unnumberedDose: 'Dose',
+  subpotent: 'Not a full dose',
   lot: 'Lot {{lot}}',
   holder: 'Name',
   birthDate: 'Date of birth',

@@ -13,6 +13,8 @@ export const covid = {
   demo: 'Ցուցադրական հավաստագիր։ Վավեր չէ ճամփորդության կամ մուտքի համար։',
   earlierTests: 'Ավելի վաղ թեստեր',
   dose: 'Դեղաչափ {{number}}',
+  unnumberedDose: 'Դեղաչափ',
+  subpotent: 'Ոչ լրիվ դեղաչափ',
   lot: 'Սերիա {{lot}}',
   holder: 'Անուն, ազգանուն',
   birthDate: 'Ծննդյան ամսաթիվ',

@@ -13,6 +13,8 @@ export const covid = {
   demo: 'Демонстрационный сертификат. Недействителен для поездок и прохода.',
   earlierTests: 'Более ранние тесты',
   dose: 'Доза {{number}}',
+  unnumberedDose: 'Доза',
+  subpotent: 'Неполная доза',
   lot: 'Серия {{lot}}',
   holder: 'Имя и фамилия',
   birthDate: 'Дата рождения',

@@ -11,11 +11,11 @@ import { lockPerson } from '../../people/lock';
 const world = useWorld();
 afterEach(() => vi.restoreAllMocks());
 
-const spyOnFetch = () => vi.spyOn(world.demo.portal.context.ehealth, 'readRecordSummary');
+const spyOnFetch = () => vi.spyOn(world.demo.portal.context.ehealth, 'readRecord');
 
 test('a read that waits on a slow national system is refused by a revocation meanwhile', async () => {
   const { patient, doctor, visit } = await patientWithVisit(world);
-  const fetching = spyOnFetch();
+  const fetching = vi.spyOn(world.demo.portal.context.ehealth, 'resolveOwner');
   world.faults.ehealth = 'slow';
   const reads = Array.from({ length: 5 }, () => readRecord(doctor, visit));
   await expect.poll(() => fetching).toHaveBeenCalledTimes(reads.length);
@@ -48,7 +48,10 @@ test.runIf(onPostgres)('a read waits for a revocation that has not yet committed
 
 test.runIf(onPostgres)('of many racing reads, none is served after the revocation', async () => {
   const { patient, doctor, visit } = await patientWithVisit(world);
-  const summary = await world.demo.portal.context.ehealth.readRecordSummary(patient.personId);
+  const summary = await world.demo.portal.context.ehealth.readRecord({
+    id: patient.personId,
+    formerIds: [],
+  });
   let fetches = 0;
   spyOnFetch().mockImplementation(() => setTimeout((fetches++ * 7) % 40, summary));
   let served = 0;

@@ -1,0 +1,66 @@
+import type { CodeableConcept, Encounter } from '@medplum/fhirtypes';
+import type { Stored } from './client';
+import { idIn, newestFirst, recordedDate, recordedTime, text, wordsOf } from './elements';
+import { isRestricted } from './search-record';
+import type { NationalVisit } from './types';
+
+/** The ways in which one resource can point at a diagnosis: by its id, its codes or its visit. */
+type Links = Map<string, string[]>;
+
+function codeLinks(concepts: (CodeableConcept | undefined)[]): string[] {
+  return concepts.flatMap((concept) => [
+    ...(concept?.coding ?? []).flatMap(({ system, code }) => (code ? `${system}|${code}` : [])),
+    ...(concept?.text ? [`text ${text(concept.text).toLowerCase()}`] : []),
+  ]);
+}
+
+function linksTo(conditions: Stored<'Condition'>[]): Links {
+  const links: Links = new Map();
+  for (const { id, code, encounter } of conditions) {
+    const visitId = idIn(encounter, 'Encounter');
+    const keys = [`Condition/${id}`, ...codeLinks([code]), visitId && `Encounter/${visitId}`];
+    for (const key of keys) if (key) links.set(key, [...(links.get(key) ?? []), id]);
+  }
+  return links;
+}
+
+function diagnosisIdsOf(encounter: Stored<'Encounter'>, links: Links): string[] {
+  const { id, diagnosis = [], reasonReference = [], reasonCode = [], partOf } = encounter;
+  const references = [...diagnosis.map(({ condition }) => condition), ...reasonReference];
+  const keys = [
+    `Encounter/${id}`,
+    `Encounter/${idIn(partOf, 'Encounter') ?? ''}`,
+    ...references.map((reference) => `Condition/${idIn(reference, 'Condition') ?? ''}`),
+    ...codeLinks([...reasonCode, ...(encounter.type ?? [])]),
+  ];
+  return [...new Set(keys.flatMap((key) => links.get(key) ?? []))];
+}
+
+function timeOf({ period }: Encounter): string | null {
+  return recordedTime(period?.start) ?? recordedTime(period?.end);
+}
+
+/** Every finished visit, newest first, with the diagnoses that the record links it to. */
+export function toVisits(
+  encounters: Stored<'Encounter'>[],
+  conditions: Stored<'Condition'>[],
+): NationalVisit[] {
+  const links = linksTo(conditions);
+  return encounters
+    .filter(({ status }) => status === 'finished')
+    .map((encounter) => ({ encounter, time: timeOf(encounter) }))
+    .sort((a, b) => newestFirst(a.time, b.time) || a.encounter.id.localeCompare(b.encounter.id))
+    .map(({ encounter, time }) => {
+      const { type = [], serviceType, serviceProvider, location = [] } = encounter;
+      const titles = [...[...type, serviceType].map(wordsOf), text(encounter.class?.display)];
+      const places = [serviceProvider, ...location.map((stay) => stay.location)];
+      return {
+        id: encounter.id,
+        date: recordedDate(time),
+        title: titles.find(Boolean) ?? '',
+        facility: places.map((place) => text(place?.display)).find(Boolean) ?? null,
+        restricted: isRestricted(encounter),
+        diagnosisIds: diagnosisIdsOf(encounter, links),
+      };
+    });
+}
