@@ -1,4 +1,4 @@
-import type { Appointment, Consent, Invoice } from '@medplum/fhirtypes';
+import type { Appointment, Consent, Invoice, Slot } from '@medplum/fhirtypes';
 import type { Visit } from '@portal/contract';
 import type { Servers } from '@portal/sandbox/testing/servers';
 import {
@@ -9,6 +9,7 @@ import {
   slots,
   visits,
 } from '@portal/server/db/tables/index';
+import { reportIdOf } from '@portal/server/gateways/ehealth/own-reports';
 import { eq } from 'drizzle-orm';
 import type { RestlessPatient } from './patient';
 
@@ -63,6 +64,16 @@ async function wronglyHeldSlots({ cluster: { db } }: Run): Promise<number> {
   );
 }
 
+async function wronglyClaimedSlots({ cluster: { national } }: Run): Promise<number> {
+  const live = await national.search<Appointment>('Appointment?status=booked');
+  return count(
+    await national.search<Slot>('Slot'),
+    ({ id, status }) =>
+      count(live, ({ slot }) => slot?.[0]?.reference === `Slot/${id}`) !==
+      Number(status === 'busy'),
+  );
+}
+
 async function unbalancedInvoices({ cluster: { db, bank } }: Run): Promise<number> {
   const invoiceOfOrder = new Map(
     (await db.select().from(bankOrders)).map((order) => [order.bankOrderId, order.invoiceId]),
@@ -95,11 +106,11 @@ async function wrongReminders({ cluster: { db }, reminded }: Run): Promise<numbe
 
 async function outdatedReports({ cluster: { db, national }, patients }: Run): Promise<number> {
   const appointments = new Map(
-    (await national.search<Appointment>('Appointment')).map((one) => [one.id, one]),
+    (await national.search<Appointment>('Appointment')).map((one) => [reportIdOf(one), one]),
   );
   const bills = new Map(
     (await national.search<Invoice>('Invoice')).map((one) => [
-      one.id,
+      reportIdOf(one),
       one.extension?.[0]?.valueCode,
     ]),
   );
@@ -128,7 +139,8 @@ async function outdatedReports({ cluster: { db, national }, patients }: Run): Pr
 export async function audit(run: Run): Promise<Record<string, number>> {
   return {
     'Acknowledged writes missing': await lostWrites(run),
-    'Slots held twice, or by nobody': await wronglyHeldSlots(run),
+    'Slots held twice, or by nobody':
+      (await wronglyHeldSlots(run)) + (await wronglyClaimedSlots(run)),
     'Invoices out of balance with the bank': await unbalancedInvoices(run),
     'Reminders missing or repeated': await wrongReminders(run),
     'Reports behind in the national system': await outdatedReports(run),

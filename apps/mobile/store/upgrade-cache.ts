@@ -52,7 +52,13 @@ function me(stored: Me): Me {
 
 function visit(stored: Visit): Visit {
   return {
-    ...filled(stored, { expectedStart: stored.start, closedAt: null, consultation: null }),
+    ...filled(stored, {
+      expectedStart: stored.start,
+      closedAt: null,
+      consultation: null,
+      confirmed: true,
+      confirmationLate: false,
+    }),
     doctor: doctor(stored.doctor),
     facility: facility(stored.facility),
   };

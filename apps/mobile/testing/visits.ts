@@ -41,6 +41,8 @@ export const consultation: VisitDetail = {
   invoice: null,
   payBy: null,
   blocked: false,
+  confirmed: true,
+  confirmationLate: false,
   canCancel: true,
   cancelUntil: '2027-01-07T09:00:00.000Z',
   reminders: [],

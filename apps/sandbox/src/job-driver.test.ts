@@ -14,19 +14,19 @@ test('a month’s outage takes a few retries, and its refund and reports follow 
   const slotId = await world.slot({ doctorId, start: after(Date.now(), 2 * DAY_MS) });
   const visit = await patient.call(api.bookVisit, { body: { slotId } });
   await payInvoice(world, patient, visit.invoiceId!);
-  const reportVisit = vi.spyOn(world.demo.portal.context.ehealth, 'reportVisit');
+  const readBooking = vi.spyOn(world.demo.portal.context.ehealth, 'readBooking');
 
   Object.assign(world.faults, { bank: 'down', ehealth: 'down' });
   await patient.call(api.cancelVisit, { params: { id: visit.id } });
   await world.advance(30 * DAY_MS);
-  expect(reportVisit.mock.calls.length).toBeLessThan(30);
+  expect(readBooking.mock.calls.length).toBeLessThan(30);
   expect(await movementsOf(world, visit.invoiceId!)).toEqual([5000]);
 
   Object.assign(world.faults, { bank: null, ehealth: null });
   await world.advance(MINUTE_MS);
   expect(await movementsOf(world, visit.invoiceId!)).toEqual([5000, -5000]);
-  expect(reportVisit.mock.lastCall?.[0].status).toBe('cancelled');
-  expect(reportVisit.mock.settledResults.at(-1)?.type).toBe('fulfilled');
+  const reported = await world.national.search(`Appointment?identifier=${visit.id}`);
+  expect(reported).toMatchObject([{ status: 'cancelled' }]);
 });
 
 test('a due job that cannot run holds up neither the clock nor other jobs', async () => {

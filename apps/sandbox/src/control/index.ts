@@ -1,9 +1,10 @@
-import { after, DAY_MS, MINUTE_MS, PhoneInput } from '@portal/contract';
+import { after, DAY_MS, MINUTE_MS, NationalRef, PhoneInput } from '@portal/contract';
 import type { FastifyError, FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { Demo } from '../demo';
 import { enrolDemoPeople } from '../enrol-demo-people';
 import { FaultChanges } from '../faults';
+import type { ClinicDesk } from '../national/desk';
 import { CHECKS } from './checks';
 import { renderPage } from './page';
 import { PAGE_SCRIPT } from './page-script';
@@ -59,6 +60,9 @@ const SmsQuery = z.object({
   ),
 });
 
+const DeskSlot = z.object({ slotId: NationalRef });
+const DeskRefusal = z.object({ personId: NationalRef, doctorId: NationalRef.optional() });
+
 /** The `/sandbox` page and its routes. */
 export async function controlRoutes(app: FastifyInstance, demo: () => Demo): Promise<void> {
   const setUps = new Map<number, CheckSetUp>();
@@ -77,8 +81,8 @@ export async function controlRoutes(app: FastifyInstance, demo: () => Demo): Pro
       .send({ code: CODES[status] ?? 'invalid_input', message: error.message });
   });
 
-  app.get('/sandbox', (_request, reply) =>
-    reply.type('text/html; charset=utf-8').send(renderPage(demo(), setUps)),
+  app.get('/sandbox', async (_request, reply) =>
+    reply.type('text/html; charset=utf-8').send(await renderPage(demo(), setUps)),
   );
   app.get('/sandbox/page.css', (_request, reply) => reply.type('text/css').send(PAGE_STYLE));
   app.get('/sandbox/page.js', (_request, reply) => reply.type('text/javascript').send(PAGE_SCRIPT));
@@ -108,6 +112,25 @@ export async function controlRoutes(app: FastifyInstance, demo: () => Demo): Pro
     // A long jump leaves the demo's doctors dormant, and so unidentified.
     await enrolDemoPeople(demo());
     return clock();
+  });
+
+  const desk = (): ClinicDesk => demo().standIns.national.desk;
+  app.post('/sandbox/desk/book', async ({ body }) => {
+    const { slotId } = read(DeskSlot, body, 'Send {"slotId": "…"}.');
+    if (!(await desk().book(slotId))) throw new ControlError(400, 'That slot is not free.');
+    return {};
+  });
+  app.post('/sandbox/desk/cancel', async ({ body }) => {
+    const { slotId } = read(DeskSlot, body, 'Send {"slotId": "…"}.');
+    if (!(await desk().cancel(slotId))) throw new ControlError(400, 'That slot has no booking.');
+    await demo().jobs.sync();
+    return {};
+  });
+  app.post('/sandbox/desk/refuse-consent', async ({ body }) => {
+    const expected = 'Send {"personId": "…"}, with a "doctorId" unless everybody is refused.';
+    const { personId, doctorId } = read(DeskRefusal, body, expected);
+    await desk().refuseConsent(personId, doctorId);
+    return {};
   });
 
   app.get('/sandbox/faults', () => demo().standIns.faults);

@@ -4,7 +4,9 @@ import type { Demo } from '../demo';
 import type { Faults } from '../faults';
 import type { Credentials } from '../national';
 import type { Sms } from '../sms-centre';
+import { button } from './button';
 import { CHECKS, type Check } from './checks';
+import { deskPanel } from './desk-panel';
 import { signInUrl, type CheckSetUp } from './scene';
 
 const SHOWN_MESSAGES = 5;
@@ -18,23 +20,6 @@ const STATES = {
   'Loses replies': 'lose_reply',
 };
 const NATIONAL_STATES = { ...STATES, 'Over quota': 'throttle' };
-
-interface Action {
-  id: string;
-  label: string;
-  path: string;
-  body?: object;
-  pressed?: boolean;
-  /** Read out in place of a label that makes sense only beside its heading. */
-  spoken?: string;
-}
-
-function button({ id, label, path, body = {}, pressed, spoken = label }: Action): string {
-  const state = pressed === undefined ? '' : `aria-pressed="${pressed}"`;
-  const sent = JSON.stringify(body);
-  // prettier-ignore
-  return html`<button type="button" id="${id}" data-path="${path}" data-body="${sent}" aria-label="${spoken}" $${state}>${label}</button>`;
-}
 
 function personRow(person: Credentials & { name: string }, about: string, url?: string): string {
   const { name, phone, nationalId, birthDate } = person;
@@ -163,7 +148,8 @@ function panel(id: string, title: string, content: string): string {
   </section>`;
 }
 
-export function renderPage(demo: Demo, setUps: Map<number, CheckSetUp>): string {
+export async function renderPage(demo: Demo, setUps: Map<number, CheckSetUp>): Promise<string> {
+  const desk = await deskPanel(demo.standIns.national);
   const cards = CHECKS.map((check, at) => checkCard(check, String(at + 1), setUps.get(at + 1)));
   return html`<!doctype html>
     <html lang="en">
@@ -199,6 +185,7 @@ export function renderPage(demo: Demo, setUps: Map<number, CheckSetUp>): string 
             $${panel('sms', 'SMS inbox', inbox(demo.standIns.sms.inbox()))}
             $${panel('clock', 'Clock', clock())}
             $${panel('faults', 'Faults', faultSwitches(demo.standIns.faults))}
+            $${panel('desk', 'Clinic desk', desk)}
           </div>
           <p id="trouble" role="alert"></p>
           <p id="status" role="status"></p>

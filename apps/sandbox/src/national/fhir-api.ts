@@ -1,14 +1,9 @@
-import {
-  allOk,
-  badRequest,
-  normalizeOperationOutcome,
-  unauthorized,
-  validateResource,
-} from '@medplum/core';
+import { allOk, unauthorized } from '@medplum/core';
 import type { Resource } from '@medplum/fhirtypes';
 import type { Settings } from '@portal/server/platform/config/settings';
 import type { FastifyInstance } from 'fastify';
 import { capabilityStatement } from './capabilities';
+import { writeAsClient } from './client-writes';
 import { acceptFhirJson, callFhir, sendFhir } from './fhir-http';
 import { NATIONAL_ID_SYSTEM } from './identities';
 import { searchPage, type SearchRoute } from './search-page';
@@ -54,18 +49,25 @@ export async function fhirApi(app: FastifyInstance, store: Store, hooks: ApiHook
       return sendFhir(reply, await searchPage(store, request));
     });
 
-    type OneResource = { Params: { type: string; id: string }; Body?: Resource };
-    fhir.get<OneResource>(`${FHIR_PATH}:type/:id`, async ({ params }, reply) =>
-      sendFhir(reply, await callFhir(store, 'GET', `${params.type}/${params.id}`)),
-    );
-    fhir.put<OneResource>(`${FHIR_PATH}:type/:id`, async ({ params, body }, reply) => {
-      if (!body) return sendFhir(reply, [badRequest('Missing resource')]);
-      try {
-        validateResource(body);
-      } catch (error) {
-        return sendFhir(reply, [normalizeOperationOutcome(error)]);
-      }
-      return sendFhir(reply, await callFhir(store, 'PUT', `${params.type}/${params.id}`, body));
-    });
+    for (const path of [':type/:id', ':type/:id/_history']) {
+      fhir.get(FHIR_PATH + path, async (request, reply) =>
+        sendFhir(reply, await callFhir(store, 'GET', request.url.slice(FHIR_PATH.length))),
+      );
+    }
+
+    for (const method of ['PUT', 'POST'] as const) {
+      fhir.route<{ Body?: Resource }>({
+        method,
+        url: `${FHIR_PATH}*`,
+        async handler({ url, headers, body }, reply) {
+          const request = {
+            method,
+            url: url.slice(FHIR_PATH.length),
+            ifMatch: headers['if-match'],
+          };
+          return sendFhir(reply, await writeAsClient(store, request, body));
+        },
+      });
+    }
   });
 }

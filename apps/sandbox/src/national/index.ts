@@ -1,7 +1,9 @@
-import { parseSearchRequest } from '@medplum/core';
+import { isOk, parseSearchRequest } from '@medplum/core';
 import type { Resource } from '@medplum/fhirtypes';
+import { writeAsClient } from './client-writes';
 import { loadDefinitions } from './definitions';
 import { openDemoStock } from './demo-stock';
+import { createDesk, type FhirConnection } from './desk';
 import { fhirApi, fhirSettings } from './fhir-api';
 import { acceptFhirJson, sendFhir } from './fhir-http';
 import { inventor } from './identities';
@@ -20,9 +22,18 @@ export async function createNationalSystem(folder: string | undefined): Promise<
   const store = await Store.open(folder);
   const registry = createRegistry(store, inventor(folder, store));
   const stock = openDemoStock(folder, registry);
+  const connection: FhirConnection = {
+    search: <Found extends Resource>(query: string) =>
+      store.searchResources(parseSearchRequest<Found>(query)),
+    async transact(bundle) {
+      const [outcome] = await writeAsClient(store, { method: 'POST', url: '' }, bundle);
+      return isOk(outcome);
+    },
+  };
 
   return {
     ...registry,
+    desk: createDesk(connection),
     settings: fhirSettings,
     api: (app, isOverQuota) =>
       fhirApi(app, store, { onLookUp: stock.replaceIfUnclaimed, isOverQuota }),
@@ -38,7 +49,6 @@ export async function createNationalSystem(folder: string | undefined): Promise<
     },
     keepDemoStocked: stock.keepStocked,
     demoPeople: stock.people,
-    search: <Found extends Resource>(query: string) =>
-      store.searchResources(parseSearchRequest<Found>(query)),
+    search: connection.search,
   };
 }

@@ -19,7 +19,7 @@ import type { NationalSystem, NewSlot, SandboxPatient } from './types';
 
 export type Registry = Omit<
   NationalSystem,
-  'settings' | 'api' | 'pages' | 'keepDemoStocked' | 'demoPeople' | 'search'
+  'settings' | 'api' | 'pages' | 'keepDemoStocked' | 'demoPeople' | 'desk' | 'search'
 >;
 
 const DEFAULT_PRICE = 5000;

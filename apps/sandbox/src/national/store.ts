@@ -1,4 +1,5 @@
 import {
+  badRequest,
   evalFhirPath,
   getSearchParameter,
   gone,
@@ -11,13 +12,22 @@ import {
   type WithId,
 } from '@medplum/core';
 import { MemoryRepository } from '@medplum/fhir-router';
-import type { Bundle, Resource } from '@medplum/fhirtypes';
+import type { Bundle, Period, Resource } from '@medplum/fhirtypes';
 import { openJournal, type Journal } from '../journal';
 
 type Kept = WithId<Resource>;
 type Change = Kept | { removed: [type: string, id: string] };
 
-const INDEXED = new Set(['_id', 'identifier', 'subject', 'patient', 'practitioner', 'slot']);
+const INDEXED = new Set([
+  '_id',
+  'identifier',
+  'subject',
+  'patient',
+  'practitioner',
+  'slot',
+  'schedule',
+  'link',
+]);
 
 /** Every reference and plain value in a resource: its identifiers and phones among them. */
 function keysOf(resource: Kept): string[] {
@@ -40,6 +50,17 @@ function sorted(resources: Kept[], rules: SortRule[] = []): Kept[] {
   }, resources);
 }
 
+/** Medplum indexes only a Period's start, or its end if it has none, so no search finds an ending. */
+function withPeriodsAsInstants(resource: Kept): Kept {
+  const periods = Object.entries(resource)
+    .filter(([name]) => /^period$|Period$/.test(name))
+    .map(([name, period]): [string, Period] => {
+      const { start, end }: Period = Object(period);
+      return [name, { start: start ?? end, end: start ?? end }];
+    });
+  return { ...resource, ...Object.fromEntries(periods) };
+}
+
 function isSince({ code, operator }: Filter): boolean {
   return code === '_lastUpdated' && operator === Operator.GREATER_THAN_OR_EQUALS;
 }
@@ -51,6 +72,8 @@ function isSince({ code, operator }: Filter): boolean {
 export class Store extends MemoryRepository {
   private readonly byType = new Map<string, Map<string, Kept>>();
   private readonly idsByKey = new Map<string, Set<string>>();
+  /** Medplum's own list of versions is reversed by each read. */
+  private readonly versions = new Map<string, Kept[]>();
   private readonly deleted = new Set<string>();
 
   private constructor(private readonly journal: Journal<Change>) {
@@ -78,11 +101,22 @@ export class Store extends MemoryRepository {
     return super.readResource(type, id);
   }
 
+  override async readHistory<T extends Resource>(type: string, id: string): Promise<Bundle<T>> {
+    await this.readResource(type, id);
+    const versions = (this.versions.get(`${type}/${id}`) ?? []).toReversed();
+    const entry = versions.map((resource) => ({ resource: structuredClone(resource) as T }));
+    return { resourceType: 'Bundle', type: 'history', entry };
+  }
+
   /** As FHIR asks, deleting what is not there succeeds. */
   override async deleteResource(type: string, id: string): Promise<void> {
-    if (!this.byType.get(type)?.has(id)) return;
+    if (!this.has(type, id)) return;
     await this.forget(type, id);
     this.journal.append({ removed: [type, id] });
+  }
+
+  has(type: string, id: string): boolean {
+    return this.byType.get(type)?.has(id) ?? false;
   }
 
   /** Whether any resource has ever held this identifier, phone or reference. */
@@ -92,12 +126,19 @@ export class Store extends MemoryRepository {
 
   override async search<T extends Resource>(request: SearchRequest<T>): Promise<Bundle<WithId<T>>> {
     const { filters = [], offset = 0, count = Infinity } = request;
+    const types = filters.map(({ code }) => getSearchParameter(request.resourceType, code)?.type);
+    const unknown = filters.find((_filter, at) => !types[at]);
+    if (unknown)
+      throw new OperationOutcomeError(badRequest(`Unknown search parameter: ${unknown.code}`));
+    const asIndexed = types.includes('date')
+      ? withPeriodsAsInstants
+      : (resource: Kept): Kept => resource;
     const sinceFilter = filters.find(isSince);
     const since = sinceFilter ? new Date(sinceFilter.value).toISOString() : '';
     const rest = { ...request, filters: filters.filter((filter) => filter !== sinceFilter) };
     const matches = this.candidates(request)
       .filter((resource) => sortKey(resource, '_lastUpdated') >= since)
-      .filter((resource) => matchesSearchRequest(resource, rest));
+      .filter((resource) => matchesSearchRequest(asIndexed(resource), rest));
     const page = sorted(matches, request.sortRules).slice(offset, offset + count);
     return {
       resourceType: 'Bundle',
@@ -127,7 +168,9 @@ export class Store extends MemoryRepository {
 
   private async keep<T extends Resource>(resource: T): Promise<WithId<T>> {
     const kept = await super.createResource(resource);
-    this.deleted.delete(`${kept.resourceType}/${kept.id}`);
+    const address = `${kept.resourceType}/${kept.id}`;
+    this.deleted.delete(address);
+    this.versions.set(address, [...(this.versions.get(address) ?? []), kept]);
     const ofType = this.byType.get(kept.resourceType) ?? new Map<string, Kept>();
     this.byType.set(kept.resourceType, ofType.set(kept.id, kept));
     for (const key of keysOf(kept)) {

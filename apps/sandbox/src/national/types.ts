@@ -2,6 +2,7 @@ import type { Resource } from '@medplum/fhirtypes';
 import type { CovidTest, Facility, Relation, Service, ServiceType, Sex } from '@portal/contract';
 import type { Settings } from '@portal/server/platform/config/settings';
 import type { FastifyInstance } from 'fastify';
+import type { ClinicDesk, FhirConnection } from './desk';
 
 /** What someone types to sign in and identify. */
 export interface Credentials {
@@ -98,6 +99,7 @@ export interface NationalSystem {
     changes: { withdrawn?: boolean; start?: Date; price?: number },
   ): Promise<void>;
 
+  desk: ClinicDesk;
   /** Reads what the system holds, as in `search('Consent?patient=Patient/p1')`. */
-  search<Found extends Resource>(query: string): Promise<Found[]>;
+  search: FhirConnection['search'];
 }

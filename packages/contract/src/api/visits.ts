@@ -92,6 +92,10 @@ export const Visit = z.object({
   /** Set while the visit is booked and not paid. */
   payBy: Instant.nullable(),
   blocked: z.boolean(),
+  /** The national system holds the slot for this visit, so the clinic's desk cannot sell it too. */
+  confirmed: z.boolean(),
+  /** It is booked, and has been unconfirmed for a minute. */
+  confirmationLate: z.boolean(),
   /** Whether the caller can cancel now. A patient who can cancel can also move. */
   canCancel: z.boolean(),
   /** Null for a caller who has no deadline: the doctor, or someone who may not cancel at all. */

@@ -15,10 +15,17 @@ const icons: Record<ServiceType, ComponentProps<typeof IconDisc>['icon']> = {
   instrumental: 'activity',
 };
 
+function UnconfirmedChip({ visit }: { visit: Visit }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!visit.confirmationLate) return null;
+  return <Chip tone="warning" icon="clock" label={t('visits.page.unconfirmedChip')} />;
+}
+
 export function VisitChips({ visit }: { visit: Visit }): ReactElement {
   return (
     <View className="shrink flex-row flex-wrap gap-2">
       <VisitStatusChip visit={visit} />
+      <UnconfirmedChip visit={visit} />
       {visit.invoice && <InvoiceChip invoice={visit.invoice} />}
     </View>
   );
@@ -32,6 +39,7 @@ function Heading({ visit, label }: { visit: Visit; label: string }): ReactElemen
       <Text variant="label">{label}</Text>
       {due && <Chip tone="warning" icon="credit-card" label={t('visits.paymentDue')} />}
       {visit.blocked && <VisitStatusChip visit={visit} />}
+      <UnconfirmedChip visit={visit} />
     </View>
   );
 }

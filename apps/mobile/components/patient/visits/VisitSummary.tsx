@@ -60,6 +60,11 @@ export function VisitSummary({ visit }: { visit: VisitDetail }): ReactElement {
         )}
       </Panel>
       {visit.access && visit.status !== 'cancelled' && <VisitAccessPanel access={visit.access} />}
+      {visit.confirmationLate && (
+        <Notice tone="warning" icon="clock" title={t('visits.page.unconfirmedTitle')}>
+          {t('visits.page.unconfirmed')}
+        </Notice>
+      )}
       <PaymentWarning visit={visit} />
       <NextAction visit={visit} />
     </Card>

@@ -20,6 +20,8 @@ export interface FormerSlot {
   facilityId: string;
   start: string;
   end: string;
+  /** Somebody else has it, so the visit cannot return to it. */
+  lost?: true;
 }
 
 /** A visit keeps the time, place, service and price that it was booked with. */

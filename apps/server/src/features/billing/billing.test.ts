@@ -100,7 +100,7 @@ describe('paying', () => {
     const token = [...world.bank.books.bindings.keys()].at(-1)!;
     expect(JSON.stringify([paid, cards, world.logLines])).not.toContain(token);
     await expect.poll(() => live.updates).toContainEqual({ kind: 'invoice', id: invoice.id });
-    expect(await world.national.search(`Invoice?_id=${invoice.id}`)).toMatchObject([
+    expect(await world.national.search(`Invoice?identifier=${invoice.id}`)).toMatchObject([
       { status: 'balanced' },
     ]);
   });
@@ -264,7 +264,7 @@ describe('refunds', () => {
     await invoice.cancel();
     await invoice.cancel();
     expect(await invoice.read()).toMatchObject({ status: 'paid', refund: 'pending' });
-    expect(await world.national.search(`Invoice?_id=${invoice.id}`)).toMatchObject([
+    expect(await world.national.search(`Invoice?identifier=${invoice.id}`)).toMatchObject([
       {
         extension: expect.arrayContaining([
           expect.objectContaining({ valueCode: 'refund-pending' }),

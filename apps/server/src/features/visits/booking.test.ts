@@ -31,7 +31,11 @@ describe('booking', () => {
     expect(await freeSlotIds(patient, visit)).toEqual([]);
     await world.national.updateSlot(visit.slotId, { price: 9000 });
     await world.sync();
-    expect(await read(patient, visit)).toMatchObject({ ...visit, callNumber: patient.phone });
+    expect(await read(patient, visit)).toMatchObject({
+      ...visit,
+      confirmed: true,
+      callNumber: patient.phone,
+    });
   });
 
   test('primary care is free, and only with the enrolled physician', async () => {
@@ -163,7 +167,8 @@ describe('moving', () => {
       start: terms.slot.start,
       invoice: { id: visit.invoiceId, status: 'paid' },
     });
-    expect(await move()).toEqual(moved);
+    await world.settle();
+    expect(await move()).toEqual({ ...moved, confirmed: true });
     expect(await freeSlotIds(patient, visit)).toEqual([first]);
   });
 
@@ -184,7 +189,8 @@ describe('moving', () => {
         refusal(422, 'move_mismatch'),
       );
     }
-    expect(await read(patient, visit)).toMatchObject(visit);
+    await world.settle();
+    expect(await read(patient, visit)).toMatchObject({ ...visit, confirmed: true });
   });
 });
 
@@ -212,7 +218,8 @@ describe('who sees a visit', () => {
       ].map((endpoint) => colleague.send(endpoint, about(visit))),
     ]);
     expect(new Set(answers.map(({ status }) => status))).toEqual(new Set([404]));
-    expect(await read(patient, visit)).toMatchObject(visit);
+    await world.settle();
+    expect(await read(patient, visit)).toMatchObject({ ...visit, confirmed: true });
   });
 
   test('the doctor gets name, age and sex, and no hint of the complaint', async () => {

@@ -4,6 +4,7 @@ import { slots, visits, type SlotRow, type VisitRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/transaction';
 import { cancelVisit } from './cancel';
+import { loseSlot } from './former-slots';
 import { lockView, type VisitView } from './view';
 
 /** A visit that has ended may well have taken place, so it is left for its doctor to mark. */
@@ -21,7 +22,7 @@ async function cancelAffected(
     await context.transact(async (tx) => {
       const view = await lockView(tx, visit);
       if (view.visit.status !== 'booked' || !(await isAffected(tx, view))) return;
-      await cancelVisit(tx, view, reason);
+      await (reason === 'slot_withdrawn' ? loseSlot(tx, view) : cancelVisit(tx, view, reason));
     });
   }
 }

@@ -13,7 +13,7 @@ import { dueVisits } from './due';
 import { listVisits } from './list-visits';
 import { moveVisit } from './move';
 import { readVisit } from './read-visit';
-import { visitReports } from './report';
+import { visitReports } from './reporting/report';
 import { visitSms } from './sms';
 import { stopWaiting } from './stop-waiting';
 import { readBookingTerms } from './terms';

@@ -2,6 +2,7 @@ export { currentTaker } from './call-takers';
 export { visitsFeature } from './feature';
 export { tellPatient } from './notices';
 export { isPresent } from './presence';
+export { overruleConflict } from './reporting/conflicts';
 export { callRefusal, nameInRoom, roomRefusal } from './room';
 export { publishVisit } from './save';
 export { expectedStart } from './schedule';

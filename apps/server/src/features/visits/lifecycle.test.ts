@@ -301,7 +301,7 @@ describe('the doctor', () => {
 test('the national system ends at the latest state after an outage', async () => {
   const { patient, visit } = await bookedVisit(world);
   const reported = async () =>
-    (await world.national.search<Appointment>(`Appointment?_id=${visit.id}`))[0]?.status;
+    (await world.national.search<Appointment>(`Appointment?identifier=${visit.id}`))[0]?.status;
   await world.settle();
   world.faults.ehealth = 'down';
   await patient.call(api.cancelVisit, about(visit));

@@ -4,9 +4,9 @@ import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Call } from '../../platform/http/route';
 import { allowThroughDay } from '../consent';
-import { freeSlot } from '../directory';
 import { lockPerson } from '../people';
 import { claimSlot } from './claim-slot';
+import { formerSlotsAfterMove } from './former-slots';
 import { tellPatient } from './notices';
 import { readSlotDetails } from './slot-details';
 import { presentVisit } from './present';
@@ -43,12 +43,12 @@ export async function moveVisit(
     if (!isOpenToChange(start, now)) throw new Refusal('move_closed');
     requireSameService(before.visit, details.slot);
 
+    const formerSlots = await formerSlotsAfterMove(tx, before.visit, slotId);
     const slot = await claimSlot(tx, { patient, slotId, doctorId, movedVisitId: id }, now);
     // The national system may have repriced the slot since it was read.
     requireSameService(before.visit, slot);
-    const time = { slotId, start: slot.start, end: slot.end, movedAt: now };
+    const time = { slotId, start: slot.start, end: slot.end, movedAt: now, formerSlots };
     const view = { ...before, visit: await updateVisit(tx, before.visit, time) };
-    await freeSlot(tx, before.visit.slotId);
     if (allowAccess) await allowThroughDay(tx, caller, view.visit);
     await tellPatient(tx, view, 'moved', { exceptUserId: caller.userId });
     return view;

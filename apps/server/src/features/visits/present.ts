@@ -8,6 +8,7 @@ import {
   completeFrom,
   expectedStart,
   isBlocked,
+  isConfirmationLate,
   isOpenToChange,
   reminderMoments,
 } from './schedule';
@@ -97,6 +98,8 @@ export function presentVisit(view: VisitView, viewer: Viewer, now = new Date()):
     facility: view.facility,
     payBy: awaitsPayment(view) ? payDeadline(visit.start).toISOString() : null,
     blocked: isBlocked(view, now),
+    confirmed: visit.confirmed,
+    confirmationLate: isConfirmationLate(visit, now),
     ...(viewer.side === 'doctor' ? forDoctor(view, now) : forPatient(view, viewer, now)),
   };
 }

@@ -41,6 +41,10 @@ const update = statement((db) =>
       status: sql`${value('status')}`,
       cancelReason: sql`${value('cancelReason')}`,
       slotId: sql`${value('slotId')}`,
+      facilityId: sql`${value('facilityId')}`,
+      formerSlots: sql`${value('formerSlots')}`,
+      // A report confirms a visit without taking its person's lock.
+      confirmed: sql`${visits.confirmed} and ${visits.slotId} = ${value('slotId')}`,
       start: sql`${value('start')}`,
       end: sql`${value('end')}`,
       movedAt: sql`${value('movedAt')}`,
@@ -72,7 +76,17 @@ export async function insertVisit(tx: Tx, visit: VisitRow): Promise<void> {
 }
 
 type Changes = Partial<
-  Pick<VisitRow, 'status' | 'cancelReason' | 'slotId' | 'start' | 'end' | 'movedAt'>
+  Pick<
+    VisitRow,
+    | 'status'
+    | 'cancelReason'
+    | 'slotId'
+    | 'facilityId'
+    | 'formerSlots'
+    | 'start'
+    | 'end'
+    | 'movedAt'
+  >
 >;
 
 /** `visit` must have been read under its person's lock. */
@@ -80,10 +94,16 @@ export async function updateVisit(tx: Tx, visit: VisitRow, changes: Changes): Pr
   const now = new Date();
   const changed = { ...visit, ...changes };
   if (changed.status !== visit.status) changed.closedAt = now;
-  if (changed.slotId !== visit.slotId) changed.delayMinutes = 0;
+  if (changed.slotId !== visit.slotId)
+    Object.assign(changed, { delayMinutes: 0, confirmed: false });
   // Being due at once has the visit's next moment worked out anew.
   const dueAt = changed.status === 'booked' ? now : null;
-  await update(tx.db).execute({ ...changed, reportAt: now, dueAt });
+  await update(tx.db).execute({
+    ...changed,
+    formerSlots: JSON.stringify(changed.formerSlots),
+    reportAt: now,
+    dueAt,
+  });
   announce(tx, changed);
   tx.publish([`doctor:${visit.doctorId}`], { kind: 'record', id: visit.id });
   return changed;

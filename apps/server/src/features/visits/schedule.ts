@@ -28,6 +28,12 @@ export function isOpenToChange(start: Date, now: Date): boolean {
   return now < after(cancelDeadline(start), SECOND_MS);
 }
 
+/** The clinic still cannot see the visit, a minute after its time was chosen. */
+export function isConfirmationLate(visit: VisitRow, now: Date): boolean {
+  const lateFrom = after(visit.movedAt ?? visit.createdAt, MINUTE_MS);
+  return visit.status === 'booked' && !visit.confirmed && now >= lateFrom;
+}
+
 export function completeFrom({ start }: VisitRow): Date {
   return after(start, -COMPLETE_EARLY_MS);
 }

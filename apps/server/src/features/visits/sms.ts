@@ -22,6 +22,7 @@ export const visitSms = createSmsOutbox('visits', {
     const view = await readView(db, String(params.visitId));
     return awaitsPayment(view) && view.visit.start.toISOString() === params.start;
   },
+  'visitNotices.moveUndoneSms': whileBooked(() => true),
   'visitNotices.delayedSms': whileBooked(({ consultation }) => !consultation?.connectedAt),
   'visitNotices.doctorWaitingSms': whileBooked(
     ({ consultation }, now) =>
@@ -48,6 +49,10 @@ export async function textPatient(
   if (notice === 'blocked') {
     const sms = { params, once, expiresAt: unpaidDeadline(visit) };
     return visitSms.toPerson(tx, personId, { ...sms, key: 'visitNotices.blockedSms' });
+  }
+  if (notice === 'moveUndone') {
+    const sms = { params, once, expiresAt: visit.start };
+    return visitSms.toPerson(tx, personId, { ...sms, key: 'visitNotices.moveUndoneSms' });
   }
   // A plain `cancelled` is the patient's own doing.
   if (notice.startsWith('cancelled') && notice !== 'cancelled') {

@@ -3,7 +3,7 @@ import { NationalRef } from '@portal/contract';
 import type { Logger } from 'pino';
 import type { Db } from '../../db/database';
 import type { Settings } from '../../platform/config/settings';
-import { Outage, Rejection } from '../../platform/errors';
+import { Outage } from '../../platform/errors';
 import { parseReply } from '../http';
 import { isStored, toSearchPage, typeOf, type SearchPage, type Stored } from './search-page';
 import { createTransport, type Transport } from './transport';
@@ -17,8 +17,6 @@ const MAX_RESOURCES = 5000;
 const MAX_EMPTY_PAGES_IN_A_ROW = 100;
 /** Keeps a search's address under the 4 kB that some proxies allow. */
 const VALUES_PER_SEARCH = 40;
-/** FHIR's answers to a resource that is malformed, or that breaks the server's rules. */
-const REJECTED = [400, 422];
 
 /** A list of values repeats the parameter, so all must hold. */
 export type Query = Record<string, string | string[]>;
@@ -123,13 +121,6 @@ export class FhirClient {
       found.push(...(await this.search(type, { [parameter]: some })));
     }
     return found;
-  }
-
-  async put(resource: Resource & { id: string }): Promise<void> {
-    const address = `${resource.resourceType}/${resource.id}`;
-    const { status } = await this.transport.send({ method: 'PUT', address, resource });
-    if (REJECTED.includes(status)) throw new Rejection('ehealth', String(status));
-    if (status !== 200 && status !== 201) throw new Outage('ehealth', `status ${status}`);
   }
 
   /** Reads each resource, passing over any for which `read` gives null or that is malformed. */

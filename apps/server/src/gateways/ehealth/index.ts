@@ -10,10 +10,11 @@ import { changedDoctors, changedFacilities, findPractitioner } from './doctors';
 import { resolveOwner } from './merges';
 import { findPerson, readAssociations, readPerson } from './people';
 import { readRecord } from './record';
-import { toAppointment, toConsent, toInvoice } from './reports';
+import { createReportingGateway } from './reporting';
 import { changedSlots } from './slots';
 import type { EhealthGateway } from './types';
 
+export type * from './reporting/types';
 export type * from './types';
 
 /** Longer than all the calls of one report can take together. */
@@ -52,8 +53,6 @@ export function createEhealthGateway(
     changedDoctors: (mark) => changedDoctors(client, mark),
     changedSlots: (mark) => changedSlots(client, mark),
     changedCovidResults: (mark) => changedCovidResults(client, mark),
-    reportVisit: (visit) => client.put(toAppointment(visit)),
-    reportConsent: (consent) => client.put(toConsent(consent)),
-    reportInvoice: (invoice) => client.put(toInvoice(invoice)),
+    ...createReportingGateway(client),
   };
 }

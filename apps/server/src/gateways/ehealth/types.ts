@@ -14,8 +14,8 @@ import type {
   Relation,
   Service,
   ServiceType,
-  VisitStatus,
 } from '@portal/contract';
+import type { ReportingGateway } from './reporting/types';
 
 export interface NationalPerson extends Person {
   /** Mobile numbers on file, in E.164. */
@@ -100,17 +100,6 @@ export interface CovidResultNews {
   revised: boolean;
 }
 
-export interface VisitReport {
-  id: string;
-  personId: string;
-  doctorId: string;
-  slotId: string;
-  serviceType: ServiceType;
-  status: VisitStatus;
-  start: Date;
-  end: Date;
-}
-
 export interface ConsentReport {
   personId: string;
   granteeType: GranteeType;
@@ -122,7 +111,6 @@ export interface ConsentReport {
 }
 
 export interface InvoiceReport {
-  id: string;
   visitId: string;
   personId: string;
   amountAmd: number;
@@ -133,7 +121,7 @@ export interface InvoiceReport {
 }
 
 /** The national system. Every call throws an Outage when it gets no usable answer. */
-export interface EhealthGateway {
+export interface EhealthGateway extends ReportingGateway {
   findPerson(nationalId: string): Promise<NationalPerson | null>;
   readPerson(personId: string): Promise<NationalPerson | null>;
   /** The people whom the holder of this ID is recorded as acting for. */
@@ -154,9 +142,4 @@ export interface EhealthGateway {
   readCertificate(owner: RecordOwner): Promise<Certificate>;
   /** Starts from the present when `mark` is null. */
   changedCovidResults(mark: string | null): AsyncIterable<Changes<CovidResultNews>>;
-
-  /** A report replaces the last one about the same object. */
-  reportVisit(visit: VisitReport): Promise<void>;
-  reportConsent(consent: ConsentReport): Promise<void>;
-  reportInvoice(invoice: InvoiceReport): Promise<void>;
 }

@@ -19,6 +19,10 @@ export const visitNotices = {
     title: 'Visit moved',
     body: 'The visit of {{patient}} with {{doctor}} is now on {{start, dayMonthTime}}.',
   },
+  moveUndone: {
+    title: 'The visit stays at its earlier time',
+    body: 'Somebody else got the new time first. The visit of {{patient}} with {{doctor}} stays on {{start, dayMonthTime}}.',
+  },
   cancelled: {
     title: 'Visit cancelled',
     body: 'The visit of {{patient}} with {{doctor}} on {{start, dayMonthTime}} was cancelled. Anything paid is refunded in full.',
@@ -53,6 +57,7 @@ export const visitNotices = {
   },
   cancelledSms:
     'eHealth: the visit on {{start, dayMonthTime}} is cancelled. Anything paid is refunded. Open the app.',
+  moveUndoneSms: 'eHealth: the new time was taken. The visit stays on {{start, dayMonthTime}}.',
   blockedSms:
     'eHealth: the visit at {{start, time}} is not paid. Pay in the app now so that it can take place.',
   delayedSms: 'eHealth: the doctor is running late, and expects to start at {{expected, time}}.',

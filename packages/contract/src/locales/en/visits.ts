@@ -30,6 +30,10 @@ export const visits = {
     calls: 'The doctor will call at {{start, time}}.',
     completed: 'This visit has taken place.',
     no_show: 'The doctor marked this visit as missed.',
+    unconfirmedTitle: 'Not yet confirmed by the clinic',
+    unconfirmed:
+      'The booking has not reached the clinic yet. We keep trying, and will tell you if somebody else got this time first.',
+    unconfirmedChip: 'Not confirmed',
     blockedTitle: 'Blocked until paid',
     blocked:
       'Pay now and the visit goes ahead. Unpaid, it is cancelled at {{end, time}} and you owe nothing.',

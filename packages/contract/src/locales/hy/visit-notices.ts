@@ -19,6 +19,10 @@ export const visitNotices = {
     title: 'Այցը տեղափոխվել է',
     body: '{{patient}}․ այցի նոր ժամն է {{start, dayMonthTime}}, բժիշկ՝ {{doctor}}։',
   },
+  moveUndone: {
+    title: 'Այցը մնում է նախկին ժամին',
+    body: '{{patient}}․ նոր ժամն արդեն զբաղեցրել են։ Այցը մնում է նախկին ժամին՝ {{start, dayMonthTime}}, բժիշկ՝ {{doctor}}։',
+  },
   cancelled: {
     title: 'Այցը չեղարկվել է',
     body: '{{patient}}․ {{start, dayMonthTime}}-ի այցը չեղարկվել է, բժիշկ՝ {{doctor}}։ Վճարված գումարն ամբողջությամբ կվերադարձվի։',
@@ -52,6 +56,7 @@ export const visitNotices = {
     body: '{{patient}}․ {{start, dayMonthTime}}-ի խորհրդատվությունը կայացել և փակվել է, բժիշկ՝ {{doctor}}։',
   },
   cancelledSms: 'eHealth. {{start, dayMonthTime}}-ի այցը չեղարկվել է։ Բացեք հավելվածը։',
+  moveUndoneSms: 'eHealth. Նոր ժամը զբաղված է։ Այցը մնում է՝ {{start, dayMonthTime}}։',
   blockedSms: 'eHealth. Ժամը {{start, time}}-ի այցը վճարված չէ։ Վճարեք հավելվածում։',
   delayedSms: 'eHealth. Բժիշկն ուշանում է։ Սպասվող սկիզբը՝ {{expected, time}}։',
   doctorWaitingSms: 'eHealth. Բժիշկը սպասում է ձեզ։ Բացեք հավելվածը և միացեք։',

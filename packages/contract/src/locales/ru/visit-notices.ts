@@ -19,6 +19,10 @@ export const visitNotices = {
     title: 'Визит перенесён',
     body: '{{patient}}: новое время визита — {{start, dayMonthTime}}, врач — {{doctor}}.',
   },
+  moveUndone: {
+    title: 'Визит остаётся на прежнем времени',
+    body: '{{patient}}: новое время успели занять. Визит остаётся на {{start, dayMonthTime}}, врач — {{doctor}}.',
+  },
   cancelled: {
     title: 'Визит отменён',
     body: '{{patient}}: визит {{start, dayMonthTime}} отменён, врач — {{doctor}}. Всё оплаченное вернётся полностью.',
@@ -52,6 +56,7 @@ export const visitNotices = {
     body: '{{patient}}: консультация {{start, dayMonthTime}} состоялась и закрыта, врач — {{doctor}}.',
   },
   cancelledSms: 'eHealth: визит {{start, dayMonthTime}} отменён. Откройте приложение.',
+  moveUndoneSms: 'eHealth: новое время занято. Визит остаётся {{start, dayMonthTime}}.',
   blockedSms: 'eHealth: визит в {{start, time}} не оплачен. Оплатите его в приложении.',
   delayedSms: 'eHealth: врач задерживается. Начало ожидается в {{expected, time}}.',
   doctorWaitingSms: 'eHealth: врач ждёт вас. Откройте приложение и подключитесь.',

@@ -1,12 +1,16 @@
-import { invoices, owedReport, type InvoiceRow } from '../../../db/tables';
+import { invoices, owedReport } from '../../../db/tables';
 import { REPORT_LEASE_MS } from '../../../gateways/ehealth';
 import type { Context } from '../../../platform/context';
 import type { OwedWork } from '../../../platform/jobs/owed-work';
 
-async function reportInvoice(context: Context, invoice: InvoiceRow): Promise<void> {
+async function reportInvoice(
+  context: Context,
+  invoice: typeof invoices.$inferSelect,
+): Promise<void> {
   const { id, visitId, personId, amountAmd, status, refund, createdAt } = invoice;
   await context.ehealth.reportInvoice({
-    id,
+    reportId: id,
+    reportedId: invoice.reportedId,
     visitId,
     personId,
     amountAmd,

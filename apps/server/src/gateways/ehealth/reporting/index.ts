@@ -1,0 +1,15 @@
+import type { FhirClient } from '../client';
+import { toConsent, toInvoice } from '../reports';
+import { changedAppointments } from './appointments';
+import { readBooking } from './bookings';
+import type { ReportingGateway } from './types';
+import { putReport } from './writes';
+
+export function createReportingGateway(client: FhirClient): ReportingGateway {
+  return {
+    readBooking: (query) => readBooking(client, query),
+    changedAppointments: (mark) => changedAppointments(client, mark),
+    reportConsent: (consent) => putReport(client, toConsent(consent), consent),
+    reportInvoice: (invoice) => putReport(client, toInvoice(invoice), invoice),
+  };
+}
