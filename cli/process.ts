@@ -10,9 +10,9 @@ export function builtWebApp(): string | undefined {
 }
 
 /** Lets work in progress finish on Ctrl-C or a supervisor's signal, within a deadline. */
-export function stopOnSignal(stop: () => Promise<void>): void {
+export function stopOnSignal(signals: NodeJS.Signals[], stop: () => Promise<void>): void {
   let stopping = false;
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  for (const signal of signals) {
     process.on(signal, () => {
       // Under npm, one Ctrl-C arrives twice.
       if (stopping) return;

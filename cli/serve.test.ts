@@ -1,4 +1,5 @@
 import { api, LIVE_EVENT, LIVE_PATH, MINUTE_MS } from '@portal/contract';
+import { makeCertificate } from '@portal/sandbox/testing/certificate';
 import { runCommand } from '@portal/sandbox/testing/demo-process';
 import { serveEnvironment, startServer } from '@portal/sandbox/testing/server-process';
 import { startServers, type Servers } from '@portal/sandbox/testing/servers';
@@ -7,7 +8,6 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
-import { generate } from 'selfsigned';
 import { io } from 'socket.io-client';
 import { Agent, request } from 'undici';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
@@ -100,27 +100,37 @@ describe.runIf(onPostgres)('serve', () => {
     expect((await call).status).toBe(200);
   });
 
-  test('with a certificate it speaks TLS, and asks browsers to keep to it', async () => {
-    const { cert, private: key } = await generate([{ name: 'commonName', value: 'localhost' }], {
-      keyType: 'ec',
-      curve: 'P-256',
-      algorithm: 'sha256',
-      extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
-    });
+  test('with a certificate it speaks TLS, asks browsers to keep to it, and reloads it on SIGHUP', async () => {
     const files = {
       TLS_CERT_FILE: join(scratch, 'cert.pem'),
       TLS_KEY_FILE: join(scratch, 'key.pem'),
     };
-    writeFileSync(files.TLS_CERT_FILE, cert);
-    writeFileSync(files.TLS_KEY_FILE, key);
-    const { origin } = await extraServer({ ...files, TLS_PROXY: '' });
+    async function install() {
+      const { cert, key } = await makeCertificate();
+      writeFileSync(files.TLS_CERT_FILE, cert);
+      writeFileSync(files.TLS_KEY_FILE, key);
+      return cert;
+    }
+    const first = await install();
+    const { origin, signal, logLines } = await extraServer({ ...files, TLS_PROXY: '' });
+    const health = (ca) =>
+      request(`${origin}/health`, { dispatcher: new Agent({ connect: { ca } }) });
+    async function hangUp(expected) {
+      signal('SIGHUP');
+      await vi.waitFor(() => expect(logLines.join()).toContain(expected), MINUTE_MS);
+    }
 
-    const reply = await request(`${origin}/health`, {
-      dispatcher: new Agent({ connect: { ca: cert } }),
-    });
+    const reply = await health(first);
     expect(reply.statusCode).toBe(204);
     expect(reply.headers['strict-transport-security']).toContain('max-age=');
     await expect(fetch(`${origin.replace('https', 'http')}/health`)).rejects.toThrow();
+
+    writeFileSync(files.TLS_KEY_FILE, 'half written');
+    await hangUp('the old one stays');
+    expect((await health(first)).statusCode).toBe(204);
+    const renewed = await install();
+    await hangUp('was reloaded');
+    expect((await health(renewed)).statusCode).toBe(204);
   });
 
   test('migrate can be repeated, and the demo refuses a production database', async () => {

@@ -1,9 +1,12 @@
 import { SECOND_MS } from '@portal/contract';
+import { Server as TlsServer } from 'node:tls';
 import { openPostgres } from './db/database';
+import { readCertificate } from './platform/config/certificate';
 import { migrateDatabase } from './platform/config/migrate-database';
 import { claimDatabase } from './platform/config/purpose';
 import type { Environment } from './platform/config/environment';
 import { bufferedOutput, createLog } from './platform/log';
+import { MIN_TLS_VERSION } from './platform/http/http-server';
 import { createMetricsServer } from './platform/http/metrics';
 import { explainListenFailure } from './platform/config/startup-problem';
 import { createPortal, features } from './portal';
@@ -16,8 +19,8 @@ const DATABASE_TIME_LIMIT_MS = 8 * SECOND_MS;
 export async function serve(
   environment: Environment,
   webFolder: string | undefined,
-): Promise<{ stop(): Promise<void> }> {
-  const { settings, certificate } = environment;
+): Promise<{ reloadCertificate(): void; stop(): Promise<void> }> {
+  const { settings, tls } = environment;
   const log = createLog(environment.logLevel, bufferedOutput());
   await migrateDatabase(environment.databaseUrl);
   const database = openPostgres(environment.databaseUrl, {
@@ -26,7 +29,13 @@ export async function serve(
   });
   await claimDatabase(database, 'production');
 
-  const portal = await createPortal({ settings, database, log, webFolder, certificate });
+  const portal = await createPortal({
+    settings,
+    database,
+    log,
+    webFolder,
+    certificate: tls?.certificate,
+  });
   const metrics = createMetricsServer(portal.app, portal.context, features);
   await metrics
     .listen(environment.metricsAddress)
@@ -40,6 +49,16 @@ export async function serve(
   log.info('ready');
 
   return {
+    reloadCertificate() {
+      const { server } = portal.app;
+      if (!tls || !(server instanceof TlsServer))
+        return log.info('there is no certificate to reload');
+      const certificate = readCertificate(tls);
+      if (!certificate)
+        return log.error('the certificate’s files cannot be used; the old one stays');
+      server.setSecureContext({ ...certificate, minVersion: MIN_TLS_VERSION });
+      log.info('the certificate was reloaded');
+    },
     async stop() {
       log.info('stopping');
       // A kept-alive connection would otherwise stay open long after its last reply.

@@ -4,7 +4,12 @@ import type { FastifyInstance } from 'fastify';
 import { randomUUID } from 'node:crypto';
 
 export const TOKEN_PATH = '/sandbox/national/oauth2/token';
-export const LOGIN = { clientId: 'portal', clientSecret: 'sandbox-national-secret' };
+export const LOGIN = {
+  login: 'client_secret_post',
+  clientId: 'portal',
+  clientSecret: 'sandbox-national-secret',
+} as const;
+const BASIC_LOGIN = `Basic ${btoa(`${LOGIN.clientId}:${LOGIN.clientSecret}`)}`;
 const TOKEN_LIFE_MS = HOUR_MS;
 
 /** Serves OAuth's token endpoint, and gives the check for an `Authorization` header. */
@@ -14,11 +19,12 @@ export async function tokenEndpoint(
   const expiries = new Map<string, number>();
   await app.register(formbody);
 
-  app.post<{ Body?: Record<string, unknown> }>(TOKEN_PATH, ({ body }, reply) => {
+  app.post<{ Body?: Record<string, unknown> }>(TOKEN_PATH, ({ body, headers }, reply) => {
     if (body?.grant_type !== 'client_credentials') {
       return reply.code(400).send({ error: 'unsupported_grant_type' });
     }
-    if (body.client_id !== LOGIN.clientId || body.client_secret !== LOGIN.clientSecret) {
+    const inBody = body.client_id === LOGIN.clientId && body.client_secret === LOGIN.clientSecret;
+    if (!inBody && headers.authorization !== BASIC_LOGIN) {
       return reply.code(401).send({ error: 'invalid_client' });
     }
     const token = randomUUID();

@@ -29,7 +29,7 @@ export function serveEnvironment(
     EHEALTH_URL: ehealth.baseUrl,
     EHEALTH_TOKEN_URL: ehealth.tokenUrl,
     EHEALTH_CLIENT_ID: ehealth.clientId,
-    EHEALTH_CLIENT_SECRET: ehealth.clientSecret,
+    EHEALTH_CLIENT_SECRET: ehealth.clientSecret ?? '',
     EHEALTH_NATIONAL_ID_SYSTEM: ehealth.nationalIdSystem,
     BANK_URL: bank.baseUrl,
     BANK_USER: bank.userName,
@@ -94,6 +94,7 @@ export async function startServer(environment: Record<string, string>, { keepLog
     logLines,
     start,
     running: () => child?.exitCode === null && child.signalCode === null,
+    signal: (name: NodeJS.Signals) => child?.kill(name),
     kill: () => stopProcess(child, 'SIGKILL'),
     /** Gives the exit code. */
     stop: () => stopProcess(child, 'SIGTERM'),

@@ -1,12 +1,17 @@
 import { Agent, request, type Dispatcher } from 'undici';
+import { oncePer } from '../db/once-per';
 import { rootCause } from '../db/root-cause';
+import type { Certificate } from '../platform/config/settings';
 import { Outage } from '../platform/errors';
 import { Throttled } from './throttled';
 
 const MAX_REPLY_BYTES = 8 * 1024 * 1024;
 
-// It follows no redirect, so a reply cannot send credentials elsewhere.
-const dispatcher = new Agent({ maxResponseSize: MAX_REPLY_BYTES });
+// An agent follows no redirect, so a reply cannot send credentials elsewhere.
+const plainAgent = new Agent({ maxResponseSize: MAX_REPLY_BYTES });
+const agentShowing = oncePer(
+  (connect: Certificate) => new Agent({ maxResponseSize: MAX_REPLY_BYTES, connect }),
+);
 
 export interface OutsideCall {
   method: Dispatcher.HttpMethod;
@@ -14,6 +19,7 @@ export interface OutsideCall {
   /** A form is sent form-encoded. */
   body?: string | URLSearchParams;
   timeoutMs: number;
+  clientCertificate?: Certificate;
 }
 
 export interface OutsideReply {
@@ -36,14 +42,14 @@ export async function callOutside(
 async function exchange(
   system: Outage['system'],
   url: string | URL,
-  { method, headers, body, timeoutMs }: OutsideCall,
+  { method, headers, body, timeoutMs, clientCertificate }: OutsideCall,
 ): Promise<OutsideReply> {
   const formType = body instanceof URLSearchParams && {
     'content-type': 'application/x-www-form-urlencoded; charset=utf-8',
   };
   try {
     const reply = await request(url, {
-      dispatcher,
+      dispatcher: clientCertificate ? agentShowing(clientCertificate) : plainAgent,
       method,
       headers: { ...formType, ...headers },
       body: body?.toString(),
@@ -51,7 +57,8 @@ async function exchange(
     });
     return { status: reply.statusCode, headers: reply.headers, text: await reply.body.text() };
   } catch (error) {
-    throw new Outage(system, `no answer (${rootCause(error).code})`);
+    const timedOut = error instanceof Error && error.name === 'TimeoutError';
+    throw new Outage(system, `no answer (${timedOut ? 'timed out' : rootCause(error).code})`);
   }
 }
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { Outage } from '../../platform/errors';
 import type { Settings } from '../../platform/config/settings';
 import { callOutside, parseReply } from '../http';
+import { clientProof } from './client-proof';
 
 /** A token is renewed once this share of its life has passed. */
 const USABLE_SHARE = 0.9;
@@ -14,19 +15,27 @@ const TokenReply = z.object({
 
 /** Gives a bearer token, and a new one if the current one is `refused`. Callers share a renewal. */
 export function accessTokens(
-  { tokenUrl, clientId, clientSecret }: Settings['ehealth'],
+  settings: Settings['ehealth'],
   timeoutMs: number,
 ): (refused?: string) => Promise<string> {
   let current: { token: string; renewAt: number } | undefined;
   let renewal: Promise<string> | undefined;
 
   async function renew(): Promise<string> {
+    const { tokenUrl, scope, clientCertificate } = settings;
+    const { headers, fields } = await clientProof(settings);
     const body = new URLSearchParams({
       grant_type: 'client_credentials',
-      client_id: clientId,
-      client_secret: clientSecret,
+      ...(scope && { scope }),
+      ...fields,
     });
-    const reply = await callOutside('ehealth', tokenUrl, { method: 'POST', body, timeoutMs });
+    const reply = await callOutside('ehealth', tokenUrl, {
+      method: 'POST',
+      headers,
+      body,
+      timeoutMs,
+      clientCertificate,
+    });
     if (reply.status !== 200) throw new Outage('ehealth', `no token (status ${reply.status})`);
     const { data } = TokenReply.safeParse(parseReply('ehealth', reply.text));
     if (!data) throw new Outage('ehealth', 'no token in the reply');

@@ -44,6 +44,7 @@ export function createTransport(settings: Settings['ehealth'], db?: Db): Transpo
         },
         body: resource && JSON.stringify(resource),
         timeoutMs: TIMEOUT_MS,
+        clientCertificate: settings.clientCertificate,
       });
     const bearer = await accessToken();
     const reply = await attempt(bearer);

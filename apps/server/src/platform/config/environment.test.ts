@@ -67,6 +67,9 @@ test.each([
   ['BANK_URL', 'http://localhost@bank.example/'],
   ['SMS_URL', 'http://192.0.2.7/cgi-bin/sendsms'],
   ['TLS_PROXY', 'true'],
+  ['TLS_PROXY', '0.0.0.0/0'],
+  ['EHEALTH_LOGIN', 'password'],
+  ['EHEALTH_SIGNING_KEY_FILE', 'package.json'],
   ['PORT', 'eighty'],
   ['IDENTIFY_WITHOUT_PHONE', 'perhaps'],
 ])('%s=%s is refused without being quoted', (name, value) => {
@@ -86,4 +89,14 @@ test.each([
 test('a file that is no certificate is refused', () => {
   const files = { TLS_CERT_FILE: 'package.json', TLS_KEY_FILE: 'package.json' };
   expect(problemsWith({ ...complete, ...files })).toEqual([expect.stringContaining('in PEM')]);
+});
+
+test.each([
+  ['client_secret_basic', ['EHEALTH_CLIENT_SECRET']],
+  ['private_key_jwt', ['EHEALTH_SIGNING_KEY_FILE', 'EHEALTH_SIGNING_KEY_ID', 'EHEALTH_SCOPE']],
+  ['tls_client_auth', ['EHEALTH_CERT_FILE', 'EHEALTH_KEY_FILE']],
+])('the login %s asks for what it needs, and for nothing else', (EHEALTH_LOGIN, needed) => {
+  expect(problemsWith({ ...complete, EHEALTH_LOGIN, EHEALTH_CLIENT_SECRET: ' ' })).toEqual(
+    needed.map((name) => `${name} is missing`),
+  );
 });

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
-import { createSecureContext } from 'node:tls';
 import pg from 'pg';
 import { z } from 'zod';
-import type { Certificate } from '../http/http-server';
-import type { Settings } from './settings';
+import { readCertificate, type CertificateFiles } from './certificate';
+import type { Certificate, EhealthLogin, Settings } from './settings';
+import { signingAlgorithmOf } from './signing-key';
 import { StartupProblem } from './startup-problem';
 
 export interface Environment {
@@ -13,7 +13,8 @@ export interface Environment {
   poolSize: number;
   address: { host: string; port: number };
   metricsAddress: { host: string; port: number };
-  certificate?: Certificate;
+  /** Absent behind a proxy that ends TLS. */
+  tls?: CertificateFiles & { certificate: Certificate };
   logLevel: string;
 }
 
@@ -69,7 +70,7 @@ const databaseUrl = text
 
 const fileContent = text.transform((path, context) => {
   try {
-    return readFileSync(path);
+    return readFileSync(path, 'utf8');
   } catch {
     context.addIssue({ code: 'custom', message: 'names a file that cannot be read' });
     return z.NEVER;
@@ -78,6 +79,13 @@ const fileContent = text.transform((path, context) => {
 
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
+const LOGINS = [
+  'client_secret_post',
+  'client_secret_basic',
+  'private_key_jwt',
+  'tls_client_auth',
+] as const;
+
 const schema = z.object({
   DATABASE_URL: databaseUrl,
   DATABASE_POOL_SIZE: wholeNumber(8, 200).default(20),
@@ -85,12 +93,16 @@ const schema = z.object({
   PUBLIC_URL: list.pipe(z.array(webAddress.transform((value) => new URL(value).origin))),
   HOST: text.default('127.0.0.1'),
   PORT: port.default(8080),
-  TLS_CERT_FILE: fileContent.optional(),
-  TLS_KEY_FILE: fileContent.optional(),
+  TLS_CERT_FILE: text.optional(),
+  TLS_KEY_FILE: text.optional(),
   TLS_PROXY: list
     .refine(
       (addresses) => addresses.every((address) => proxyAddress.safeParse(address).success),
       'must list the proxy’s IP addresses or ranges',
+    )
+    .refine(
+      (addresses) => !addresses.some((address) => address.endsWith('/0')),
+      'must not cover every address, since any caller could then claim to be another',
     )
     .default([]),
   METRICS_HOST: text.default('127.0.0.1'),
@@ -109,7 +121,18 @@ const schema = z.object({
   EHEALTH_URL: webAddress,
   EHEALTH_TOKEN_URL: webAddress,
   EHEALTH_CLIENT_ID: text,
-  EHEALTH_CLIENT_SECRET: text,
+  EHEALTH_LOGIN: z.enum(LOGINS, `must be one of ${LOGINS.join(', ')}`).default(LOGINS[0]),
+  EHEALTH_CLIENT_SECRET: text.default(''),
+  EHEALTH_SIGNING_KEY_FILE: fileContent
+    .refine(
+      signingAlgorithmOf,
+      'must hold a private key in PEM: RSA of 2048 bits or more, or EC on P-384',
+    )
+    .default(''),
+  EHEALTH_SIGNING_KEY_ID: text.default(''),
+  EHEALTH_SCOPE: text.optional(),
+  EHEALTH_CERT_FILE: text.optional(),
+  EHEALTH_KEY_FILE: text.optional(),
   EHEALTH_NATIONAL_ID_SYSTEM: text,
   BANK_URL: webAddress,
   BANK_USER: text,
@@ -129,19 +152,58 @@ const schema = z.object({
   TURN_SECRET: secret.optional(),
 });
 
-function tlsProblems({ TLS_CERT_FILE, TLS_KEY_FILE, TLS_PROXY }: Variables): string[] {
-  if (!TLS_CERT_FILE && !TLS_KEY_FILE) {
-    return TLS_PROXY ? [] : ['TLS_CERT_FILE and TLS_KEY_FILE, or else TLS_PROXY, must be set'];
+type Parsed = z.output<typeof schema>;
+
+const NEEDED_FOR_LOGIN: Record<string, (keyof Parsed)[]> = {
+  client_secret_post: ['EHEALTH_CLIENT_SECRET'],
+  client_secret_basic: ['EHEALTH_CLIENT_SECRET'],
+  private_key_jwt: ['EHEALTH_SIGNING_KEY_FILE', 'EHEALTH_SIGNING_KEY_ID', 'EHEALTH_SCOPE'],
+  tls_client_auth: ['EHEALTH_CERT_FILE', 'EHEALTH_KEY_FILE'],
+};
+
+function certificateIn(given: Variables, prefix: 'TLS' | 'EHEALTH'): Environment['tls'] {
+  const files = {
+    certFile: given[`${prefix}_CERT_FILE`] ?? '',
+    keyFile: given[`${prefix}_KEY_FILE`] ?? '',
+  };
+  const certificate = readCertificate(files);
+  return certificate ? { ...files, certificate } : undefined;
+}
+
+/** What is wrong between settings, which the schema checks only one by one. */
+function jointProblems(given: Variables): string[] {
+  const needed = NEEDED_FOR_LOGIN[given.EHEALTH_LOGIN ?? LOGINS[0]] ?? [];
+  const problems = needed.filter((name) => !given[name]).map((name) => `${name} is missing`);
+  for (const prefix of ['TLS', 'EHEALTH'] as const) {
+    const [cert, key] = [`${prefix}_CERT_FILE`, `${prefix}_KEY_FILE`];
+    if ((given[cert] ?? given[key]) && !certificateIn(given, prefix)) {
+      problems.push(
+        `${cert} and ${key} must name readable files with a certificate and its key, in PEM`,
+      );
+    }
   }
-  try {
-    createSecureContext({
-      cert: readFileSync(TLS_CERT_FILE ?? ''),
-      key: readFileSync(TLS_KEY_FILE ?? ''),
-    });
-    return [];
-  } catch {
-    return ['TLS_CERT_FILE and TLS_KEY_FILE must hold a certificate and its key, in PEM'];
+  if (!(given.TLS_CERT_FILE ?? given.TLS_KEY_FILE ?? given.TLS_PROXY)) {
+    problems.push('TLS_CERT_FILE and TLS_KEY_FILE, or else TLS_PROXY, must be set');
   }
+  return problems;
+}
+
+function loginOf(env: Parsed): EhealthLogin {
+  const login = env.EHEALTH_LOGIN;
+  if (login === 'tls_client_auth') return { login };
+  if (login !== 'private_key_jwt') return { login, clientSecret: env.EHEALTH_CLIENT_SECRET };
+  return {
+    login,
+    signingKey: env.EHEALTH_SIGNING_KEY_FILE,
+    signingKeyId: env.EHEALTH_SIGNING_KEY_ID,
+  };
+}
+
+/** A blank setting counts as left out. */
+function trimmed(variables: Variables): Variables {
+  return Object.fromEntries(
+    Object.entries(variables).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
 }
 
 function relayProblems({ TURN_URLS, TURN_SECRET }: Variables): string[] {
@@ -150,16 +212,8 @@ function relayProblems({ TURN_URLS, TURN_SECRET }: Variables): string[] {
 }
 
 /** Names every problem at once, and never quotes a value, which may be a secret. */
-function parse<Parsed>(
-  shape: z.ZodType<Parsed>,
-  variables: Variables,
-  more: string[] = [],
-): Parsed {
-  const given = Object.entries(variables).map(([name, value]) => [
-    name,
-    value?.trim() || undefined,
-  ]);
-  const result = shape.safeParse(Object.fromEntries(given));
+function parse<Shape>(shape: z.ZodType<Shape>, given: Variables, more: string[] = []): Shape {
+  const result = shape.safeParse(given);
   if (result.success && more.length === 0) return result.data;
   const issues = result.error?.issues.map(({ path, message }) => `${String(path[0])} ${message}`);
   const lines = [...new Set([...(issues ?? []), ...more])].map((problem) => `  ${problem}`);
@@ -169,18 +223,18 @@ function parse<Parsed>(
 }
 
 export function readDatabaseUrl(variables: Variables): string {
-  return parse(schema.pick({ DATABASE_URL: true }), variables).DATABASE_URL;
+  return parse(schema.pick({ DATABASE_URL: true }), trimmed(variables)).DATABASE_URL;
 }
 
 export function readEnvironment(variables: Variables): Environment {
-  const env = parse(schema, variables, [...tlsProblems(variables), ...relayProblems(variables)]);
+  const given = trimmed(variables);
+  const env = parse(schema, given, [...jointProblems(given), ...relayProblems(given)]);
   return {
     databaseUrl: env.DATABASE_URL,
     poolSize: env.DATABASE_POOL_SIZE,
     address: { host: env.HOST, port: env.PORT },
     metricsAddress: { host: env.METRICS_HOST, port: env.METRICS_PORT },
-    certificate: env.TLS_CERT_FILE &&
-      env.TLS_KEY_FILE && { cert: env.TLS_CERT_FILE, key: env.TLS_KEY_FILE },
+    tls: certificateIn(given, 'TLS'),
     logLevel: env.LOG_LEVEL,
     settings: {
       secret: env.SERVER_SECRET,
@@ -201,7 +255,9 @@ export function readEnvironment(variables: Variables): Environment {
         baseUrl: env.EHEALTH_URL,
         tokenUrl: env.EHEALTH_TOKEN_URL,
         clientId: env.EHEALTH_CLIENT_ID,
-        clientSecret: env.EHEALTH_CLIENT_SECRET,
+        ...loginOf(env),
+        scope: env.EHEALTH_SCOPE,
+        clientCertificate: certificateIn(given, 'EHEALTH')?.certificate,
         nationalIdSystem: env.EHEALTH_NATIONAL_ID_SYSTEM,
       },
       bank: {

@@ -4,6 +4,18 @@ export interface RelaySettings {
   secret: string;
 }
 
+/** A certificate and its private key, in PEM. */
+export interface Certificate {
+  cert: string;
+  key: string;
+}
+
+/** How the portal proves itself at the national system's token endpoint, by OAuth's names for it. */
+export type EhealthLogin =
+  | { login: 'client_secret_post' | 'client_secret_basic'; clientSecret: string }
+  | { login: 'private_key_jwt'; clientSecret?: never; signingKey: string; signingKeyId: string }
+  | { login: 'tls_client_auth'; clientSecret?: never };
+
 /** What the portal needs to know, once it has been read from the environment or set by the demo. */
 export interface Settings {
   /** Keys the hashes of codes and tokens. Changing it signs everyone out. */
@@ -24,11 +36,13 @@ export interface Settings {
     codesPerAddressPerHour: number;
     foreignCodesPerHour: number;
   };
-  ehealth: {
+  ehealth: EhealthLogin & {
     baseUrl: string;
     tokenUrl: string;
     clientId: string;
-    clientSecret: string;
+    scope?: string;
+    /** Shown at each call, whatever the login. */
+    clientCertificate?: Certificate;
     nationalIdSystem: string;
   };
   bank: {

@@ -11,17 +11,13 @@ import { sendError } from './error-reply';
 import { oncePer } from '../../db/once-per';
 import { requestCounter } from './request-counter';
 import { securityHeaders } from './security-headers';
-import type { Settings } from '../config/settings';
+import type { Certificate, Settings } from '../config/settings';
 
+export const MIN_TLS_VERSION = 'TLSv1.2';
 const MAX_BODY_BYTES = 32 * 1024;
 const MAX_ID_LENGTH = 200;
 
 const compiledReply = oncePer((schema: z.ZodType) => z.compile(schema));
-
-export interface Certificate {
-  cert: Buffer | string;
-  key: Buffer | string;
-}
 
 /** A server with the portal's limits, headers, error replies and logging, and no routes yet. */
 export async function createHttpServer(
@@ -31,7 +27,7 @@ export async function createHttpServer(
   certificate?: Certificate,
 ): Promise<FastifyInstance> {
   const app: FastifyInstance = Fastify({
-    ...(certificate && { https: { ...certificate, minVersion: 'TLSv1.2' } }),
+    ...(certificate && { https: { ...certificate, minVersion: MIN_TLS_VERSION } }),
     loggerInstance: log,
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
