@@ -5,6 +5,7 @@ export const screens = {
   bookings: '/bookings',
   records: '/records',
   profile: '/profile',
+  devices: '/devices',
   consents: '/consents',
   visit: (id: string) => `/visits/${id}` as const,
   room: (id: string) => `/visits/${id}/room` as const,

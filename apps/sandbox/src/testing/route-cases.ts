@@ -35,6 +35,9 @@ export async function ownerWithCases(world: World) {
 
   const [logLine] = (await owner.call(api.listAccessLog, { query: {} })).items;
 
+  await world.signIn(phone);
+  const [otherDevice] = (await owner.call(api.listDevices)).items;
+
   const open = { about: 'open' } as const;
   const ofPerson = { about: 'owner', query: { personId } } as const;
   const withId = (id: string) => ({ about: 'owner', params: { id } }) as const;
@@ -114,6 +117,9 @@ export async function ownerWithCases(world: World) {
     cancelVisit: ofVisit,
     removeCard: withId(card.id),
     identify: { ...open, body: { nationalId, birthDate } },
+    listDevices: { ...open, query: {} },
+    signOutDevice: withId(otherDevice!.id),
+    signOutOthers: open,
     withdrawDeletion: open,
     requestDeletion: open,
   };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { endpoint } from '../endpoint';
+import { endpoint, pageOf, pageQuery } from '../endpoint';
 import { CodeInput, DayInput, NationalIdInput, PhoneInput } from '../input';
-import { Doctor, Instant, Language, Person, Relation, Role } from '../model';
+import { Doctor, idParams, Instant, Language, Person, Relation, Role } from '../model';
 
 export const User = z.object({
   id: z.string(),
@@ -37,6 +37,17 @@ export type SignedIn = z.infer<typeof SignedIn>;
 export const DeviceKind = z.enum(['android', 'ios', 'browser', 'unknown']);
 export type DeviceKind = z.infer<typeof DeviceKind>;
 
+export const Device = z.object({
+  id: z.string(),
+  kind: DeviceKind,
+  /** The one that is calling. */
+  current: z.boolean(),
+  /** False while it has only a code, and so sees nothing of the account. */
+  identified: z.boolean(),
+  signedInAt: Instant,
+});
+export type Device = z.infer<typeof Device>;
+
 /** Without `refreshToken`, the cookie is read. */
 const refreshBody = z.object({ refreshToken: z.string().max(200).optional() });
 
@@ -54,7 +65,13 @@ export const accountsApi = {
     path: '/auth/verify',
     audience: 'public',
     summary: 'Sign in with the code',
-    body: z.object({ phone: PhoneInput, code: CodeInput, cookie: z.boolean().default(false) }),
+    body: z.object({
+      phone: PhoneInput,
+      code: CodeInput,
+      cookie: z.boolean().default(false),
+      /** How the device is named in the account’s list. */
+      deviceKind: DeviceKind.optional(),
+    }),
     reply: SignedIn,
   }),
   refresh: endpoint({
@@ -100,5 +117,27 @@ export const accountsApi = {
         .nullable()
         .optional(),
     }),
+  }),
+  listDevices: endpoint({
+    method: 'GET',
+    path: '/me/devices',
+    audience: 'identified',
+    summary: 'The devices that are signed in to the account, newest first',
+    query: z.object(pageQuery),
+    reply: pageOf(Device),
+  }),
+  signOutDevice: endpoint({
+    method: 'DELETE',
+    path: '/me/devices/:id',
+    audience: 'identified',
+    summary: 'Sign out one device',
+    params: idParams,
+  }),
+  signOutOthers: endpoint({
+    method: 'POST',
+    path: '/me/devices/sign-out-others',
+    audience: 'identified',
+    summary: 'Sign out every device but the caller’s, and list what remains',
+    reply: pageOf(Device),
   }),
 };

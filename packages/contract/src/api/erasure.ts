@@ -21,6 +21,6 @@ export const erasureApi = {
     method: 'DELETE',
     path: '/me/deletion',
     audience: 'account',
-    summary: 'Withdraw the request and keep the account',
+    summary: 'Withdraw the request and keep the account, from an identified device',
   }),
 };

@@ -1,6 +1,7 @@
 import type { User } from '@portal/contract';
 import { eq, sql } from 'drizzle-orm';
 import { statement, type Db } from '../../db/database';
+import { canPractise } from '../../db/posts';
 import { doctors, persons, users, type PersonRow, type UserRow } from '../../db/tables';
 import { Refusal } from '../../platform/errors';
 import type { Settings } from '../../platform/config/settings';
@@ -10,15 +11,21 @@ export interface Account {
   user: UserRow;
   person: PersonRow | null;
   doctor: typeof doctors.$inferSelect | null;
+  /** Whether the doctor clearly holds a post now. */
+  practising: boolean;
 }
 
 type Link = Pick<UserRow, 'role' | 'personId' | 'doctorId'>;
 type PhoneRecord = Pick<PersonRow, 'phones' | 'active'>;
 
-interface Linked {
-  user: Link & Pick<UserRow, 'phone' | 'linkedWithoutPhone'>;
+interface Linked extends Pick<Account, 'practising'> {
+  user: Link & Pick<UserRow, 'phone' | 'linkedWithoutPhone' | 'deletionRequestedAt'>;
   person: PhoneRecord | null;
   doctor: PhoneRecord | null;
+}
+
+interface DeviceState {
+  identified: boolean;
 }
 
 export const NO_LINK: Link = { role: 'patient', personId: null, doctorId: null };
@@ -27,32 +34,51 @@ export function isLinked(link: Link): boolean {
   return link.personId !== null || link.doctorId !== null;
 }
 
-/** The account's link for as long as the record is open and still lists its phone. */
-export function standingLink(settings: Settings, { user, person, doctor }: Linked): Link {
+/** Whether the account is linked to a record that is open and still lists its phone. */
+export function linkStands(settings: Settings, { user, person, doctor }: Linked): boolean {
   const record = person ?? doctor;
-  if (!record?.active) return NO_LINK;
+  if (!record?.active) return false;
   const listsNoPhone = user.linkedWithoutPhone && record.phones.length === 0;
-  const holds = listsNoPhone ? settings.identifyWithoutPhone : record.phones.includes(user.phone);
-  return holds ? { role: user.role, personId: user.personId, doctorId: user.doctorId } : NO_LINK;
+  return listsNoPhone ? settings.identifyWithoutPhone : record.phones.includes(user.phone);
 }
 
-export function presentUser(settings: Settings, account: Account): User {
-  const { id, phone, pushToken, deletionRequestedAt } = account.user;
-  const link = standingLink(settings, account);
+/** Whom a device may act as. Unless it is identified, it learns nothing of the account's person. */
+export function identityOf(
+  settings: Settings,
+  account: Linked,
+  device: DeviceState,
+): Link & Pick<UserRow, 'deletionRequestedAt'> {
+  const { role, personId, doctorId, deletionRequestedAt } = account.user;
+  // A post in doubt closes the account without ending its link.
+  const open = linkStands(settings, account) && (!doctorId || account.practising);
+  return device.identified && open
+    ? { role, personId, doctorId, deletionRequestedAt }
+    : { ...NO_LINK, deletionRequestedAt: null };
+}
+
+export function presentUser(settings: Settings, account: Account, device: DeviceState): User {
+  const { id, phone, pushToken } = account.user;
+  const identity = identityOf(settings, account, device);
+  const identified = isLinked(identity);
   return {
     id,
     phone,
-    role: link.role,
-    identified: isLinked(link),
-    personId: link.personId,
-    pushToken,
-    deletionRequestedAt: deletionRequestedAt?.toISOString() ?? null,
+    role: identity.role,
+    identified,
+    personId: identity.personId,
+    pushToken: identified || !isLinked(account.user) ? pushToken : null,
+    deletionRequestedAt: identity.deletionRequestedAt?.toISOString() ?? null,
   };
 }
 
 const selectAccount = statement((db) =>
   db
-    .select({ user: users, person: persons, doctor: doctors })
+    .select({
+      user: users,
+      person: persons,
+      doctor: doctors,
+      practising: canPractise(users.doctorId, sql.placeholder('now')),
+    })
     .from(users)
     .leftJoin(persons, eq(persons.id, users.personId))
     .leftJoin(doctors, eq(doctors.id, users.doctorId))
@@ -61,7 +87,7 @@ const selectAccount = statement((db) =>
 );
 
 export async function findAccount(db: Db, userId: string): Promise<Account | undefined> {
-  return (await selectAccount(db).execute({ userId }))[0];
+  return (await selectAccount(db).execute({ userId, now: new Date() }))[0];
 }
 
 /** A caller's account, which may have been erased since the call began. */

@@ -1,6 +1,9 @@
 import { after, DAY_MS, dayOf, screens } from '@portal/contract';
+import { and, eq, gt, ne } from 'drizzle-orm';
+import { devices } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
-import { notifyUser } from '../inbox';
+import { causedBy, notifyUser } from '../inbox';
+import type { DeviceKey } from './devices';
 import { createSmsOutbox } from './sms-outbox';
 
 export const accountSms = createSmsOutbox('accounts', {
@@ -14,7 +17,7 @@ export async function announceRefusedClaim(tx: Tx, userId: string): Promise<void
   await notifyUser(tx, userId, {
     kind: 'consent',
     key: 'accountNotices.claimRefused',
-    targetRoute: screens.profile,
+    targetRoute: screens.devices,
     once,
   });
   await accountSms.toUser(tx, userId, {
@@ -22,4 +25,22 @@ export async function announceRefusedClaim(tx: Tx, userId: string): Promise<void
     expiresAt: after(Date.now(), DAY_MS),
     once,
   });
+}
+
+/** Tells the account's other devices, if it has any that are identified. */
+export async function announceSignIn(tx: Tx, { userId, deviceId }: DeviceKey): Promise<void> {
+  const others = and(
+    eq(devices.userId, userId),
+    ne(devices.id, deviceId),
+    eq(devices.identified, true),
+    gt(devices.expiresAt, new Date()),
+  );
+  if ((await tx.db.$count(devices, others)) === 0) return;
+  await notifyUser(tx, userId, {
+    kind: 'consent',
+    key: 'accountNotices.newSignIn',
+    targetRoute: screens.devices,
+    once: causedBy(deviceId),
+  });
+  tx.publish([`user:${userId}`], { kind: 'me', id: userId });
 }

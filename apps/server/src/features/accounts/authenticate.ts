@@ -1,18 +1,19 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { isAskedFor, lookUp } from '../../db/batch';
+import { canPractise } from '../../db/posts';
 import { accessTokens, devices, doctors, persons, users } from '../../db/tables';
 import type { Authenticate } from '../../platform/http/route';
-import { standingLink } from './account';
+import { identityOf } from './account';
 import { keyedHash } from './secrets';
 
 /** Requests that arrive together share a query. Nothing is cached, so a sign-out holds at once. */
 const findHolder = lookUp(
-  (db) =>
-    db
+  (db) => {
+    const query = db
       .select({
         hash: accessTokens.hash,
-        deviceId: accessTokens.deviceId,
         expiresAt: accessTokens.expiresAt,
+        device: { id: devices.id, identified: devices.identified },
         user: {
           id: users.id,
           phone: users.phone,
@@ -28,6 +29,7 @@ const findHolder = lookUp(
           refreshedAt: persons.refreshedAt,
         },
         doctor: { active: doctors.active, phones: doctors.phones },
+        practising: canPractise(users.doctorId, sql.placeholder('now')),
       })
       .from(accessTokens)
       .innerJoin(devices, eq(devices.id, accessTokens.deviceId))
@@ -35,20 +37,22 @@ const findHolder = lookUp(
       .leftJoin(persons, eq(persons.id, users.personId))
       .leftJoin(doctors, eq(doctors.id, users.doctorId))
       .where(isAskedFor(accessTokens.hash))
-      .prepare('authenticate'),
+      .prepare('authenticate');
+    return { execute: (values) => query.execute({ ...values, now: new Date() }) };
+  },
   ({ hash }) => hash,
 );
 
 export const authenticate: Authenticate = async ({ db, settings }, accessToken) => {
   const holder = await findHolder(db, keyedHash(settings, 'access', accessToken));
   if (!holder || holder.expiresAt.getTime() <= Date.now()) return null;
+  const identity = identityOf(settings, holder, holder.device);
   return {
-    ...standingLink(settings, holder),
-    deviceId: holder.deviceId,
+    ...identity,
+    deviceId: holder.device.id,
     userId: holder.user.id,
     phone: holder.user.phone,
-    personRefreshedAt: holder.person?.refreshedAt ?? null,
-    deletionRequestedAt: holder.user.deletionRequestedAt,
+    personRefreshedAt: identity.personId ? (holder.person?.refreshedAt ?? null) : null,
     tokenExpiresAt: holder.expiresAt,
   };
 };

@@ -1,60 +1,54 @@
-import { after, DAY_MS, MINUTE_MS } from '@portal/contract';
-import { and, eq, type SQL } from 'drizzle-orm';
-import { randomBytes, randomUUID } from 'node:crypto';
-import { accessTokens, devices, refreshTokens } from '../../db/tables';
+import { after } from '@portal/contract';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { associations, devices, users } from '../../db/tables';
 import type { Settings } from '../../platform/config/settings';
 import type { Tx } from '../../platform/transaction';
-import { keyedHash } from './secrets';
+import { issueTokens, randomToken, REFRESH_LIFE_MS, type Tokens } from './tokens';
 
-const ACCESS_LIFE_MS = 15 * MINUTE_MS;
-export const REFRESH_LIFE_MS = 30 * DAY_MS;
-
-export interface Tokens {
-  accessToken: string;
-  refreshToken: string;
+/** One sign-in of an account. */
+export interface DeviceKey {
+  deviceId: string;
+  userId: string;
 }
 
-function randomToken(): string {
-  return randomBytes(32).toString('base64url');
-}
-
-/** Stores a new access token, and the refresh token unless it is being handed out again. */
-export async function issueTokens(
+export async function startDevice(
   tx: Tx,
   settings: Settings,
-  deviceId: string,
-  refreshToken: string,
+  device: Pick<typeof devices.$inferSelect, 'id' | 'userId' | 'kind' | 'identified'>,
 ): Promise<Tokens> {
-  const accessToken = randomToken();
-  await tx.db.insert(accessTokens).values({
-    hash: keyedHash(settings, 'access', accessToken),
-    deviceId,
-    expiresAt: after(Date.now(), ACCESS_LIFE_MS),
-  });
-  await tx.db
-    .insert(refreshTokens)
-    .values({
-      hash: keyedHash(settings, 'refresh', refreshToken),
-      deviceId,
-      expiresAt: after(Date.now(), REFRESH_LIFE_MS),
-    })
-    .onConflictDoNothing();
-  return { accessToken, refreshToken };
-}
-
-export async function startDevice(tx: Tx, settings: Settings, userId: string): Promise<Tokens> {
-  const id = randomUUID();
   const signedInAt = new Date();
   const expiresAt = after(signedInAt, REFRESH_LIFE_MS);
-  await tx.db.insert(devices).values({ id, userId, signedInAt, expiresAt });
-  return issueTokens(tx, settings, id, randomToken());
+  await tx.db.insert(devices).values({ ...device, signedInAt, expiresAt });
+  return issueTokens(tx, settings, device.id, randomToken());
 }
 
-/** Ends the tokens and sockets of an account's devices: all of them, or those that match `which`. */
-export async function endDevices(tx: Tx, userId: string, which?: SQL): Promise<void> {
+/**
+ * Ends the tokens and sockets of an account's devices: all of them, or those that match `which`.
+ * Gives how many there were.
+ */
+export async function endDevices(tx: Tx, userId: string, which?: SQL): Promise<number> {
   const ended = await tx.db
     .delete(devices)
     .where(and(eq(devices.userId, userId), which))
     .returning({ id: devices.id });
   tx.disconnect(ended.map(({ id }) => `device:${id}` as const));
+  return ended.length;
+}
+
+/** Matches the device's row of `users`, unless it is linked and the device is not identified. */
+export function accountOpenTo({ userId, deviceId }: DeviceKey): SQL {
+  return sql`${users.id} = ${userId} and (
+    (${users.personId} is null and ${users.doctorId} is null) or
+    exists (select from ${devices} where ${devices.id} = ${deviceId} and ${devices.identified}))`;
+}
+
+/** Keeps the account from going dormant, and remembers whom its person acts for by now. */
+export async function recordUse(tx: Tx, device: DeviceKey): Promise<void> {
+  const dependantIds = sql`array(select unnest(${users.dependantIds}) union
+    select ${associations.personId} from ${associations}
+    where ${associations.guardianPersonId} = ${users.personId})`;
+  await tx.db
+    .update(users)
+    .set({ lastSeenAt: new Date(), dependantIds })
+    .where(accountOpenTo(device));
 }

@@ -215,9 +215,10 @@ describe('reissued numbers', () => {
   test('an account unused for 180 days must identify again, with an empty inbox', async () => {
     const [used, { holder: unused }] = [await world.patient(), await holderWithNotice()];
     await world.advance(179 * DAY_MS);
-    expect((await world.signIn(used.phone)).user.identified).toBe(true);
+    const device = await world.signIn(used.phone);
+    await claim(device, used);
     await world.advance(DAY_MS);
-    expect((await world.signIn(used.phone)).user.identified).toBe(true);
+    expect((await device.call(api.getMe)).identified).toBe(true);
     const back = await world.signIn(unused.phone);
     expect(back.user.identified).toBe(false);
     await claim(back, unused);

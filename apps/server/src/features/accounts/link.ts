@@ -1,26 +1,50 @@
 import { after, DAY_MS } from '@portal/contract';
 import { eq } from 'drizzle-orm';
-import { smsOutbox, users, type UserRow } from '../../db/tables';
-import type { Context } from '../../platform/context';
+import { devices, smsOutbox, users, type UserRow } from '../../db/tables';
+import type { Caller, Context } from '../../platform/context';
+import { Refusal } from '../../platform/errors';
 import type { Settings } from '../../platform/config/settings';
 import type { Tx } from '../../platform/transaction';
 import { eraseInbox } from '../inbox';
 import { isStale, refreshCopyIfQuick } from '../people';
-import { findAccount, isLinked, NO_LINK, readAccount, standingLink, type Account } from './account';
+import { findAccount, isLinked, linkStands, NO_LINK, readAccount, type Account } from './account';
+import { endDevices } from './devices';
 
 const DORMANT_AFTER_MS = 180 * DAY_MS;
 
-type LinkColumns = Pick<UserRow, 'role' | 'personId' | 'doctorId'> &
-  Partial<Pick<UserRow, 'linkedWithoutPhone' | 'unlinkedAt'>>;
+type LinkColumns = Pick<
+  UserRow,
+  'role' | 'personId' | 'doctorId' | 'linkedWithoutPhone' | 'dependantIds'
+> &
+  Partial<Pick<UserRow, 'unlinkedAt'>>;
 
 /** The number of an account not used since then may have a new holder. */
 export function dormantBefore(): Date {
   return after(Date.now(), -DORMANT_AFTER_MS);
 }
 
+/** Taken after the locks of any people, and before a change to the account's link or devices. */
+export async function lockUser(tx: Tx, userId: string): Promise<UserRow | undefined> {
+  const [user] = await tx.db.select().from(users).where(eq(users.id, userId)).for('no key update');
+  return user;
+}
+
+/** Locks the account of a caller whose device is still signed in and identified. */
+export async function lockCallersAccount(tx: Tx, caller: Caller): Promise<UserRow> {
+  const user = await lockUser(tx, caller.userId);
+  const [device] = await tx.db.select().from(devices).where(eq(devices.id, caller.deviceId));
+  if (!user || !device) throw new Refusal('unauthorized');
+  if (!device.identified || !isLinked(caller)) throw new Refusal('not_identified');
+  return user;
+}
+
 /** Changes whose account it is. Nothing that it held for the former person stays. */
 export async function setLink(tx: Tx, userId: string, link: LinkColumns): Promise<void> {
-  await tx.db.update(users).set(link).where(eq(users.id, userId));
+  await tx.db
+    .update(users)
+    .set({ ...link, provedAt: null, pushToken: null })
+    .where(eq(users.id, userId));
+  await tx.db.update(devices).set({ identified: false }).where(eq(devices.userId, userId));
   await eraseInbox(tx, userId);
   await tx.db.delete(smsOutbox).where(eq(smsOutbox.userId, userId));
   tx.publish([`user:${userId}`], { kind: 'me', id: userId });
@@ -28,22 +52,32 @@ export async function setLink(tx: Tx, userId: string, link: LinkColumns): Promis
 }
 
 export async function unlink(tx: Tx, userId: string): Promise<void> {
-  await setLink(tx, userId, { ...NO_LINK, linkedWithoutPhone: false, unlinkedAt: new Date() });
+  const unlinkedAt = new Date();
+  await setLink(tx, userId, {
+    ...NO_LINK,
+    linkedWithoutPhone: false,
+    dependantIds: [],
+    unlinkedAt,
+  });
   tx.enqueue('billing.forgetCards', { userId });
 }
 
-function hasLapsed(settings: Settings, account: Account): boolean {
+/** Frees the account's person to identify on another phone, and signs out all of its devices. */
+export function unlinkAccount(context: Context, userId: string): Promise<void> {
+  return context.transact(async (tx) => {
+    await unlink(tx, userId);
+    await endDevices(tx, userId);
+  });
+}
+
+export function hasLapsed(settings: Settings, account: Account): boolean {
   if (!isLinked(account.user)) return false;
-  return account.user.lastSeenAt <= dormantBefore() || !isLinked(standingLink(settings, account));
+  return account.user.lastSeenAt <= dormantBefore() || !linkStands(settings, account);
 }
 
 export async function unlinkIfLapsed(context: Context, userId: string): Promise<void> {
   await context.transact(async (tx) => {
-    const [user] = await tx.db
-      .select()
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
+    const user = await lockUser(tx, userId);
     if (user && hasLapsed(context.settings, await readAccount(tx.db, userId))) {
       await unlink(tx, userId);
     }

@@ -1,12 +1,14 @@
 import type { Caller, Context } from '../../platform/context';
 import type { Room } from '../../platform/live/effects';
 import { allows, associatesOf } from '../people';
+import { isLinked } from './account';
 
 export async function roomsOf(context: Context, caller: Caller): Promise<Room[]> {
-  const own: Room[] = [`device:${caller.deviceId}`, `user:${caller.userId}`];
+  const device: Room = `device:${caller.deviceId}`;
+  if (!isLinked(caller)) return [device];
+  const own: Room[] = [device, `user:${caller.userId}`];
   if (caller.deletionRequestedAt) return own;
   if (caller.doctorId) return [...own, `doctor:${caller.doctorId}`];
-  if (!caller.personId) return own;
   const { associates } = await associatesOf(context, caller);
   return [
     ...own,

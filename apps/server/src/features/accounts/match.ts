@@ -1,5 +1,5 @@
 import type { Facility, Person } from '@portal/contract';
-import type { NationalDoctor } from '../../gateways/ehealth';
+import type { NationalDoctor, NationalPerson } from '../../gateways/ehealth';
 import type { Context } from '../../platform/context';
 import { type NationalReading } from '../people';
 
@@ -11,7 +11,13 @@ export interface Claim {
 }
 
 export type Match =
-  | { role: 'doctor'; person: Person; doctor: NationalDoctor; facility: Facility }
+  | {
+      role: 'doctor';
+      person: Person & Pick<NationalPerson, 'formerIds'>;
+      doctor: NationalDoctor;
+      facility: Facility;
+      dependantIds: string[];
+    }
   | ({ role: 'patient'; byPhone: boolean } & NationalReading);
 
 function doctorAsPerson({ id, name }: NationalDoctor, { nationalId, birthDate }: Claim): Person {
@@ -37,7 +43,15 @@ export async function matchClaim(
   if (practitioner?.doctor.active && practitioner.doctor.phones.includes(claim.phone)) {
     const { doctor, facility, birthDate } = practitioner;
     if ((birthDate ?? person?.birthDate) !== claim.birthDate) return null;
-    return { role: 'doctor', person: person ?? doctorAsPerson(doctor, claim), doctor, facility };
+    // A doctor's ID is not stored, so whom they act for can be asked only now.
+    const dependantIds = await ehealth.readDependantIds(claim.nationalId);
+    return {
+      role: 'doctor',
+      person: person ?? doctorAsPerson(doctor, claim),
+      doctor,
+      facility,
+      dependantIds,
+    };
   }
 
   if (!person?.active || person.birthDate !== claim.birthDate) return null;

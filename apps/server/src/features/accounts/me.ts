@@ -1,9 +1,9 @@
 import type { Me } from '@portal/contract';
-import { eq } from 'drizzle-orm';
 import { users, type UserRow } from '../../db/tables';
 import type { Caller, Context } from '../../platform/context';
 import { associatesOf } from '../people';
-import { presentUser, readAccount } from './account';
+import { isLinked, presentUser, readAccount } from './account';
+import { accountOpenTo } from './devices';
 
 export async function getMe(context: Context, caller: Caller): Promise<Me> {
   // First, because it refreshes the copy from which the account is then read.
@@ -11,7 +11,7 @@ export async function getMe(context: Context, caller: Caller): Promise<Me> {
     ? { associates: [], freshEnough: true }
     : await associatesOf(context, caller);
   const account = await readAccount(context.db, caller.userId);
-  const user = presentUser(context.settings, account);
+  const user = presentUser(context.settings, account, { identified: isLinked(caller) });
   const open = user.identified && !user.deletionRequestedAt;
   return {
     ...user,
@@ -30,5 +30,5 @@ export async function updateMe(
   { language, pushToken }: Partial<Pick<UserRow, 'language' | 'pushToken'>>,
 ): Promise<void> {
   if (language === undefined && pushToken === undefined) return;
-  await db.update(users).set({ language, pushToken }).where(eq(users.id, caller.userId));
+  await db.update(users).set({ language, pushToken }).where(accountOpenTo(caller));
 }

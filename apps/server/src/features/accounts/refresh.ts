@@ -1,26 +1,22 @@
 import { after, SECOND_MS } from '@portal/contract';
 import { and, eq, gt, isNull } from 'drizzle-orm';
-import { devices, refreshTokens, users } from '../../db/tables';
+import { devices, refreshTokens } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import { presentUser } from './account';
-import { endDevices, issueTokens, REFRESH_LIFE_MS } from './devices';
+import { presentUser, readAccount } from './account';
+import { endDevices, recordUse, type DeviceKey } from './devices';
 import { reviewedAccount } from './link';
 import { keyedHash } from './secrets';
+import { issueTokens, REFRESH_LIFE_MS } from './tokens';
 import type { SignIn } from './verify-code';
 
 /** How long a token still works after its successor was first used. */
 const OVERLAP_MS = 60 * SECOND_MS;
 
-export interface Device {
-  deviceId: string;
-  userId: string;
-}
-
 export async function deviceOf(
   { db, settings }: Context,
   refreshToken: string,
-): Promise<Device | undefined> {
+): Promise<DeviceKey | undefined> {
   const [device] = await db
     .select({ deviceId: devices.id, userId: devices.userId })
     .from(refreshTokens)
@@ -40,18 +36,18 @@ export async function refresh(context: Context, token: string | undefined): Prom
   const device = token && (await deviceOf(context, token));
   if (!device) throw new Refusal('unauthorized');
   const { deviceId, userId } = device;
-  const account = await reviewedAccount(context, userId);
-  if (!account) throw new Refusal('unauthorized');
+  await reviewedAccount(context, userId);
   const successor = keyedHash(settings, 'successor', token);
 
-  const tokens = await context.transact(async (tx) => {
+  const signIn = await context.transact(async (tx) => {
     const now = new Date();
-    await tx.db.update(users).set({ lastSeenAt: now }).where(eq(users.id, userId));
-    const { rowCount: stillSignedIn } = await tx.db
+    await recordUse(tx, device);
+    const [renewed] = await tx.db
       .update(devices)
       .set({ expiresAt: after(now, REFRESH_LIFE_MS) })
-      .where(eq(devices.id, deviceId));
-    if (!stillSignedIn) return null;
+      .where(and(eq(devices.id, deviceId), eq(devices.userId, userId)))
+      .returning();
+    if (!renewed) return null;
 
     const [next] = await tx.db
       .select({ firstUsedAt: refreshTokens.firstUsedAt })
@@ -68,8 +64,10 @@ export async function refresh(context: Context, token: string | undefined): Prom
       .update(refreshTokens)
       .set({ firstUsedAt: now })
       .where(and(presented, isNull(refreshTokens.firstUsedAt)));
-    return issueTokens(tx, settings, deviceId, successor);
+    const tokens = await issueTokens(tx, settings, deviceId, successor);
+    // Read while the device is locked, so that the link is the one for which it is identified.
+    return { ...tokens, user: presentUser(settings, await readAccount(tx.db, userId), renewed) };
   });
-  if (!tokens) throw new Refusal('unauthorized');
-  return { ...tokens, user: presentUser(settings, account) };
+  if (!signIn) throw new Refusal('unauthorized');
+  return signIn;
 }

@@ -11,7 +11,7 @@ export function keyedHash({ secret }: Settings, purpose: Purpose, value: string)
   return createHmac('sha256', secret).update(`${purpose}:${value}`).digest('base64url');
 }
 
-/** Makes the transactions that count against one hash take turns, on every server. */
-export async function takeTurnOn(tx: Tx, hash: string): Promise<void> {
+/** Makes the transactions that count against one hash run one at a time, on all servers. */
+export async function lockHash(tx: Tx, hash: string): Promise<void> {
   await tx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${hash}, 0))`);
 }

@@ -1,22 +1,49 @@
-import { eq } from 'drizzle-orm';
+import { eq, ne, type SQL } from 'drizzle-orm';
 import { devices, users } from '../../db/tables';
 import type { Context } from '../../platform/context';
-import { authenticate } from './authenticate';
-import { endDevices } from './devices';
-import { deviceOf } from './refresh';
+import { Refusal } from '../../platform/errors';
+import type { Tx } from '../../platform/transaction';
+import { accountOpenTo, endDevices, type DeviceKey } from './devices';
+import { lockUser } from './link';
 
-/** Either token names the device. One that names none has nothing left to end. */
-export async function signOut(
+export function signOut(context: Context, device: DeviceKey): Promise<void> {
+  const { userId, deviceId } = device;
+  return context.transact(async (tx) => {
+    await tx.db.update(users).set({ pushToken: null }).where(accountOpenTo(device));
+    await endDevices(tx, userId, eq(devices.id, deviceId));
+    tx.publish([`user:${userId}`], { kind: 'me', id: userId });
+  });
+}
+
+/** A lost phone still receives the codes, so after this a code alone no longer opens the account. */
+async function expelDevices(tx: Tx, userId: string, which?: SQL): Promise<number> {
+  await lockUser(tx, userId);
+  const count = await endDevices(tx, userId, which);
+  if (count === 0) return 0;
+  await tx.db.update(users).set({ provedAt: null, pushToken: null }).where(eq(users.id, userId));
+  tx.publish([`user:${userId}`], { kind: 'me', id: userId });
+  return count;
+}
+
+export async function signOutDevice(
   context: Context,
-  refreshToken: string | undefined,
-  accessToken: string | null,
+  caller: DeviceKey,
+  deviceId: string,
 ): Promise<void> {
-  const device =
-    (refreshToken && (await deviceOf(context, refreshToken))) ||
-    (accessToken && (await authenticate(context, accessToken)));
-  if (!device) return;
-  await context.transact(async (tx) => {
-    await tx.db.update(users).set({ pushToken: null }).where(eq(users.id, device.userId));
-    await endDevices(tx, device.userId, eq(devices.id, device.deviceId));
+  if (deviceId === caller.deviceId) return signOut(context, caller);
+  const which = eq(devices.id, deviceId);
+  const count = await context.transact((tx) => expelDevices(tx, caller.userId, which));
+  if (count === 0) throw new Refusal('not_found');
+}
+
+export async function signOutOthers(context: Context, caller: DeviceKey): Promise<void> {
+  await context.transact((tx) => expelDevices(tx, caller.userId, ne(devices.id, caller.deviceId)));
+}
+
+/** Ends every device of an account, and gives their number. The next sign-in must identify. */
+export function signOutEverywhere(context: Context, userId: string): Promise<number> {
+  return context.transact(async (tx) => {
+    await tx.db.update(users).set({ provedAt: null }).where(eq(users.id, userId));
+    return expelDevices(tx, userId);
   });
 }

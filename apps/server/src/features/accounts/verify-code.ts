@@ -1,15 +1,20 @@
-import { after, type Language, type User } from '@portal/contract';
+import { after, type DeviceKind, type Language, type User } from '@portal/contract';
 import { and, desc, eq, gt, lt, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { signInCodes, users } from '../../db/tables';
+import type { Settings } from '../../platform/config/settings';
 import type { Context } from '../../platform/context';
 import { found, Refusal } from '../../platform/errors';
+import type { Tx } from '../../platform/transaction';
 import { refreshCopyForSignIn } from '../people';
-import { NO_LINK, presentUser, readAccount } from './account';
-import { startDevice, type Tokens } from './devices';
+import { isLinked, linkStands, NO_LINK, presentUser, readAccount } from './account';
+import { announceSignIn } from './announce';
+import { recordUse, startDevice } from './devices';
 import { reviewedAccount } from './link';
+import { isRecentProof } from './proof';
 import { keyedHash } from './secrets';
 import { CODE_LIFE_MS } from './send-code';
+import type { Tokens } from './tokens';
 
 const MAX_GUESSES = 5;
 
@@ -39,9 +44,27 @@ async function guess(context: Context, phoneHash: string, codeHash: string): Pro
   return live.id;
 }
 
+/** A code proves a number. It proves the person only while their last proof is recent. */
+async function signInDevice(
+  tx: Tx,
+  settings: Settings,
+  userId: string,
+  kind: DeviceKind,
+): Promise<SignIn> {
+  const account = await readAccount(tx.db, userId);
+  const identified = linkStands(settings, account) && isRecentProof(account.user.provedAt);
+  const device = { id: randomUUID(), userId, kind, identified };
+  const tokens = await startDevice(tx, settings, device);
+  if (identified)
+    await tx.db.update(users).set({ provedAt: new Date() }).where(eq(users.id, userId));
+  await recordUse(tx, { userId, deviceId: device.id });
+  if (isLinked(account.user)) await announceSignIn(tx, { userId, deviceId: device.id });
+  return { ...tokens, user: presentUser(settings, account, device) };
+}
+
 export async function verifyCode(
   context: Context,
-  { phone, code }: { phone: string; code: string },
+  { phone, code, kind }: { phone: string; code: string; kind: DeviceKind },
   language: Language,
 ): Promise<SignIn> {
   const { db, transact, settings } = context;
@@ -59,14 +82,12 @@ export async function verifyCode(
       .returning({ id: signInCodes.id });
     if (!spent.some(({ id }) => id === codeId)) throw new Refusal('code_expired');
 
-    const lastSeenAt = new Date();
+    // The update changes nothing, but locks an account that exists.
     const [user] = await tx.db
       .insert(users)
-      .values({ id: randomUUID(), phone, ...NO_LINK, language, lastSeenAt })
-      .onConflictDoUpdate({ target: users.phone, set: { lastSeenAt } })
+      .values({ id: randomUUID(), phone, ...NO_LINK, language, lastSeenAt: new Date() })
+      .onConflictDoUpdate({ target: users.phone, set: { phone } })
       .returning({ id: users.id });
-    const { id } = found(user);
-    const tokens = await startDevice(tx, settings, id);
-    return { ...tokens, user: presentUser(settings, await readAccount(tx.db, id)) };
+    return signInDevice(tx, settings, found(user).id, kind);
   });
 }

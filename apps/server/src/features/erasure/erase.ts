@@ -1,8 +1,8 @@
-import { after, DAY_MS, erasureDeadline } from '@portal/contract';
-import { and, eq, isNull, lte } from 'drizzle-orm';
-import { associations, users, visits } from '../../db/tables';
+import { after, DAY_MS, MINUTE_MS } from '@portal/contract';
+import { and, eq, gt, isNull, lte, max } from 'drizzle-orm';
+import { associations, erasures, users, visits, type ErasureRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
-import type { JobPayloads } from '../../platform/jobs/catalogue';
+import type { OwedWork } from '../../platform/jobs/owed-work';
 import type { Tx } from '../../platform/transaction';
 import { endDevices } from '../accounts';
 import { eraseCards } from '../billing';
@@ -12,6 +12,8 @@ import { eraseComplaints } from '../records';
 import { eraseProblemTexts } from '../support';
 import { lockHousehold } from './household';
 
+/** Counted from the request. Nothing postpones an erasure beyond it. */
+const LATEST_ERASURE_MS = 30 * DAY_MS;
 const ABANDONED_AFTER_MS = 365 * DAY_MS;
 const SWEEP_BATCH = 500;
 
@@ -27,40 +29,67 @@ async function hasAccount(tx: Tx, personId: string): Promise<boolean> {
   return (await tx.db.$count(users, eq(users.personId, personId))) > 0;
 }
 
-/** Whether an account or a doctor still needs the details of someone the erased account acted for. */
-async function isNeeded(tx: Tx, personId: string): Promise<boolean> {
-  const booked = and(eq(visits.personId, personId), eq(visits.status, 'booked'));
-  return (
-    (await hasAccount(tx, personId)) ||
-    (await tx.db.$count(associations, eq(associations.personId, personId))) > 0 ||
-    (await tx.db.$count(visits, booked)) > 0
-  );
-}
-
 async function erasePerson(tx: Tx, personId: string): Promise<void> {
   await eraseComplaints(tx, personId);
   await eraseCopy(tx, personId);
 }
 
+async function endOfComingVisits(tx: Tx, personId: string): Promise<Date | null> {
+  const [last] = await tx.db
+    .select({ end: max(visits.end) })
+    .from(visits)
+    .where(
+      and(eq(visits.personId, personId), eq(visits.status, 'booked'), gt(visits.end, new Date())),
+    );
+  return last?.end ?? null;
+}
+
+/** Someone whom the erased account acted for stays while another account needs them. */
+async function eraseDependant(tx: Tx, personId: string, requestedAt: Date): Promise<void> {
+  const guardians = await tx.db.$count(associations, eq(associations.personId, personId));
+  if (guardians > 0 || (await hasAccount(tx, personId))) return;
+  const latest = after(requestedAt, LATEST_ERASURE_MS);
+  const visitsEnd = await endOfComingVisits(tx, personId);
+  if (!visitsEnd || latest <= new Date()) return erasePerson(tx, personId);
+  // Their doctor needs the name and the complaint until the visit is over.
+  const dueAt = visitsEnd < latest ? visitsEnd : latest;
+  await tx.db.insert(erasures).values({ personId, requestedAt, dueAt });
+}
+
 /** Visits, payments, consents and the access log are the national record, and stay. */
-export function erase(
-  context: Context,
-  { userId, personId }: JobPayloads['erasure.erase'],
-): Promise<void> {
+function erase(context: Context, { id, userId, personId, requestedAt }: ErasureRow): Promise<void> {
   return context.transact(async (tx) => {
     const household = await lockHousehold(tx, personId);
-    const [user] = await tx.db.select().from(users).where(eq(users.id, userId)).for('update');
-    if (!user?.deletionRequestedAt || erasureDeadline(user.deletionRequestedAt) > new Date())
-      return;
+    if (userId) await tx.db.select().from(users).where(eq(users.id, userId)).for('update');
+    const [owed] = await tx.db.delete(erasures).where(eq(erasures.id, id)).returning();
+    // It was withdrawn meanwhile.
+    if (!owed) return;
+    if (owed.personId !== personId) throw new Error('the person was merged meanwhile');
 
-    await deleteAccount(tx, userId);
-    if (!personId || (await hasAccount(tx, personId))) return;
+    if (userId) await deleteAccount(tx, userId);
+    if (!personId) return;
+    if (!userId) return eraseDependant(tx, personId, requestedAt);
+    if (await hasAccount(tx, personId)) return;
     await erasePerson(tx, personId);
-    for (const id of household) {
-      if (id !== personId && !(await isNeeded(tx, id))) await erasePerson(tx, id);
+    for (const other of household) {
+      if (other !== personId) await eraseDependant(tx, other, requestedAt);
     }
   });
 }
+
+export const dueErasures: OwedWork<typeof erasures> = {
+  name: 'erasure.erase',
+  lane: 'local',
+  table: erasures,
+  columns: {
+    key: erasures.id,
+    dueAt: erasures.dueAt,
+    lease: erasures.dueLease,
+    failures: erasures.dueFailures,
+  },
+  leaseMs: MINUTE_MS,
+  run: erase,
+};
 
 /** An unidentified account cannot ask for deletion, so one that is not used goes by itself. */
 export async function deleteAbandonedAccounts({ transact }: Context): Promise<void> {

@@ -1,4 +1,4 @@
-import { after, api, DAY_MS, erasureDeadline, MINUTE_MS } from '@portal/contract';
+import { after, api, DAY_MS, erasureDeadline, HOUR_MS, MINUTE_MS } from '@portal/contract';
 import type { ApiClient } from '@portal/sandbox/api-client';
 import type { NewSlot, SandboxPatient } from '@portal/sandbox/national/types';
 import { signInAndIdentify } from '@portal/sandbox/signed-in-client';
@@ -99,7 +99,8 @@ test('signing in meanwhile offers only to withdraw, and notices stop until then'
   expect((await back.send(api.listVisits)).body.code).toBe('deletion_pending');
   const { nationalId, birthDate } = patient;
   const again = await back.send(api.identify, { body: { nationalId, birthDate } });
-  expect(again.body.code).toBe('deletion_pending');
+  expect(again.status).toBe(200);
+  expect((await back.send(api.listVisits)).body.code).toBe('deletion_pending');
 
   await back.call(api.withdrawDeletion);
   await world.advance(2 * DAY_MS);
@@ -192,6 +193,86 @@ test('so do the complaints that were written for that dependant', async () => {
   await world.advance(14 * DAY_MS);
   expect(await everyRow(world)).not.toContain(body.text);
 });
+
+async function complaintOfWard(days: number) {
+  const ward = await world.national.addPatient();
+  const [guardian, doctor] = [await guardianOf(ward), await world.doctor()];
+  const slot = { personId: ward.personId, serviceType: 'lab', price: 0 } as const;
+  const { id } = await book(guardian, doctor, days, slot);
+  const body = { text: `A limp, ${days} days before the visit`, durationDays: 2, severity: 3 };
+  await guardian.call(api.saveComplaint, { params: { id }, body });
+  async function kept() {
+    const rows = await everyRow(world);
+    return [body.text, ward.nationalId].filter((value) => rows.includes(value)).length;
+  }
+  return { guardian, kept };
+}
+
+test('an old visit that nobody marked does not hold up a dependant’s erasure', async () => {
+  const { guardian, kept } = await complaintOfWard(1);
+  await world.advance(3 * DAY_MS);
+  await guardian.call(api.requestDeletion);
+  expect(await kept()).toBe(2);
+  await world.advance(14 * DAY_MS);
+  expect(await kept()).toBe(0);
+});
+
+test.each([
+  [20, 20],
+  [45, 30],
+])('a visit in %i days postpones it to day %i', async (days, erasedOn) => {
+  const { guardian, kept } = await complaintOfWard(days);
+  await guardian.call(api.requestDeletion);
+  await world.advance(erasedOn * DAY_MS - HOUR_MS);
+  expect(await everyRow(world)).not.toContain(guardian.phone);
+  expect(await kept()).toBe(2);
+  await world.advance(2 * HOUR_MS);
+  expect(await kept()).toBe(0);
+});
+
+test('a device that has only a code neither sees nor withdraws the request', async () => {
+  const patient = await world.patient();
+  await world.advance(25 * DAY_MS);
+  await patient.call(api.requestDeletion);
+  await world.advance(6 * DAY_MS);
+
+  const device = await world.signIn(patient.phone);
+  expect(device.user).toMatchObject({ identified: false, deletionRequestedAt: null });
+  expect((await device.send(api.withdrawDeletion)).body.code).toBe('not_identified');
+  const { nationalId, birthDate } = patient;
+  await device.call(api.identify, { body: { nationalId, birthDate } });
+  await device.call(api.withdrawDeletion);
+  await world.advance(10 * DAY_MS);
+  expect((await device.call(api.getMe)).person).toMatchObject({ nationalId });
+});
+
+test.each([
+  ['has left', null],
+  ['is still on', undefined],
+])(
+  'the new holder of a number that %s the record gets in, and the erasure goes ahead',
+  async (_, left) => {
+    const [former, doctor] = [await world.patient(), await world.doctor()];
+    const { id } = await book(former, doctor, 2, { serviceType: 'lab', price: 0 });
+    const body = { text: `Complaint of ${former.personId}`, durationDays: 2, severity: 3 };
+    await former.call(api.saveComplaint, { params: { id }, body });
+    await former.call(api.requestDeletion);
+    if (left === null) await world.national.setPhone(former.personId, null);
+    const { personId, nationalId, birthDate } = await world.national.addPatient();
+    await world.national.setPhone(personId, former.phone);
+    await world.advance(DAY_MS);
+
+    const next = await world.signIn(former.phone);
+    await next.call(api.identify, { body: { nationalId, birthDate } });
+    expect(await next.call(api.getMe)).toMatchObject({ personId, deletionRequestedAt: null });
+    await next.call(api.withdrawDeletion);
+    await world.advance(13 * DAY_MS);
+
+    const rows = await everyRow(world);
+    for (const gone of [former.nationalId, body.text]) expect(rows).not.toContain(gone);
+    expect(await next.call(api.getMe)).toMatchObject({ phone: former.phone, personId });
+  },
+);
 
 test('a doctor’s account can be erased too', async () => {
   const doctor = await world.doctor();

@@ -1,1 +1,2 @@
 export { erasureFeature } from './feature';
+export { moveErasures } from './request';

@@ -1,40 +1,47 @@
 import { erasureDeadline, type User } from '@portal/contract';
-import { and, eq, isNull } from 'drizzle-orm';
-import { users } from '../../db/tables';
+import { eq } from 'drizzle-orm';
+import { erasures, users } from '../../db/tables';
 import type { Caller, Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import { endDevices, presentUser, readAccount } from '../accounts';
+import type { Tx } from '../../platform/transaction';
+import { endDevices, lockCallersAccount, presentUser, readAccount } from '../accounts';
 import { cancelUnreachableConsultations } from '../visits';
 import { lockHousehold } from './household';
 
-export function requestDeletion(context: Context, { userId, personId }: Caller): Promise<User> {
+export function requestDeletion(context: Context, caller: Caller): Promise<User> {
+  const { userId, personId } = caller;
   return context.transact(async (tx) => {
     const household = await lockHousehold(tx, personId);
-    const now = new Date();
-    const { rowCount } = await tx.db
+    const user = await lockCallersAccount(tx, caller);
+    if (user.deletionRequestedAt) throw new Refusal('deletion_pending');
+    const requestedAt = new Date();
+    await tx.db
       .update(users)
-      .set({ deletionRequestedAt: now, pushToken: null })
-      .where(and(eq(users.id, userId), isNull(users.deletionRequestedAt)));
-    if (!rowCount) throw new Refusal('deletion_pending');
+      .set({ deletionRequestedAt: requestedAt, pushToken: null })
+      .where(eq(users.id, userId));
 
     await endDevices(tx, userId);
     for (const id of household) await cancelUnreachableConsultations(tx, id);
     // The person is named here, since the account may be unlinked by the time it is erased.
-    tx.enqueue('erasure.erase', { userId, personId }, { at: erasureDeadline(now), key: userId });
-    return presentUser(context.settings, await readAccount(tx.db, userId));
+    const dueAt = erasureDeadline(requestedAt);
+    await tx.db.insert(erasures).values({ userId, personId, requestedAt, dueAt });
+    return presentUser(context.settings, await readAccount(tx.db, userId), { identified: true });
   });
 }
 
 export function withdrawDeletion(context: Context, caller: Caller): Promise<void> {
   const { userId } = caller;
   return context.transact(async (tx) => {
-    const { rowCount } = await tx.db
-      .update(users)
-      .set({ deletionRequestedAt: null })
-      .where(eq(users.id, userId));
-    if (!rowCount) throw new Refusal('unauthorized');
-    if (!caller.deletionRequestedAt) return;
+    const user = await lockCallersAccount(tx, caller);
+    if (!user.deletionRequestedAt) return;
+    await tx.db.update(users).set({ deletionRequestedAt: null }).where(eq(users.id, userId));
+    await tx.db.delete(erasures).where(eq(erasures.userId, userId));
     tx.publish([`user:${userId}`], { kind: 'me', id: userId });
     tx.disconnect([`user:${userId}`]);
   });
+}
+
+/** Lets erasures that are still to be done follow a merged record to its survivor. */
+export async function moveErasures(tx: Tx, formerId: string, survivorId: string): Promise<void> {
+  await tx.db.update(erasures).set({ personId: survivorId }).where(eq(erasures.personId, formerId));
 }

@@ -1,4 +1,5 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { notifications } from '../../db/tables';
 import { guardianSeesRecords, guardianshipHolds } from '../../db/guardianship';
 
 /**
@@ -9,3 +10,14 @@ export function guardianMayHear(kind: SQLWrapper, at: SQLWrapper): SQL {
   return sql`${guardianshipHolds(at)}
     and (${guardianSeesRecords} or ${kind} not in ('consent', 'result'))`;
 }
+
+const DEVICE_PREFIX = 'device:';
+
+/** As a notice's `once`, it keeps the notice from the device that caused it. */
+export function causedBy(deviceId: string): string {
+  return DEVICE_PREFIX + deviceId;
+}
+
+/** The notice in scope is not kept from the device that the `deviceId` placeholder names. */
+export const isForDevice: SQL = sql`${notifications.once} is distinct from
+  ${sql.raw(`'${DEVICE_PREFIX}'`)} || ${sql.placeholder('deviceId')}::text`;

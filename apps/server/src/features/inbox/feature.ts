@@ -18,10 +18,8 @@ export function createInboxFeature(areAssociationsFresh: FreshnessCheck): Featur
       route(api.countUnread, async (context, { caller }) => ({
         count: await countUnread(context, await readerOf(context, caller, areAssociationsFresh)),
       })),
-      route(api.markRead, (context, { caller, params }) =>
-        markRead(context, caller.userId, params.id),
-      ),
-      route(api.markAllRead, (context, { caller }) => markRead(context, caller.userId)),
+      route(api.markRead, (context, { caller, params }) => markRead(context, caller, params.id)),
+      route(api.markAllRead, (context, { caller }) => markRead(context, caller)),
     ],
   };
 }

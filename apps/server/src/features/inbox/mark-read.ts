@@ -1,10 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
 import { notifications } from '../../db/tables';
-import type { Context } from '../../platform/context';
+import type { Caller, Context } from '../../platform/context';
 import { found } from '../../platform/errors';
+import { isForDevice } from './audience';
 
-const isCallers = eq(notifications.userId, sql.placeholder('userId'));
+const isCallers = and(eq(notifications.userId, sql.placeholder('userId')), isForDevice);
 
 const markOne = statement((db) =>
   db
@@ -24,10 +25,14 @@ const markAll = statement((db) =>
 );
 
 /** Marks one notice, or all of them when no id is given. */
-export function markRead(context: Context, userId: string, id?: string): Promise<void> {
+export function markRead(
+  context: Context,
+  { userId, deviceId }: Caller,
+  id?: string,
+): Promise<void> {
   return context.transact(async (tx) => {
-    if (id) found((await markOne(tx.db).execute({ userId, id }))[0]);
-    else await markAll(tx.db).execute({ userId });
+    if (id) found((await markOne(tx.db).execute({ userId, deviceId, id }))[0]);
+    else await markAll(tx.db).execute({ userId, deviceId });
     tx.publish([`user:${userId}`], { kind: 'notification', id: id ?? userId });
   });
 }

@@ -6,7 +6,7 @@ import type { Context, PatientCaller } from '../../platform/context';
 import { translatorFor } from '../../platform/language';
 import { InstantAndId, keyset, LOWEST_ID, pageLimit, readPage } from '../../platform/http/paging';
 import type { Call } from '../../platform/http/route';
-import { guardianMayHear } from './audience';
+import { guardianMayHear, isForDevice } from './audience';
 import type { NoticeKey } from './notify';
 
 const newestFirst = keyset('desc', notifications.createdAt, notifications.id);
@@ -30,6 +30,7 @@ export async function readerOf(
 /** An association can end between two sweeps, so each reading asks again. */
 const isForCaller = and(
   eq(notifications.userId, sql.placeholder('userId')),
+  isForDevice,
   sql`(${notifications.personId} is null or ${notifications.personId} = ${sql.placeholder('personId')} or exists (
     select from ${associations}
     where ${associations.guardianPersonId} = ${sql.placeholder('guardianId')}

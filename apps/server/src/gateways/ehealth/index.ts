@@ -6,6 +6,7 @@ import type { Settings } from '../../platform/config/settings';
 import { readCertificate } from './certificate';
 import { FhirClient } from './client';
 import { changedCovidResults, readCovidTests } from './covid';
+import { readDependantIds } from './dependants';
 import { changedDoctors, changedFacilities, findPractitioner } from './doctors';
 import { resolveOwner } from './merges';
 import { findPerson, readAssociations, readPerson } from './people';
@@ -44,6 +45,7 @@ export function createEhealthGateway(
     findPerson: lookUp(findPerson),
     readPerson: lookUp(readPerson),
     readAssociations: lookUp(readAssociations),
+    readDependantIds: lookUp(readDependantIds),
     findPractitioner: lookUp(findPractitioner),
     resolveOwner: lookUp(resolveOwner),
     readRecord: (owner) => readRecord(client, owner),

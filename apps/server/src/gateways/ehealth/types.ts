@@ -126,6 +126,8 @@ export interface EhealthGateway extends ReportingGateway {
   readPerson(personId: string): Promise<NationalPerson | null>;
   /** The people whom the holder of this ID is recorded as acting for. */
   readAssociations(guardianNationalId: string): Promise<NationalAssociation[]>;
+  /** The ids of all whom the holder of this ID is, or ever was, recorded as acting for. */
+  readDependantIds(guardianNationalId: string): Promise<string[]>;
   findPractitioner(
     nationalId: string,
   ): Promise<{ doctor: NationalDoctor; facility: Facility; birthDate: string | null } | null>;

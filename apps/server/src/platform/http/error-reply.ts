@@ -1,4 +1,4 @@
-import { describeIssue, errorStatus, type ApiError } from '@portal/contract';
+import { describeIssue, errorStatus, MINUTE_MS, SECOND_MS, type ApiError } from '@portal/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { rootCause } from '../../db/root-cause';
@@ -29,11 +29,16 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
 
   const t = translatorFor(languageOf(request));
   const problem = details.field && (details.problem ?? error.validation?.[0]?.message);
+  const waitMs = Math.max(SECOND_MS, (details.retryAt?.getTime() ?? 0) - Date.now());
+  if (details.retryAt) void reply.header('retry-after', Math.ceil(waitMs / SECOND_MS));
   const body: ApiError = {
     code,
     message: problem
       ? describeIssue({ message: problem }, t)
-      : t(`errors.${code}`, { lockedUntil: details.lockedUntil }),
+      : t(`errors.${code}`, {
+          lockedUntil: details.lockedUntil,
+          minutes: Math.ceil(waitMs / MINUTE_MS),
+        }),
     field: details.field,
     lockedUntil: details.lockedUntil?.toISOString(),
     retryAt: details.retryAt?.toISOString(),

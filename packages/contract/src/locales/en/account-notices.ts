@@ -4,6 +4,10 @@ export const accountNotices = {
     'eHealth: another phone tried to identify as you and was refused. Open the app to see what to do.',
   claimRefused: {
     title: 'Someone tried to identify as you',
-    body: 'Another phone entered your national ID and date of birth, and was refused. Ask your clinic to put your phone number on file.',
+    body: 'Another phone entered your national ID and date of birth, and was refused. If that was not you, ask a clinic or support to remove any number that is not yours from your record.',
+  },
+  newSignIn: {
+    title: 'New sign-in to your account',
+    body: 'Another device signed in with your phone number. If that was not you, sign it out.',
   },
 };

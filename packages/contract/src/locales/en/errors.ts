@@ -6,7 +6,7 @@ export const errors = {
   deletion_pending: 'You asked for your data to be deleted. Withdraw the request to carry on.',
   not_found: 'We could not find this.',
   too_large: 'This is too large to send.',
-  rate_limited: 'Too many requests. Wait a little and try again.',
+  rate_limited: 'Too many requests. Try again in {{minutes}} min.',
   internal: 'Something went wrong on our side. Try again.',
   busy: 'The service is busy. Try again in a moment.',
   code_wrong: 'That code is not right. Check the message and try again.',
@@ -15,9 +15,9 @@ export const errors = {
   sms_unavailable: 'We could not send the code. Try again in a moment.',
   identity_mismatch: 'Details do not match the national record.',
   identification_locked:
-    'Too many failed attempts. Identification is locked until {{lockedUntil, time}}.',
+    'Too many failed attempts. Identification is locked until {{lockedUntil, time}} (Yerevan time).',
   already_linked:
-    'This person already has an account. Ask a clinic to put your phone number on file.',
+    'Another number already holds this person’s account, or this number is their parent’s or guardian’s. A clinic or support can remove the other number.',
   under_age:
     'You must be 18 to hold an account. Your parent or guardian can see your data in theirs.',
   slot_taken: 'Slot no longer available',
