@@ -23,6 +23,7 @@ const unpaid: Invoice = {
   attempt: null,
   bankPageUrl: null,
   someoneElsePaying: false,
+  someoneElseCharging: false,
   visit: {
     serviceType: 'consultation',
     serviceCode: null,

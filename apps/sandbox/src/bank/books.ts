@@ -15,6 +15,7 @@ export const Action = {
   lapsed: -2007,
   triesUsedUp: -2013,
   verificationCancelled: -2014,
+  notAuthenticated: -2009,
 };
 
 const MAX_TRIES = 3;
@@ -75,6 +76,7 @@ export class Books {
   readonly bindings = new Map<string, Binding>();
   private readonly orders = new Map<string, Order>();
   private readonly idsByNumber = new Map<string, string>();
+  private readonly refundsByOrder = new Map<string, number[]>();
   private readonly append: (change: Change) => void;
 
   constructor(folder: string | undefined) {
@@ -90,6 +92,9 @@ export class Books {
     }
     if (binding) this.bindings.set(binding.id, binding);
     if (entry) this.ledger.push(entry);
+    if (entry?.kind === 'refund') {
+      this.refundsByOrder.set(entry.orderId, [...this.refundsOf(entry.orderId), entry.amountLuma]);
+    }
   }
 
   private write(change: Change): void {
@@ -115,6 +120,11 @@ export class Books {
     return this.order(this.idsByNumber.get(number ?? ''));
   }
 
+  /** In luma, oldest first. */
+  refundsOf(orderId: string): number[] {
+    return this.refundsByOrder.get(orderId) ?? [];
+  }
+
   register(order: NewOrder): Order {
     return this.save({
       ...order,
@@ -136,14 +146,19 @@ export class Books {
   }
 
   /** Tries a card: one typed on the page, or the saved one that `bindingId` names. */
-  tryCard(untried: Order, card: BankCard, bindingId?: string): Order {
+  tryCard(
+    untried: Order,
+    card: BankCard,
+    bindingId?: string,
+    challenge = card.kind === 'secure',
+  ): Order {
     const order = { ...untried, card: { kind: card.kind, expiration: card.expiration }, bindingId };
     const thisMonth = dayOf(Date.now()).slice(0, 7).replace('-', '');
     if (card.expiration < thisMonth) return this.decline(order, Action.cardExpired);
     if (card.kind === 'declined' || (card.kind === 'declinedOnceSaved' && bindingId)) {
       return this.decline(order, Action.notEnoughFunds);
     }
-    if (card.kind !== 'secure') return this.charge(order);
+    if (!challenge) return this.charge(order);
     return this.save({ ...order, status: Status.verifying, actionCode: Action.noTryYet });
   }
 

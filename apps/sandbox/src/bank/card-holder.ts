@@ -14,6 +14,8 @@ async function load(url: string, fields?: Record<string, string>): Promise<Shown
   return { url: response.url, html: await response.text() };
 }
 
+const actionOf = (html: string): string | undefined => /action="([^"]+)"/.exec(html)?.[1];
+
 /** Does on the bank's page what a card's holder would. */
 export function payOnPage(
   pageUrl: string,
@@ -29,7 +31,14 @@ export async function answerChallenge(
   answer: 'confirm' | 'cancel',
 ): Promise<ShownPage> {
   const { url, html } = await load(pageUrl);
-  const action = /action="([^"]+)"/.exec(html)?.[1] ?? url;
+  const action = actionOf(html) ?? url;
   const creq = /name="creq" value="([^"]+)"/.exec(html)?.[1];
   return creq ? load(action, { creq, answer }) : { url, html };
+}
+
+/** Does what a browser does with the page on which an issuer checks the device. */
+export async function passDeviceCheck(pageUrl: string): Promise<void> {
+  const { html } = await load(pageUrl);
+  const threeDSMethodData = /name="threeDSMethodData" value="([^"]+)"/.exec(html)?.[1] ?? '';
+  await load(actionOf(html) ?? pageUrl, { threeDSMethodData });
 }

@@ -1,12 +1,14 @@
 import formBody from '@fastify/formbody';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
+import type { Authentications } from './authentications';
 import { Action, Status, type Books, type Order } from './books';
 import { cardPage, unknownOrderPage, verificationPage } from './holder-html';
 import { testCardOf } from './test-cards';
 
 const CARD_PATH = '/sandbox/bank/pay/';
 const ISSUER_PATH = '/sandbox/bank/issuer';
+const DEVICE_CHECK_PATH = '/sandbox/bank/issuer/device';
 
 /** The origin at which an order's pages are offered. */
 export type PageOrigin = (order: Order) => string;
@@ -21,8 +23,26 @@ export function challengeFor(order: Order, originOf: PageOrigin): object {
   return { acsUrl: originOf(order) + ISSUER_PATH, cReq: creqOf(order) };
 }
 
+export function deviceCheckFor(
+  order: Order,
+  authenticationId: string,
+  originOf: PageOrigin,
+): object {
+  return {
+    threeDSMethodURL: originOf(order) + DEVICE_CHECK_PATH,
+    threeDSMethodDataPacked: Buffer.from(authenticationId).toString('base64url'),
+  };
+}
+
 const text = z.string().catch('');
-const Posted = z.object({ pan: text, expiry: text, cvc: text, creq: text, answer: text });
+const Posted = z.object({
+  pan: text,
+  expiry: text,
+  cvc: text,
+  creq: text,
+  answer: text,
+  threeDSMethodData: text,
+});
 type Posted = z.infer<typeof Posted>;
 
 function tryTypedCard(books: Books, order: Order, { pan, expiry, cvc }: Posted): Order {
@@ -45,7 +65,11 @@ function show(reply: FastifyReply, order: Order | undefined): FastifyReply {
 }
 
 /** The pages of the bank and of the card's issuer. They need no script, so any policy lets them work. */
-export async function holderPages(app: FastifyInstance, books: Books): Promise<void> {
+export async function holderPages(
+  app: FastifyInstance,
+  books: Books,
+  authentications: Authentications,
+): Promise<void> {
   function submit(order: Order | undefined, posted: Posted): Order | undefined {
     if (order?.status === Status.verifying && posted.answer) {
       return books.finishVerification(order, posted.answer === 'confirm');
@@ -67,6 +91,10 @@ export async function holderPages(app: FastifyInstance, books: Books): Promise<v
     const posted = Posted.parse(Object(body));
     const order = books.order(Buffer.from(posted.creq, 'base64url').toString());
     return show(reply, submit(order, posted));
+  });
+  app.post(DEVICE_CHECK_PATH, hidden, ({ body }, reply) => {
+    const id = Buffer.from(Posted.parse(Object(body)).threeDSMethodData, 'base64url').toString();
+    return reply.code(authentications.note(id, 'checked') ? 204 : 404).send();
   });
   app.get('/sandbox/bank/ledger', hidden, () => ({ items: books.ledger }));
 }

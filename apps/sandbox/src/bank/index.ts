@@ -1,5 +1,6 @@
 import type { Settings } from '@portal/server/platform/config/settings';
 import type { FastifyInstance } from 'fastify';
+import { Authentications } from './authentications';
 import { Books, type LedgerEntry } from './books';
 import { holderPages } from './holder-pages';
 import { API_PATH, logins, merchantApi } from './merchant-api';
@@ -22,13 +23,14 @@ export interface SandboxBank {
  */
 export function createBank(folder: string | undefined, pagesAtMerchant: boolean): SandboxBank {
   const books = new Books(folder);
+  const authentications = new Authentications();
   return {
     settings: (origin) => ({ baseUrl: origin + API_PATH, ...logins }),
     api: (app) =>
-      merchantApi(app, books, ({ returnUrl }) =>
+      merchantApi(app, books, authentications, ({ returnUrl }) =>
         pagesAtMerchant ? new URL(returnUrl).origin : app.listeningOrigin,
       ),
-    pages: (app) => holderPages(app, books),
+    pages: (app) => holderPages(app, books, authentications),
     ledger: () => [...books.ledger],
     books,
   };

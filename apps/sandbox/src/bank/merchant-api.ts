@@ -2,11 +2,13 @@ import formBody from '@fastify/formbody';
 import { SECOND_MS } from '@portal/contract';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { Status, type Books, type Order } from './books';
-import { challengeFor, pageUrlOf, type PageOrigin } from './holder-pages';
+import type { Authentications } from './authentications';
+import { Action, Status, type Binding, type Books, type Order } from './books';
+import { challengeFor, deviceCheckFor, pageUrlOf, type PageOrigin } from './holder-pages';
 import { testCards } from './test-cards';
 
 export const API_PATH = '/sandbox/bank/payment/rest/';
+const CLIENT_INFO_PATH = '/sandbox/bank/api/v1/client';
 
 export const logins = {
   userName: 'portal',
@@ -42,7 +44,14 @@ const Registration = z.object({
   sessionTimeoutSecs: z.coerce.number().positive().default(MAX_SESSION_SECONDS),
 });
 
+const ClientInfo = z.object({
+  userAgent: z.string().min(1).max(2048),
+  browserAcceptHeader: z.string().min(1).max(2048),
+  browserLanguage: z.string().min(1).max(8),
+});
+
 type Fields = Record<string, string | undefined>;
+type Posted = { Body: Fields | undefined };
 
 /** Like the real bank, it sends some codes as text and some as numbers, always with HTTP 200. */
 function refusal(code: number, errorMessage: string): object {
@@ -51,10 +60,10 @@ function refusal(code: number, errorMessage: string): object {
 
 const DONE = { errorCode: 0, error: false };
 
-function describeOrder(order: Order): object {
+/** Version 01 of the reply, which says the least. Which one a merchant gets is the bank's setting. */
+function describeOrder(order: Order, refunds: number[]): object {
   const { card, clientId, bindingId, approvalCode } = order;
   const digits = card && testCards[card.kind].replaceAll(' ', '');
-  const charged = approvalCode !== undefined;
   return {
     errorCode: '0',
     orderNumber: order.number,
@@ -70,11 +79,7 @@ function describeOrder(order: Order): object {
       approvalCode,
     },
     bindingInfo: { clientId, bindingId },
-    paymentAmountInfo: {
-      approvedAmount: charged ? order.amountLuma : 0,
-      depositedAmount: charged ? order.amountLuma - order.refundedLuma : 0,
-      refundedAmount: order.refundedLuma,
-    },
+    refunds: refunds.map((amount) => ({ amount, actionCode: '000' })),
   };
 }
 
@@ -82,6 +87,7 @@ function describeOrder(order: Order): object {
 export async function merchantApi(
   app: FastifyInstance,
   books: Books,
+  authentications: Authentications,
   pageOrigin: PageOrigin,
 ): Promise<void> {
   /** Each login sees only its own orders. */
@@ -111,16 +117,42 @@ export async function merchantApi(
     return { ...DONE, orderId: order.id, formUrl: pageUrlOf(order, pageOrigin) };
   }
 
-  function payWithBinding(fields: Fields): object {
+  /** A card with 3-D Secure is declined unless the merchant describes the device in time. */
+  async function trySavedCard(order: Order, binding: Binding): Promise<Order> {
+    const checksDevice = binding.kind === 'checksDevice';
+    if (binding.kind !== 'secure' && !checksDevice)
+      return books.tryCard(order, binding, binding.id);
+    const { described, checked } = await authentications.run(order.id, checksDevice);
+    const current = books.order(order.id) ?? order;
+    if (current.status !== Status.registered) return current;
+    if (!described) return books.decline(current, Action.notAuthenticated);
+    return books.tryCard(current, binding, binding.id, !checked);
+  }
+
+  function describeAuthentication(orderId: string | undefined): object {
+    const order = books.order(orderId);
+    const authentication = order && authentications.of(order.id);
+    if (!authentication) return { is3Ds2Eligible: false, completed: false };
+    return {
+      is3Ds2Eligible: true,
+      completed: true,
+      threeDSServerTransID: authentication.id,
+      ...(authentication.checksDevice && deviceCheckFor(order, authentication.id, pageOrigin)),
+    };
+  }
+
+  async function payWithBinding(fields: Fields): Promise<object> {
     const refused = (success: number, error: string): object => ({ success, error });
     if (fields.userName !== logins.bindingUserName) return refused(5, 'Access denied');
     const order = ownOrder(fields);
-    if (order?.status !== Status.registered) return refused(2, 'Order not found');
+    if (order?.status !== Status.registered || authentications.of(order.id)) {
+      return refused(2, 'Order not found');
+    }
     const binding = books.bindings.get(fields.bindingId ?? '');
     if (!binding?.active || binding.clientId !== order.clientId) {
       return refused(2, 'Binding not found');
     }
-    const tried = books.tryCard(order, binding, binding.id);
+    const tried = await trySavedCard(order, binding);
     // A decline is "processed" too.
     const next =
       tried.status === Status.verifying
@@ -134,7 +166,7 @@ export async function merchantApi(
     'paymentOrderBinding.do': payWithBinding,
     'getOrderStatusExtended.do': (fields) => {
       const order = ownOrder(fields);
-      return order ? describeOrder(order) : refusal(6, 'Unknown order');
+      return order ? describeOrder(order, books.refundsOf(order.id)) : refusal(6, 'Unknown order');
     },
     'refund.do': (fields) => {
       const order = ownOrder({ ...fields, orderNumber: undefined });
@@ -153,9 +185,19 @@ export async function merchantApi(
 
   await app.register(formBody);
   for (const [name, answer] of Object.entries(calls)) {
-    app.post<{ Body: Fields | undefined }>(API_PATH + name, ({ body = {} }) => {
+    app.post<Posted>(API_PATH + name, ({ body = {} }) => {
       const admitted = body.password && passwords.get(body.userName ?? '') === body.password;
       return admitted ? answer(body) : refusal(5, 'Access denied');
     });
   }
+  // The side calls of 3-D Secure 2 take no login.
+  app.post<Posted>(`${API_PATH}threeds2/getUrls.do`, ({ body }) =>
+    describeAuthentication(body?.mdOrder),
+  );
+  app.post<Posted>(CLIENT_INFO_PATH, ({ body = {} }, reply) => {
+    const accepted =
+      ClientInfo.safeParse(JSON.parse(body.clientInfo ?? 'null')).success &&
+      authentications.note(body.threeDSServerTransID ?? '', 'described');
+    return reply.code(accepted ? 200 : 400).send();
+  });
 }

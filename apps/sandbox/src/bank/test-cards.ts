@@ -4,6 +4,7 @@ export const testCards = {
   declined: '4000 0000 0000 0002',
   secure: '4000 0000 0000 3220',
   declinedOnceSaved: '4000 0000 0000 0341',
+  checksDevice: '4000 0000 0000 3063',
   mastercard: '5555 5555 5555 4444',
 };
 
@@ -14,6 +15,7 @@ export const testCardLabels: Record<TestCard, string> = {
   declined: 'Declined',
   secure: 'Asks for 3-D Secure',
   declinedOnceSaved: 'Works once, then is declined',
+  checksDevice: 'Once saved, checks the device',
   mastercard: 'A second card that works',
 };
 

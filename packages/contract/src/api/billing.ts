@@ -84,9 +84,11 @@ export const Invoice = z.object({
   attempt: z
     .object({ id: z.string(), cardId: z.string().nullable(), canReplace: z.boolean() })
     .nullable(),
-  /** Where the caller must go to finish that payment. */
+  /** Where the caller must go to finish that payment. It can change while the attempt is open. */
   bankPageUrl: z.string().nullable(),
   someoneElsePaying: z.boolean(),
+  /** Another account's charge is on its way to the bank, and until it is answered Pay starts nothing. */
+  someoneElseCharging: z.boolean(),
   visit: z.object({
     serviceType: ServiceType,
     serviceCode: z.string().nullable(),
@@ -100,9 +102,23 @@ export const Invoice = z.object({
 });
 export type Invoice = z.infer<typeof Invoice>;
 
-/** With neither field, the default card pays, or a new one where there is none. */
+const Pixels = z.int().min(0).max(999_999);
+
+/** What a saved card's issuer asks about the device, for 3-D Secure 2. */
+const DeviceDetails = z.object({
+  screenWidth: Pixels,
+  screenHeight: Pixels,
+  /** As `Date.getTimezoneOffset` gives it. */
+  timeZoneOffset: z.int().min(-1440).max(1440),
+});
+
+/** With neither `cardId` nor `newCard`, the default card pays, or a new one where there is none. */
 export const PayWith = z
-  .object({ cardId: PortalId.nullish(), newCard: z.boolean().optional() })
+  .object({
+    cardId: PortalId.nullish(),
+    newCard: z.boolean().optional(),
+    device: DeviceDetails.optional(),
+  })
   .refine(({ cardId, newCard }) => !(cardId && newCard), { path: ['newCard'] });
 export type PayWith = z.infer<typeof PayWith>;
 

@@ -11,6 +11,7 @@ const looks = {
   voided: { tone: 'info', icon: 'slash' },
   waiting: { tone: 'info', icon: 'loader' },
   someoneElse: { tone: 'info', icon: 'users' },
+  someoneElseCharging: { tone: 'info', icon: 'users' },
   unfinished: { tone: 'warning', icon: 'pause-circle' },
   interrupted: { tone: 'warning', icon: 'pause-circle' },
 } satisfies Record<string, Pick<ComponentProps<typeof Notice>, 'tone' | 'icon'>>;
@@ -26,6 +27,7 @@ function newsOf(invoice: Invoice): keyof typeof looks | null {
   if (standing === 'unpaid' || standing === 'failed')
     return lastSetback(invoice) ? 'interrupted' : null;
   if (standing !== 'pending') return standing;
+  if (invoice.someoneElseCharging) return 'someoneElseCharging';
   if (!invoice.attempt) return 'someoneElse';
   return invoice.bankPageUrl ? 'unfinished' : 'waiting';
 }

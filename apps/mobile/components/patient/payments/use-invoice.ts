@@ -6,8 +6,8 @@ import { useInvoiceQuery } from '@/store/invoices';
 const POLL_MS = 2 * SECOND_MS;
 
 /**
- * An invoice, polled while it is about to change. The socket is not enough: asking is also what
- * keeps the server's own questions to the bank frequent, and `failed` lapses without a message.
+ * An invoice, polled while it is about to change. The socket is not enough: it may be down, and
+ * `failed` lapses without a message.
  */
 export function useInvoice(id: string): Query<Invoice> {
   const [moving, setMoving] = useState(false);

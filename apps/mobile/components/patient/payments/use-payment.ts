@@ -1,5 +1,6 @@
-import type { Card, Invoice } from '@portal/contract';
+import type { Card, Invoice, PayWith } from '@portal/contract';
 import { useEffect, useState } from 'react';
+import { Dimensions } from 'react-native';
 import { refetchTags } from '@/store/api';
 import { ALL_CARDS, useCardsQuery } from '@/store/cards';
 import { useAppDispatch } from '@/store/hooks';
@@ -15,7 +16,7 @@ export interface Payment {
   choose(cardId: string | null): void;
   /** Whether Pay would reopen a page that was closed. */
   resumes: boolean;
-  /** The bank has the caller's payment, and a second must not be started. */
+  /** The bank has somebody's charge, and a second must not be started. */
   waiting: boolean;
   sending: boolean;
   error: unknown;
@@ -23,6 +24,15 @@ export interface Payment {
   /** The bank's page to show now. It closes by itself when the server stops offering it. */
   pageUrl: string | null;
   closePage(): void;
+}
+
+function describeDevice(): PayWith['device'] {
+  const { width, height } = Dimensions.get('screen');
+  return {
+    screenWidth: Math.round(width),
+    screenHeight: Math.round(height),
+    timeZoneOffset: new Date().getTimezoneOffset(),
+  };
 }
 
 export function usePayment(invoice: Invoice): Payment {
@@ -46,7 +56,8 @@ export function usePayment(invoice: Invoice): Payment {
   }, [dispatch, paidAt]);
 
   async function pay(): Promise<void> {
-    const { data } = await send({ params: { id }, body: cardId ? { cardId } : { newCard: true } });
+    const body = cardId ? { cardId, device: describeDevice() } : { newCard: true };
+    const { data } = await send({ params: { id }, body });
     setFollowed(data?.attempt?.id ?? null);
   }
 
@@ -58,7 +69,7 @@ export function usePayment(invoice: Invoice): Payment {
     cardId,
     choose,
     resumes: sameWay && bankPageUrl !== null,
-    waiting: attempt?.canReplace === false,
+    waiting: attempt?.canReplace === false || invoice.someoneElseCharging,
     sending: isLoading,
     // Where only the reply was lost, the invoice itself says what became of the payment.
     error: attempt || !invoice.canPay ? undefined : error,

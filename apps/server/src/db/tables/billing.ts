@@ -84,7 +84,10 @@ export interface PayerDevice {
   timeZoneOffset?: number;
 }
 
-/** One attempt to pay, and the order that stands for it at the bank. Written before the bank hears of it. */
+/**
+ * One attempt to pay, and the order that stands for it at the bank. It is written before the bank hears
+ * of it, and from then on its state changes only as billing's `transition` decides.
+ */
 export const bankOrders = pgTable(
   'bank_orders',
   {
@@ -103,14 +106,13 @@ export const bankOrders = pgTable(
     createdAt: instant().notNull(),
 
     state: text().$type<AttemptState>().notNull(),
-    /** A server is starting this order at the bank, and no other should until then. */
     busyUntil: instant(),
     /** What a saved card's issuer is told of the payer's device. Kept only until the charge is answered. */
     device: jsonb().$type<PayerDevice>(),
     bankOrderId: text(),
     pageUrl: text(),
-    /** The form that opens the card issuer's 3-D Secure page. */
-    challenge: jsonb().$type<{ url: string; fields: Record<string, string> }>(),
+    /** The form that `pageUrl` posts to a saved card's issuer: its check of the device, then its challenge. */
+    issuerForm: jsonb('challenge').$type<{ url: string; fields: Record<string, string> }>(),
     failure: text().$type<FailureReason>(),
     /** When it failed or was interrupted. */
     endedAt: instant(),
@@ -125,7 +127,7 @@ export const bankOrders = pgTable(
 
     /** Nothing more can happen to it at the bank, and no refund is owed. */
     settled: boolean().notNull().default(false),
-    /** When the bank is next asked about it. */
+    /** The order's timer. Only the server that holds its lease sends a charge or a refund. */
     nextCheckAt: instant(),
     checkLease: instant(),
     checkFailures: integer().notNull().default(0),

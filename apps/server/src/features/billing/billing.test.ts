@@ -11,16 +11,17 @@ import {
   type PayWith,
 } from '@portal/contract';
 import type { ApiClient } from '@portal/sandbox/api-client';
-import { answerChallenge, payOnPage } from '@portal/sandbox/bank/card-holder';
+import { answerChallenge, passDeviceCheck, payOnPage } from '@portal/sandbox/bank/card-holder';
 import type { TestCard } from '@portal/sandbox/bank/test-cards';
 import { listen } from '@portal/sandbox/testing/live-client';
 import { movementsOf, payInvoice, stallJobs } from '@portal/sandbox/testing/paying';
 import { useWorld, type TestPatient } from '@portal/sandbox/testing/world';
 import { and, eq } from 'drizzle-orm';
 import { afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
-import { notifications } from '../../db/tables';
+import { bankOrders, notifications } from '../../db/tables';
+import { createBankGateway } from '../../gateways/bank';
 import { Outage } from '../../platform/errors';
-import { billingGauges } from './invoices/remind';
+import { orderGauges } from './orders/gauges';
 
 const world = useWorld();
 let doctorId: string;
@@ -57,6 +58,14 @@ async function withCard(card: TestCard = 'approved', expiry?: string) {
   return patient;
 }
 
+async function billForChildOf(mother: TestPatient, father: TestPatient) {
+  const { personId } = await world.national.addPatient({ birthDate: '2020-03-05' });
+  for (const parent of [mother, father]) await world.national.associate(parent, personId, 'child');
+  await world.advance(6 * MINUTE_MS);
+  await father.call(api.getMe);
+  return bill(mother, { personId });
+}
+
 const cardsOf = async (client: ApiClient) => (await client.call(api.listCards)).items;
 
 async function noticesOf({ user }: TestPatient) {
@@ -70,7 +79,7 @@ async function noticesOf({ user }: TestPatient) {
 }
 
 const gauge = (name: string) =>
-  billingGauges.find((each) => each.name === name)!.read(world.demo.portal.context);
+  orderGauges.find((each) => each.name === name)!.read(world.demo.portal.context);
 
 /** The bank does what is asked, and its reply never arrives. */
 function loseReplyOnce(call: 'chargeSavedCard' | 'refund') {
@@ -110,9 +119,8 @@ describe('paying', () => {
     const invoice = await bill(patient);
     const first = await invoice.pay();
     await payOnPage(first.bankPageUrl!, 'declined');
-    await expect
-      .poll(async () => (await invoice.read()).status, { timeout: 20_000 })
-      .toBe('failed');
+    await stallJobs(world, 2000);
+    expect((await invoice.read()).status).toBe('failed');
     await world.advance(3000);
     expect(await invoice.read()).toMatchObject({
       status: 'unpaid',
@@ -136,12 +144,38 @@ describe('paying', () => {
     expect((await fetch(`${world.origin}/pay/${attempt!.id}/return?orderId=x`)).status).toBe(200);
     expect((await invoice.read()).status).toBe('pending');
     expect((await invoice.pay()).bankPageUrl).toBe(bankPageUrl);
-    await world.advance(31 * MINUTE_MS);
+    await world.advance(21 * MINUTE_MS);
+    await world.advance(10 * MINUTE_MS);
     expect(await invoice.read()).toMatchObject({
       status: 'unpaid',
       lastFailure: { reason: 'timed_out' },
     });
     expect(await noticesOf(patient)).toEqual(['failed', 'due']);
+  });
+
+  test('a decline late in a page’s life is heard within seconds, with nobody asking', async () => {
+    const patient = await world.patient();
+    const { bankPageUrl } = await (await bill(patient)).pay();
+    await stallJobs(world, 15 * MINUTE_MS);
+    await payOnPage(bankPageUrl!, 'declined');
+    await stallJobs(world, 5000);
+    expect(await noticesOf(patient)).toEqual(['failed']);
+  });
+
+  test('a page is resumed only at the address at which it began, as after a change of port', async () => {
+    const invoice = await bill(await world.patient());
+    const moveAway = ({ attempt }: { attempt: { id: string } | null }) =>
+      world.db
+        .update(bankOrders)
+        .set({ origin: 'http://localhost:1', pageUrl: 'http://localhost:1/page' })
+        .where(eq(bankOrders.id, attempt!.id));
+    await moveAway(await invoice.pay());
+    const again = await invoice.pay();
+    expect(new URL(again.bankPageUrl!).port).not.toBe('1');
+
+    await moveAway(again);
+    await stallJobs(world, 5000);
+    expect(await invoice.read()).toMatchObject({ status: 'unpaid', bankPageUrl: null });
   });
 
   test('taps at once share one page, and one charge of the default card', async () => {
@@ -185,6 +219,35 @@ describe('paying', () => {
     await answerChallenge((await second.pay()).bankPageUrl!, 'confirm');
     expect((await second.read()).status).toBe('paid');
     expect(await second.money()).toEqual([5000]);
+  });
+
+  test('an issuer that checks the device gets its hidden frame, and then asks nothing', async () => {
+    const invoice = await bill(await withCard('checksDevice'));
+    const { bankPageUrl, attempt } = await invoice.pay();
+    expect(await (await fetch(bankPageUrl!)).text()).toContain('<iframe name="issuer" hidden>');
+    await passDeviceCheck(bankPageUrl!);
+    await expect.poll(async () => (await invoice.read()).status, { timeout: 20_000 }).toBe('paid');
+    expect(await invoice.money()).toEqual([5000]);
+    const stored = await world.db.select().from(bankOrders).where(eq(bankOrders.id, attempt!.id));
+    expect(stored).toMatchObject([{ device: null }]);
+  });
+
+  test('a failed login for saved cards blames no card, and the charge goes on once it is mended', async () => {
+    const patient = await withCard();
+    const invoice = await bill(patient);
+    const { bank, settings } = world.demo.portal.context;
+    const lockedOut = createBankGateway({ ...settings.bank, bindingPassword: 'expired' });
+    const spy = vi.spyOn(bank, 'chargeSavedCard').mockImplementation(lockedOut.chargeSavedCard);
+    expect(await invoice.pay()).toMatchObject({
+      status: 'pending',
+      lastFailure: null,
+      attempt: { canReplace: true },
+    });
+    expect(world.logLines.join()).toContain('the bank refused the login for saved cards');
+    spy.mockRestore();
+    await world.advance(5000);
+    expect(await invoice.money()).toEqual([5000]);
+    expect(await noticesOf(patient)).toEqual(['paid', 'paid']);
   });
 
   test.each([{ amountLuma: 5050 }, { currency: '643' }])(
@@ -284,6 +347,17 @@ describe('refunds', () => {
     expect(await noticesOf(patient)).toEqual(['paid', 'refunded']);
   });
 
+  test('after a part was refunded by hand at the bank, cancelling returns the rest', async () => {
+    const patient = await world.patient();
+    const invoice = await bill(patient);
+    await payInvoice(world, patient, invoice.id);
+    const { books } = world.bank;
+    books.refund(books.order(world.bank.ledger().at(-1)!.orderId)!, 100_000);
+    await invoice.cancel();
+    expect((await invoice.read()).refund).toBe('done');
+    expect(await invoice.money()).toEqual([5000, -1000, -4000]);
+  });
+
   test('cancelling during a payment voids the invoice, and a late approval goes back', async () => {
     const invoice = await bill(await world.patient());
     const { bankPageUrl } = await invoice.pay();
@@ -333,13 +407,8 @@ describe('cards and other people', () => {
   });
 
   test('another guardian gets neither the page nor the card, and lists everyone by page', async () => {
-    const child = await world.national.addPatient({ birthDate: '2020-03-05' });
     const [mother, father] = [await world.patient(), await world.patient()];
-    for (const parent of [mother, father])
-      await world.national.associate(parent, child.personId, 'child');
-    await world.advance(6 * MINUTE_MS);
-    await father.call(api.getMe);
-    const invoice = await bill(mother, { personId: child.personId });
+    const invoice = await billForChildOf(mother, father);
     const hers = await invoice.pay();
     expect(await invoice.read(father)).toMatchObject({
       someoneElsePaying: true,
@@ -363,6 +432,29 @@ describe('cards and other people', () => {
     });
     expect((await list({ status: 'unpaid' })).items).toMatchObject([{ id: own.id }]);
     expect((await list({ status: 'paid' })).items).toMatchObject([{ id: invoice.id }]);
+  });
+
+  test('while one account’s charge is on its way, no other starts one', async () => {
+    const [mother, father] = [await withCard('checksDevice'), await withCard()];
+    const invoice = await billForChildOf(mother, father);
+    const hers = await invoice.pay();
+    for (const payWith of [{}, { newCard: true }]) {
+      expect(await invoice.pay(payWith, father)).toMatchObject({
+        someoneElseCharging: true,
+        attempt: null,
+      });
+    }
+    await passDeviceCheck(hers.bankPageUrl!);
+    await expect.poll(async () => (await invoice.read()).status, { timeout: 20_000 }).toBe('paid');
+    expect(await invoice.money()).toEqual([5000]);
+  });
+
+  test('two parents who tap Pay at the same moment are charged once between them', async () => {
+    const parents = [await withCard(), await withCard()] as const;
+    const invoice = await billForChildOf(...parents);
+    await Promise.all(parents.map((parent) => invoice.pay({}, parent)));
+    await world.advance(5000);
+    expect(await invoice.money()).toEqual([5000]);
   });
 
   test('a card is valid through its expiry month in Yerevan', async () => {

@@ -1,14 +1,18 @@
 import { api } from '@portal/contract';
 import type { Feature } from '../../platform/feature';
 import { originOf, route } from '../../platform/http/route';
-import { forgetFormerCards, tokensToForget } from './cards/saved-cards';
-import { unsettledOrders } from './orders/follow-order';
+import { forgetFormerCards, tokensToForget } from './cards/forget-cards';
 import { listCards, removeCard, setDefaultCard } from './cards/manage-cards';
+import { getInvoice, listInvoices } from './invoices/read-invoices';
+import { unpaidReminders } from './invoices/remind';
+import { invoiceReports } from './invoices/report';
+import { ordersToFollow } from './orders/follow-order';
+import { orderGauges } from './orders/gauges';
 import { paymentPages } from './orders/pages';
 import { payInvoice } from './orders/pay';
-import { getInvoice, listInvoices } from './invoices/read-invoices';
-import { invoiceReports } from './invoices/report';
-import { billingGauges, billingSweeps } from './invoices/remind';
+
+/** The most that 3-D Secure carries of a header. */
+const MAX_HEADER_LENGTH = 2048;
 
 export const billingFeature: Feature = {
   routes: [
@@ -19,6 +23,11 @@ export const billingFeature: Feature = {
         caller,
         invoiceId: params.id,
         payWith: body,
+        device: {
+          ...body.device,
+          userAgent: (request.headers['user-agent'] ?? 'unknown').slice(0, MAX_HEADER_LENGTH),
+          accept: (request.headers.accept ?? '*/*').slice(0, MAX_HEADER_LENGTH),
+        },
         origin: originOf(context, request),
         language,
       }),
@@ -30,8 +39,8 @@ export const billingFeature: Feature = {
     route(api.removeCard, (context, { caller, params }) => removeCard(context, caller, params.id)),
   ],
   pages: paymentPages,
-  owed: [unsettledOrders, invoiceReports, tokensToForget],
+  owed: [ordersToFollow, invoiceReports, tokensToForget],
   jobs: { 'billing.forgetCards': (context, { userId }) => forgetFormerCards(context, userId) },
-  schedules: billingSweeps,
-  gauges: billingGauges,
+  schedules: [unpaidReminders],
+  gauges: orderGauges,
 };

@@ -1,5 +1,5 @@
-export { closeInvoiceOfCancelledVisit } from './invoices/cancel';
-export { eraseCards } from './cards/saved-cards';
+export { closeInvoiceOfCancelledVisit, refundVisit } from './invoices/cancel';
+export { eraseCards } from './cards/forget-cards';
 export { billingFeature } from './feature';
 export { invoiceStatusAt } from './invoices/invoice-state';
 export { issueInvoice } from './invoices/issue';

@@ -65,6 +65,11 @@ describe.runIf(onPostgres)('paying through two server processes', () => {
     const stored = await cluster.pool.query('select status from invoices where id = $1', [id]);
     expect(stored.rows).toEqual([{ status: 'pending' }]);
 
+    // In place of waiting for the dead server's lease to run out.
+    await cluster.pool.query(
+      'update bank_orders set check_lease = now() where invoice_id = $1 and check_lease is not null',
+      [id],
+    );
     await Promise.all(cluster.servers.map((server) => server.start()));
     await untilPaid(id);
     expect(await movementsOf(cluster, id)).toEqual([5000]);

@@ -30,6 +30,22 @@ test.each([
   { orderStatus: 2, amount: null },
 ])('%j decides nothing', (reply) => expect(() => read(reply)).toThrow('bank:'));
 
+const refund = (amount: number, actionCode = '000') => ({ amount, actionCode });
+
+test.each([
+  [[refund(100000)], 4000],
+  [[refund(100000), refund(150000)], 2500],
+  [[refund(500000, '910')], 5000],
+  [[refund(100000), refund(400000)], null],
+])(
+  'after the refunds %j, in a reply before version 03, the bank holds %s',
+  (refunds, amountAmd) => {
+    expect(read({ orderStatus: 4, refunds })).toMatchObject(
+      amountAmd ? { state: 'charged', charge: { amountAmd } } : { state: 'returned' },
+    );
+  },
+);
+
 test.each(['051', '51', 51])('currency %j is the dram', (currency) => {
   expect(read({ orderStatus: 2, currency })).toMatchObject({
     charge: { inAmd: true, amountAmd: 5000 },

@@ -9,6 +9,7 @@ export const AMD = '051';
 const UNKNOWN_ORDER = 6;
 const Status = { registered: 0, paid: 2, reversed: 3, refunded: 4, verifying: 5, declined: 6 };
 
+const APPROVED = 0;
 const NO_TRY_YET = -100;
 const JUST_STARTED = [0, 1001, -9000];
 const PROCESSING_TIMEOUTS = [-1, 151018, 151019];
@@ -59,6 +60,14 @@ function chargeOf(reply: StatusReply, heldLuma: number): Charge {
   };
 }
 
+/** Null when the reply does not say. Each listed refund has its own action code. */
+function refundedLumaOf({ paymentAmountInfo, refunds = [] }: StatusReply): number | null {
+  if (paymentAmountInfo?.refundedAmount) return paymentAmountInfo.refundedAmount;
+  if (refunds.length === 0) return null;
+  const made = refunds.filter(({ actionCode }) => actionCode === APPROVED);
+  return made.reduce((sum, { amount }) => sum + amount, 0);
+}
+
 /** Reads a status reply. `errorCode` says nothing about money, and a status of 0 is a status. */
 export function toOrderStatus(reply: StatusReply, orderNumber: string): OrderStatus {
   const { orderStatus, errorCode, amount } = reply;
@@ -77,8 +86,10 @@ export function toOrderStatus(reply: StatusReply, orderNumber: string): OrderSta
       return { bankOrderId, state: 'charged', charge: chargeOf(reply, amount) };
     case Status.refunded: {
       // A partial refund, made by hand at the bank, has this status too.
-      const refunded = reply.paymentAmountInfo?.refundedAmount;
-      if (!amount || !refunded || refunded >= amount) return { bankOrderId, state: 'returned' };
+      const refunded = refundedLumaOf(reply);
+      if (!amount || refunded === null || refunded >= amount) {
+        return { bankOrderId, state: 'returned' };
+      }
       return { bankOrderId, state: 'charged', charge: chargeOf(reply, amount - refunded) };
     }
     case Status.reversed:

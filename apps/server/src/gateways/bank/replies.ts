@@ -34,6 +34,14 @@ export const BindingReply = PlainReply.extend({
 });
 export type BindingReply = z.infer<typeof BindingReply>;
 
+/** The manual's own example allows for the text "null" in place of the issuer's address. */
+export const ThreeDSecureReply = z.object({
+  completed: z.boolean(),
+  threeDSServerTransID: detail(Token),
+  threeDSMethodURL: detail(WebAddress),
+  threeDSMethodDataPacked: detail(z.string()),
+});
+
 export const StatusReply = PlainReply.extend({
   orderNumber: z.string().nullish(),
   orderStatus: Whole.nullish(),
@@ -49,6 +57,8 @@ export const StatusReply = PlainReply.extend({
     }),
   ),
   bindingInfo: detail(z.object({ bindingId: detail(Token) })),
+  refunds: detail(z.array(z.object({ amount: Whole, actionCode: Code }))),
+  /** Only in version 03 of the reply, which is a setting of the merchant's at the bank. */
   paymentAmountInfo: detail(z.object({ refundedAmount: detail(Whole) })),
 });
 export type StatusReply = z.infer<typeof StatusReply>;

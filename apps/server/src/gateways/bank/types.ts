@@ -1,4 +1,5 @@
 import { MINUTE_MS, type CardLabel, type FailureReason, type Language } from '@portal/contract';
+import type { PayerDevice } from '../../db/tables';
 
 /** How long after its registration an order can be paid: the most that the bank allows. */
 export const ORDER_LIFE_MS = 20 * MINUTE_MS;
@@ -35,20 +36,33 @@ export type OrderStatus = { bankOrderId: string | null } & (
   | { state: 'charged'; charge: Charge }
 );
 
-export interface Challenge {
+/** A form that the payer's browser must post to the card's issuer. */
+export interface IssuerForm {
   url: string;
   fields: Record<string, string>;
 }
 
-/** None of these says that money moved; only the order's status does. */
+export interface SavedCardCharge {
+  bankOrderId: string;
+  token: string;
+  language: Language;
+  device: PayerDevice | null;
+  /** The issuer wants to see the device itself, in the few seconds before it answers the charge. */
+  onDeviceCheck(form: IssuerForm): Promise<unknown>;
+}
+
+/**
+ * None of these says that money moved; only the order's status does. `login_refused` is about the
+ * merchant's login for saved cards, and says nothing about the card.
+ */
 export type ChargeAnswer =
-  { kind: 'processed' | 'refused' } | { kind: 'challenge'; challenge: Challenge };
+  { kind: 'processed' | 'refused' | 'login_refused' } | { kind: 'challenge'; form: IssuerForm };
 
 /** The bank. Every call throws an Outage when it gets no usable answer. */
 export interface BankGateway {
   /** Null when the bank already has this order, whose page it does not give out again. */
   register(order: NewOrder): Promise<{ bankOrderId: string; pageUrl: string } | null>;
-  chargeSavedCard(bankOrderId: string, token: string, language: Language): Promise<ChargeAnswer>;
+  chargeSavedCard(charge: SavedCardCharge): Promise<ChargeAnswer>;
   readStatus(order: OrderRef): Promise<OrderStatus>;
   /** Asks for a refund; the order's status tells whether it was made. */
   refund(order: OrderRef, bankOrderId: string, amountAmd: number): Promise<void>;

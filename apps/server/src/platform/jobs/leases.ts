@@ -27,7 +27,18 @@ export interface Leases {
 
 type Released = Outcome & Pick<Claimed, 'key' | 'lease'>;
 
-export function createLeases(db: Db, { name, table, columns, only, leaseMs }: OwedWork): Leases {
+/** Reads the lease off a row that holds one. */
+export function claimedOf({ columns }: OwedWork, row: Claimed['row']): Claimed {
+  return {
+    row,
+    key: String(row[columns.key.name]),
+    lease: row[columns.lease.name] as Date,
+    failures: Number(row[columns.failures.name]),
+  };
+}
+
+export function createLeases(db: Db, work: OwedWork): Leases {
+  const { name, table, columns, only, leaseMs } = work;
   const { key, dueAt, lease, failures, rejection } = columns;
   const amongUnlocked = (where: SQL | undefined, rest: SQL = sql``): SQL =>
     sql`${key} = any(array(select ${key} from ${table} where ${where} ${rest}
@@ -83,12 +94,7 @@ export function createLeases(db: Db, { name, table, columns, only, leaseMs }: Ow
       const now = new Date();
       const until = after(now, leaseMs);
       const rows: Claimed['row'][] = await claim.execute({ now, limit, lease: until });
-      return rows.map((row) => ({
-        row,
-        key: String(row[key.name]),
-        lease: until,
-        failures: Number(row[failures.name]),
-      }));
+      return rows.map((row) => claimedOf(work, row));
     },
     async release(claimed, outcome) {
       const released = { key: claimed.key, lease: claimed.lease, ...outcome };

@@ -1,12 +1,16 @@
 import { after, MINUTE_MS, SECOND_MS } from '@portal/contract';
+import type { Db } from '../../db/database';
+import { oncePer } from '../../db/once-per';
 import type { Context } from '../context';
 import { Rejection } from '../errors';
 import { logFailure } from '../log';
 import type { Runner } from './job-runner';
-import { createLeases, type Claimed, type Leases, type Outcome } from './leases';
+import { claimedOf, createLeases, type Claimed, type Outcome } from './leases';
 import type { OwedWork } from './owed-work';
 
 const LONGEST_RETRY_DELAY_MS = MINUTE_MS;
+
+const leasesOn = oncePer((db: Db) => oncePer((work: OwedWork) => createLeases(db, work)));
 
 async function attempt(context: Context, work: OwedWork, claimed: Claimed): Promise<Outcome> {
   try {
@@ -24,6 +28,25 @@ async function attempt(context: Context, work: OwedWork, claimed: Claimed): Prom
   }
 }
 
+async function perform(context: Context, work: OwedWork, claimed: Claimed): Promise<Outcome> {
+  const outcome = await attempt(context, work, claimed);
+  await leasesOn(context.db)(work)
+    .release(claimed, outcome)
+    .catch((err: unknown) => {
+      context.log.warn({ err, work: work.name, id: claimed.key }, 'a lease was left to lapse');
+    });
+  return outcome;
+}
+
+/** Does the work of a row that was inserted with its lease, for a caller that cannot wait for a poll. */
+export async function runLeased(
+  context: Context,
+  work: OwedWork,
+  row: Claimed['row'],
+): Promise<void> {
+  await perform(context, work, claimedOf(work, row));
+}
+
 /** Does one lane's owed work, at most `width` rows at a time, until `stopping` is aborted. */
 export function createOwedRunner(
   context: Context,
@@ -31,23 +54,14 @@ export function createOwedRunner(
   width: number,
   stopping: AbortSignal,
 ): Runner {
-  const kinds = works.map((work) => ({ work, leases: createLeases(context.db, work) }));
-  const urgent = kinds.filter(({ work }) => work.urgent);
-  const others = kinds.filter(({ work }) => !work.urgent);
+  const urgent = works.filter((work) => work.urgent);
+  const others = works.filter((work) => !work.urgent);
   const running = new Set<Promise<unknown>>();
   let claiming: Promise<void> | null = null;
   let moreIsDue = false;
 
-  async function perform(work: OwedWork, leases: Leases, claimed: Claimed): Promise<Outcome> {
-    const outcome = await attempt(context, work, claimed);
-    await leases.release(claimed, outcome).catch((err: unknown) => {
-      context.log.warn({ err, work: work.name, id: claimed.key }, 'a lease was left to lapse');
-    });
-    return outcome;
-  }
-
-  function start(work: OwedWork, leases: Leases, claimed: Claimed): void {
-    const task = perform(work, leases, claimed).then(({ failures }) => {
+  function start(work: OwedWork, claimed: Claimed): void {
+    const task = perform(context, work, claimed).then(({ failures }) => {
       running.delete(task);
       // Refilling by halves keeps claims large. After a failure the lane waits for the next poll,
       // so that a long backlog does not flood a system that is down.
@@ -60,11 +74,11 @@ export function createOwedRunner(
     // Each kind goes first in rotation, so that one backlog cannot starve another.
     others.push(...others.splice(0, 1));
     moreIsDue = false;
-    for (const { work, leases } of [...urgent, ...others]) {
+    for (const work of [...urgent, ...others]) {
       if (stopping.aborted) return;
       const room = width - running.size;
-      const rows = room > 0 ? await leases.claim(room) : [];
-      for (const claimed of rows) start(work, leases, claimed);
+      const rows = room > 0 ? await leasesOn(context.db)(work).claim(room) : [];
+      for (const claimed of rows) start(work, claimed);
       moreIsDue ||= rows.length === room;
     }
   }

@@ -38,6 +38,10 @@ export const payments = {
     title: 'Your payment is not finished',
     body: 'Continue on the bank’s page, or choose another way to pay. You never pay twice.',
   },
+  someoneElseCharging: {
+    title: 'Someone else’s payment is with the bank',
+    body: 'The answer comes in a moment. If it does not go through, you can pay.',
+  },
   someoneElse: {
     title: 'Someone else is paying this now',
     body: 'You can wait, or pay yourself. If both payments go through, the second is refunded.',
@@ -81,6 +85,7 @@ export const payments = {
     returnBody:
       'The app shows the result as soon as the bank confirms it. You can close this page.',
     verifyTitle: 'Confirm with your bank',
+    deviceCheck: 'Your bank is checking this device. It takes a few seconds.',
     verifyButton: 'Continue',
   },
   timeline: {

@@ -12,14 +12,8 @@ import {
   readPage,
 } from '../../../platform/http/paging';
 import type { Tx } from '../../../platform/transaction';
-import {
-  deleteCards,
-  hasExpired,
-  lockCards,
-  makeDefault,
-  readCards,
-  type CardOwner,
-} from './saved-cards';
+import { deleteCards } from './forget-cards';
+import { hasExpired, lockCards, makeDefault, readCards, type CardOwner } from './saved-cards';
 
 const newestFirst = keyset('desc', cards.createdAt, cards.id);
 

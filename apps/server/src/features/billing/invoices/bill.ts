@@ -1,39 +1,59 @@
 import type { InvoiceStatus, RefundStatus } from '@portal/contract';
-import { eq, type SQL } from 'drizzle-orm';
-import { bankOrders, invoices, type InvoiceRow, type OrderRow } from '../../../db/tables/billing';
-import { visits, type VisitRow } from '../../../db/tables/visits';
+import { eq, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { statement, type Db } from '../../../db/database';
+import { bankOrders, invoices, visits } from '../../../db/tables';
+import type { InvoiceRow, OrderRow, VisitRow } from '../../../db/tables';
+import { found } from '../../../platform/errors';
 import type { Tx } from '../../../platform/transaction';
-import { isDue } from './invoice-state';
+import { lockPerson } from '../../people';
 import { isOpen } from '../orders/order';
 
-/** An invoice with all its orders, read under the person's lock. The functions below keep it current. */
+/** An invoice with its visit and all its orders. Whatever saves a part of it also updates this. */
 export interface Bill {
   invoice: InvoiceRow;
-  visit: Pick<VisitRow, 'doctorId' | 'start' | 'end'>;
+  visit: Pick<VisitRow, 'doctorId' | 'serviceType' | 'start' | 'end'>;
   orders: OrderRow[];
 }
 
-export async function readBill(tx: Tx, whichInvoice: SQL): Promise<Bill | null> {
-  const visit = { doctorId: visits.doctorId, start: visits.start, end: visits.end };
-  const rows = await tx.db
-    .select({ invoice: invoices, visit, order: bankOrders })
-    .from(invoices)
-    .innerJoin(visits, eq(visits.id, invoices.visitId))
-    .leftJoin(bankOrders, eq(bankOrders.invoiceId, invoices.id))
-    .where(whichInvoice);
-  const [first] = rows;
-  if (!first) return null;
-  const orders = rows.flatMap(({ order }) => order ?? []);
-  return { invoice: first.invoice, visit: first.visit, orders };
+function billReader(name: string, key: PgColumn): (db: Db, id: string) => Promise<Bill | null> {
+  const { doctorId, serviceType, start, end } = visits;
+  const query = statement((db) =>
+    db
+      .select({
+        invoice: invoices,
+        visit: { doctorId, serviceType, start, end },
+        order: bankOrders,
+      })
+      .from(invoices)
+      .innerJoin(visits, eq(visits.id, invoices.visitId))
+      .leftJoin(bankOrders, eq(bankOrders.invoiceId, invoices.id))
+      .where(eq(key, sql.placeholder('id')))
+      .prepare(name),
+  );
+  return async (db, id) => {
+    const rows = await query(db).execute({ id });
+    const [first] = rows;
+    if (!first) return null;
+    const orders = rows.flatMap(({ order }) => order ?? []);
+    return { invoice: first.invoice, visit: first.visit, orders };
+  };
 }
 
-export async function saveOrder(
+const findBill = billReader('read_bill', invoices.id);
+/** Null for a free visit. */
+export const findBillOfVisit = billReader('read_bill_of_visit', invoices.visitId);
+
+export async function readBill(db: Db, invoiceId: string): Promise<Bill> {
+  return found(await findBill(db, invoiceId));
+}
+
+export async function lockBill(
   tx: Tx,
-  order: OrderRow,
-  changes: Partial<OrderRow>,
-): Promise<void> {
-  await tx.db.update(bankOrders).set(changes).where(eq(bankOrders.id, order.id));
-  Object.assign(order, changes);
+  { id, personId }: Pick<InvoiceRow, 'id' | 'personId'>,
+): Promise<Bill> {
+  await lockPerson(tx, personId);
+  return readBill(tx.db, id);
 }
 
 function statusOf(invoice: InvoiceRow, orders: OrderRow[], justFailed: boolean): InvoiceStatus {
@@ -51,7 +71,7 @@ function refundOf(orders: OrderRow[]): RefundStatus | null {
 }
 
 /** The one place that sets an invoice's status and refund: from its orders, after any change to them. */
-export async function saveBill(
+export async function saveInvoice(
   tx: Tx,
   { invoice, visit, orders }: Bill,
   changes: Partial<Pick<InvoiceRow, 'paidAt' | 'failedAt' | 'voidedAt'>> = {},
@@ -72,9 +92,6 @@ export async function saveBill(
   // Paying lifts a block, which the doctor's page shows.
   if (changes.paidAt) {
     tx.publish([`doctor:${visit.doctorId}`], { kind: 'visit', id: invoice.visitId });
-  }
-  if (!isDue(invoice)) {
-    for (const order of orders.filter(isOpen)) await saveOrder(tx, order, { state: 'dropped' });
   }
   tx.publish([`person:${invoice.personId}`], { kind: 'invoice', id: invoice.id });
 }

@@ -1,21 +1,33 @@
-import { eq } from 'drizzle-orm';
-import { invoices } from '../../../db/tables/billing';
 import type { Tx } from '../../../platform/transaction';
-import { readBill, saveBill, saveOrder } from './bill';
+import { applyEvent, dropAttempts } from '../orders/apply-event';
+import { findBillOfVisit, lockBill, saveInvoice, type Bill } from './bill';
 import { isDue } from './invoice-state';
+
+/** False when nothing was paid, or it is already owed back. */
+async function refundPayment(tx: Tx, bill: Bill): Promise<boolean> {
+  const payment = bill.orders.find((order) => order.chargeKind === 'payment');
+  if (!payment || payment.refundOwedAt) return false;
+  await applyEvent(tx, bill, payment, { type: 'refund_owed' });
+  return true;
+}
 
 /**
  * Voids the visit's invoice, or owes its payment back in full. The caller holds the person's lock.
  * A repeat, or a free visit, changes nothing.
  */
 export async function closeInvoiceOfCancelledVisit(tx: Tx, visitId: string): Promise<void> {
-  const bill = await readBill(tx, eq(invoices.visitId, visitId));
+  const bill = await findBillOfVisit(tx.db, visitId);
   if (!bill) return;
-  const now = new Date();
-  if (isDue(bill.invoice)) return saveBill(tx, bill, { voidedAt: now });
+  if (isDue(bill.invoice)) {
+    await saveInvoice(tx, bill, { voidedAt: new Date() });
+    await dropAttempts(tx, bill, bill.orders);
+  } else {
+    await refundPayment(tx, bill);
+  }
+}
 
-  const payment = bill.orders.find((order) => order.chargeKind === 'payment');
-  if (!payment || payment.refundOwedAt) return;
-  await saveOrder(tx, payment, { refundOwedAt: now, settled: false, nextCheckAt: now });
-  await saveBill(tx, bill);
+/** Owes a visit's payment back in full, and leaves the visit as it is. False when there is none to return. */
+export async function refundVisit(tx: Tx, visitId: string): Promise<boolean> {
+  const seen = await findBillOfVisit(tx.db, visitId);
+  return seen !== null && refundPayment(tx, await lockBill(tx, seen.invoice));
 }

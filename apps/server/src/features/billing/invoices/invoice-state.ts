@@ -1,5 +1,5 @@
-import { after, FAILED_FOR_MS, type InvoiceStatus } from '@portal/contract';
-import type { InvoiceRow } from '../../../db/tables/billing';
+import { after, FAILED_FOR_MS, unpaidDeadline, type InvoiceStatus } from '@portal/contract';
+import type { InvoiceRow, VisitRow } from '../../../db/tables';
 
 /** `failed` lapses into `unpaid` by the clock, so that no job has to run for the user to retry. */
 export function invoiceStatusAt(
@@ -14,7 +14,17 @@ export function isDue(invoice: Pick<InvoiceRow, 'status' | 'voidedAt'>): boolean
   return invoice.status !== 'paid' && !invoice.voidedAt;
 }
 
-/** An unpaid visit is cancelled at its end, so from then on there is nothing to pay for. */
-export function isPayable(invoice: InvoiceRow, visit: { end: Date }, now: Date): boolean {
-  return isDue(invoice) && now < visit.end;
+/** `overdue` is neither paid nor voided yet, but its visit is about to be cancelled for that. */
+export type InvoiceStanding = 'payable' | 'overdue' | 'paid' | 'voided';
+
+export function standingOf(
+  {
+    invoice,
+    visit,
+  }: { invoice: InvoiceRow; visit: Pick<VisitRow, 'serviceType' | 'start' | 'end'> },
+  now: Date,
+): InvoiceStanding {
+  if (invoice.paidAt) return 'paid';
+  if (invoice.voidedAt) return 'voided';
+  return now < unpaidDeadline(visit) ? 'payable' : 'overdue';
 }

@@ -1,8 +1,8 @@
 import { fullName, payDeadline, type Invoice, type InvoiceEvent } from '@portal/contract';
 import type { InvoiceRow, OrderRow, PersonRow, VisitRow } from '../../../db/tables';
 import type { CardOwner } from '../cards/saved-cards';
-import { invoiceStatusAt, isDue, isPayable } from './invoice-state';
-import { attemptOf, canReplace, isMadeBy, isOpen, pageToResume } from '../orders/order';
+import { invoiceStatusAt, isDue, standingOf } from './invoice-state';
+import { attemptOf, isCharging, isMadeBy, isOpen, pageToOpen } from '../orders/order';
 
 /** All that an invoice is shown with. Its orders are oldest first. */
 export interface InvoiceView {
@@ -72,12 +72,13 @@ export function presentInvoice(view: InvoiceView, viewer: CardOwner, now: Date):
     voidedAt: invoice.voidedAt?.toISOString() ?? null,
     refund: invoice.refund,
     lastFailure: failure?.reason ? { reason: failure.reason, at: failure.at } : null,
-    canPay: isPayable(invoice, visit, now),
+    canPay: standingOf(view, now) === 'payable',
     payBy: payBy.toISOString(),
     blocked: isDue(invoice) && now >= payBy,
-    attempt: own ? { id: own.id, cardId: own.cardId, canReplace: canReplace(own) } : null,
-    bankPageUrl: own ? pageToResume(own, now) : null,
+    attempt: own ? { id: own.id, cardId: own.cardId, canReplace: !isCharging(own) } : null,
+    bankPageUrl: own ? pageToOpen(own, now) : null,
     someoneElsePaying: orders.some((order) => order !== own && isOpen(order)),
+    someoneElseCharging: orders.some((order) => order !== own && isCharging(order)),
     visit: {
       serviceType: visit.serviceType,
       serviceCode: visit.serviceCode,

@@ -14,8 +14,6 @@ import {
   readPage,
 } from '../../../platform/http/paging';
 import { actedForIds, actFor } from '../../people';
-import { followClosely } from '../orders/follow-order';
-import { attemptOf } from '../orders/order';
 import { presentInvoice, type InvoiceView } from './present';
 
 type ViewRow = Omit<InvoiceView, 'orders'> & { order: OrderRow | null };
@@ -98,10 +96,7 @@ export async function getInvoice(
   caller: PatientCaller,
   id: string,
 ): Promise<Invoice> {
-  const view = await readOwnInvoice(context, caller, id);
-  const own = attemptOf(view.orders, caller);
-  if (own) await followClosely(context, own);
-  return presentInvoice(view, caller, new Date());
+  return presentInvoice(await readOwnInvoice(context, caller, id), caller, new Date());
 }
 
 export async function listInvoices(

@@ -1,74 +1,49 @@
 import { after, MINUTE_MS, SECOND_MS } from '@portal/contract';
-import { and, eq, not, sql } from 'drizzle-orm';
-import { statement } from '../../../db/database';
-import { bankOrders, invoices, type OrderRow } from '../../../db/tables/billing';
+import { bankOrders, type OrderRow } from '../../../db/tables';
+import { CALL_TIMEOUT_MS, CHARGE_TIMEOUT_MS } from '../../../gateways/bank';
 import type { Context } from '../../../platform/context';
-import { Outage } from '../../../platform/errors';
 import type { OwedWork } from '../../../platform/jobs/owed-work';
-import { claimOrder, releaseOrder, type SeenOrder } from './change-order';
-import { isBusy, refOf } from './order';
-import { checkOrder } from './record-status';
-import { CLAIM_MS, startOrder } from './start-order';
+import { recordEvent } from './apply-event';
+import { callBank, timeLimitOf } from './call-bank';
+import type { OrderEvent } from './transition';
 
-export const SHORTEST_WAIT_MS = 2 * SECOND_MS;
+const SHORTEST_WAIT_MS = 2 * SECOND_MS;
+/** A decline leaves the payer on the bank's page, and only our next question tells them of it. */
+const LONGEST_WAIT_ON_PAGE_MS = 5 * SECOND_MS;
 const LONGEST_WAIT_MS = MINUTE_MS;
 const WAIT_PER_AGE = 0.25;
-
-const findOrder = statement((db) =>
-  db
-    .select({ order: bankOrders, personId: invoices.personId, amountAmd: invoices.amountAmd })
-    .from(bankOrders)
-    .innerJoin(invoices, eq(invoices.id, bankOrders.invoiceId))
-    .where(eq(bankOrders.id, sql.placeholder('orderId')))
-    .prepare('order_to_follow'),
-);
+/** Time to save an answer before the lease ends. */
+const MARGIN_MS = 5 * SECOND_MS;
 
 /** Most answers come in the first seconds, so the wait grows with the order's age. */
-function nextCheckOf(order: OrderRow, now: Date): Date {
+function nextCheckOf(order: OrderRow, now: Date): Date | null {
+  if (order.settled) return null;
   const age = now.getTime() - (order.refundOwedAt ?? order.createdAt).getTime();
-  return after(now, Math.min(Math.max(age * WAIT_PER_AGE, SHORTEST_WAIT_MS), LONGEST_WAIT_MS));
+  const longest = order.state === 'on_page' ? LONGEST_WAIT_ON_PAGE_MS : LONGEST_WAIT_MS;
+  return after(now, Math.min(Math.max(age * WAIT_PER_AGE, SHORTEST_WAIT_MS), longest));
 }
 
-/** A refund takes no idempotency key, so the status is read before each try, by one server at a time. */
-async function returnMoney(context: Context, seen: SeenOrder): Promise<void> {
-  if (!(await claimOrder(context.db, seen.order, 3 * CLAIM_MS))) return;
-  try {
-    const status = await checkOrder(context, seen);
-    const bankOrderId = seen.order.bankOrderId ?? status.bankOrderId;
-    if (status.state !== 'charged' || !bankOrderId) return;
-    await context.bank.refund(refOf(seen.order), bankOrderId, status.charge.amountAmd);
-    await checkOrder(context, seen);
-  } finally {
-    await releaseOrder(context.db, seen.order);
+/** Makes each call that the order asks for, until it has to wait. */
+async function followOrder(context: Context, leased: OrderRow): Promise<Date | null> {
+  const originServed = context.settings.origins.includes(leased.origin);
+  let event: OrderEvent = { type: 'due', originServed };
+  for (;;) {
+    const { bill, order, call } = await recordEvent(context, leased, event);
+    const now = new Date();
+    if (!call) return nextCheckOf(order, now);
+    // No call may outlast the lease, which alone keeps two servers from moving the same money.
+    if (after(now, timeLimitOf(call) + MARGIN_MS) > (leased.checkLease ?? now)) return now;
+    try {
+      event = await callBank(context, order, bill.invoice.amountAmd, call);
+    } catch (error) {
+      await recordEvent(context, leased, { type: 'call_failed' });
+      throw error;
+    }
   }
 }
 
-async function takeNextStep(context: Context, seen: SeenOrder): Promise<void> {
-  const { order } = seen;
-  if (order.refundOwedAt) return returnMoney(context, seen);
-  const wasFree = !isBusy(order, new Date());
-  if (order.state !== 'starting') {
-    const { state } = await checkOrder(context, seen);
-    const chargeNeverArrived = order.state === 'charging' && state === 'untried';
-    if (!chargeNeverArrived) return;
-  }
-  if (wasFree && (await claimOrder(context.db, order, CLAIM_MS))) await startOrder(context, seen);
-}
-
-/** Does whatever an order needs now, and gives the moment of its next check until it is settled. */
-async function followOrder(context: Context, { id: orderId }: OrderRow): Promise<Date | null> {
-  const [seen] = await findOrder(context.db).execute({ orderId });
-  if (!seen || seen.order.settled) return null;
-  try {
-    await takeNextStep(context, seen);
-  } catch (err) {
-    if (!(err instanceof Outage)) throw err;
-    context.log.warn({ err, orderId }, 'the bank will be asked again');
-  }
-  return nextCheckOf(seen.order, new Date());
-}
-
-export const unsettledOrders: OwedWork<typeof bankOrders> = {
+/** The one timer of a payment. */
+export const ordersToFollow: OwedWork<typeof bankOrders> = {
   name: 'billing.followOrder',
   lane: 'bank',
   table: bankOrders,
@@ -78,24 +53,7 @@ export const unsettledOrders: OwedWork<typeof bankOrders> = {
     lease: bankOrders.checkLease,
     failures: bankOrders.checkFailures,
   },
-  leaseMs: MINUTE_MS,
+  // A charge always follows another call, so both must fit.
+  leaseMs: CALL_TIMEOUT_MS + CHARGE_TIMEOUT_MS + 2 * MARGIN_MS,
   run: followOrder,
 };
-
-async function checkBy({ db }: Context, orderId: string, at: Date): Promise<void> {
-  await db
-    .update(bankOrders)
-    .set({ nextCheckAt: sql`least(${bankOrders.nextCheckAt}, ${at})` })
-    .where(and(eq(bankOrders.id, orderId), not(bankOrders.settled)));
-}
-
-/** For an order whose user has just come back from the bank. */
-export function followNow(context: Context, orderId: string): Promise<void> {
-  return checkBy(context, orderId, new Date());
-}
-
-/** Keeps the wait short while a user is watching: a decline on the bank's page leads nowhere by itself. */
-export async function followClosely(context: Context, order: OrderRow): Promise<void> {
-  const soon = after(Date.now(), SHORTEST_WAIT_MS);
-  if (order.nextCheckAt && order.nextCheckAt > soon) await checkBy(context, order.id, soon);
-}

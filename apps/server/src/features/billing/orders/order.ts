@@ -1,13 +1,23 @@
 import { after } from '@portal/contract';
-import type { AttemptState, OrderRow } from '../../../db/tables/billing';
+import type { AttemptState, OrderRow } from '../../../db/tables';
 import { ORDER_LIFE_MS, type OrderRef } from '../../../gateways/bank';
 import type { CardOwner } from '../cards/saved-cards';
 
 const OPEN_STATES: AttemptState[] = ['starting', 'charging', 'on_page', 'undecided'];
 
 /** Whether the user is still waiting on this attempt. */
-export function isOpen(order: OrderRow): boolean {
-  return OPEN_STATES.includes(order.state);
+export function isOpen({ state }: Pick<OrderRow, 'state'>): boolean {
+  return OPEN_STATES.includes(state);
+}
+
+/** Whether the next move is the server's: to register the order, or to send its charge. */
+export function isBeingSent({ state }: Pick<OrderRow, 'state'>): boolean {
+  return state === 'starting' || state === 'charging';
+}
+
+/** While a saved card's charge is on its way, another attempt could only take the money twice. */
+export function isCharging({ state }: Pick<OrderRow, 'state'>): boolean {
+  return state === 'charging';
 }
 
 export function isMadeBy(order: OrderRow, { userId, personId }: CardOwner): boolean {
@@ -18,30 +28,30 @@ export function attemptOf(orders: OrderRow[], payer: CardOwner): OrderRow | unde
   return orders.find((order) => isOpen(order) && isMadeBy(order, payer));
 }
 
-export function isBusy(order: OrderRow, now: Date): boolean {
-  return order.busyUntil !== null && order.busyUntil > now;
+export function hasLapsed({ createdAt }: Pick<OrderRow, 'createdAt'>, now: Date): boolean {
+  return now >= after(createdAt, ORDER_LIFE_MS);
 }
 
-export function hasLapsed(order: OrderRow, now: Date): boolean {
-  return now >= after(order.createdAt, ORDER_LIFE_MS);
+/** Where the payer must be now. During a charge that is the issuer's check of their device, if any. */
+export function pageToOpen(order: OrderRow, now: Date): string | null {
+  const needsPayer = order.state === 'on_page' || isCharging(order);
+  return needsPayer && !hasLapsed(order, now) ? order.pageUrl : null;
 }
 
-export function pageToResume(order: OrderRow, now: Date): string | null {
-  return order.state === 'on_page' && !hasLapsed(order, now) ? order.pageUrl : null;
+export function refOf({ id, cardId }: Pick<OrderRow, 'id' | 'cardId'>): OrderRef {
+  return { id, withSavedCard: cardId !== null };
 }
 
-/** While a saved card's charge is in the air, a second attempt could only take the money twice. */
-export function canReplace(order: OrderRow): boolean {
-  return order.state !== 'charging';
-}
+/** The portal's own pages: where the bank sends the payer back, and the two ways to the card's issuer. */
+export const orderPages = {
+  return: '/pay/:id/return',
+  deviceCheck: '/pay/:id/device',
+  verify: '/pay/:id/verify',
+};
 
-export function refOf(order: OrderRow): OrderRef {
-  return { id: order.id, withSavedCard: order.cardId !== null };
-}
-
-/** The portal's own pages in a payment: where the bank sends the user back, and the way to 3-D Secure. */
-export const orderPages = { return: '/pay/:id/return', verify: '/pay/:id/verify' };
-
-export function orderPageUrl(order: OrderRow, page: keyof typeof orderPages): string {
-  return order.origin + orderPages[page].replace(':id', order.id);
+export function orderPageUrl(
+  { id, origin }: Pick<OrderRow, 'id' | 'origin'>,
+  page: keyof typeof orderPages,
+): string {
+  return origin + orderPages[page].replace(':id', id);
 }

@@ -3,12 +3,12 @@ import { eq } from 'drizzle-orm';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import html from 'html-template-tag';
 import { randomBytes } from 'node:crypto';
-import { bankOrders, type OrderRow } from '../../../db/tables/billing';
-import type { Challenge } from '../../../gateways/bank';
+import { bankOrders, type OrderRow } from '../../../db/tables';
+import type { IssuerForm } from '../../../gateways/bank';
 import type { Context } from '../../../platform/context';
 import { languageOf, translatorFor } from '../../../platform/language';
-import { followNow } from './follow-order';
-import { orderPages, pageToResume } from './order';
+import { checkNow } from './apply-event';
+import { isCharging, orderPages, pageToOpen } from './order';
 
 const STYLE = `
   body { margin: 0; padding: 48px 24px; font: 17px/1.5 system-ui, sans-serif; color: #111827;
@@ -47,29 +47,41 @@ function sendReturnPage(reply: FastifyReply, language: Language): FastifyReply {
   return sendPage(reply, language, t('payments.pages.returnTitle'), content);
 }
 
-/** The issuer's page opens only by a form post, and a web view is given only an address. */
-function sendChallenge(reply: FastifyReply, language: Language, form: Challenge): FastifyReply {
-  const t = translatorFor(language);
+/**
+ * The issuer is reached only by a form post, and a web view is given only an address. A challenge
+ * takes the whole page. A check of the device runs in a hidden frame while the charge goes on.
+ */
+function sendToIssuer(reply: FastifyReply, order: OrderRow, form: IssuerForm): FastifyReply {
+  const t = translatorFor(order.language);
   const nonce = randomBytes(16).toString('base64url');
+  const issuer = `https: ${new URL(form.url).origin}`;
   const policy = [
     "default-src 'none'",
     "style-src 'unsafe-inline'",
     `script-src 'nonce-${nonce}'`,
-    `form-action https: ${new URL(form.url).origin}`,
+    `form-action ${issuer}`,
+    `frame-src ${issuer}`,
     "frame-ancestors 'self'",
     "base-uri 'none'",
   ];
   const inputs = Object.entries(form.fields).map(
     ([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`,
   );
-  const content = html`<form method="post" action="$${html`${form.url}`}">
-      ${inputs}<button>${t('payments.pages.verifyButton')}</button>
+  const [target, shown] = isCharging(order)
+    ? [
+        'issuer',
+        html`<p>${t('payments.pages.deviceCheck')}</p>
+          <iframe name="issuer" hidden></iframe>`,
+      ]
+    : ['_self', html`<button>${t('payments.pages.verifyButton')}</button>`];
+  const content = html`<form method="post" action="$${html`${form.url}`}" target="${target}">
+      ${inputs}$${shown}
     </form>
     <script nonce="${nonce}">
       document.forms[0].submit();
     </script>`;
   void reply.header('content-security-policy', policy.join('; '));
-  return sendPage(reply, language, t('payments.pages.verifyTitle'), content);
+  return sendPage(reply, order.language, t('payments.pages.verifyTitle'), content);
 }
 
 /** A web view carries no token; the order's id, known to its payer alone, opens these pages. */
@@ -84,14 +96,16 @@ export function paymentPages(app: FastifyInstance, context: Context): void {
 
   app.get(orderPages.return, hidden, async (request, reply) => {
     const order = await findOrder(request);
-    if (order) await followNow(context, order.id);
+    if (order) await checkNow(context.db, order.id);
     return sendReturnPage(reply, order?.language ?? languageOf(request));
   });
-  app.get(orderPages.verify, hidden, async (request, reply) => {
-    const order = await findOrder(request);
-    const language = order?.language ?? languageOf(request);
-    return order?.challenge && pageToResume(order, new Date())
-      ? sendChallenge(reply, language, order.challenge)
-      : sendReturnPage(reply, language);
-  });
+  // They are two addresses so that the app, which shows the current one, moves from one to the other.
+  for (const path of [orderPages.deviceCheck, orderPages.verify]) {
+    app.get(path, hidden, async (request, reply) => {
+      const order = await findOrder(request);
+      return order?.issuerForm && pageToOpen(order, new Date())
+        ? sendToIssuer(reply, order, order.issuerForm)
+        : sendReturnPage(reply, order?.language ?? languageOf(request));
+    });
+  }
 }

@@ -1,0 +1,110 @@
+import { and, eq, not } from 'drizzle-orm';
+import type { Db } from '../../../db/database';
+import { bankOrders, type OrderRow } from '../../../db/tables';
+import type { Context } from '../../../platform/context';
+import { found } from '../../../platform/errors';
+import type { Tx } from '../../../platform/transaction';
+import { keepCard } from '../cards/keep-card';
+import { lockBill, readBill, saveInvoice, type Bill } from '../invoices/bill';
+import { standingOf } from '../invoices/invoice-state';
+import { notifyOfPayment } from '../invoices/notices';
+import { isCharging, isOpen } from './order';
+import {
+  transition,
+  type BankCall,
+  type Effect,
+  type OrderEvent,
+  type Transition,
+} from './transition';
+
+/** An order after an event, and what it now needs from the bank. */
+export interface Progress {
+  bill: Bill;
+  order: OrderRow;
+  call: BankCall | undefined;
+}
+
+function transitionIn(bill: Bill, order: OrderRow, event: OrderEvent, now: Date): Transition {
+  return transition(order, event, {
+    now,
+    invoice: { standing: standingOf(bill, now), amountAmd: bill.invoice.amountAmd },
+    otherIsCharging: bill.orders.some((other) => other !== order && isCharging(other)),
+  });
+}
+
+/** What follows once the order and its invoice are saved. */
+async function carryOut(tx: Tx, bill: Bill, order: OrderRow, effect: Effect): Promise<void> {
+  const { invoice } = bill;
+  switch (effect.type) {
+    case 'pay_invoice':
+      return dropAttempts(tx, bill, bill.orders);
+    case 'fail_invoice':
+      // While somebody else is still paying, the invoice has not failed.
+      return invoice.status === 'failed' ? notifyOfPayment(tx, invoice, 'failed') : undefined;
+    case 'keep_card':
+      return keepCard(tx, order, effect.charge);
+    case 'notify': {
+      const amount = order.chargedAmd ?? invoice.amountAmd;
+      return notifyOfPayment(tx, invoice, effect.notice, { amount });
+    }
+  }
+}
+
+/** Saves a transition. Nothing else writes an order's state. */
+async function advance(tx: Tx, bill: Bill, order: OrderRow, event: OrderEvent): Promise<Progress> {
+  const now = new Date();
+  const { changes, effects = [], call } = transitionIn(bill, order, event, now);
+  if (changes) {
+    await tx.db.update(bankOrders).set(changes).where(eq(bankOrders.id, order.id));
+    Object.assign(order, changes);
+    const has = (type: Effect['type']): boolean => effects.some((effect) => effect.type === type);
+    await saveInvoice(tx, bill, {
+      ...(has('pay_invoice') && { paidAt: now }),
+      ...(has('fail_invoice') && { failedAt: now }),
+    });
+    for (const effect of effects) await carryOut(tx, bill, order, effect);
+  }
+  return { bill, order, call };
+}
+
+/** Makes the order's timer due now. */
+export async function checkNow(db: Db, orderId: string): Promise<void> {
+  await db
+    .update(bankOrders)
+    .set({ nextCheckAt: new Date() })
+    .where(and(eq(bankOrders.id, orderId), not(bankOrders.settled)));
+}
+
+/** For a caller that holds the bill's lock. Any call to the bank is left to the order's timer. */
+export async function applyEvent(
+  tx: Tx,
+  bill: Bill,
+  order: OrderRow,
+  event: OrderEvent,
+): Promise<void> {
+  const { call } = await advance(tx, bill, order, event);
+  if (call) await checkNow(tx.db, order.id);
+}
+
+export async function dropAttempts(tx: Tx, bill: Bill, orders: OrderRow[]): Promise<void> {
+  for (const order of orders.filter(isOpen)) await applyEvent(tx, bill, order, { type: 'dropped' });
+}
+
+/**
+ * For a caller that holds no lock. The order is read again, since anything may have happened during
+ * a call to the bank. Most answers are no news, and those take no lock.
+ */
+export async function recordEvent(
+  context: Context,
+  { id, invoiceId }: Pick<OrderRow, 'id' | 'invoiceId'>,
+  event: OrderEvent,
+): Promise<Progress> {
+  const orderIn = (bill: Bill): OrderRow => found(bill.orders.find((order) => order.id === id));
+  const seen = await readBill(context.db, invoiceId);
+  const { changes, call } = transitionIn(seen, orderIn(seen), event, new Date());
+  if (!changes) return { bill: seen, order: orderIn(seen), call };
+  return context.transact(async (tx) => {
+    const bill = await lockBill(tx, seen.invoice);
+    return advance(tx, bill, orderIn(bill), event);
+  });
+}

@@ -1,0 +1,90 @@
+import { after, HOUR_MS, type Language, type PayWith } from '@portal/contract';
+import { randomUUID } from 'node:crypto';
+import { bankOrders, type CardRow, type OrderRow, type PayerDevice } from '../../../db/tables';
+import type { PatientCaller } from '../../../platform/context';
+import { found, Refusal } from '../../../platform/errors';
+import type { Tx } from '../../../platform/transaction';
+import { hasExpired, readCards } from '../cards/saved-cards';
+import { saveInvoice, type Bill } from '../invoices/bill';
+import { standingOf } from '../invoices/invoice-state';
+import { dropAttempts } from './apply-event';
+import { ordersToFollow } from './follow-order';
+import { attemptOf, isCharging, pageToOpen } from './order';
+
+/** Far more than a person needs, and too few to try out stolen cards with. */
+const MAX_ATTEMPTS_PER_HOUR = 30;
+
+export interface PayRequest {
+  caller: PatientCaller;
+  invoiceId: string;
+  payWith: PayWith;
+  device: PayerDevice;
+  origin: string;
+  language: Language;
+}
+
+/** Null stands for a new card on the bank's page. */
+function chooseCard(saved: CardRow[], { cardId, newCard }: PayWith): CardRow | null {
+  if (newCard) return null;
+  if (cardId) return found(saved.find(({ id }) => id === cardId.toLowerCase()));
+  return saved.find((card) => card.isDefault) ?? null;
+}
+
+/** An attempt's pages lead back to the address at which it began, so it serves only there. */
+function canJoin(open: OrderRow, card: CardRow | null, request: PayRequest, now: Date): boolean {
+  const { payWith, origin } = request;
+  const canGoOn = open.state === 'starting' || pageToOpen(open, now) !== null;
+  const choseNothing = !payWith.cardId && !payWith.newCard;
+  return canGoOn && open.origin === origin && (choseNothing || open.cardId === (card?.id ?? null));
+}
+
+function limitAttempts({ orders }: Bill, userId: string, now: Date): void {
+  const since = after(now, -HOUR_MS);
+  const recent = orders.filter((order) => order.userId === userId && order.createdAt > since);
+  if (recent.length >= MAX_ATTEMPTS_PER_HOUR) throw new Refusal('rate_limited');
+}
+
+/**
+ * A new order, leased to this server so that it can start at once. Null when the invoice is paid,
+ * anybody's charge is on its way, or the caller's open attempt serves.
+ */
+export async function openAttempt(
+  tx: Tx,
+  bill: Bill,
+  request: PayRequest,
+): Promise<OrderRow | null> {
+  const { caller, payWith, device, origin, language } = request;
+  const { invoice, orders } = bill;
+  const now = new Date();
+  if (invoice.status === 'paid' && !invoice.refund) return null;
+  if (standingOf(bill, now) !== 'payable') throw new Refusal('invoice_voided');
+
+  const card = chooseCard(await readCards(tx.db, caller), payWith);
+  const own = attemptOf(orders, caller);
+  if (orders.some(isCharging) || (own && canJoin(own, card, request, now))) return null;
+  if (card && hasExpired(card, now)) throw new Refusal('card_expired');
+  limitAttempts(bill, caller.userId, now);
+
+  const earlier = orders.filter((order) => order.userId === caller.userId);
+  await dropAttempts(tx, bill, earlier);
+  const [inserted] = await tx.db
+    .insert(bankOrders)
+    .values({
+      id: randomUUID(),
+      invoiceId: invoice.id,
+      userId: caller.userId,
+      payerPersonId: caller.personId,
+      cardId: card?.id,
+      device: card && device,
+      origin,
+      language,
+      createdAt: now,
+      state: 'starting',
+      checkLease: after(now, ordersToFollow.leaseMs),
+    })
+    .returning();
+  const order = found(inserted);
+  orders.push(order);
+  await saveInvoice(tx, bill);
+  return order;
+}
