@@ -3,6 +3,39 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = 'am.ehealth.patient';
 /** Drawn by assets/draw-icon.mjs. */
 const ICON = './assets/icon.png';
+const GREEN = '#047857';
+
+/** Why iOS asks for a permission, in each language. */
+const REASONS = {
+  en: { calendar: 'To add a visit to your calendar.', unused: 'The app does not use this.' },
+  hy: {
+    calendar: 'Այցը ձեր օրացույցում ավելացնելու համար։',
+    unused: 'Հավելվածը սա չի օգտագործում։',
+  },
+  ru: {
+    calendar: 'Чтобы добавить визит в ваш календарь.',
+    unused: 'Приложение это не использует.',
+  },
+};
+
+function usageDescriptions(reasons: (typeof REASONS)['en']): Record<string, string> {
+  return {
+    NSCalendarsUsageDescription: reasons.calendar,
+    NSCalendarsFullAccessUsageDescription: reasons.calendar,
+    NSRemindersUsageDescription: reasons.unused,
+    NSRemindersFullAccessUsageDescription: reasons.unused,
+  };
+}
+
+/** Libraries add these unasked. Google Play rejects an app that reads media without need. */
+const UNUSED_ON_ANDROID = [
+  'READ_CALENDAR',
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_IMAGES',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_CALENDAR',
+  'WRITE_EXTERNAL_STORAGE',
+];
 
 const config: ExpoConfig = {
   name: 'Patient Health',
@@ -18,15 +51,32 @@ const config: ExpoConfig = {
       // Local addresses are left open for a development build; a release accepts no http API.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       RCTAsyncStorageExcludeFromBackup: true,
+      ...usageDescriptions(REASONS.en),
     },
   },
+  locales: {
+    en: { ios: usageDescriptions(REASONS.en) },
+    hy: { ios: usageDescriptions(REASONS.hy) },
+    ru: { ios: usageDescriptions(REASONS.ru) },
+  },
   // Android refuses cleartext by default; Expo lifts that in the debug manifest only.
-  android: { package: APP_ID, allowBackup: false, adaptiveIcon: { foregroundImage: ICON } },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: ICON },
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: UNUSED_ON_ANDROID.map((name) => `android.permission.${name}`),
+  },
   web: { output: 'single', favicon: ICON },
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'hy', 'ru'] }],
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/notification.png', color: GREEN }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 160, backgroundColor: '#F9FAFB' },
+    ],
   ],
 };
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { cacheStorage } from '@/lib/cache-storage';
 import { online } from '@/lib/connection';
+import { loadSecrets } from '@/lib/secrets';
 import { renderApp, server, settle } from '@/testing/app';
 import saved from '@/testing/cache-0.1.0.json';
 
@@ -13,6 +14,7 @@ async function press(name, role = 'button') {
 async function openWithOldCache(url) {
   jest.setSystemTime(new Date(saved.account.me.now));
   const parts = Object.entries(saved).map(([name, part]) => [name, JSON.stringify(part)]);
+  await loadSecrets();
   await cacheStorage.setItem('persist:cache.1', JSON.stringify(Object.fromEntries(parts)));
   server.reachable = false;
   online.set(false);

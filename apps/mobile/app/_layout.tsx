@@ -1,4 +1,5 @@
 import '@/global.css';
+import type { Store } from '@reduxjs/toolkit';
 import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import { Stack } from 'expo-router';
@@ -9,6 +10,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { AreaGuard } from '@/components/frame/AreaGuard';
+import { DropGrownChildren } from '@/components/frame/DropGrownChildren';
 import { KeepFresh } from '@/components/frame/KeepFresh';
 import { stackOptions } from '@/components/frame/navigation';
 import { OfflineBanner } from '@/components/frame/OfflineBanner';
@@ -18,22 +20,30 @@ import { DropRemindersAtSignOut } from '@/components/patient/inbox/PushBridge';
 import { ProfileProvider } from '@/context/profile';
 import { SessionProvider } from '@/context/session';
 import { applyLanguage, loadPreferences } from '@/lib/preferences';
+import { loadSecrets } from '@/lib/secrets';
 import { openStore } from '@/store';
 
+export { Crashed as ErrorBoundary } from '@/components/frame/Crashed';
+
 export default function RootLayout(): ReactElement | null {
-  const [store] = useState(openStore);
-  const [hasPreferences, setHasPreferences] = useState(false);
+  const [store, setStore] = useState<Store>();
+  const [failure, setFailure] = useState<unknown>();
   const [{ languageCode }] = useLocales();
   useEffect(() => void applyLanguage(), [languageCode]);
-  useEffect(() => void loadPreferences().then(() => setHasPreferences(true)), []);
+  // The store opens only once its cache can be read, or it would save an empty one over it.
+  useEffect(() => {
+    Promise.all([loadPreferences(), loadSecrets()]).then(() => setStore(openStore()), setFailure);
+  }, []);
   const [hasFonts, fontError] = useFonts(fonts);
-  if (!hasPreferences || !(hasFonts || fontError)) return null;
+  if (failure) throw failure;
+  if (!store || !(hasFonts || fontError)) return null;
 
   return (
     <Provider store={store}>
       <SessionProvider>
         <ProfileProvider>
           <KeepFresh />
+          <DropGrownChildren />
           <DropRemindersAtSignOut />
           <SaveLanguage />
           <StatusBar style="dark" />

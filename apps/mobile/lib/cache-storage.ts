@@ -11,14 +11,14 @@ export interface CacheStorage {
 let lastTask: Promise<unknown> = Promise.resolve();
 
 /** Tasks run in order, so that a slow write cannot land after the wipe that followed it. */
-function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
+function inOrder<Result>(task: () => Promise<Result>): Promise<Result> {
   const result = lastTask.then(task);
   lastTask = result.catch(() => undefined);
   return result;
 }
 
 async function readKey(): Promise<AESEncryptionKey | null> {
-  const encoded = await readSecret('cache-key');
+  const encoded = readSecret('cache-key');
   return encoded ? AESEncryptionKey.import(encoded, 'base64') : null;
 }
 
@@ -55,7 +55,7 @@ async function erase(name: string): Promise<void> {
 
 /** AsyncStorage under AES-256-GCM. A cache that cannot be decrypted reads as empty. */
 export const cacheStorage: CacheStorage = {
-  getItem: (name) => inTurn(() => read(name)).catch(() => null),
-  setItem: (name, text) => inTurn(() => write(name, text)),
-  removeItem: (name) => inTurn(() => erase(name)),
+  getItem: (name) => inOrder(() => read(name)).catch(() => null),
+  setItem: (name, text) => inOrder(() => write(name, text)),
+  removeItem: (name) => inOrder(() => erase(name)),
 };

@@ -1,4 +1,6 @@
+import { after, HOUR_MS } from '@portal/contract';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { i18n } from './i18n';
 import { LOCAL_TOKEN, type PushGateway, type PushTarget } from './push-types';
 
@@ -22,8 +24,8 @@ function targetOf({ content }: Notifications.NotificationRequest): PushTarget {
 
 let lastChange: Promise<void> = Promise.resolve();
 
-/** Changes take turns, so that a sign-out cannot be overtaken by the scheduling before it. */
-function inTurn(change: () => Promise<void>): Promise<void> {
+/** Changes run in order, so that a sign-out cannot be overtaken by the scheduling before it. */
+function inOrder(change: () => Promise<void>): Promise<void> {
   // The inbox has every reminder, also one that the phone refuses to schedule.
   lastChange = lastChange.then(change).catch(() => undefined);
   return lastChange;
@@ -34,6 +36,18 @@ async function cancel(isUnwanted: (personId: string) => boolean): Promise<void> 
     if (isUnwanted(targetOf(request).personId ?? ''))
       await Notifications.cancelScheduledNotificationAsync(request.identifier);
   }
+}
+
+const ANDROID_14 = 34;
+
+/**
+ * From Android 14, exact alarms are off until the user allows them, which no library call can
+ * check. An inexact one can be an hour late, so it is set an hour early.
+ */
+function alarmFor(at: Date): Date {
+  const mayBeLate = Platform.OS === 'android' && Platform.Version >= ANDROID_14;
+  const early = after(at, -HOUR_MS);
+  return mayBeLate && early > new Date() ? early : at;
 }
 
 /** Closing the system's question brings the app to the front, which registers again. */
@@ -71,14 +85,14 @@ export const pushGateway: PushGateway = {
   },
 
   mirror: (personId, reminders) =>
-    inTurn(async () => {
+    inOrder(async () => {
       await cancel((whose) => whose === personId);
       for (const { at, title, body, ...data } of reminders) {
         await Notifications.scheduleNotificationAsync({
           content: { title, body, data },
           trigger: {
             type: Notifications.SchedulableTriggerInputTypes.DATE,
-            date: at,
+            date: alarmFor(at),
             channelId: CHANNEL,
           },
         });
@@ -86,7 +100,7 @@ export const pushGateway: PushGateway = {
     }),
 
   keepOnly: (personIds) =>
-    inTurn(async () => {
+    inOrder(async () => {
       await cancel((whose) => !personIds.includes(whose));
       if (personIds.length === 0) await Notifications.dismissAllNotificationsAsync();
     }),

@@ -7,6 +7,9 @@ const A4_POINTS = { width: 595, height: 842 };
 /** iOS ignores the margins of `@page`. */
 const MARGIN_POINTS = { top: 51, right: 51, bottom: 51, left: 51 };
 
+/** Long enough for the share sheet to open, or to fail to. */
+const SHEET_OPENS_MS = 1000;
+
 function sharedFolder(): Directory {
   return new Directory(Paths.cache, 'shared');
 }
@@ -31,7 +34,10 @@ export async function shareDocument(content: Printable): Promise<void> {
   const file = await placeFor(`${content.fileName}.pdf`);
   new File(printed.uri).move(file);
   const dialogTitle = content.title;
-  await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle });
+  const options = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle };
+  // On iOS `shareAsync` never settles once an action, such as Print, has been cancelled.
+  const hasOpened = new Promise((resolve) => setTimeout(resolve, SHEET_OPENS_MS));
+  await Promise.race([shareAsync(file.uri, options), hasOpened]);
 }
 
 export async function shareTextFile({ fileName, mimeType, text }: TextFile): Promise<void> {

@@ -9,7 +9,7 @@ export const usesCookie: boolean = false;
 
 /** Null when this device is known not to be signed in. */
 export async function loadRefreshProof(): Promise<RefreshProof | null> {
-  const refreshToken = await readSecret('refresh-token');
+  const refreshToken = readSecret('refresh-token');
   return refreshToken ? { refreshToken } : null;
 }
 
@@ -19,13 +19,13 @@ export async function saveRefreshProof({ refreshToken }: RefreshProof): Promise<
 
 /** From now on the proof is only for telling the server that its sign-in has ended. */
 export async function retireRefreshProof(): Promise<void> {
-  const refreshToken = await readSecret('refresh-token');
+  const refreshToken = readSecret('refresh-token');
   await eraseSecret('refresh-token');
   if (refreshToken) await writeSecret('retired-token', refreshToken);
 }
 
 export async function loadRetiredProof(): Promise<RefreshProof | null> {
-  const refreshToken = await readSecret('retired-token');
+  const refreshToken = readSecret('retired-token');
   return refreshToken ? { refreshToken } : null;
 }
 

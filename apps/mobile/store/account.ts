@@ -18,6 +18,11 @@ export const account = createSlice({
     profileOpened(state, { payload }: PayloadAction<string>) {
       state.openPersonId = payload;
     },
+    associationEnded(state, { payload }: PayloadAction<string>) {
+      const { me } = state;
+      if (me) me.associations = me.associations.filter(({ person }) => person.id !== payload);
+      if (state.openPersonId === payload) state.openPersonId = null;
+    },
     forgotten: () => initialState,
   },
   extraReducers: (builder) =>

@@ -2,6 +2,7 @@ import {
   createSlice,
   isFulfilled,
   isRejectedWithValue,
+  type PayloadAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { QueryStatus, type CombinedState } from '@reduxjs/toolkit/query';
@@ -67,7 +68,10 @@ function dropWithdrawn(replies: SavedReplies, { payload, meta }: QueryEnd): void
 export const savedReplies = createSlice({
   name: 'savedReplies',
   initialState: {} as SavedReplies,
-  reducers: { forgotten: () => ({}) },
+  reducers: {
+    forgotten: () => ({}),
+    dropped: (replies, { payload: key }: PayloadAction<string>) => void delete replies[key],
+  },
   extraReducers: (builder) =>
     builder
       .addMatcher<QueryEnd & UnknownAction>(isFulfilled, save)

@@ -7,17 +7,20 @@ import { online } from '@/lib/connection';
 import { httpClient } from '@/lib/http';
 import { openSockets, socketServer } from './live';
 import { NOW, patientMe } from './people';
-import { secrets } from './secure-store';
+import { keystore, secrets } from './secure-store';
 import { server } from './server';
 
 export { refuse, server, TIMEOUT } from './server';
 
 httpClient.defaults.adapter = server.adapter;
+/** The app fetches only `/health`. */
+global.fetch = async () => ({ status: server.reachable ? 204 : 502 }) as Response;
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(NOW) });
   server.reset();
   secrets.clear();
+  keystore.failures = 0;
   socketServer.accepts = true;
   online.set(true);
   await AsyncStorage.clear();
@@ -39,6 +42,7 @@ async function launch(url: string) {
 export async function renderApp(url = '/', { me = patientMe }: { me?: Me | null } = {}) {
   if (me) {
     secrets.set('refresh-token', 'refresh');
+    await AsyncStorage.setItem('intro-seen', 'yes');
     const tokens = { accessToken: 'access', refreshToken: 'refresh', user: me };
     if (!server.has(api.refresh)) server.on(api.refresh, tokens);
     if (!server.has(api.getMe)) server.on(api.getMe, () => ({ ...me, now: new Date() }));

@@ -21,7 +21,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock('expo-secure-store', () => require('./secure-store'));
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
+  __esModule: true,
+  default: require('./secure-store').nativeSecureStore,
+}));
 jest.mock('expo-crypto', () => require('./crypto'));
 jest.mock('expo-notifications', () => require('./phone-notifications'));
 jest.mock('socket.io-client', () => require('./live'));

@@ -1,5 +1,16 @@
+// Stands in for expo-secure-store's native module. The library's own JavaScript runs above it.
 export const secrets = new Map<string, string>();
+/** How many of the next calls fail, as Android's Keystore does now and then. */
+export const keystore = { failures: 0 };
 
-export const getItemAsync = async (name: string) => secrets.get(name) ?? null;
-export const setItemAsync = async (name: string, value: string) => void secrets.set(name, value);
-export const deleteItemAsync = async (name: string) => void secrets.delete(name);
+async function use<Result>(task: () => Result) {
+  if (keystore.failures === 0) return task();
+  keystore.failures--;
+  throw new Error('Could not decrypt the value. Caused by: Keystore operation failed');
+}
+
+export const nativeSecureStore = {
+  getValueWithKeyAsync: (name: string) => use(() => secrets.get(name) ?? null),
+  setValueWithKeyAsync: (value: string, name: string) => use(() => secrets.set(name, value)),
+  deleteValueWithKeyAsync: (name: string) => use(() => secrets.delete(name)),
+};

@@ -41,6 +41,9 @@ export function addToDay(day: string, amount: number, unit: 'day' | 'month' | 'y
   return dayjs.utc(day).add(amount, unit).format('YYYY-MM-DD');
 }
 
+/** A parent's access ends at this age, and an account of one's own can begin. */
+export const ADULT_AGE = 18;
+
 /** Whole years. Someone born on 29 February turns a year older on 1 March in other years. */
 export function ageOn(birthDate: string, day: string): number {
   const years = Number(day.slice(0, 4)) - Number(birthDate.slice(0, 4));

@@ -6,6 +6,13 @@ export const frame = {
   cannotOpen: 'We could not reach the portal',
   forPerson: 'For {{name}}',
   notYourDependant: 'You cannot act for this person now',
+  crashed: {
+    title: 'The app ran into a problem',
+    message: 'Your visits and payments are safe. If trying again does not help, restart the phone.',
+    signOut: 'Sign out and start afresh',
+    signOutEffect:
+      'What this device saved for use offline is removed. Signing in again needs a connection.',
+  },
   unreadTab: '{{label}}, {{unread}} unread',
   tabs: {
     index: 'Home',
