@@ -2,7 +2,7 @@
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo'),
 );
-jest.mock('@react-native-community/netinfo/src/internal/nativeModule', () => ({
+jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeModule', () => ({
   __esModule: true,
   default: {
     getCurrentState: async () => mockNetwork,
