@@ -7,9 +7,10 @@ const path = '/records';
 test('check 11: Cached certificate works offline', async ({ world, device, request }) => {
   const { patients } = await (await request.post(`${world.origin}/sandbox/checks/11`)).json();
   const page = await device({ as: patients[0], deviceScaleFactor: 3 });
-  const { qrPayload } = await world.demo.portal.context.ehealth.readCertificate(
-    patients[0].personId,
-  );
+  const { qrPayload } = await world.demo.portal.context.ehealth.readCertificate({
+    id: patients[0].personId,
+    formerIds: [],
+  });
   await expect.poll(() => page.evaluate(() => JSON.stringify(sessionStorage))).toContain('HC1:');
 
   world.faults.portal = 'down';

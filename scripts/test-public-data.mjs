@@ -5,8 +5,10 @@ import { join, resolve } from 'node:path';
 const [given, ...options] = process.argv.slice(2);
 const folder = resolve(process.env.INIT_CWD ?? '.', given ?? '');
 
-if (!given || !['fhir', 'dcc', 'icd10'].every((name) => existsSync(join(folder, name)))) {
-  console.error('Usage: npm run test:public-data -- DIR, where DIR holds fhir/, dcc/ and icd10/.');
+if (!given || !['fhir', 'ips', 'dcc', 'icd10'].every((name) => existsSync(join(folder, name)))) {
+  console.error(
+    'Usage: npm run test:public-data -- DIR, where DIR holds fhir/, ips/, dcc/ and icd10/.',
+  );
   process.exit(2);
 }
 

@@ -73,6 +73,19 @@ test('the shared document keeps text as text, and a failure to share is shown', 
   expect(screen.getByText(/could not be made/)).toBeTruthy();
 });
 
+test('a dose has its recorded number or none, on screen and in the PDF', async () => {
+  const half = { number: null, date: '2022', vaccine: 'Sputnik V', lot: null, subpotent: true };
+  server.on(api.getCertificate, { ...certificate, doses: [...certificate.doses, half] });
+  await renderApp('/records');
+  expect(screen.getByText('Dose 3 · Spikevax')).toBeTruthy();
+  expect(screen.getByText('Dose · Sputnik V')).toBeTruthy();
+  expect(screen.getByText('2022 · Not a full dose')).toBeTruthy();
+  fireEvent.press(screen.getByText('Share as PDF'));
+  await settle();
+  const printed = jest.mocked(shareDocument).mock.lastCall![0].render();
+  expect(printed.match(/Dose \d/g)).toEqual(['Dose 3']);
+});
+
 test('someone who may only book is told why the records are closed', async () => {
   const associations = [{ relation: 'other' as const, person: davit }];
   await renderApp('/records', { me: { ...patientMe, associations } });

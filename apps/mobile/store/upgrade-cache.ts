@@ -88,7 +88,8 @@ function covidTest(stored: CovidTest): CovidTest {
 }
 
 function certificate(stored: Certificate): Certificate {
-  return filled(stored, {});
+  const doses = stored.doses.map((dose) => filled(dose, { number: null, subpotent: false }));
+  return filled({ ...stored, doses }, {});
 }
 
 type Upgrade<Shape> = (stored: Shape) => Shape;

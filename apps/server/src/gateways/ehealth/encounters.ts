@@ -52,7 +52,7 @@ export function toVisits(
     .sort((a, b) => newestFirst(a.time, b.time) || a.encounter.id.localeCompare(b.encounter.id))
     .map(({ encounter, time }) => {
       const { type = [], serviceType, serviceProvider, location = [] } = encounter;
-      const titles = [...[...type, serviceType].map(wordsOf), text(encounter.class?.display)];
+      const titles = [...type.map(wordsOf), wordsOf(serviceType), text(encounter.class?.display)];
       const places = [serviceProvider, ...location.map((stay) => stay.location)];
       return {
         id: encounter.id,

@@ -28,6 +28,8 @@ const Readable = z.object({
   vaccineCode: Concept,
   clinicalStatus: Concept,
   verificationStatus: Concept,
+  reasonCode: z.array(Concept).optional(),
+  reasonReference: z.array(z.object({ reference: words })).optional(),
   // FHIR forbids using a resource whose meaning is changed by an extension that is not understood.
   modifierExtension: z.tuple([]).optional(),
   meta: z

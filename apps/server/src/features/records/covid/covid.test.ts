@@ -80,3 +80,33 @@ test('a result is announced once and unnamed; an old or pending one is not', asy
   ]);
   expect(JSON.stringify(notices)).not.toMatch(/positive/i);
 });
+
+test('every change of a finished result gives a notice, whatever its status and age', async () => {
+  const patient = await world.patient();
+  const id = await world.national.addCovidTest(patient.personId, { takenAt: '2021-03-01' });
+  const [negative] = await world.national.search(`Observation?_id=${id}`);
+  const positive = { coding: [{ system: 'http://snomed.info/sct', code: '260373001' }] };
+  const changes = [
+    [{ status: 'amended', valueCodeableConcept: positive }, 1],
+    [{ status: 'amended', valueCodeableConcept: positive, note: [{ text: 'Checked' }] }, 0],
+    [{ status: 'final' }, 1],
+    [{ status: 'final', valueCodeableConcept: positive }, 1],
+    [{ status: 'entered-in-error' }, 1],
+  ] as const;
+  let count = (await resultNotices(patient)).length;
+  for (const [change, added] of changes) {
+    await world.national.put({ ...negative, ...change } as never);
+    expect(await resultNotices(patient)).toHaveLength((count += added));
+  }
+});
+
+test('one 429 is a pause, which calls made meanwhile do not prolong', async () => {
+  const patient = await world.patient();
+  world.faults.ehealth = 'throttle';
+  expect((await patient.send(api.listCovidTests)).status).toBe(503);
+  world.faults.ehealth = null;
+  await world.advance(15_000);
+  expect((await patient.send(api.listCovidTests)).status).toBe(503);
+  await world.advance(11_000);
+  expect((await patient.send(api.listCovidTests)).status).toBe(200);
+});
