@@ -106,7 +106,6 @@ export const bankOrders = pgTable(
     createdAt: instant().notNull(),
 
     state: text().$type<AttemptState>().notNull(),
-    busyUntil: instant(),
     /** What a saved card's issuer is told of the payer's device. Kept only until the charge is answered. */
     device: jsonb().$type<PayerDevice>(),
     bankOrderId: text(),

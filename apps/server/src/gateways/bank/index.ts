@@ -19,7 +19,7 @@ const ACCESS_DENIED = 5;
 const SYSTEM_ERROR = 7;
 
 /** The bank allows 32 characters. */
-const numberOf = (order: OrderRef): string => order.id.replaceAll('-', '');
+export const orderNumberOf = (order: Pick<OrderRef, 'id'>): string => order.id.replaceAll('-', '');
 const lumaOf = (amountAmd: number): string => String(Math.round(amountAmd * LUMA_PER_AMD));
 
 /** ArCa's iPay gateway. It never calls back, so every result comes from `readStatus`. */
@@ -38,7 +38,7 @@ export function createBankGateway(settings: Settings['bank']): BankGateway {
         RegisterReply,
         {
           ...loginFor(order),
-          orderNumber: numberOf(order),
+          orderNumber: orderNumberOf(order),
           amount: lumaOf(order.amountAmd),
           currency: AMD,
           returnUrl: order.returnUrl,
@@ -86,7 +86,7 @@ export function createBankGateway(settings: Settings['bank']): BankGateway {
 
     async readStatus(order) {
       // By our number, which is known even when the reply to `register` was lost.
-      const orderNumber = numberOf(order);
+      const orderNumber = orderNumberOf(order);
       const fields = { ...loginFor(order), orderNumber, language: 'en' };
       const reply = await callGateway(baseUrl, 'getOrderStatusExtended.do', StatusReply, fields);
       return toOrderStatus(reply, orderNumber);

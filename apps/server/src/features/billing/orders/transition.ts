@@ -8,7 +8,7 @@ import { hasLapsed, isBeingSent, isOpen, orderPageUrl } from './order';
 const UNKNOWN_FOR_MS = 25 * MINUTE_MS;
 
 /** An order without its timer, which decides nothing. */
-export type Order = Omit<OrderRow, 'busyUntil' | 'nextCheckAt' | 'checkLease' | 'checkFailures'>;
+export type Order = Omit<OrderRow, 'nextCheckAt' | 'checkLease' | 'checkFailures'>;
 
 /** All else that a transition may depend on. */
 export interface Circumstances {

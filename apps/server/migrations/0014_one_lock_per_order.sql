@@ -1,0 +1,1 @@
+ALTER TABLE "bank_orders" DROP COLUMN "busy_until";
