@@ -51,6 +51,16 @@ describe('a patient’s visit', () => {
     expect(screen.getByText(/can be cancelled until 2 hours/)).toBeOnTheScreen();
   });
 
+  test('an open Cancel sheet stops promising a refund at the deadline', async () => {
+    server.on(api.readVisit, { ...priced('paid'), cancelUntil: '2027-01-06T06:00:05.000Z' });
+    await renderApp('/visits/visit-1');
+    await press('Cancel visit');
+    expect(screen.getByText(/goes back in full/)).toBeOnTheScreen();
+    await settle(6000);
+    expect(screen.queryByText(/goes back in full/)).toBeNull();
+    expect(button('Yes, cancel it')).toBeDisabled();
+  });
+
   test('shows the block, and lifts it when the server says so', async () => {
     server.on(api.readVisit, { ...priced('unpaid'), blocked: true, payBy: consultation.createdAt });
     await renderApp('/visits/visit-1');
@@ -73,6 +83,32 @@ describe('a patient’s visit', () => {
 });
 
 describe('Bookings', () => {
+  const bloodTest = { ...priced('paid'), id: 'visit-2', serviceType: 'lab', status: 'completed' };
+
+  function listVisits(lists: Record<string, unknown[]>) {
+    server.on(api.listVisits, ({ query }) => ({ items: lists[query.when] ?? [], next: null }));
+  }
+
+  test('does not say "No visits yet." to someone with past visits, which show place and price', async () => {
+    listVisits({ past: [bloodTest] });
+    await renderApp('/bookings');
+    expect(screen.getByText('No upcoming visits.')).toBeOnTheScreen();
+    await press('Past', 'radio');
+    expect(button(/Heart Centre/)).toHaveTextContent(/5,000.AMD/);
+  });
+
+  test('filters by status offline, and a paid visit shows its price', async () => {
+    listVisits({ past: [bloodTest, { ...consultation, status: 'cancelled' }] });
+    await renderApp('/bookings');
+    await setOnline(false);
+    await press('Past', 'radio');
+    await press('No-show', 'radio');
+    expect(screen.getByText('No visits with this status')).toBeOnTheScreen();
+    await press('Completed', 'radio');
+    await press(/Aram Petrosyan/);
+    expect(screen.getByText(/^Price: 5,000/)).toBeOnTheScreen();
+  });
+
   test('has the empty state, and asks the server for each filter', async () => {
     await renderApp('/bookings');
     expect(screen.getByText('No visits yet.')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import type { Printable, TextFile } from './shared-files';
+import type { Printable } from './shared-files';
 
 const A4_POINTS = { width: 595, height: 842 };
 /** iOS ignores the margins of `@page`. */
@@ -38,10 +38,4 @@ export async function shareDocument(content: Printable): Promise<void> {
   // On iOS `shareAsync` never settles once an action, such as Print, has been cancelled.
   const hasOpened = new Promise((resolve) => setTimeout(resolve, SHEET_OPENS_MS));
   await Promise.race([shareAsync(file.uri, options), hasOpened]);
-}
-
-export async function shareTextFile({ fileName, mimeType, text }: TextFile): Promise<void> {
-  const file = await placeFor(fileName);
-  file.write(text);
-  await shareAsync(file.uri, { mimeType });
 }

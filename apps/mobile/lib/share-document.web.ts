@@ -1,8 +1,6 @@
 import { NotoSansArmenian_400Regular } from '@expo-google-fonts/noto-sans-armenian/400Regular';
 import { Asset } from 'expo-asset';
-import type { Printable, TextFile } from './shared-files';
-
-const DOWNLOAD_GRACE_MS = 10_000;
+import type { Printable } from './shared-files';
 
 let printFrame: HTMLIFrameElement | undefined;
 
@@ -25,12 +23,4 @@ export async function shareDocument(content: Printable): Promise<void> {
   });
   await frame.contentDocument?.fonts.ready;
   frame.contentWindow?.print();
-}
-
-export async function shareTextFile({ fileName, mimeType, text }: TextFile): Promise<void> {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-  link.download = fileName;
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);
 }

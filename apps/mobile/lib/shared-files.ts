@@ -6,10 +6,3 @@ export interface Printable {
   /** Phones come with an Armenian font. A computer may have none, and passes its address. */
   render(armenianFontUrl?: string): string;
 }
-
-export interface TextFile {
-  /** With its extension. */
-  fileName: string;
-  mimeType: string;
-  text: string;
-}

@@ -9,8 +9,8 @@ export const {
   useMarkAllReadMutation,
 } = portalApi.injectEndpoints({
   endpoints: (build) => ({
-    notifications: readPages(build, api.listNotifications, { tags: ['notification'] }),
-    unread: read(build, api.countUnread, { tags: ['notification'] }),
+    notifications: readPages(build, api.listNotifications, { tags: ['notification'], keep: true }),
+    unread: read(build, api.countUnread, { tags: ['notification'], keep: true }),
     markRead: write(build, api.markRead, { changes: ['notification'] }),
     markAllRead: write(build, api.markAllRead, { changes: ['notification'] }),
   }),

@@ -1,4 +1,5 @@
-import { api, type Visit } from '@portal/contract';
+import { api, type Page, type Visit } from '@portal/contract';
+import type { InfiniteData } from '@reduxjs/toolkit/query';
 import { portalApi, type Tag } from './api';
 import { itemsOf, read, readPages, write } from './endpoints';
 
@@ -63,14 +64,23 @@ export function useFetchVisitsAhead(personId: string): void {
   useVisitsInfiniteQuery({ query: { personId, when: 'past' } });
 }
 
+export type Period = 'upcoming' | 'past';
+
+/** One of the Bookings lists, unfiltered, as it was last loaded. Nothing is fetched. */
+export function useSavedVisits(
+  personId: string,
+  when: Period,
+): { currentData?: InfiniteData<Page<Visit>, string | null>; fulfilledTimeStamp?: number } {
+  return visitsApi.endpoints.visits.useInfiniteQueryState({ query: { personId, when } });
+}
+
 /** A visit as the Bookings lists last had it. Nothing is fetched. */
 export function useListedVisit(
   personId: string,
   visitId: string,
 ): { visit: Visit; fetchedAt: number | undefined } | undefined {
-  const { useInfiniteQueryState } = visitsApi.endpoints.visits;
-  const upcoming = useInfiniteQueryState({ query: { personId, when: 'upcoming' } });
-  const past = useInfiniteQueryState({ query: { personId, when: 'past' } });
+  const upcoming = useSavedVisits(personId, 'upcoming');
+  const past = useSavedVisits(personId, 'past');
   for (const { currentData, fulfilledTimeStamp } of [upcoming, past]) {
     const visit = itemsOf(currentData).find(({ id }) => id === visitId);
     if (visit) return { visit, fetchedAt: fulfilledTimeStamp };

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useProfile, type Profile } from '@/context/profile';
 import { useFetchRecordsAhead } from '@/store/covid';
 import { usePhysicianQuery } from '@/store/directory';
+import { useNotificationsInfiniteQuery } from '@/store/notifications';
 import { upcomingOf, useFetchVisitsAhead, useUpcomingVisitsQuery } from '@/store/visits';
 
 function FetchFor({ profile }: { profile: Profile }): null {
@@ -16,6 +17,7 @@ function FetchFor({ profile }: { profile: Profile }): null {
 
 /** Keeps what must work offline in the cache, for every profile, whether or not it was opened. */
 export function FetchAhead(): ReactElement[] {
+  useNotificationsInfiniteQuery({ query: {} });
   return useProfile().profiles.map((profile) => (
     <FetchFor key={profile.person.id} profile={profile} />
   ));

@@ -7,7 +7,7 @@ import { Awaiting, Loading, shownData, Staleness, type Query } from './States';
 import { GroupLabel } from './Text';
 import { GUTTER } from './theme';
 
-interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
+export interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   fetchNextPage(): unknown;

@@ -1,13 +1,16 @@
-import type { Visit } from '@portal/contract';
+import { SECOND_MS, type Visit } from '@portal/contract';
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, useWhen } from '@/components/ui';
+import { useNow } from '@/lib/clock';
 import { useOnline } from '@/lib/connection';
 import { useCancelVisitMutation } from '@/store/visits';
 
 /** What cancelling will do, told before it is confirmed. */
-function consequenceOf(visit: Visit, t: TFunction): string {
+function consequenceOf(visit: Visit, canCancel: boolean, t: TFunction): string {
+  if (!canCancel)
+    return t(visit.status === 'booked' ? 'visits.cancel.closed' : 'errors.visit_closed');
   if (visit.doctorActions) return t('doctor.cancelMessage');
   if (visit.invoice?.status === 'paid') return t('visits.cancel.refund', { price: visit.priceAmd });
   return t(visit.invoice ? 'visits.cancel.nothingOwed' : 'visits.cancel.free');
@@ -19,7 +22,10 @@ export function CancelVisitButton({ visit }: { visit: Visit }): ReactElement {
   const online = useOnline();
   const [asking, setAsking] = useState(false);
   const [cancel, { isLoading, isSuccess, error, reset }] = useCancelVisitMutation();
-  const disabled = !visit.canCancel || !online || isSuccess;
+  // The deadline can pass while the sheet is open, long before the visit is fetched again.
+  const now = useNow(asking ? SECOND_MS : undefined);
+  const canCancel = visit.canCancel && !(visit.cancelUntil && now > new Date(visit.cancelUntil));
+  const disabled = !canCancel || !online || isSuccess;
 
   function ask(): void {
     reset();
@@ -47,7 +53,7 @@ export function CancelVisitButton({ visit }: { visit: Visit }): ReactElement {
         disabled={disabled}
         error={error}
       >
-        {consequenceOf(visit, t)}
+        {consequenceOf(visit, canCancel, t)}
       </ConfirmSheet>
     </>
   );

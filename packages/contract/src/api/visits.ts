@@ -169,6 +169,20 @@ export const BookingTerms = z.object({
 });
 export type BookingTerms = z.infer<typeof BookingTerms>;
 
+export const CalendarFile = z.object({
+  fileName: z.string(),
+  text: z.string(),
+  /** What the file says, for a phone's own calendar form. */
+  event: z.object({
+    title: z.string(),
+    notes: z.string(),
+    location: z.string(),
+    start: Instant,
+    end: Instant,
+  }),
+});
+export type CalendarFile = z.infer<typeof CalendarFile>;
+
 export const DoctorDays = z.object({
   today: Day,
   /** The days around today that have visits. */
@@ -238,7 +252,7 @@ export const visitsApi = {
     audience: 'patient',
     summary: 'A visit as the text of an iCalendar file',
     params: idParams,
-    reply: z.object({ fileName: z.string(), text: z.string() }),
+    reply: CalendarFile,
   }),
   cancelVisit: endpoint({
     method: 'POST',

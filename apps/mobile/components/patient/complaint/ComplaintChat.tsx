@@ -1,25 +1,22 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import {
-  screens,
-  type Complaint,
-  type ComplaintAnswers,
-  type ComplaintTerm,
-} from '@portal/contract';
+import { screens, type Complaint, type ComplaintAnswers } from '@portal/contract';
 import { router, useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, ErrorNotice, Panel, Screen, TextLink } from '@/components/ui';
 import { useOnline } from '@/lib/connection';
-import { showsDanger } from '@/components/patient/complaint/danger-signs';
 import { useSaveComplaintMutation } from '@/store/complaints';
 import { DurationForm, durationWords, SeverityForm, TextForm } from './AnswerForms';
 import { Answer, Question } from './Bubbles';
+import { showsDanger } from './danger-signs';
 import { EmergencyCall } from './EmergencyCall';
+import { EmergencyLine } from './EmergencyLine';
 import { TermChoices } from './TermChoices';
+import { useTerms } from './use-terms';
 
-type Answers = Partial<Omit<ComplaintAnswers, 'icdCodes'>> & { terms: ComplaintTerm[] };
+type Answers = Partial<Omit<ComplaintAnswers, 'icdCodes'>>;
 
-/** Three questions in turn. Each answer can be changed, and nothing is saved before Send. */
+/** Three questions, one at a time. Each answer can be changed, and nothing is saved before Send. */
 export function ComplaintChat({
   visitId,
   saved,
@@ -31,13 +28,15 @@ export function ComplaintChat({
   const navigation = useNavigation();
   const online = useOnline();
   const [save, saving] = useSaveComplaintMutation();
-  const [answers, setAnswers] = useState<Answers>(saved ?? { terms: [] });
+  const [answers, setAnswers] = useState<Answers>(saved ?? {});
   const [draft, setDraft] = useState(saved?.text ?? '');
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  const { text, durationDays, severity, terms } = answers;
+  const { text, durationDays, severity } = answers;
+  const terms = useTerms(text, saved);
   const answer = (change: Partial<Answers>): void => setAnswers({ ...answers, ...change });
 
-  const hasUnsaved = !saving.isSuccess && (saved ? answers !== saved : draft.trim() !== '');
+  const hasUnsaved =
+    !saving.isSuccess && (saved ? answers !== saved || terms.isChanged : draft.trim() !== '');
   usePreventRemove(hasUnsaved, ({ data }) => setLeaving(data.action));
   useEffect(() => {
     if (saving.isSuccess) router.dismissTo(screens.visit(visitId));
@@ -45,7 +44,7 @@ export function ComplaintChat({
 
   const body =
     text !== undefined && durationDays !== undefined && severity !== undefined
-      ? { text, durationDays, severity, icdCodes: terms.map(({ code }) => code) }
+      ? { text, durationDays, severity, icdCodes: terms.picked.map(({ code }) => code) }
       : null;
   const send = body && (
     <>
@@ -75,17 +74,14 @@ export function ComplaintChat({
       <Panel tone="info" icon="info">
         {t('complaint.notLive')}
       </Panel>
+      <EmergencyLine />
       <Question text={t('complaint.askText')} />
       {text === undefined ? (
         <TextForm draft={draft} onDraft={setDraft} onAnswer={(given) => answer({ text: given })} />
       ) : (
         <>
           <Answer text={text} onChange={() => answer({ text: undefined })} />
-          <TermChoices
-            text={text}
-            picked={terms}
-            onChange={(picked) => answer({ terms: picked })}
-          />
+          <TermChoices {...terms} />
           <Question text={t('complaint.askDuration')} />
           {durationDays === undefined ? (
             <DurationForm onAnswer={(days) => answer({ durationDays: days })} />

@@ -31,7 +31,7 @@ import { pushToken } from './PushBridge';
 const LOOKS: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   reminder: { icon: 'calendar', tone: 'info' },
   result: { icon: 'activity', tone: 'violet' },
-  payment: { icon: 'credit-card', tone: 'warning' },
+  payment: { icon: 'credit-card', tone: 'info' },
   consent: { icon: 'shield', tone: 'good' },
 };
 

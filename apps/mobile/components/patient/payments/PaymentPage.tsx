@@ -12,7 +12,7 @@ import {
   shownData,
   useRich,
 } from '@/components/ui';
-import { useActFor } from '@/context/profile';
+import { useActFor, useProfile } from '@/context/profile';
 import { useOnline } from '@/lib/connection';
 import { BankPage } from './BankPage';
 import { InvoiceSummary } from './InvoiceSummary';
@@ -48,9 +48,10 @@ interface LoadedProps extends Pick<Props, 'thenComplaint'> {
 function LoadedPage({ invoice, thenComplaint }: LoadedProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const { canSeeRecords } = useProfile();
   const payment = usePayment(invoice);
   const visitPage = screens.visit(invoice.visitId);
-  const chatIsNext = thenComplaint && !invoice.voidedAt && !invoice.refund;
+  const chatIsNext = thenComplaint && canSeeRecords && !invoice.voidedAt && !invoice.refund;
 
   const openNext = (): void =>
     chatIsNext

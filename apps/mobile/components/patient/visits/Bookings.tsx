@@ -3,29 +3,32 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, PagedList, Pills, Screen, TextLink } from '@/components/ui';
+import { Button, EmptyState, PagedList, Pills, Screen, Segments, TextLink } from '@/components/ui';
 import { useProfile } from '@/context/profile';
-import { useVisitsInfiniteQuery } from '@/store/visits';
+import { useSignal } from '@/lib/signal';
+import { useSavedVisits, type Period } from '@/store/visits';
 import { ProfileSwitcher } from '../ProfileSwitcher';
+import { filterResets } from './see-booked-visits';
+import { useVisitList, type StatusFilter } from './use-visit-list';
 import { VisitRow } from './VisitRow';
 
 const periods = ['upcoming', 'past'] as const;
-type Period = (typeof periods)[number];
-type StatusFilter = VisitStatus | 'all';
 
 export function Bookings(): ReactElement {
+  return <FilteredVisits key={useSignal(filterResets)} />;
+}
+
+function FilteredVisits(): ReactElement {
   const { t } = useTranslation();
   const { personId } = useProfile();
   const [when, setWhen] = useState<Period>('upcoming');
   const [status, setStatus] = useState<StatusFilter>('all');
-  const query = useVisitsInfiniteQuery({
-    query: { personId, when, ...(status !== 'all' && { status }) },
-  });
+  const query = useVisitList(personId, when, status);
 
   const filters = (
     <View className="gap-2">
       <ProfileSwitcher />
-      <Pills
+      <Segments
         label={t('visits.list.when')}
         options={periods.map((value) => ({ value, label: t(`visits.list.${value}`) }))}
         value={when}
@@ -69,10 +72,12 @@ export function Bookings(): ReactElement {
 
 function NoVisits({ when }: { when: Period }): ReactElement {
   const { t } = useTranslation();
+  const other = useSavedVisits(useProfile().personId, when === 'past' ? 'upcoming' : 'past');
+  const hasNoneAtAll = other.currentData?.pages[0]?.items.length === 0;
   return (
     <EmptyState
       icon="calendar"
-      title={t('visits.list.empty')}
+      title={t(hasNoneAtAll ? 'visits.list.empty' : `visits.list.none.${when}`)}
       message={t(when === 'past' ? 'visits.list.emptyPast' : 'visits.list.emptyUpcoming')}
     >
       <Button

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Notice, Text, useWhen } from '@/components/ui';
 import { CancelVisitButton } from '@/components/visits/CancelVisitButton';
+import { addToCalendar } from '@/lib/calendar';
 import { useOnline } from '@/lib/connection';
-import { shareTextFile } from '@/lib/share-document';
 import { useCalendarFileMutation } from '@/store/visits';
 import { providerLink } from './provider-link';
 
@@ -53,10 +53,9 @@ function AddToCalendar({
   const [fetchFile, { isLoading }] = useCalendarFileMutation();
   const [failed, setFailed] = useState(false);
 
-  async function share(): Promise<void> {
+  async function add(): Promise<void> {
     setFailed(false);
-    const file = await fetchFile({ params: { id: visitId } }).unwrap();
-    await shareTextFile({ ...file, mimeType: 'text/calendar' });
+    await addToCalendar(await fetchFile({ params: { id: visitId } }).unwrap());
   }
 
   return (
@@ -67,7 +66,7 @@ function AddToCalendar({
         label={t('visits.page.addToCalendar')}
         busy={isLoading}
         disabled={disabled}
-        onPress={() => void share().catch(() => setFailed(true))}
+        onPress={() => void add().catch(() => setFailed(true))}
       />
       {failed && <Notice>{t('visits.calendar.failed')}</Notice>}
     </>

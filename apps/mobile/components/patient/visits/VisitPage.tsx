@@ -2,7 +2,7 @@ import { screens, type VisitDetail } from '@portal/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InvoiceTimeline } from '@/components/patient/payments/InvoiceTimeline';
-import { QueryState, Screen } from '@/components/ui';
+import { Card, Item, QueryState, Screen } from '@/components/ui';
 import { useActFor, useProfile } from '@/context/profile';
 import { useOnline } from '@/lib/connection';
 import { followClock, useListedVisit, useVisitQuery } from '@/store/visits';
@@ -37,7 +37,14 @@ export function VisitPage({ visitId }: { visitId: string }): ReactElement {
         {(visit) => (
           <>
             <VisitSummary visit={visit} />
-            {visit.invoiceId && online && <InvoiceTimeline invoiceId={visit.invoiceId} />}
+            {visit.invoiceId &&
+              (online ? (
+                <InvoiceTimeline invoiceId={visit.invoiceId} />
+              ) : (
+                <Card>
+                  <Item title={t('visits.page.price', { price: visit.priceAmd })} />
+                </Card>
+              ))}
             {visit.status === 'booked' && <ChangeVisit visit={visit} />}
           </>
         )}

@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useBookingWords } from '@/components/patient/booking/use-booking-words';
 import { InvoiceChip } from '@/components/patient/payments/InvoiceChip';
-import { Card, Chip, IconDisc, Item, Text, useWhen } from '@/components/ui';
+import { Card, Chip, DetailLine, IconDisc, Item, Text, useWhen } from '@/components/ui';
 import { VisitStatusChip } from '@/components/visits/VisitStatusChip';
 import { useDirectoryWords } from '@/components/directory/directory-words';
 
@@ -44,6 +45,25 @@ function Heading({ visit, label }: { visit: Visit; label: string }): ReactElemen
   );
 }
 
+function Details({ visit }: { visit: Visit }): ReactElement {
+  const words = useBookingWords();
+  return (
+    <>
+      {visit.serviceType !== 'consultation' && (
+        <DetailLine icon="map-pin" color="muted">
+          {visit.facility.name}
+        </DetailLine>
+      )}
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <VisitChips visit={visit} />
+        <Text weight="bold" color="price">
+          {words.price(visit.priceAmd)}
+        </Text>
+      </View>
+    </>
+  );
+}
+
 /** A card that opens a visit. With a `label` it shows only a status that calls for action. */
 export function VisitRow({ visit, label }: { visit: Visit; label?: string }): ReactElement {
   const when = useWhen();
@@ -58,7 +78,7 @@ export function VisitRow({ visit, label }: { visit: Visit; label?: string }): Re
         title={when.zoned(when.long(visit.start))}
         subtitle={`${words.service(visit)} · ${visit.doctor.name}`}
       />
-      {!label && <VisitChips visit={visit} />}
+      {!label && <Details visit={visit} />}
     </Card>
   );
 }

@@ -298,7 +298,8 @@ test('the calendar file holds the time in UTC, and an address as text', async ()
   const { doctorId } = await world.doctor({ facilityId: facility.id });
   const patient = await world.patient();
   const visit = await book(patient, await world.slot({ doctorId, serviceType: 'lab' }));
-  const { text } = await patient.call(api.readCalendarFile, about(visit));
+  const { text, event } = await patient.call(api.readCalendarFile, about(visit));
+  expect(event).toMatchObject({ start: visit.start, end: visit.end });
   expect(text).toContain(`DTSTART:${visit.start.replace(/[-:]|\.\d+/g, '')}`);
   expect(text).toContain('LOCATION:Ա\\; B\\, C');
   expect(text.match(/^END:VEVENT/gm)).toHaveLength(1);

@@ -14,6 +14,16 @@ export async function readCalendarFile(
   const { visit, doctor, facility, patient } = (await readVisitAs(context, caller, params.id)).view;
   if (visit.status !== 'booked') throw new Refusal('visit_closed');
   const t = translatorFor(language);
+  const event = {
+    title: t('visits.calendar.title', { doctor: doctor.name }),
+    notes: t('visits.calendar.patient', { name: fullName(patient) }),
+    location:
+      visit.serviceType === 'consultation'
+        ? t('visits.calendar.online')
+        : [facility.name, facility.address, facility.city].filter(Boolean).join(', '),
+    start: visit.start.toISOString(),
+    end: visit.end.toISOString(),
+  };
   const calendar = ical({ prodId: '//national-patient-health//visits//EN' });
   calendar.createEvent({
     // The same id with a higher sequence replaces the event of a visit that has been moved.
@@ -21,14 +31,11 @@ export async function readCalendarFile(
     sequence: Math.ceil(
       (Number(visit.movedAt ?? visit.createdAt) - Number(visit.createdAt)) / 1000,
     ),
-    start: visit.start,
-    end: visit.end,
-    summary: t('visits.calendar.title', { doctor: doctor.name }),
-    description: t('visits.calendar.patient', { name: fullName(patient) }),
-    location:
-      visit.serviceType === 'consultation'
-        ? t('visits.calendar.online')
-        : [facility.name, facility.address, facility.city].filter(Boolean).join(', '),
+    start: event.start,
+    end: event.end,
+    summary: event.title,
+    description: event.notes,
+    location: event.location,
   });
-  return { fileName: `visit-${dayOf(visit.start)}.ics`, text: calendar.toString() };
+  return { fileName: `visit-${dayOf(visit.start)}.ics`, text: calendar.toString(), event };
 }

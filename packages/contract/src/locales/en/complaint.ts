@@ -17,6 +17,13 @@ export const complaint = {
   severity: '{{severity}} of 10',
   change: 'Change the answer: {{answer}}',
   send: 'Save to the visit',
+  signs: {
+    adult:
+      'Chest pain, trouble breathing, signs of a stroke or heavy bleeding? Do not wait for a visit.',
+    child:
+      'Is the child hard to wake, struggling to breathe, having a seizure, or has a rash that does not fade when pressed? Do not wait for a visit.',
+    call: 'Ambulance: {{number}}',
+  },
   emergency: 'This may be an emergency. Do not wait for the visit: call an ambulance now.',
   callEmergency: 'Call {{number}}',
   days_one: '{{count}} day',

@@ -77,6 +77,11 @@ export const payments = {
   bankPage: {
     title: 'The bank’s page',
     close: 'Close the bank’s page',
+    partBlocked: 'A part of this page was not secure, so it was not opened.',
+    wantsApp: 'The bank’s page asks to open another app. Come back here afterwards.',
+    openApp: 'Open the app',
+    appNotOpened: 'That app did not open. Open your bank’s app yourself, then come back here.',
+    killed: 'The phone closed the bank’s page. Open it again; you cannot be charged twice for it.',
     notSecure: 'This page is not secure, so it was not opened. Close it and try again.',
     failed: 'The bank’s page did not load.',
   },

@@ -17,6 +17,7 @@ export const visits = {
     all: 'All',
     paidVisits: 'Paid visits',
     empty: 'No visits yet.',
+    none: { upcoming: 'No upcoming visits.', past: 'No past visits.' },
     emptyUpcoming: 'Visits that you book appear here.',
     emptyPast: 'Visits appear here once their time has passed.',
     noMatch: 'No visits with this status',
@@ -41,6 +42,7 @@ export const visits = {
     pay: 'Pay {{price, amd}}',
     describe: 'Describe your complaint',
     editComplaint: 'Change your complaint',
+    price: 'Price: {{price, amd}}',
     bookAgain: 'Book again',
     addToCalendar: 'Add to calendar',
     move: 'Move',
@@ -72,6 +74,6 @@ export const visits = {
     title: 'Visit: {{doctor}}',
     patient: 'Patient: {{name}}',
     online: 'Online: open the app, or the doctor phones',
-    failed: 'The calendar file could not be shared. Try again.',
+    failed: 'The calendar did not open. Check that this app may use it, and try again.',
   },
 };

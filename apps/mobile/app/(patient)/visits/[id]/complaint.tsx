@@ -1,10 +1,11 @@
 import { screens } from '@portal/contract';
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ComplaintChat } from '@/components/patient/complaint/ComplaintChat';
 import { QueryState, Screen } from '@/components/ui';
 import { useActFor } from '@/context/profile';
+import { failureOf } from '@/lib/failure';
 import { useComplaintQuery } from '@/store/complaints';
 import { useVisitQuery } from '@/store/visits';
 
@@ -14,6 +15,9 @@ export default function ComplaintScreen(): ReactElement {
   const query = useComplaintQuery({ params: { id } });
   useActFor(useVisitQuery({ params: { id } }).currentData?.personId);
 
+  // A guardian who may only book and pay has no chat.
+  if (failureOf(query.error)?.code === 'records_closed')
+    return <Redirect href={screens.visit(id)} />;
   if (query.currentData) return <ComplaintChat visitId={id} saved={query.currentData.complaint} />;
   return (
     <Screen title={t('complaint.title')} back={screens.visit(id)}>
