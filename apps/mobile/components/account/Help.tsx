@@ -1,17 +1,17 @@
-import { formatPhone } from '@portal/contract';
+import { formatPhone, type HelpContacts } from '@portal/contract';
 import { openURL } from 'expo-linking';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Panel, QueryState, Row, Rows, Sheet, Text } from '@/components/ui';
+import { Button, Panel, QueryState, Row, Rows, Sheet, Text, type Query } from '@/components/ui';
 import { useHelpQuery } from '@/store/help';
 
 /** On a device that cannot open the address, what the row shows is what helps. */
 const tryToOpen = (address: string): void => void openURL(address).catch(() => undefined);
 
-function Contacts(): ReactElement {
+function Contacts({ query }: { query: Query<HelpContacts> }): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryState query={useHelpQuery()}>
+    <QueryState query={query}>
       {({ supportPhone, privacyUrl, emergencyNumber }) => (
         <>
           <Rows>
@@ -50,6 +50,8 @@ function Contacts(): ReactElement {
 export function Help({ as }: { as: 'row' | 'button' }): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+  // Fetched before it is asked for, so that a patient has the number without a connection.
+  const query = useHelpQuery();
   const title = t('help.title');
   const show = (): void => setOpen(true);
   return (
@@ -60,7 +62,7 @@ export function Help({ as }: { as: 'row' | 'button' }): ReactElement {
         <Button variant="plain" icon="help-circle" label={title} onPress={show} />
       )}
       <Sheet open={open} onClose={() => setOpen(false)} title={title}>
-        <Contacts />
+        <Contacts query={query} />
       </Sheet>
     </>
   );

@@ -1,4 +1,5 @@
-import { after, DAY_MS, MINUTE_MS, NationalRef, PhoneInput } from '@portal/contract';
+import { after, DAY_MS, MINUTE_MS, idParams, NationalRef, PhoneInput } from '@portal/contract';
+import { OperatorMistake, supportBy } from '@portal/server/features/support/index';
 import type { FastifyError, FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { Demo } from '../demo';
@@ -62,6 +63,7 @@ const SmsQuery = z.object({
 
 const DeskSlot = z.object({ slotId: NationalRef });
 const DeskRefusal = z.object({ personId: NationalRef, doctorId: NationalRef.optional() });
+const Closing = z.object({ refund: z.boolean() });
 
 /** The `/sandbox` page and its routes. */
 export async function controlRoutes(app: FastifyInstance, demo: () => Demo): Promise<void> {
@@ -74,7 +76,7 @@ export async function controlRoutes(app: FastifyInstance, demo: () => Demo): Pro
     async (_request, reply) => void reply.header('cache-control', 'no-store'),
   );
   app.setErrorHandler<FastifyError>((error, _request, reply) => {
-    const status = error.statusCode ?? 500;
+    const status = error instanceof OperatorMistake ? 400 : (error.statusCode ?? 500);
     if (status >= 500) throw error;
     return reply
       .code(status)
@@ -130,6 +132,14 @@ export async function controlRoutes(app: FastifyInstance, demo: () => Demo): Pro
     const expected = 'Send {"personId": "…"}, with a "doctorId" unless everybody is refused.';
     const { personId, doctorId } = read(DeskRefusal, body, expected);
     await desk().refuseConsent(personId, doctorId);
+    return {};
+  });
+
+  app.post('/sandbox/problems/:id/close', async ({ params, body }) => {
+    const { id } = read(idParams, params, 'That is not the id of a problem.');
+    const { refund } = read(Closing, body, 'Send {"refund": true} or {"refund": false}.');
+    await supportBy('The sandbox page', demo().portal.context).close(id, refund, 'A demo');
+    await demo().jobs.settle();
     return {};
   });
 

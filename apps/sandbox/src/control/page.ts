@@ -1,4 +1,5 @@
 import { formatDate, formatPhone } from '@portal/contract';
+import { listOpenProblems } from '@portal/server/features/support/index';
 import html from 'html-template-tag';
 import type { Demo } from '../demo';
 import type { Faults } from '../faults';
@@ -7,6 +8,7 @@ import type { Sms } from '../sms-centre';
 import { button } from './button';
 import { CHECKS, type Check } from './checks';
 import { deskPanel } from './desk-panel';
+import { problemsPanel } from './problems-panel';
 import { signInUrl, type CheckSetUp } from './scene';
 
 const SHOWN_MESSAGES = 5;
@@ -150,6 +152,7 @@ function panel(id: string, title: string, content: string): string {
 
 export async function renderPage(demo: Demo, setUps: Map<number, CheckSetUp>): Promise<string> {
   const desk = await deskPanel(demo.standIns.national);
+  const problems = problemsPanel(await listOpenProblems(demo.portal.context.db));
   const cards = CHECKS.map((check, at) => checkCard(check, String(at + 1), setUps.get(at + 1)));
   return html`<!doctype html>
     <html lang="en">
@@ -186,6 +189,7 @@ export async function renderPage(demo: Demo, setUps: Map<number, CheckSetUp>): P
             $${panel('clock', 'Clock', clock())}
             $${panel('faults', 'Faults', faultSwitches(demo.standIns.faults))}
             $${panel('desk', 'Clinic desk', desk)}
+            $${panel('problems', 'Reported problems', problems)}
           </div>
           <p id="trouble" role="alert"></p>
           <p id="status" role="status"></p>

@@ -25,12 +25,12 @@ export const OwnProblem = z.object({
 export type OwnProblem = z.infer<typeof OwnProblem>;
 
 /** The phone and the address are null where the operator has not set them. */
-export const Help = z.object({
+export const HelpContacts = z.object({
   supportPhone: z.string().nullable(),
   privacyUrl: z.string().nullable(),
   emergencyNumber: z.string(),
 });
-export type Help = z.infer<typeof Help>;
+export type HelpContacts = z.infer<typeof HelpContacts>;
 
 const logLineParams = z.object({ id: z.string().regex(/^[1-9]\d{0,14}$/) });
 const problemBody = z.object({ text: ProblemText });
@@ -41,7 +41,7 @@ export const supportApi = {
     path: '/help',
     audience: 'public',
     summary: 'The support number and the address of the privacy notice',
-    reply: Help,
+    reply: HelpContacts,
   }),
   readVisitProblem: endpoint({
     method: 'GET',

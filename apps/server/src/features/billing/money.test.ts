@@ -6,6 +6,7 @@ import { not } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { bankOrders } from '../../db/tables';
+import { refundVisit } from './invoices/cancel';
 
 const SEQUENCES = Number(process.env.MONEY_SEQUENCES ?? 200);
 const SEED = Number(process.env.MONEY_SEED ?? 1);
@@ -27,6 +28,7 @@ const weights = {
   secure: 1,
   cancel: 2,
   move: 1,
+  supportRefund: 1,
   wait: 1,
 };
 type Action = keyof typeof weights;
@@ -60,6 +62,7 @@ async function book(patient: TestPatient, [slotId, otherSlotId]: string[]) {
   const [ofVisit, ofInvoice] = [{ params: { id: visit.id } }, { params: { id: visit.invoiceId! } }];
   /** Every page that was ever opened: an abandoned one can still be paid. */
   const pages: string[] = [];
+  let refundedBySupport = false;
   const allowed = <Answer extends { status: number }>(answer: Answer) => {
     expect([200, 409, 422, 503]).toContain(answer.status);
     return answer;
@@ -87,6 +90,10 @@ async function book(patient: TestPatient, [slotId, otherSlotId]: string[]) {
     cancel: () => patient.send(api.cancelVisit, ofVisit).then(allowed),
     move: () =>
       patient.send(api.moveVisit, { ...ofVisit, body: { slotId: otherSlotId! } }).then(allowed),
+    supportRefund: async () => {
+      const { transact } = world.demo.portal.context;
+      if (await transact((tx) => refundVisit(tx, visit.id))) refundedBySupport = true;
+    },
     wait: () => undefined,
   };
 
@@ -94,7 +101,8 @@ async function book(patient: TestPatient, [slotId, otherSlotId]: string[]) {
     const invoice = await patient.call(api.getInvoice, ofInvoice);
     const { status } = await patient.call(api.readVisit, ofVisit);
     const movements = await movementsOf(world, invoice.id);
-    const owed = invoice.status === 'paid' && status !== 'cancelled' ? invoice.amountAmd : 0;
+    const stands = status !== 'cancelled' && !refundedBySupport;
+    const owed = invoice.status === 'paid' && stands ? invoice.amountAmd : 0;
     expect(
       movements.reduce((sum, amount) => sum + amount, 0),
       story,
