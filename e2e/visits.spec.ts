@@ -95,7 +95,7 @@ test('the block lifts for patient and doctor, who then calls and completes', asy
   await inspect(doctors, 'visits-doctor-blocked');
 
   await payInvoice(world, patient, visit.invoiceId!);
-  await expect(text(theirs, /The doctor will call you/)).toBeVisible();
+  await expect(text(theirs, /The doctor starts the video call/)).toBeVisible();
   await expect(text(doctors, /No-show works from/)).toBeVisible();
   await inspect(doctors, 'visits-doctor-visit');
   await button(doctors, 'Call patient').click();
@@ -105,6 +105,8 @@ test('the block lifts for patient and doctor, who then calls and completes', asy
   await inspect(doctors, 'visits-doctor-call');
   await doctors.keyboard.press('Escape');
   await button(doctors, 'Completed').click();
+  await expect(text(doctors, /has not started yet/)).toBeVisible();
+  await button(doctors, 'Mark completed').click();
   await expect(text(theirs, 'This visit has taken place.')).toBeVisible();
 });
 

@@ -7,12 +7,21 @@ const GREEN = '#047857';
 
 /** Why iOS asks for a permission, in each language. */
 const REASONS = {
-  en: { calendar: 'To add a visit to your calendar.', unused: 'The app does not use this.' },
+  en: {
+    camera: 'So that the doctor can see you in an online consultation.',
+    microphone: 'So that the doctor can hear you in an online consultation.',
+    calendar: 'To add a visit to your calendar.',
+    unused: 'The app does not use this.',
+  },
   hy: {
+    camera: 'Որպեսզի բժիշկը ձեզ տեսնի առցանց խորհրդատվության ժամանակ։',
+    microphone: 'Որպեսզի բժիշկը ձեզ լսի առցանց խորհրդատվության ժամանակ։',
     calendar: 'Այցը ձեր օրացույցում ավելացնելու համար։',
     unused: 'Հավելվածը սա չի օգտագործում։',
   },
   ru: {
+    camera: 'Чтобы врач видел вас на онлайн-консультации.',
+    microphone: 'Чтобы врач слышал вас на онлайн-консультации.',
     calendar: 'Чтобы добавить визит в ваш календарь.',
     unused: 'Приложение это не использует.',
   },
@@ -22,6 +31,8 @@ function usageDescriptions(reasons: (typeof REASONS)['en']): Record<string, stri
   return {
     NSCalendarsUsageDescription: reasons.calendar,
     NSCalendarsFullAccessUsageDescription: reasons.calendar,
+    NSCameraUsageDescription: reasons.camera,
+    NSMicrophoneUsageDescription: reasons.microphone,
     NSRemindersUsageDescription: reasons.unused,
     NSRemindersFullAccessUsageDescription: reasons.unused,
   };
@@ -51,6 +62,8 @@ const config: ExpoConfig = {
       // Local addresses are left open for a development build; a release accepts no http API.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       RCTAsyncStorageExcludeFromBackup: true,
+      // A call's sound goes on while the app is in the background.
+      UIBackgroundModes: ['audio'],
       ...usageDescriptions(REASONS.en),
     },
   },
@@ -69,6 +82,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: ICON },
   plugins: [
+    '@config-plugins/react-native-webrtc',
     ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'hy', 'ru'] }],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -8,19 +8,28 @@ import { dependencies } from '../package.json';
 const ANDROID_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
   'ACCESS_WIFI_STATE',
+  // For a headset in a call, up to Android 11.
+  'BLUETOOTH',
+  'CAMERA',
   // expo-screen-capture crashes without it on Android 14.
   'DETECT_SCREEN_CAPTURE',
   'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
   'POST_NOTIFICATIONS',
   'RECEIVE_BOOT_COMPLETED',
+  'RECORD_AUDIO',
   'SCHEDULE_EXACT_ALARM',
   'VIBRATE',
+  // react-native-incall-manager holds one during a call.
+  'WAKE_LOCK',
 ];
 
-// expo-calendar stops at launch unless all four are declared. Only iOS 16 and older ever ask.
+// expo-calendar stops at launch unless all four of its own are declared. Only iOS 16 and older ever ask.
 const IOS_PERMISSIONS = [
   'NSCalendarsFullAccessUsageDescription',
   'NSCalendarsUsageDescription',
+  'NSCameraUsageDescription',
+  'NSMicrophoneUsageDescription',
   'NSRemindersFullAccessUsageDescription',
   'NSRemindersUsageDescription',
 ];

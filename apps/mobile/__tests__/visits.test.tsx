@@ -141,7 +141,9 @@ describe('the doctor', () => {
     canCall: true,
     canComplete: false,
     completeFrom: '2027-01-07T10:45:00.000Z',
+    completionDoubt: 'not_started',
     canMarkNoShow: false,
+    noShowRefusal: 'too_early',
     noShowFrom: consultation.start,
   };
 
@@ -154,7 +156,7 @@ describe('the doctor', () => {
     }));
     await renderApp('/doctor', { me: doctorMe });
     await press(/^Next visit: tomorrow, 15:00/);
-    expect(screen.getByText('Anahit Sargsyan')).toBeOnTheScreen();
+    expect(screen.getByText('Anahit Sargsyan, 41')).toBeOnTheScreen();
   });
 
   test('is told from when each button works, and confirms a no-show', async () => {

@@ -5,11 +5,11 @@ import { useLocales } from 'expo-localization';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { AreaGuard } from '@/components/frame/AreaGuard';
+import { Column } from '@/components/frame/Column';
 import { DropGrownChildren } from '@/components/frame/DropGrownChildren';
 import { KeepFresh } from '@/components/frame/KeepFresh';
 import { stackOptions } from '@/components/frame/navigation';
@@ -48,20 +48,18 @@ export default function RootLayout(): ReactElement | null {
           <SaveLanguage />
           <StatusBar style="dark" />
           <GestureHandlerRootView>
-            <View className="flex-1 bg-line">
-              <View className="w-full max-w-[480px] flex-1 self-center overflow-hidden bg-page">
-                <OfflineBanner />
-                {/* Measured below the banner, which takes the status bar's inset when it shows. */}
-                <SafeAreaProvider>
-                  <Stack
-                    screenOptions={{ ...stackOptions, animation: 'none' }}
-                    screenLayout={({ route, children }) => (
-                      <AreaGuard area={route.name}>{children}</AreaGuard>
-                    )}
-                  />
-                </SafeAreaProvider>
-              </View>
-            </View>
+            <Column>
+              <OfflineBanner />
+              {/* Measured below the banner, which takes the status bar's inset when it shows. */}
+              <SafeAreaProvider>
+                <Stack
+                  screenOptions={{ ...stackOptions, animation: 'none' }}
+                  screenLayout={({ route, children }) => (
+                    <AreaGuard area={route.name}>{children}</AreaGuard>
+                  )}
+                />
+              </SafeAreaProvider>
+            </Column>
             <TapShield />
           </GestureHandlerRootView>
         </ProfileProvider>

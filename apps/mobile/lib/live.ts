@@ -80,6 +80,8 @@ export function listenLive({ onUpdate, onConnect }: LiveEvents): () => void {
 }
 
 /** Whether a change on the server would be heard of right now. */
+export const isLiveConnected = connected.get;
+
 export function useLiveConnected(): boolean {
   return useSignal(connected);
 }

@@ -25,7 +25,6 @@ const visitsApi = portalApi.injectEndpoints({
     doctorDays: read(build, api.readDoctorDays, { tags }),
     doctorVisits: readPages(build, api.listVisits, { tags }),
     doctorVisit: read(build, api.readVisit, { tags }),
-    callNumber: read(build, api.readCallNumber, { tags, keepUnusedDataFor: 0 }),
     completeVisit: write(build, api.completeVisit, { changes: ['visit'] }),
     markNoShow: write(build, api.markNoShow, { changes: ['visit'] }),
   }),
@@ -43,12 +42,11 @@ export const {
   useDoctorDaysQuery,
   useDoctorVisitsInfiniteQuery,
   useDoctorVisitQuery,
-  useCallNumberQuery,
   useCompleteVisitMutation,
   useMarkNoShowMutation,
 } = visitsApi;
 
-/** The argument of `useUpcomingVisitsQuery`: a person's booked visits that have not ended. */
+/** The argument of `useUpcomingVisitsQuery`: a person's visits that are still booked. */
 export function upcomingOf(personId: string): {
   query: { personId: string; when: 'upcoming'; status: 'booked' };
 } {

@@ -27,6 +27,12 @@ jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
 }));
 jest.mock('expo-crypto', () => require('./crypto'));
 jest.mock('expo-notifications', () => require('./phone-notifications'));
+jest.mock('react-native-webrtc', () => require('./webrtc'));
+jest.mock('react-native-incall-manager', () => ({
+  start: jest.fn(),
+  stop: jest.fn(),
+  setForceSpeakerphoneOn: jest.fn(),
+}));
 jest.mock('socket.io-client', () => require('./live'));
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,

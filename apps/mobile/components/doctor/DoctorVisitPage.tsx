@@ -1,77 +1,76 @@
-import type { Visit } from '@portal/contract';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Avatar,
-  Card,
-  Item,
-  Notice,
-  QueryState,
-  Screen,
-  Text,
-  useAnnounce,
-  useWhen,
-} from '@/components/ui';
+import { useCall } from '@/components/call/use-call';
+import { useIsWide } from '@/components/frame/Column';
+import { ErrorNotice, QueryState, Screen, shownData } from '@/components/ui';
+import { CallTimeline } from '@/components/visits/CallTimeline';
 import { CancelVisitButton } from '@/components/visits/CancelVisitButton';
-import { shownStatus, VisitStatusChip } from '@/components/visits/VisitStatusChip';
-import { useDirectoryWords } from '@/components/directory/directory-words';
 import { followClock, useDoctorVisitQuery } from '@/store/visits';
-import { CallPatient } from './CallPatient';
+import { DayList } from './DayList';
+import { Desk, Pane } from './Desk';
+import { DoctorCall } from './DoctorCall';
 import { OutcomeButtons } from './OutcomeButtons';
+import { PatientCard } from './PatientCard';
 import { RecordPanel } from './RecordPanel';
 
-export function DoctorVisitPage({ visitId }: { visitId: string }): ReactElement {
-  const { t } = useTranslation();
-  const query = useDoctorVisitQuery({ params: { id: visitId } }, followClock);
-  const open = query.currentData?.status === 'booked' ? query.currentData : undefined;
-  return (
-    <Screen
-      title={t('visits.page.title')}
-      back="/doctor"
-      footer={
-        open?.doctorActions && (
-          <OutcomeButtons visitId={visitId} blocked={open.blocked} actions={open.doctorActions} />
-        )
-      }
-    >
-      <QueryState query={query}>
-        {(visit) => (
-          <>
-            <PatientCard visit={visit} />
-            <RecordPanel visitId={visitId} />
-            {open && <CancelVisitButton visit={visit} />}
-          </>
-        )}
-      </QueryState>
-    </Screen>
-  );
+interface Props {
+  visitId: string;
+  wantsCall: boolean;
 }
 
-function PatientCard({ visit }: { visit: Visit }): ReactElement {
+/** The call is held here, above the layouts, so that resizing the window does not end it. */
+export function DoctorVisitPage({ visitId, wantsCall }: Props): ReactElement {
   const { t } = useTranslation();
-  const when = useWhen();
-  const words = useDirectoryWords();
-  const { patient, status, blocked, cancelReason } = visit;
-  const name = patient.name || t('doctor.visit.unnamed');
-  const who = [patient.age, t(`doctor.sex.${patient.sex}`)].filter((part) => part !== null);
-  useAnnounce(t(`visits.status.${shownStatus(visit)}`));
+  const isWide = useIsWide();
+  const query = useDoctorVisitQuery({ params: { id: visitId } }, followClock);
+  const call = useCall(visitId, 'doctor', wantsCall);
+  const visit = shownData(query);
+  const title = t('visits.page.title');
+
+  const startCall = (): void => (wantsCall ? call.rejoin() : router.setParams({ call: 'on' }));
+  const endCall = (): void => router.setParams({ call: undefined });
+  const inCall = wantsCall && call.phase !== 'ended' && (
+    <DoctorCall visitId={visitId} visit={visit} call={call} isPane={isWide} onEnd={endCall} />
+  );
+  const outcome = visit?.status === 'booked' && visit.doctorActions && (
+    <OutcomeButtons visitId={visitId} actions={visit.doctorActions} />
+  );
+  const record = visit && <RecordPanel visitId={visitId} />;
+  const page = (
+    <QueryState query={query}>
+      {(shown) => (
+        <>
+          {wantsCall && shown.status === 'booked' && <ErrorNotice error={call.state.failure} />}
+          <PatientCard visit={shown} onStartCall={startCall} />
+          {!isWide && record}
+          <CallTimeline visit={shown} />
+          {shown.status === 'booked' && <CancelVisitButton visit={shown} />}
+        </>
+      )}
+    </QueryState>
+  );
+
+  if (isWide) {
+    return (
+      <Desk
+        title={title}
+        day={
+          <Pane>
+            <DayList openVisit={visit} />
+          </Pane>
+        }
+        record={<Pane footer={outcome}>{record}</Pane>}
+      >
+        {inCall || <Pane>{page}</Pane>}
+      </Desk>
+    );
+  }
   return (
-    <Card>
-      <Item
-        leading={<Avatar name={name} tone="info" />}
-        title={name}
-        subtitle={`${who.join(', ')} · ${words.service(visit)}\n${when.zoned(when.long(visit.start))}`}
-      />
-      {status !== 'booked' && <VisitStatusChip visit={visit} />}
-      {cancelReason && <Text>{t(`visits.cancelled.${cancelReason}`)}</Text>}
-      {blocked && (
-        <Notice tone="warning" icon="lock" title={t('visits.page.blockedTitle')}>
-          {t('doctor.visit.blocked')}
-        </Notice>
-      )}
-      {status === 'booked' && visit.serviceType === 'consultation' && (
-        <CallPatient visitId={visit.id} allowed={visit.doctorActions?.canCall ?? false} />
-      )}
-    </Card>
+    inCall || (
+      <Screen title={title} back="/doctor" footer={outcome}>
+        {page}
+      </Screen>
+    )
   );
 }

@@ -1,29 +1,77 @@
-import type { Visit } from '@portal/contract';
+import { MINUTE_MS, type Visit } from '@portal/contract';
 import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Text, useWhen } from '@/components/ui';
-import { VisitStatusChip } from '@/components/visits/VisitStatusChip';
 import { useDirectoryWords } from '@/components/directory/directory-words';
+import { Card, Chip, Text, useWhen } from '@/components/ui';
+import { DelayChip } from '@/components/visits/DelayChip';
+import { VisitStatusChip } from '@/components/visits/VisitStatusChip';
+import { useNow } from '@/lib/clock';
+import { isEarlier } from './day-order';
+import { patientNameAndAge } from './patient-name';
+import { visitLink } from './visit-link';
 
-export function DoctorVisitRow({ visit }: { visit: Visit }): ReactElement {
+interface Props {
+  visit: Visit;
+  /** The visit that is open beside the list, which this one would replace. */
+  openVisitId?: string;
+}
+
+function presenceOf({ consultation }: Visit, now: Date, t: TFunction): string | null {
+  if (!consultation?.patientInRoom || !consultation.patientEnteredAt) return null;
+  if (consultation.doctorInRoom) return t('doctor.day.inCall');
+  const minutes = Math.floor(
+    (now.getTime() - Date.parse(consultation.patientEnteredAt)) / MINUTE_MS,
+  );
+  return minutes > 0 ? t('doctor.day.waitingFor', { minutes }) : null;
+}
+
+/** Only what calls for the doctor's attention: an ordinary booked visit has no chip. */
+export function AttentionChip({ visit }: { visit: Visit }): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  if (visit.status !== 'booked' || visit.blocked) return <VisitStatusChip visit={visit} />;
+  if (visit.consultation?.patientInRoom) {
+    const label = t(visit.consultation.doctorInRoom ? 'call.now' : 'doctor.day.waiting');
+    return <Chip tone="good" icon="video" label={label} />;
+  }
+  if (!isEarlier(visit, now)) return <DelayChip visit={visit} />;
+  return <Chip tone="warning" icon="alert-circle" label={t('doctor.day.open')} />;
+}
+
+export function DoctorVisitRow({ visit, openVisitId }: Props): ReactElement {
   const { t } = useTranslation();
   const when = useWhen();
   const words = useDirectoryWords();
+  const presence = presenceOf(visit, useNow(), t);
+  const isOpen = visit.id === openVisitId;
+
+  function open(): void {
+    if (!openVisitId) router.push(visitLink(visit.id));
+    else if (!isOpen) router.replace(visitLink(visit.id));
+  }
+
   return (
-    <Card onPress={() => router.push(`/doctor/visits/${visit.id}`)}>
-      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
+    <Card
+      onPress={open}
+      highlighted={visit.consultation?.patientInRoom}
+      tone={isOpen ? 'info' : undefined}
+    >
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
         <Text variant="subtitle" heading={false}>
           {when.date(visit.start, 'time')}
         </Text>
-        <View className="min-w-32 flex-1">
+        <View className="min-w-28 flex-1">
           <Text variant="subtitle" heading={false}>
-            {visit.patient.name || t('doctor.visit.unnamed')}
+            {patientNameAndAge(visit, t)}
           </Text>
-          <Text variant="caption">{words.service(visit)}</Text>
+          <Text variant="caption">
+            {[words.service(visit), presence].filter(Boolean).join(' · ')}
+          </Text>
         </View>
-        <VisitStatusChip visit={visit} />
+        <AttentionChip visit={visit} />
       </View>
     </Card>
   );

@@ -14,11 +14,15 @@ const SELECTED = {
   padding: 15,
 };
 
+const HIGHLIGHTED = { borderColor: colors.success, borderWidth: 2, padding: 15 };
+
 interface CardProps {
   tone?: Tone;
   onPress?: () => void;
   /** Makes it one of a set of choices. */
   selected?: boolean;
+  /** Something is happening there now. */
+  highlighted?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
   className?: string;
@@ -29,6 +33,7 @@ export function Card({
   tone,
   onPress,
   selected,
+  highlighted,
   disabled,
   accessibilityLabel,
   className = '',
@@ -39,6 +44,7 @@ export function Card({
     { boxShadow: shadows.card },
     tone ? panelColors(tone) : PLAIN,
     selected && SELECTED,
+    highlighted && HIGHLIGHTED,
   ];
   if (!onPress)
     return (

@@ -16,6 +16,10 @@ export const colors = {
   outline: '#D1D5DB',
   price: '#1E3A8A',
 
+  stage: '#0F172A',
+  'stage-control': '#1E293B',
+  'stage-text': '#94A3B8',
+
   'info-panel': '#EFF6FF',
   'info-line': '#BFDBFE',
   'info-tint': '#DBEAFE',

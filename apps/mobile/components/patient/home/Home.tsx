@@ -10,6 +10,7 @@ import { useEarliestSlot } from '@/store/directory';
 import { useAppDispatch } from '@/store/hooks';
 import { PhysicianCard } from '../booking/PhysicianCard';
 import { ConsentsShortcut } from '../consents/ConsentsShortcut';
+import { CurrentVisits } from '../consultation/CurrentVisits';
 import { ProfileSwitcher } from '../ProfileSwitcher';
 import { NextVisitCard } from '../visits/NextVisitCard';
 import { Tile } from './Tile';
@@ -36,6 +37,7 @@ export function Home(): ReactElement {
         </Text>
       </View>
       <ProfileSwitcher />
+      <CurrentVisits />
       <PhysicianCard />
       <NextVisitCard />
       <Text variant="section" className="pt-1">
@@ -43,7 +45,7 @@ export function Home(): ReactElement {
       </Text>
       <Grid columns={2}>
         <Tile
-          icon="phone-call"
+          icon="video"
           title={t('home.consultation')}
           caption={
             earliest

@@ -1,9 +1,12 @@
 import { screens, type VisitDetail } from '@portal/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { VisitProblem } from '@/components/patient/help/VisitProblem';
 import { InvoiceTimeline } from '@/components/patient/payments/InvoiceTimeline';
 import { Card, Item, QueryState, Screen } from '@/components/ui';
+import { CallTimeline } from '@/components/visits/CallTimeline';
 import { useActFor, useProfile } from '@/context/profile';
+import { useNow } from '@/lib/clock';
 import { useOnline } from '@/lib/connection';
 import { followClock, useListedVisit, useVisitQuery } from '@/store/visits';
 import { ChangeVisit } from './ChangeVisit';
@@ -21,6 +24,7 @@ const NO_DETAIL = {
 export function VisitPage({ visitId }: { visitId: string }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
+  const now = useNow();
   const query = useVisitQuery({ params: { id: visitId } }, followClock);
   const listed = useListedVisit(useProfile().personId, visitId);
   useActFor(query.currentData?.personId);
@@ -37,6 +41,7 @@ export function VisitPage({ visitId }: { visitId: string }): ReactElement {
         {(visit) => (
           <>
             <VisitSummary visit={visit} />
+            <CallTimeline visit={visit} />
             {visit.invoiceId &&
               (online ? (
                 <InvoiceTimeline invoiceId={visit.invoiceId} />
@@ -45,7 +50,10 @@ export function VisitPage({ visitId }: { visitId: string }): ReactElement {
                   <Item title={t('visits.page.price', { price: visit.priceAmd })} />
                 </Card>
               ))}
-            {visit.status === 'booked' && <ChangeVisit visit={visit} />}
+            {visit.status === 'booked' && now < new Date(visit.start) && (
+              <ChangeVisit visit={visit} />
+            )}
+            {online && <VisitProblem visitId={visit.id} />}
           </>
         )}
       </QueryState>

@@ -11,7 +11,7 @@ import { useDirectoryWords } from '@/components/directory/directory-words';
 
 const icons: Record<ServiceType, ComponentProps<typeof IconDisc>['icon']> = {
   primary: 'user',
-  consultation: 'phone-call',
+  consultation: 'video',
   lab: 'droplet',
   instrumental: 'activity',
 };

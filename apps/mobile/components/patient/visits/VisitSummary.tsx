@@ -1,6 +1,5 @@
-import { formatPhone, screens, type VisitDetail } from '@portal/contract';
+import { screens, unpaidDeadline, type VisitDetail } from '@portal/contract';
 import { router } from 'expo-router';
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,9 +17,15 @@ import {
   useRich,
   useWhen,
 } from '@/components/ui';
+import { isUnrecorded } from '@/components/visits/timing';
 import { shownStatus } from '@/components/visits/VisitStatusChip';
+import { useNow } from '@/lib/clock';
 import { useOnline } from '@/lib/connection';
 import { useDirectoryWords } from '@/components/directory/directory-words';
+import { JoinButton } from '../consultation/JoinButton';
+import { StopWaiting } from '../consultation/StopWaiting';
+import { VisitSentence } from '../consultation/VisitSentence';
+import { WhoTakesCall } from '../consultation/WhoTakesCall';
 import { providerLink } from './provider-link';
 import { VisitChips } from './VisitRow';
 
@@ -30,7 +35,7 @@ export function VisitSummary({ visit }: { visit: VisitDetail }): ReactElement {
   const when = useWhen();
   const words = useDirectoryWords();
   const { doctor, facility } = visit;
-  const sentence = sentenceOf(visit, t);
+  const isLeftOpen = isUnrecorded(visit, useNow());
   useAnnounce(t(`visits.status.${shownStatus(visit)}`));
 
   return (
@@ -45,8 +50,10 @@ export function VisitSummary({ visit }: { visit: VisitDetail }): ReactElement {
         <Text variant="caption">
           {t('visits.page.forPatient', { service: words.service(visit), name: visit.patient.name })}
         </Text>
-        {sentence && <Text>{sentence}</Text>}
+        <VisitSentence visit={visit} />
       </View>
+      {visit.canJoin && <JoinButton visit={visit} />}
+      <StopWaiting visit={visit} />
       <Panel tone="info">
         <Item
           leading={<Avatar name={doctor.name} tone="info" />}
@@ -59,6 +66,7 @@ export function VisitSummary({ visit }: { visit: VisitDetail }): ReactElement {
           </DetailLine>
         )}
       </Panel>
+      <WhoTakesCall visit={visit} />
       {visit.access && visit.status !== 'cancelled' && <VisitAccessPanel access={visit.access} />}
       {visit.confirmationLate && (
         <Notice tone="warning" icon="clock" title={t('visits.page.unconfirmedTitle')}>
@@ -66,19 +74,9 @@ export function VisitSummary({ visit }: { visit: VisitDetail }): ReactElement {
         </Notice>
       )}
       <PaymentWarning visit={visit} />
-      <NextAction visit={visit} />
+      {!isLeftOpen && <NextAction visit={visit} />}
     </Card>
   );
-}
-
-function sentenceOf(visit: VisitDetail, t: TFunction): string | null {
-  const { status, start, callNumber } = visit;
-  if (status === 'cancelled') return t(`visits.cancelled.${visit.cancelReason ?? 'patient'}`);
-  if (status !== 'booked') return t(`visits.page.${status}`);
-  if (visit.serviceType !== 'consultation' || visit.blocked) return null;
-  if (!callNumber) return t('visits.page.calls', { start });
-  const phone = formatPhone(callNumber).replaceAll(' ', '\u00a0');
-  return t('visits.page.callsYou', { start, phone });
 }
 
 function PaymentWarning({ visit }: { visit: VisitDetail }): ReactElement | null {
@@ -88,7 +86,7 @@ function PaymentWarning({ visit }: { visit: VisitDetail }): ReactElement | null 
   if (!visit.payBy) return null;
   return visit.blocked ? (
     <Notice tone="warning" icon="lock" title={t('visits.page.blockedTitle')}>
-      {t('visits.page.blocked', { end: visit.end })}
+      {t('visits.page.blocked', { end: unpaidDeadline(visit) })}
     </Notice>
   ) : (
     <Panel tone="warning" icon="clock">
@@ -114,7 +112,7 @@ function NextAction({ visit }: { visit: VisitDetail }): ReactElement {
       )}
       {visit.canDescribeComplaint && (
         <Button
-          variant={payBy || complaintId ? 'outline' : 'primary'}
+          variant={payBy || complaintId || visit.canJoin ? 'outline' : 'primary'}
           label={t(complaintId ? 'visits.page.editComplaint' : 'visits.page.describe')}
           disabled={offline}
           onPress={() => router.push(`${screens.visit(visit.id)}/complaint`)}

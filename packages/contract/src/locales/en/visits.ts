@@ -27,8 +27,6 @@ export const visits = {
   page: {
     title: 'Visit',
     forPatient: '{{service}} for {{name}}',
-    callsYou: 'The doctor will call you at {{start, time}} on {{phone}}.',
-    calls: 'The doctor will call at {{start, time}}.',
     completed: 'This visit has taken place.',
     no_show: 'The doctor marked this visit as missed.',
     unconfirmedTitle: 'Not yet confirmed by the clinic',

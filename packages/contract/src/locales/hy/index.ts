@@ -1,5 +1,6 @@
 import { accountNotices } from './account-notices';
 import { booking } from './booking';
+import { call } from './call';
 import { common } from './common';
 import { complaint } from './complaint';
 import { consent } from './consent';
@@ -27,6 +28,7 @@ import { visits } from './visits';
 export const hy = {
   accountNotices,
   booking,
+  call,
   common,
   complaint,
   consent,

@@ -27,8 +27,6 @@ export const visits = {
   page: {
     title: 'Այց',
     forPatient: '{{service}}․ {{name}}',
-    callsYou: 'Բժիշկը ձեզ կզանգի ժամը {{start, time}}-ին՝ {{phone}} համարով։',
-    calls: 'Բժիշկը կզանգի ժամը {{start, time}}-ին։',
     completed: 'Այս այցը կայացել է։',
     no_show: 'Բժիշկը նշել է, որ այցին չեն ներկայացել։',
     unconfirmedTitle: 'Կլինիկան դեռ չի հաստատել',

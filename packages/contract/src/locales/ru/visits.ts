@@ -27,8 +27,6 @@ export const visits = {
   page: {
     title: 'Визит',
     forPatient: '{{service}}: {{name}}',
-    callsYou: 'Врач позвонит вам в {{start, time}} на номер {{phone}}.',
-    calls: 'Врач позвонит в {{start, time}}.',
     completed: 'Этот визит состоялся.',
     no_show: 'Врач отметил неявку на этот визит.',
     unconfirmedTitle: 'Клиника ещё не подтвердила',

@@ -3,6 +3,6 @@ import type { ReactElement } from 'react';
 import { DoctorVisitPage } from '@/components/doctor/DoctorVisitPage';
 
 export default function DoctorVisitRoute(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <DoctorVisitPage key={id} visitId={id} />;
+  const { id, call } = useLocalSearchParams<{ id: string; call?: string }>();
+  return <DoctorVisitPage key={id} visitId={id} wantsCall={call === 'on'} />;
 }
