@@ -121,3 +121,23 @@ test('the default card pays in one tap, and not while offline', async () => {
   await press(/^Pay 5,000/);
   expect(server.calls(api.payInvoice)).toMatchObject([{ body: { cardId: visa.id } }]);
 });
+
+test('the web view follows the payment from the check of the device to the challenge', async () => {
+  server.on(api.listCards, { items: [visa], next: null });
+  await openPayment('https://portal.invalid/device');
+  await press(/^Pay 5,000/);
+  expect(server.calls(api.payInvoice)).toMatchObject([
+    { body: { device: { screenWidth: expect.any(Number), timeZoneOffset: expect.any(Number) } } },
+  ]);
+  invoice = { ...invoice, bankPageUrl: 'https://portal.invalid/verify' };
+  await live.emit({ kind: 'invoice', id: ID });
+  expect(screen.getByTestId('bank-page').props.source).toEqual({ uri: invoice.bankPageUrl });
+});
+
+test('Pay waits while somebody else’s charge is on its way', async () => {
+  await openPayment();
+  invoice = { ...unpaid, status: 'pending', someoneElsePaying: true, someoneElseCharging: true };
+  await live.emit({ kind: 'invoice', id: ID });
+  expect(screen.getByText('Someone else’s payment is with the bank')).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Waiting for the bank' })).toBeDisabled();
+});
