@@ -1,4 +1,5 @@
 const FEATURES = [
+  'terms',
   'inbox',
   'people',
   'directory',

@@ -37,9 +37,10 @@ async function setUp(cluster: Servers): Promise<Run> {
   // Each patient's 1-hour reminder falls due at another moment of the havoc.
   const dueIn = (position: number): number =>
     (20 + (position * kills * 4) / patientCount) * SECOND_MS;
-  const soonSlotIds = await times(patientCount, (position) =>
+  const soonSlotIds = await times(patientCount, async (position) =>
     national.addSlot({
-      doctorId: doctorAt(position),
+      // These visits overlap, so each needs a doctor of its own.
+      doctorId: (await national.addDoctor()).doctorId,
       price: 0,
       start: after(Date.now(), HOUR_MS + dueIn(position)),
     }),

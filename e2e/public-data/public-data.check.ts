@@ -2,7 +2,7 @@ import type { Bundle, Patient } from '@medplum/fhirtypes';
 import { api } from '@portal/contract';
 import { certificateDocument } from '@portal/sandbox/national/certificate';
 import { NATIONAL_ID_SYSTEM } from '@portal/sandbox/national/identities';
-import { complaintTerms } from '@portal/server/features/records/complaints/terms';
+import { complaintTerms } from '@portal/server/features/terms/index';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { readSharedPdf, scanScreen } from '../support/documents';

@@ -9,6 +9,9 @@ export const Instant = z.string().meta({ format: 'date-time' });
 /** A `YYYY-MM-DD` day in Yerevan, in replies. */
 export const Day = z.string().meta({ format: 'date' });
 
+/** A doctor's or clinic's name, town or address. A reply has it in the reader's script, if recorded. */
+export const DirectoryText = z.string();
+
 export const idParams = z.object({ id: PortalId });
 /** Spread into the query of every call about a person. It defaults to the caller. */
 export const personQuery = { personId: NationalRef.optional() };
@@ -54,15 +57,15 @@ export type Person = z.infer<typeof Person>;
 
 export const Facility = z.object({
   id: z.string(),
-  name: z.string(),
-  city: z.string(),
-  address: z.string(),
+  name: DirectoryText,
+  city: DirectoryText,
+  address: DirectoryText,
 });
 export type Facility = z.infer<typeof Facility>;
 
 export const Doctor = z.object({
   id: z.string(),
-  name: z.string(),
+  name: DirectoryText,
   specialty: z.string(),
   /** SNOMED CT; it lets the app word a specialty that it knows in the user's language. */
   specialtyCode: z.string().nullable(),

@@ -60,9 +60,9 @@ export function KeepFresh(): null {
     };
   }, [dispatch]);
 
-  // The server words notices in the language of the request.
+  // The server words notices, and spells doctors' and clinics' names, in the language of the request.
   useEffect(() => {
-    const reword = (): void => void dispatch(refetchTags(['notification']));
+    const reword = (): void => void dispatch(refetchTags(allTags));
     i18n.on('languageChanged', reword);
     return () => i18n.off('languageChanged', reword);
   }, [dispatch]);

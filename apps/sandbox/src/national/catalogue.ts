@@ -14,6 +14,7 @@ export const SPECIALTY_CODES: Record<string, string> = {
   Ophthalmology: '394594003',
   Otolaryngology: '418960008',
   Pulmonology: '418112009',
+  Urology: '394612005',
   'Laboratory medicine': '394915009',
   Radiology: '394914008',
 };

@@ -10,7 +10,7 @@ export const DEMO_FACILITIES = [
   { id: 'vanadzor', name: 'Vanadzor Health Centre', city: 'Vanadzor', address: '5 Quince Lane' },
 ] as const satisfies Facility[];
 
-/** Half-hour slots that begin at each of `hours`, Yerevan time, from Monday to Saturday. */
+/** Half-hour slots that begin at each of `hours`, Yerevan time, on each day but Sunday. */
 export interface Offer {
   serviceType: ServiceType;
   service?: Service;
@@ -63,8 +63,8 @@ function doctor(
 const { bloodCount, lipids, hba1c, thyroid, urinalysis } = SERVICES;
 const { ultrasound, chestXray, ecg, echocardiogram, brainMri } = SERVICES;
 
-/** Also works on Sundays. */
 export const ROUND_THE_CLOCK_ID = 'dr-aram-petrosyan';
+export const ON_SUNDAYS = [ROUND_THE_CLOCK_ID, 'dr-lusine-voskanyan'];
 
 // prettier-ignore
 export const DEMO_DOCTORS = [
@@ -83,6 +83,8 @@ export const DEMO_DOCTORS = [
   doctor('Zara Stepanyan', 'female', 'Ophthalmology', 'gyumri', online(5500, 13, 15)),
   doctor('Gevorg Muradyan', 'male', 'Otolaryngology', 'vanadzor', online(5500, 11, 13)),
   doctor('Taron Martirosyan', 'male', 'Pulmonology', 'heart', online(7500, 16, 18)),
+  doctor('Lusine Voskanyan', 'female', 'Paediatrics', 'gyumri', online(5000, 18, 23)),
+  doctor('Levon Ghazaryan', 'male', 'Urology', 'polyclinic-8', online(7000, 13, 15)),
   doctor('Shushan Poghosyan', 'female', 'Laboratory medicine', 'masis', lab(bloodCount, 3000, 8), lab(lipids, 6000, 9.5), lab(hba1c, 5000, 11), lab(thyroid, 4500, 12.5)),
   doctor('Armen Zakaryan', 'male', 'Laboratory medicine', 'polyclinic-8', lab(bloodCount, 0, 8.5), lab(urinalysis, 1500, 10)),
   doctor('Nelli Aleksanyan', 'female', 'Radiology', 'masis', scan(ultrasound, 10_000, 10), scan(brainMri, 45_000, 14)),

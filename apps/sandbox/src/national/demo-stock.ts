@@ -1,6 +1,13 @@
 import { addToDay, after, dayOf, HOUR_MS, startOfDay, wallClock } from '@portal/contract';
 import { openJournal } from '../journal';
-import { DEMO_DOCTORS, DEMO_FACILITIES, ROUND_THE_CLOCK_ID } from './demo-directory';
+import {
+  DEMO_DOCTORS,
+  DEMO_FACILITIES,
+  ON_SUNDAYS,
+  ROUND_THE_CLOCK_ID,
+  type DemoDoctor,
+} from './demo-directory';
+import { demoDetails, demoOrganization } from './demo-scripts';
 import type { Registry } from './registry';
 import type { NewPatient, SandboxDoctor, SandboxPatient } from './types';
 
@@ -24,11 +31,14 @@ interface DemoStock {
   replaceIfUnclaimed(nationalId: string): Promise<void>;
 }
 
-async function addDoctors(registry: Registry): Promise<SandboxDoctor[]> {
-  for (const facility of DEMO_FACILITIES) await registry.addFacility(facility);
+/** Adds the doctors that are not yet `known`, and gives all. */
+async function addDoctors(registry: Registry, known: SandboxDoctor[]): Promise<SandboxDoctor[]> {
+  for (const facility of DEMO_FACILITIES) await registry.put(demoOrganization(facility));
   const doctors: SandboxDoctor[] = [];
   for (const doctor of DEMO_DOCTORS) {
-    const added = await registry.addDoctor(doctor);
+    const added =
+      known.find(({ doctorId }) => doctorId === doctor.id) ?? (await registry.addDoctor(doctor));
+    await registry.updateDoctor(doctor.id, demoDetails(doctor));
     doctors.push({ ...added, roundTheClock: doctor.id === ROUND_THE_CLOCK_ID });
   }
   return doctors;
@@ -70,10 +80,10 @@ async function addPatients(registry: Registry): Promise<SandboxPatient[]> {
   ];
 }
 
-async function addSlots(registry: Registry, day: string): Promise<void> {
+async function addSlots(registry: Registry, day: string, doctors: DemoDoctor[]): Promise<void> {
   const midnight = startOfDay(day);
   const isSunday = wallClock(midnight).day() === SUNDAY;
-  const working = DEMO_DOCTORS.filter(({ id }) => !isSunday || id === ROUND_THE_CLOCK_ID);
+  const working = doctors.filter(({ id }) => !isSunday || ON_SUNDAYS.includes(id));
   for (const { id: doctorId, offers } of working) {
     for (const { hours, ...offer } of offers) {
       const starts = hours.map((hour) => after(midnight, hour * HOUR_MS));
@@ -103,15 +113,19 @@ export function openDemoStock(folder: string | undefined, registry: Registry): D
 
   return {
     async keepStocked() {
-      if (stock.doctors.length === 0) note({ doctors: await addDoctors(registry) });
+      // A folder from an earlier release may lack some.
+      const lacking = DEMO_DOCTORS.filter(
+        ({ id }) => !stock.doctors.some((it) => it.doctorId === id),
+      );
+      if (lacking.length > 0) note({ doctors: await addDoctors(registry, stock.doctors) });
       if (stock.patients.length === 0) note({ patients: await addPatients(registry) });
       if (!stock.unclaimed) await offerUnclaimed();
       const today = dayOf(new Date());
       for (let ahead = 0; ahead <= DAYS_AHEAD; ahead++) {
         const day = addToDay(today, ahead, 'day');
-        if (day <= stock.stockedThrough) continue;
-        await addSlots(registry, day);
-        note({ stockedThrough: day });
+        const isNew = day > stock.stockedThrough;
+        await addSlots(registry, day, isNew ? DEMO_DOCTORS : lacking);
+        if (isNew) note({ stockedThrough: day });
       }
     },
     people: () => ({

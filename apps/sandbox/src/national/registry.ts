@@ -15,7 +15,7 @@ import { SERVICES, SPECIALTY_CODES } from './catalogue';
 import { covidTest, medicalHistory } from './history';
 import { NATIONAL_ID_SYSTEM, type Identity, type Invent } from './identities';
 import type { Store } from './store';
-import type { NationalSystem, NewSlot, SandboxPatient } from './types';
+import type { NationalSystem, NewPost, NewSlot, SandboxPatient } from './types';
 
 export type Registry = Omit<
   NationalSystem,
@@ -60,10 +60,23 @@ function toSlot({ id, doctorId, start, minutes = 30, ...offer }: NewSlot): Slot 
     extension: priced(offer.price ?? (serviceType === 'primary' ? 0 : DEFAULT_PRICE)),
     serviceCategory: [concept(SYSTEM.serviceType, serviceType)],
     serviceType: service && [concept(SYSTEM.snomed, service.code, service.name)],
-    schedule: { reference: `Schedule/${doctorId}` },
+    schedule: { reference: `Schedule/${offer.scheduleId ?? doctorId}` },
     status: 'free',
     start: start.toISOString(),
     end: after(start, minutes * MINUTE_MS).toISOString(),
+  };
+}
+
+function toRole(id: string, doctorId: string, post: NewPost): PractitionerRole {
+  const { facilityId, specialty = 'Cardiology', start, end } = post;
+  const code = SPECIALTY_CODES[specialty];
+  return {
+    resourceType: 'PractitionerRole',
+    id,
+    practitioner: { reference: `Practitioner/${doctorId}` },
+    organization: { reference: `Organization/${facilityId}` },
+    specialty: [code ? concept(SYSTEM.snomed, code, specialty) : { text: specialty }],
+    period: (start ?? end) && { start: start?.toISOString(), end: end?.toISOString() },
   };
 }
 
@@ -98,28 +111,28 @@ export function createRegistry(store: Store, invent: Invent): Registry {
   return {
     addFacility,
 
-    async addDoctor({ id = randomUUID(), specialty = 'Cardiology', ...known } = {}) {
+    async addDoctor({ id = randomUUID(), specialty, ...known } = {}) {
       const facilityId = known.facilityId ?? (await addFacility()).id;
       const identity = invent(known);
       const { phone, nationalId, birthDate } = identity;
       const practitioner = { reference: `Practitioner/${id}` };
-      const code = SPECIALTY_CODES[specialty];
       await store.createResource({
         resourceType: 'Practitioner',
         id,
         ...demographics(identity, ['Dr']),
         telecom: telecom(phone, 'work'),
       });
-      await store.createResource({
-        resourceType: 'PractitionerRole',
-        id,
-        practitioner,
-        organization: { reference: `Organization/${facilityId}` },
-        specialty: [code ? concept(SYSTEM.snomed, code, specialty) : { text: specialty }],
-      });
+      await store.createResource(toRole(id, id, { facilityId, specialty }));
       await store.createResource({ resourceType: 'Schedule', id, actor: [practitioner] });
       const name = `Dr ${fullName(identity)}`;
       return { phone, nationalId, birthDate, doctorId: id, facilityId, name, roundTheClock: false };
+    },
+
+    async addPost(doctorId, post) {
+      const { id } = await store.createResource(toRole(randomUUID(), doctorId, post));
+      const actor = [{ reference: `PractitionerRole/${id}` }];
+      await store.createResource({ resourceType: 'Schedule', id, actor });
+      return id;
     },
 
     async addPatient({ id = randomUUID(), phoneOnFile = true, physicianId, ...known } = {}) {
@@ -168,9 +181,9 @@ export function createRegistry(store: Store, invent: Invent): Registry {
     setPhone: (personId, phone) =>
       change<Patient>('Patient', personId, () => ({ telecom: telecom(phone, 'mobile') })),
 
-    async updateDoctor(doctorId, { active, facilityId }) {
-      if (active !== undefined)
-        await change<Practitioner>('Practitioner', doctorId, () => ({ active }));
+    async updateDoctor(doctorId, { facilityId, ...own }) {
+      if (Object.keys(own).length > 0)
+        await change<Practitioner>('Practitioner', doctorId, () => own);
       if (!facilityId) return;
       const organization = { reference: `Organization/${facilityId}` };
       await change<PractitionerRole>('PractitionerRole', doctorId, () => ({ organization }));

@@ -1,4 +1,4 @@
-import type { Resource } from '@medplum/fhirtypes';
+import type { Practitioner, Resource } from '@medplum/fhirtypes';
 import type { CovidTest, Facility, Relation, Service, ServiceType, Sex } from '@portal/contract';
 import type { Settings } from '@portal/server/platform/config/settings';
 import type { FastifyInstance } from 'fastify';
@@ -50,9 +50,18 @@ export interface NewDoctor {
   facilityId?: string;
 }
 
+export interface NewPost {
+  facilityId: string;
+  specialty?: string;
+  start?: Date;
+  end?: Date;
+}
+
 export interface NewSlot {
   id?: string;
   doctorId: string;
+  /** By default the doctor's own schedule, which names no post. */
+  scheduleId?: string;
   start: Date;
   /** 30 by default. */
   minutes?: number;
@@ -80,6 +89,8 @@ export interface NationalSystem {
 
   addFacility(facility?: Partial<Facility>): Promise<Facility>;
   addDoctor(doctor?: NewDoctor): Promise<SandboxDoctor>;
+  /** A further PractitionerRole. Gives its id, which the Schedule that names it has too. */
+  addPost(doctorId: string, post: NewPost): Promise<string>;
   addPatient(patient?: NewPatient): Promise<SandboxPatient>;
   /** Gives the slot's id. */
   addSlot(slot: NewSlot): Promise<string>;
@@ -93,7 +104,10 @@ export interface NationalSystem {
 
   endAssociation(guardian: SandboxPatient, personId: string): Promise<void>;
   setPhone(personId: string, phone: string | null): Promise<void>;
-  updateDoctor(doctorId: string, changes: { active?: boolean; facilityId?: string }): Promise<void>;
+  updateDoctor(
+    doctorId: string,
+    changes: Partial<Practitioner> & { facilityId?: string },
+  ): Promise<void>;
   updateSlot(
     slotId: string,
     changes: { withdrawn?: boolean; start?: Date; price?: number },

@@ -1,12 +1,4 @@
-import {
-  addToDay,
-  after,
-  api,
-  consentId,
-  DAY_MS,
-  dayOf,
-  type ConsentChoice,
-} from '@portal/contract';
+import { addToDay, api, consentId, dayOf, type ConsentChoice } from '@portal/contract';
 import type { SignedInClient } from '../signed-in-client';
 import type { TestDoctor, TestPatient, World } from './world';
 
@@ -42,7 +34,7 @@ export async function bookFree(
   world: World,
   patient: TestPatient,
   { doctorId }: { doctorId: string },
-  { start = after(Date.now(), 2 * DAY_MS), ...body }: BookingOptions = {},
+  { start, ...body }: BookingOptions = {},
 ) {
   const slotId = await world.slot({ doctorId, start, price: 0 });
   return patient.call(api.bookVisit, { body: { slotId, ...body } });

@@ -1,4 +1,4 @@
-import { after, DAY_MS } from '@portal/contract';
+import { after, DAY_MS, HOUR_MS } from '@portal/contract';
 import { createLog } from '@portal/server/platform/log';
 import { ApiClient } from '../api-client';
 import { startDemo, type Demo, type DemoOptions } from '../demo';
@@ -10,6 +10,15 @@ const ERROR_LEVEL = 50;
 function describeWorld(demo: Demo, logLines: string[]) {
   const { national, sms, bank, faults } = demo.standIns;
   const origin = demo.doctorOrigin;
+  const startsGiven = new Map<string, number>();
+
+  /** In two days, and an hour later each time: a doctor cannot be booked twice at once. */
+  function nextStartOf(doctorId: string): Date {
+    const count = startsGiven.get(doctorId) ?? 0;
+    startsGiven.set(doctorId, count + 1);
+    return after(Date.now(), 2 * DAY_MS + count * HOUR_MS);
+  }
+
   return {
     demo,
     origin,
@@ -38,7 +47,10 @@ function describeWorld(demo: Demo, logLines: string[]) {
     },
     /** A free slot that the portal knows, by default a paid consultation in two days. */
     async slot(slot: Partial<NewSlot> & Pick<NewSlot, 'doctorId'>) {
-      const id = await national.addSlot({ start: after(Date.now(), 2 * DAY_MS), ...slot });
+      const id = await national.addSlot({
+        ...slot,
+        start: slot.start ?? nextStartOf(slot.doctorId),
+      });
       await demo.jobs.sync();
       return id;
     },

@@ -8,7 +8,9 @@ import type { Route } from './http/route';
 export interface Gauge {
   name: string;
   help: string;
-  read(context: Context): Promise<number>;
+  /** With a label, `read` gives a figure for each of its values. */
+  label?: string;
+  read(context: Context): Promise<number | Record<string, number>>;
 }
 
 /** All that a feature adds to the server. */

@@ -1,18 +1,35 @@
 import { z } from 'zod';
 import { endpoint, pageOf, pageQuery } from '../endpoint';
 import { DayInput, SearchInput, textInput } from '../input';
-import { Day, Doctor, Facility, NationalRef, Service, ServiceType, Slot } from '../model';
+import {
+  Day,
+  DirectoryText,
+  Doctor,
+  Facility,
+  NationalRef,
+  Service,
+  ServiceType,
+  Slot,
+} from '../model';
 
 const MAX_KEY_LENGTH = 200;
 const MAX_PRICE_AMD = 2 ** 31 - 1;
 
+/** SNOMED CT codes of the specialties that suit any child: paediatrics, and then those that treat anything. */
+export const PAEDIATRICS = '394537008';
+export const FAMILY_MEDICINE = ['419772000', '394814009'];
+
+/** The languages that a doctor speaks, named in the reader's. */
+const languages = z.array(z.string());
+
 export const DoctorAtFacility = Doctor.extend({ facility: Facility });
 export type DoctorAtFacility = z.infer<typeof DoctorAtFacility>;
 
-/** A doctor with one service. One who is responsible for several tests is listed for each. */
+/** A doctor with one service at one facility. One who has several of either is listed for each. */
 export const Provider = DoctorAtFacility.extend({
   serviceType: ServiceType,
   service: Service.nullable(),
+  languages,
   /** The first slot's price. */
   price: z.int(),
   /** The first free slots; never none. */
@@ -24,6 +41,10 @@ export type Provider = z.infer<typeof Provider>;
 
 export const ProviderCalendar = DoctorAtFacility.extend({
   service: Service.nullable(),
+  /** Each facility at which the doctor has a free slot for this service. */
+  facilities: z.array(Facility),
+  languages,
+  qualifications: z.array(DirectoryText),
   /** The coming days that have a free slot. */
   days: z.array(Day),
 });
@@ -40,6 +61,7 @@ const serviceType = ServiceType.default('consultation');
 
 const slotFilter = {
   serviceCode: textInput(MAX_KEY_LENGTH).optional(),
+  facilityId: NationalRef.optional(),
   /** A visit can be moved only to a slot at its own price. */
   price: z.coerce.number<number>().int().min(0).max(MAX_PRICE_AMD).optional(),
 };
@@ -65,12 +87,15 @@ export const directoryApi = {
     method: 'GET',
     path: '/providers',
     audience: 'identified',
-    summary: 'Doctors who have a free slot, with their first times, earliest first',
+    summary:
+      'Doctors who have a free slot, with their first times: the best match, then the earliest',
     query: z.object({
       serviceType,
-      /** Words of a doctor, specialty, clinic, city or test, in any of the three languages. */
+      /** A doctor, specialty, clinic, town, test, body part or complaint, in any of the three languages. */
       q: SearchInput.optional(),
       specialty: textInput(MAX_KEY_LENGTH).optional(),
+      /** Puts paediatricians first, and then family doctors. */
+      forChild: z.union([z.boolean(), z.stringbool()]).default(false),
       ...pageQuery,
     }),
     reply: pageOf(Provider),

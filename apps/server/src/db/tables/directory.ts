@@ -1,14 +1,27 @@
-import type { ServiceType } from '@portal/contract';
+import type { Language, ServiceType } from '@portal/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
+
+/** `unclear`: the national system no longer shows it plainly, but has not said that it is over. */
+type Standing = 'active' | 'unclear' | 'closed';
+
+/** By each text of the row, the same text in the other scripts that the national record has. */
+type Translations = Record<string, Partial<Record<Language, string>>>;
+
+const copyColumns = {
+  /** When we asked for what the row holds. An answer to an earlier question never replaces it. */
+  readAt: instant(),
+};
 
 export const facilities = pgTable('facilities', {
   id: text().primaryKey(),
   name: text().notNull(),
   city: text().notNull(),
   address: text().notNull(),
+  translations: jsonb().$type<Translations>().notNull().default({}),
   searchText: text().notNull(),
+  ...copyColumns,
 });
 export type FacilityRow = typeof facilities.$inferSelect;
 
@@ -27,19 +40,30 @@ export const doctors = pgTable(
     active: boolean().notNull(),
     /** E.164 work numbers, on which the doctor can sign in. */
     phones: text().array().notNull(),
+    /** Each is an ISO 639 code, or the record's words where it gives none. */
+    languages: text().array().notNull().default([]),
+    qualifications: text().array().notNull().default([]),
+    translations: jsonb().$type<Translations>().notNull().default({}),
     searchText: text().notNull(),
+    /** When one of the doctor's posts next begins or ends. */
+    reviewAt: instant(),
+    ...copyColumns,
   },
-  (table) => [index().on(table.facilityId), index().on(table.name, table.id)],
+  (table) => [
+    index().on(table.facilityId),
+    index().on(table.name, table.id),
+    index('doctors_to_review')
+      .on(table.reviewAt)
+      .where(sql`review_at is not null`),
+  ],
 );
 export type DoctorRow = typeof doctors.$inferSelect;
-
-/** `unclear`: the national system no longer shows it plainly, but has not said that it is over. */
-export type PostStanding = 'active' | 'unclear' | 'closed';
 
 /** A doctor's role at a facility. It is `active` only while its doctor is too. */
 export const posts = pgTable(
   'posts',
   {
+    /** Empty for a post from release 0.1.0, until its doctor has been read again. */
     id: text().notNull(),
     doctorId: text()
       .notNull()
@@ -49,7 +73,7 @@ export const posts = pgTable(
       .references(() => facilities.id),
     specialty: text().notNull(),
     specialtyCode: text(),
-    standing: text().$type<PostStanding>().notNull(),
+    standing: text().$type<Standing>().notNull(),
     startsAt: instant(),
     /** The first instant at which it is no longer held. */
     endsAt: instant(),
@@ -64,29 +88,56 @@ export const posts = pgTable(
 );
 export type PostRow = typeof posts.$inferSelect;
 
+/** Whose time a group of slots is. It may arrive before the post or the doctor that it names. */
+export const schedules = pgTable(
+  'schedules',
+  {
+    id: text().primaryKey(),
+    standing: text().$type<Standing>().notNull(),
+    postId: text(),
+    doctorId: text(),
+    ...copyColumns,
+  },
+  (table) => [index().on(table.postId), index().on(table.doctorId)],
+);
+export type ScheduleRow = typeof schedules.$inferSelect;
+
 export const slots = pgTable(
   'slots',
   {
     id: text().primaryKey(),
-    /** Not a foreign key: a slot that arrives before its doctor waits here, unlisted. */
+    /** Null for a slot from release 0.1.0, until it has been read again. */
+    scheduleId: text(),
+    /** The schedule's doctor; empty for a slot that has arrived before them. */
     providerId: text().notNull(),
+    /** The schedule's facility. Null, and so not offered, without an active schedule and post. */
+    facilityId: text(),
     serviceType: text().$type<ServiceType>().notNull(),
     serviceCode: text(),
     serviceName: text(),
     start: instant().notNull(),
     end: instant().notNull(),
     price: integer().notNull(),
+    /** What the national system says. Only `free` is offered, and only `withdrawn` cancels a visit. */
+    status: text().$type<'free' | 'busy' | 'unclear' | 'withdrawn'>().notNull().default('free'),
     /** Held by a visit, or by a doctor's cancellation. The sync never changes it. */
     taken: boolean().notNull().default(false),
     /** A visit may still name it, so it is never swept. */
     everTaken: boolean().notNull().default(false),
-    /** The national system no longer offers it. */
-    withdrawn: boolean().notNull().default(false),
+    ...copyColumns,
   },
   (table) => [
     index('slots_free')
       .on(table.providerId, table.serviceType, table.start, table.id)
-      .where(sql`not taken and not withdrawn`),
+      .where(sql`not taken and status = 'free' and facility_id is not null`),
+    index('slots_taken')
+      .on(table.providerId, table.end, table.start)
+      .where(sql`taken`),
+    index('slots_of_provider').on(table.providerId, table.end, table.start),
+    index('slots_of_schedule').on(table.scheduleId, table.end),
+    index('slots_unclear')
+      .on(table.id)
+      .where(sql`status = 'unclear'`),
     index('slots_unused')
       .on(table.end)
       .where(sql`not taken and not ever_taken`),
@@ -95,8 +146,8 @@ export const slots = pgTable(
 export type SlotRow = typeof slots.$inferSelect;
 
 /**
- * One row for each service of each doctor, so that listing providers never scans their slots.
- * It only orders and filters the list: the times and prices shown are read from `slots`.
+ * One row for each service of each doctor at each facility, so that listing providers never scans
+ * their slots. It orders and filters the list: the times and prices shown are read from `slots`.
  */
 export const offerings = pgTable(
   'offerings',
@@ -105,35 +156,58 @@ export const offerings = pgTable(
     serviceType: text().$type<ServiceType>().notNull(),
     /** Empty unless the service is a named test or scan. */
     serviceCode: text().notNull(),
+    facilityId: text().notNull().default(''),
     serviceName: text(),
     serviceSearchText: text().notNull(),
-    /** The doctor's specialty: its code, or its name where it has none. */
+    /** That of the doctor's post at this facility. */
+    specialty: text().notNull().default(''),
+    specialtyCode: text(),
+    /** The specialty's code, or its name where it has none. */
     specialtyKey: text().notNull().default(''),
     /** The service's words with those of the doctor and the facility. */
     searchText: text().notNull().default(''),
     /** No slot is free before it; null when none is. A booking leaves it to the next refresh. */
     firstFreeAt: instant(),
   },
-  (table) => [
-    primaryKey({ columns: [table.providerId, table.serviceType, table.serviceCode] }),
-    index('offerings_earliest')
-      .on(table.serviceType, table.firstFreeAt, table.providerId, table.serviceCode)
-      .where(sql`first_free_at is not null`),
-    index('offerings_by_specialty')
-      .on(
-        table.serviceType,
-        table.specialtyKey,
-        table.firstFreeAt,
-        table.providerId,
-        table.serviceCode,
-      )
-      .where(sql`first_free_at is not null`),
-    index('offerings_search').using('gin', table.searchText.op('gin_trgm_ops')),
-  ],
+  (table) => {
+    const order = [table.firstFreeAt, table.providerId, table.serviceCode, table.facilityId];
+    return [
+      primaryKey({
+        name: 'offerings_pk',
+        columns: [table.providerId, table.serviceType, table.serviceCode, table.facilityId],
+      }),
+      index('offerings_earliest')
+        .on(table.serviceType, ...order)
+        .where(sql`first_free_at is not null`),
+      index('offerings_by_specialty')
+        .on(table.serviceType, table.specialtyKey, ...order)
+        .where(sql`first_free_at is not null`),
+      index('offerings_search').using('gin', table.searchText.op('gin_trgm_ops')),
+    ];
+  },
 );
 
-/** How far each of the national system's change feeds has been read. */
+/** The national system's change feeds that the portal follows. */
+export const FEEDS = [
+  'facilities',
+  'doctors',
+  'posts',
+  'schedules',
+  'slots',
+  'covid-results',
+] as const;
+export type FeedName = (typeof FEEDS)[number];
+
+/** Each feed has been read up to its mark, an instant of the national system's clock. */
 export const syncMarks = pgTable('sync_marks', {
-  feed: text().$type<'facilities' | 'doctors' | 'slots' | 'covid-results'>().primaryKey(),
+  feed: text().$type<FeedName>().primaryKey(),
   mark: text().notNull(),
+});
+
+/** How far each comparison of our rows with the national system has come. */
+export const comparisons = pgTable('comparisons', {
+  name: text().primaryKey(),
+  /** The last id compared; null between two comparisons. */
+  reachedId: text(),
+  finishedAt: instant().notNull(),
 });

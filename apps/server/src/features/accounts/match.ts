@@ -1,5 +1,5 @@
-import type { Facility, Person } from '@portal/contract';
-import type { NationalDoctor, NationalPerson } from '../../gateways/ehealth';
+import type { Person } from '@portal/contract';
+import type { NationalDoctor, NationalFacility, NationalPerson } from '../../gateways/ehealth';
 import type { Context } from '../../platform/context';
 import { type NationalReading } from '../people';
 
@@ -15,7 +15,7 @@ export type Match =
       role: 'doctor';
       person: Person & Pick<NationalPerson, 'formerIds'>;
       doctor: NationalDoctor;
-      facility: Facility;
+      facility: NationalFacility;
       dependantIds: string[];
     }
   | ({ role: 'patient'; byPhone: boolean } & NationalReading);

@@ -124,8 +124,8 @@ test(
       if (batch % 3 === 0)
         patients.splice(0, ABREAST, ...(await Promise.all(sequences.map(() => world.patient()))));
       const slots: string[][] = [];
-      const { doctorId } = await world.national.addDoctor();
       for (const { startsInMs } of sequences) {
+        const { doctorId } = await world.national.addDoctor();
         const slotAt = (ms: number) =>
           world.national.addSlot({ doctorId, start: after(Date.now(), ms) });
         slots.push([await slotAt(startsInMs), await slotAt(startsInMs + HOUR_MS)]);

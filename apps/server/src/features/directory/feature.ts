@@ -4,16 +4,19 @@ import { route } from '../../platform/http/route';
 import { listProviders } from './list-providers';
 import { listSlots } from './list-slots';
 import { listSpecialties } from './list-specialties';
+import { refreshOfferings } from './offerings';
 import { readPhysician } from './read-physician';
 import { readProvider } from './read-provider';
-import { refreshOfferings } from './refresh-offerings';
-import { sweepSlots } from './sweep-slots';
-import { syncDirectory } from './sync';
+import { comparisonAge, comparisonSchedules } from './sync/compare';
+import { feedSchedules } from './sync/feeds';
+import { feedAge } from './sync/follow';
+import { reviewPosts } from './sync/store-doctors';
+import { sweepSlots } from './sync/sweep-slots';
 
 export const directoryFeature: Feature = {
   routes: [
     route(api.listSlots, ({ db }, { query }) => listSlots(db, query)),
-    route(api.listProviders, ({ db }, { query }) => listProviders(db, query)),
+    route(api.listProviders, ({ db }, call) => listProviders(db, call)),
     route(api.readProvider, ({ db }, call) => readProvider(db, call)),
     route(api.listSpecialties, ({ db }, { query }) => listSpecialties(db, query.serviceType)),
     route(api.readPhysician, (context, { caller, params }) =>
@@ -21,8 +24,10 @@ export const directoryFeature: Feature = {
     ),
   ],
   schedules: [
-    { name: 'directory.sync', everyMs: MINUTE_MS, lane: 'ehealth', run: syncDirectory },
-    // Its own job, since bookings and the clock move on while the national system is down.
+    ...feedSchedules,
+    ...comparisonSchedules,
+    // The rest are local, since bookings and the clock move on while the national system is down.
+    { name: 'directory.reviewPosts', everyMs: MINUTE_MS, lane: 'local', run: reviewPosts },
     {
       name: 'directory.refreshOfferings',
       everyMs: 20 * SECOND_MS,
@@ -31,4 +36,5 @@ export const directoryFeature: Feature = {
     },
     { name: 'directory.sweepSlots', everyMs: HOUR_MS, lane: 'local', run: sweepSlots },
   ],
+  gauges: [feedAge, comparisonAge],
 };

@@ -1,32 +1,59 @@
+import { LONGEST_VISIT_MS, SECOND_MS } from '@portal/contract';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { doctors, offerings, slots } from '../../db/tables';
+import { offerings, slots } from '../../db/tables';
 import type { FreeSlot } from './present';
 
 /** Spelled like the predicate of the `slots_free` index, so that a prepared plan can use it. */
-export const slotIsFree = sql`not ${slots.taken} and not ${slots.withdrawn}`;
+export const slotIsFree = sql`not ${slots.taken} and ${slots.status} = 'free'
+  and ${slots.facilityId} is not null`;
 
-export function doctorIsActive(doctorId: SQLWrapper): SQL {
-  return sql`exists (select from ${doctors} where ${doctors.id} = ${doctorId} and ${doctors.active})`;
+/** A test or scan is done by staff, so its doctor can be in charge of several at once. */
+const allowsOverlap = sql`${slots.serviceType} in ('lab', 'instrumental')`;
+
+/**
+ * The doctor is not booked during the slot in scope, which starts after `moment`. The subquery does
+ * not name that slot, so PostgreSQL runs it once for all the slots of a doctor.
+ */
+export function doctorIsFree(providerId: SQLWrapper, moment: SQLWrapper): SQL {
+  return sql`(${allowsOverlap} or (tstzrange(${slots.start}, ${slots.end}) && (
+    select range_agg(tstzrange(held.start, held.end)) from ${slots} held
+    where held.taken and held.provider_id = ${providerId} and held.end > ${moment})) is not true)`;
 }
 
 /**
- * The free slots of the enclosing query's offering that start after `moment`. Written as an equality,
- * the service code would make the planner expect one row, and sort all of a doctor's slots.
+ * The same for a booking. It locks the slot and those that overlap it, in one order, so that of two
+ * racing bookings the second sees the first. Other bookings of the doctor do not wait.
+ */
+export function doctorIsFreeUnderLock(exceptSlotIds: SQLWrapper): SQL {
+  const longestVisit = sql.raw(`interval '${LONGEST_VISIT_MS / SECOND_MS} seconds'`);
+  return sql`(${allowsOverlap} or (
+    select bool_or(taken and id <> all(${exceptSlotIds})) from (
+      select id, taken from ${slots} rival
+      where rival.provider_id = ${slots.providerId} and rival.start < ${slots.end}
+        and rival.end > ${slots.start} and rival.end < ${slots.end} + ${longestVisit}
+      order by id for no key update) rivals) is not true)`;
+}
+
+/**
+ * The free slots of the enclosing query's offering that start after `moment`. Written as equalities,
+ * the service code and facility would make the planner expect one row, and sort all of a doctor's slots.
  */
 export function freeInOffering(moment: SQLWrapper | Date): SQL {
   return sql`${slots.providerId} = ${offerings.providerId}
     and ${slots.serviceType} = ${offerings.serviceType}
     and coalesce(${slots.serviceCode} = ${offerings.serviceCode}, ${offerings.serviceCode} = '')
+    and coalesce(${slots.facilityId} = ${offerings.facilityId}, false)
     and ${slots.start} > ${moment} and ${slotIsFree}`;
 }
 
-/** The free slots that a request asks for. `wanted` gives the values that `valueOf` stands for. */
-export function slotIsWanted(valueOf: (name: keyof Wanted) => SQLWrapper): SQL {
+/** The free slots from `moment` that a request asks for. `wanted` gives the values of `valueOf`. */
+export function slotIsWanted(valueOf: (name: keyof Wanted) => SQLWrapper, moment: SQLWrapper): SQL {
   return sql`${slots.providerId} = ${valueOf('providerId')}
     and ${slots.serviceType} = ${valueOf('serviceType')}
     and coalesce(${slots.serviceCode} = ${valueOf('serviceCode')}, ${valueOf('serviceCode')}::text is null)
+    and coalesce(${slots.facilityId} = ${valueOf('facilityId')}, true)
     and coalesce(${slots.price} = ${valueOf('price')}, true)
-    and ${slotIsFree}`;
+    and ${slotIsFree} and ${doctorIsFree(valueOf('providerId'), moment)}`;
 }
 
 const isoText = (instant: SQLWrapper): SQL =>
@@ -46,16 +73,18 @@ export interface Wanted {
   providerId: string;
   serviceType: string;
   serviceCode: string | null;
+  facilityId: string | null;
   price: number | null;
 }
 
 interface SlotFilter {
   serviceType: string;
   serviceCode?: string;
+  facilityId?: string;
   price?: number;
 }
 
 export function wanted(providerId: string, filter: SlotFilter): Wanted {
-  const { serviceType, serviceCode, price = null } = filter;
-  return { providerId, serviceType, serviceCode: serviceCode || null, price };
+  const { serviceType, serviceCode, facilityId = null, price = null } = filter;
+  return { providerId, serviceType, serviceCode: serviceCode || null, facilityId, price };
 }

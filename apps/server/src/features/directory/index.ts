@@ -1,6 +1,14 @@
 export { directoryFeature } from './feature';
 export { presentDoctor, presentService, presentSlot } from './present';
-export { searchPatterns } from './search-text';
-export { freeSlot, takeSlot } from './slot-holding';
-export { storeDoctors, storeFacilities } from './store';
-export { follow } from './sync';
+export { searchPatterns } from './search/search-text';
+export {
+  freeSlot,
+  hasLostDoctor,
+  hasLostSlot,
+  noteSlotStatus,
+  takeSlot,
+  type TakenSlot,
+} from './slot-holding';
+export { follow } from './sync/follow';
+export { storeDoctors } from './sync/store-doctors';
+export { storeFacilities } from './sync/store-facilities';

@@ -5,6 +5,7 @@ import {
   textInput,
   type api,
   type DoctorAtFacility,
+  type Language,
   type Page,
   type ParsedRequestOf,
   type Provider,
@@ -14,18 +15,21 @@ import {
 import { and, eq, like, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { statement, type Db } from '../../db/database';
+import { canPractise } from '../../db/posts';
 import { offerings } from '../../db/tables';
 import { CursorInstant, keyset, pageLimit, readPage } from '../../platform/http/paging';
-import { earliestSlots, freeInOffering } from './free-slots';
-import { presentFreeSlot, presentService, type FreeSlot } from './present';
-import { searchPatterns } from './search-text';
-
-type Query = ParsedRequestOf<typeof api.listProviders>['query'];
+import { doctorIsFree, earliestSlots, freeInOffering } from './free-slots';
+import { presentFreeSlot, presentLanguages, presentService, type FreeSlot } from './present';
+import { ranksOf, type Rank } from './search/ranks';
 
 const FIRST_SLOTS = 3;
-const Cursor = z.tuple([CursorInstant, NationalRef, textInput(200)]);
+/** The last part is the rank. */
+const Cursor = z.tuple([CursorInstant, NationalRef, textInput(200), NationalRef, z.int().min(0)]);
+const START_OF_RANK = { key0: '-infinity', key1: '', key2: '', key3: '' };
 
-const freeAfter = (moment: string): SQL => freeInOffering(sql.placeholder(moment));
+const freeAfter = (moment: string): SQL =>
+  sql`${freeInOffering(sql.placeholder(moment))}
+    and ${doctorIsFree(offerings.providerId, sql.placeholder(moment))}`;
 
 /** A second lookup is needed only where none of the first slots can still be cancelled. */
 const times = sql<Row['times']>`(select json_build_object('first', first, 'later',
@@ -33,39 +37,43 @@ const times = sql<Row['times']>`(select json_build_object('first', first, 'later
       then ${earliestSlots(freeAfter('cancellableAfter'), 1)} end)
   from (select ${earliestSlots(freeAfter('now'), FIRST_SLOTS)} as first offset 0) found)`;
 
-const activeDoctor = sql<DoctorAtFacility | null>`(select to_json(found) from (
-  select doctors.id, doctors.name, specialty, specialty_code as "specialtyCode",
-    facility_id as "facilityId",
+const practisingDoctor = sql<Row['doctor']>`(select to_json(found) from (
+  select doctors.id, doctors.name, languages, offerings.specialty,
+    offerings.specialty_code as "specialtyCode", offerings.facility_id as "facilityId",
     (select json_build_object('id', id, 'name', name, 'city', city, 'address', address)
-      from facilities where facilities.id = doctors.facility_id) as facility
-  from doctors where doctors.id = offerings.provider_id and active) found)`;
+      from facilities where facilities.id = offerings.facility_id) as facility
+  from doctors where doctors.id = offerings.provider_id
+    and ${canPractise(sql`doctors.id`, sql.placeholder('now'))}) found)`;
+
+const inNoEarlierRank = sql`(
+  select bool_or(coalesce(rank.specialty = specialty_key, true) and search_text like all (patterns))
+  from json_to_recordset(${sql.placeholder('earlier')}) as rank (specialty text, patterns text[])
+) is not true`;
 
 interface Row {
   firstFreeAt: Date | null;
   providerId: string;
   serviceCode: string;
+  facilityId: string;
   serviceName: string | null;
-  doctor: DoctorAtFacility | null;
+  doctor: (DoctorAtFacility & { languages: string[] }) | null;
   times: { first: FreeSlot[]; later: FreeSlot[] | null };
 }
 
+type RankedRow = Row & { rank: number };
+type Values = Record<string, unknown>;
+
 interface Prepared {
-  execute(values: Record<string, unknown>): Promise<Row[]>;
+  execute(values: Values): Promise<Row[]>;
 }
 
 /** Walks the offerings in order. Subqueries, unlike joins, run only for the rows of the page. */
 function prepare(db: Db, name: string, ...filters: SQL[]): Prepared {
-  const { firstFreeAt, providerId, serviceCode, serviceName } = offerings;
-  const { beyondCursor, order } = keyset('asc', firstFreeAt, providerId, serviceCode);
+  const { firstFreeAt, providerId, serviceCode, facilityId, serviceName } = offerings;
+  const key = { firstFreeAt, providerId, serviceCode, facilityId };
+  const { beyondCursor, order } = keyset('asc', ...Object.values(key));
   return db
-    .select({
-      firstFreeAt,
-      providerId,
-      serviceCode,
-      serviceName,
-      doctor: activeDoctor,
-      times,
-    })
+    .select({ ...key, serviceName, doctor: practisingDoctor, times })
     .from(offerings)
     .where(
       and(
@@ -73,6 +81,7 @@ function prepare(db: Db, name: string, ...filters: SQL[]): Prepared {
         sql`${firstFreeAt} is not null`,
         beyondCursor,
         ...filters,
+        inNoEarlierRank,
       ),
     )
     .orderBy(...order)
@@ -96,33 +105,59 @@ const statements = statement((db) => ({
   },
 }));
 
-export async function listProviders(db: Db, query: Query): Promise<Page<Provider>> {
-  const { serviceType, specialty, q = '' } = query;
+function readRank(db: Db, { specialty, patterns }: Rank, values: Values): Promise<Row[]> {
+  const [longest] = patterns.toSorted((one, other) => other.length - one.length);
+  const finder = statements(db)[longest ? 'search' : 'browse'][specialty ? 'specialty' : 'all'];
+  return finder.execute({ ...values, specialty, patterns, longest });
+}
+
+/** Reads rank after rank until the page is full, so that each can be read in an index's order. */
+async function readRanks(db: Db, ranks: Rank[], values: Values): Promise<RankedRow[]> {
+  const rows: RankedRow[] = [];
+  for (const [place, rank] of ranks.entries()) {
+    const limit = Number(values.limit) - rows.length;
+    if (place < Number(values.key4) || limit === 0) continue;
+    const from = place === values.key4 ? {} : START_OF_RANK;
+    const earlier = JSON.stringify(ranks.slice(0, place));
+    const found = await readRank(db, rank, { ...values, ...from, earlier, limit });
+    rows.push(...found.map((row) => ({ ...row, rank: place })));
+  }
+  return rows;
+}
+
+export async function listProviders(
+  db: Db,
+  { query, language }: ParsedRequestOf<typeof api.listProviders> & { language: Language },
+): Promise<Page<Provider>> {
+  const { serviceType } = query;
   const now = new Date();
   const cancellableAfter = after(now, CANCEL_NOTICE_MS);
-  const patterns = searchPatterns(q).sort((one, other) => other.length - one.length);
-  const finders = statements(db)[patterns.length > 0 ? 'search' : 'browse'];
-  const finder = finders[specialty ? 'specialty' : 'all'];
-  const filter = { serviceType, specialty, patterns, longest: patterns[0], now, cancellableAfter };
+  const ranks = await ranksOf(db, query);
 
   const { items, next } = await readPage(query, {
     key: Cursor,
-    first: ['-infinity', '', ''],
-    read: (page) => finder.execute({ ...filter, ...page }),
-    keyOf: (row) => [row.firstFreeAt, row.providerId, row.serviceCode],
-    present: (row) => presentProvider(row, serviceType, cancellableAfter),
+    first: [...Object.values(START_OF_RANK), 0],
+    read: (page) => readRanks(db, ranks, { ...page, serviceType, now, cancellableAfter }),
+    keyOf: (row) => [row.firstFreeAt, row.providerId, row.serviceCode, row.facilityId, row.rank],
+    present: (row) => row,
   });
   // The offerings' order is some seconds old; within the page, the slots just read decide.
-  const firstStart = (provider: Provider): number => Date.parse(provider.slots[0]?.start ?? '');
-  const listed = items.filter((provider) => provider !== null);
-  return { items: listed.sort((one, other) => firstStart(one) - firstStart(other)), next };
+  const firstStart = (row: Row): number => Date.parse(row.times.first[0]?.start ?? '');
+  return {
+    items: items
+      .filter((row) => row.times.first.length > 0)
+      .sort((one, other) => one.rank - other.rank || firstStart(one) - firstStart(other))
+      .flatMap((row) => presentProvider(row, serviceType, cancellableAfter, language) ?? []),
+    next,
+  };
 }
 
-/** Null for a doctor who was deactivated, or booked out, since the last refresh. */
+/** Null for a doctor who stopped practising, or was booked out, since the last refresh. */
 function presentProvider(
   row: Row,
   serviceType: ServiceType,
   cancellableAfter: Date,
+  language: Language,
 ): Provider | null {
   const { doctor } = row;
   const { first, later } = row.times;
@@ -131,6 +166,7 @@ function presentProvider(
   const present = (slot: FreeSlot): Slot => presentFreeSlot(slot, doctor.id, serviceType);
   return {
     ...doctor,
+    languages: presentLanguages(doctor.languages, language),
     serviceType,
     service: presentService(row.serviceCode, row.serviceName),
     price: first[0].price,

@@ -11,9 +11,10 @@ import { sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { batched } from '../../db/batch';
 import { statement, type Db } from '../../db/database';
+import { canPractise } from '../../db/posts';
 import { slots } from '../../db/tables';
 import { CursorInstant, readPage } from '../../platform/http/paging';
-import { doctorIsActive, earliestSlots, slotIsWanted, wanted, type Wanted } from './free-slots';
+import { earliestSlots, slotIsWanted, wanted, type Wanted } from './free-slots';
 import { presentFreeSlot } from './present';
 
 const Cursor = z.tuple([CursorInstant, NationalRef]);
@@ -27,7 +28,8 @@ const asked = (name: keyof Asked | 'key0' | 'key1' | 'limit'): SQL =>
   sql`asked.${sql.identifier(name)}`;
 
 const findSlots = statement((db) => {
-  const condition = sql`${slotIsWanted(asked)} and ${doctorIsActive(asked('providerId'))}
+  const condition = sql`${slotIsWanted(asked, asked('earliest'))}
+    and ${canPractise(asked('providerId'), sql.placeholder('now'))}
     and (${slots.start}, ${slots.id}) > (greatest(${asked('key0')}, ${asked('earliest')}),
       case when ${asked('key0')} >= ${asked('earliest')} then ${asked('key1')} else '' end)
     and ${slots.start} < ${asked('before')}`;
@@ -35,12 +37,14 @@ const findSlots = statement((db) => {
     .select({ found: earliestSlots(condition, asked('limit')) })
     .from(
       sql`rows from (json_to_recordset(${sql.placeholder('all')}) as ("providerId" text,
-        "serviceType" text, "serviceCode" text, price int, earliest timestamptz,
+        "serviceType" text, "serviceCode" text, "facilityId" text, price int, earliest timestamptz,
         before timestamptz, key0 timestamptz, key1 text, "limit" int)) with ordinality as asked`,
     )
     .orderBy(sql`ordinality`)
     .prepare('list_slots');
-  return batched((all: readonly Asked[]) => query.execute({ all: JSON.stringify(all) }));
+  return batched((all: readonly Asked[]) =>
+    query.execute({ all: JSON.stringify(all), now: new Date() }),
+  );
 });
 
 export function listSlots(

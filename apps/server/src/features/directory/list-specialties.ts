@@ -3,7 +3,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { statement, type Db } from '../../db/database';
 
 const firstAfter = (key: SQL): SQL => sql`(
-  select specialty_key, provider_id from offerings
+  select specialty_key, specialty, specialty_code from offerings
   where service_type = ${sql.placeholder('serviceType')} and first_free_at is not null
     and specialty_key > ${key}
   order by specialty_key limit 1)`;
@@ -21,8 +21,7 @@ const findSpecialties = statement((db) =>
           ${firstAfter(sql`''`)}
           union all
           select next.* from offered, lateral ${firstAfter(sql`offered.specialty_key`)} next)
-        select * from offered) offered,
-        lateral (select * from doctors where id = offered.provider_id limit 1) doctor`,
+        select * from offered) offered`,
     )
     .prepare('list_specialties'),
 );

@@ -1,10 +1,11 @@
-import type {
-  Doctor,
-  DoctorAtFacility,
-  Facility,
-  Service,
-  ServiceType,
-  Slot,
+import {
+  Language,
+  type Doctor,
+  type DoctorAtFacility,
+  type Facility,
+  type Service,
+  type ServiceType,
+  type Slot,
 } from '@portal/contract';
 import type { SlotRow } from '../../db/tables';
 
@@ -44,6 +45,21 @@ export function presentSlot(row: SlotRow): Slot {
   const times = { start: row.start.toISOString(), end: row.end.toISOString() };
   return {
     ...presentFreeSlot({ ...row, ...times }, row.providerId, row.serviceType),
-    free: !row.taken && !row.withdrawn,
+    free: !row.taken && row.status === 'free' && row.facilityId !== null,
   };
+}
+
+const LANGUAGE_CODE = /^[a-z]{2,3}$/;
+
+const languageNames = new Map(
+  Language.options.map((reader) => [reader, new Intl.DisplayNames(reader, { type: 'language' })]),
+);
+
+function nameOfLanguage(code: string, reader: Language): string {
+  return (LANGUAGE_CODE.test(code) && languageNames.get(reader)?.of(code)) || code;
+}
+
+/** Named here, because the phone's JavaScript engine knows no names of languages. */
+export function presentLanguages(recorded: string[], reader: Language): string[] {
+  return recorded.map((code) => nameOfLanguage(code, reader));
 }

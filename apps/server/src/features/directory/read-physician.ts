@@ -1,6 +1,7 @@
 import type { DoctorAtFacility } from '@portal/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
+import { canPractise } from '../../db/posts';
 import { doctors, facilities } from '../../db/tables';
 import type { Context, PatientCaller } from '../../platform/context';
 import { actFor, freshPerson } from '../people';
@@ -11,7 +12,9 @@ const findActiveDoctor = statement((db) =>
     .select({ doctor: doctors, facility: facilities })
     .from(doctors)
     .innerJoin(facilities, eq(facilities.id, doctors.facilityId))
-    .where(and(eq(doctors.id, sql.placeholder('id')), sql`${doctors.active}`))
+    .where(
+      and(eq(doctors.id, sql.placeholder('id')), canPractise(doctors.id, sql.placeholder('now'))),
+    )
     .prepare('find_active_doctor'),
 );
 
@@ -23,6 +26,9 @@ export async function readPhysician(
 ): Promise<DoctorAtFacility | null> {
   const person = await freshPerson(context, await actFor(context, caller, personId, 'visits'));
   if (!person.enrolledPhysicianId) return null;
-  const [row] = await findActiveDoctor(context.db).execute({ id: person.enrolledPhysicianId });
+  const [row] = await findActiveDoctor(context.db).execute({
+    id: person.enrolledPhysicianId,
+    now: new Date(),
+  });
   return row ? presentDoctorAt(row.doctor, row.facility) : null;
 }

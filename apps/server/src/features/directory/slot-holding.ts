@@ -1,39 +1,46 @@
 import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
-import { statement } from '../../db/database';
-import { offerings, slots, type SlotRow } from '../../db/tables';
+import { statement, type Db } from '../../db/database';
+import { canPractise } from '../../db/posts';
+import { offerings, posts, schedules, slots, type SlotRow } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
-import { doctorIsActive, slotIsFree } from './free-slots';
+import { doctorIsFreeUnderLock, slotIsFree } from './free-slots';
+import { hasLeftBefore } from './post-rules';
+
+/** A slot that could be taken has a facility. */
+export type TakenSlot = SlotRow & { facilityId: string };
 
 const take = statement((db) =>
   db
     .update(slots)
     .set({ taken: true, everTaken: true })
     .where(
-      and(eq(slots.id, sql.placeholder('slotId')), slotIsFree, doctorIsActive(slots.providerId)),
+      and(
+        eq(slots.id, sql.placeholder('slotId')),
+        slotIsFree,
+        canPractise(slots.providerId, sql.placeholder('now')),
+        doctorIsFreeUnderLock(sql.placeholder('exceptSlotIds')),
+      ),
     )
     .returning()
     .prepare('take_slot'),
 );
 
 /**
- * Null when the slot is unknown, taken or withdrawn, or its doctor is not active. It locks that slot
- * alone, so bookings of one doctor never wait for each other.
+ * Null unless the slot is on offer and its doctor is free then. A visit that is being moved may
+ * overlap its own slots, `exceptSlotIds`.
  */
-export async function takeSlot(tx: Tx, slotId: string): Promise<SlotRow | null> {
-  const [slot] = await take(tx.db).execute({ slotId });
-  return slot ?? null;
+export async function takeSlot(
+  tx: Tx,
+  slotId: string,
+  exceptSlotIds: string[] = [],
+): Promise<TakenSlot | null> {
+  const [slot] = await take(tx.db).execute({ slotId, exceptSlotIds, now: new Date() });
+  return (slot as TakenSlot | undefined) ?? null;
 }
 
-/** Offers a slot again, unless the national system has withdrawn it meanwhile. */
-export async function freeSlot(tx: Tx, slotId: string): Promise<void> {
-  const [slot] = await tx.db
-    .update(slots)
-    .set({ taken: false })
-    .where(eq(slots.id, slotId))
-    .returning();
-  if (!slot || slot.withdrawn || slot.start <= new Date()) return;
-
-  // A doctor who was fully booked is listed again at once, not at the next refresh.
+/** A doctor who was fully booked is listed again at once, not at the next refresh. */
+async function listIfFree(tx: Tx, slot: SlotRow | undefined): Promise<void> {
+  if (!slot?.facilityId || slot.taken || slot.status !== 'free' || slot.start <= new Date()) return;
   await tx.db
     .update(offerings)
     .set({ firstFreeAt: slot.start })
@@ -42,7 +49,66 @@ export async function freeSlot(tx: Tx, slotId: string): Promise<void> {
         eq(offerings.providerId, slot.providerId),
         eq(offerings.serviceType, slot.serviceType),
         eq(offerings.serviceCode, slot.serviceCode ?? ''),
+        eq(offerings.facilityId, slot.facilityId),
         or(isNull(offerings.firstFreeAt), gt(offerings.firstFreeAt, slot.start)),
       ),
     );
+}
+
+/** Offers a slot again. If it was busy, that is taken for our own claim, which is being given up. */
+export async function freeSlot(tx: Tx, slotId: string): Promise<void> {
+  const status = sql`case ${slots.status} when 'busy' then 'free' else ${slots.status} end`;
+  const [slot] = await tx.db
+    .update(slots)
+    .set({ taken: false, status })
+    .where(eq(slots.id, slotId))
+    .returning();
+  await listIfFree(tx, slot);
+}
+
+/** Stores what a report has just read or written in the national system, ahead of the feed. */
+export async function noteSlotStatus(
+  tx: Tx,
+  slotId: string,
+  status: 'free' | 'busy' | 'withdrawn',
+): Promise<void> {
+  // Only a reading of the whole slot can settle a doubt about it.
+  const mayChange = status === 'withdrawn' ? undefined : sql`${slots.status} <> 'unclear'`;
+  const [slot] = await tx.db
+    .update(slots)
+    .set({ status, readAt: new Date() })
+    .where(and(eq(slots.id, slotId), mayChange))
+    .returning();
+  await listIfFree(tx, slot);
+}
+
+interface Booking {
+  slotId: string;
+  doctorId: string;
+  facilityId: string;
+  start: Date;
+  end: Date;
+}
+
+/** The slot was withdrawn, retimed or handed over, or its schedule was closed. Doubt is not enough. */
+export async function hasLostSlot(db: Db, visit: Booking): Promise<boolean> {
+  const [row] = await db
+    .select({ slot: slots, standing: schedules.standing })
+    .from(slots)
+    .leftJoin(schedules, eq(schedules.id, slots.scheduleId))
+    .where(eq(slots.id, visit.slotId));
+  if (!row) return false;
+  const { slot, standing } = row;
+  return (
+    slot.status === 'withdrawn' ||
+    standing === 'closed' ||
+    slot.providerId !== visit.doctorId ||
+    slot.start.getTime() !== visit.start.getTime() ||
+    slot.end.getTime() !== visit.end.getTime()
+  );
+}
+
+export async function hasLostDoctor(db: Db, visit: Booking): Promise<boolean> {
+  const theirs = await db.select().from(posts).where(eq(posts.doctorId, visit.doctorId));
+  return hasLeftBefore(theirs, visit);
 }

@@ -50,7 +50,11 @@ async function bookAnew(
   return context.transact(async (tx) => {
     const patient = await lockPerson(tx, personId);
     const now = new Date();
-    const slot = await claimSlot(tx, { patient, slotId, doctorId: doctor.id }, now);
+    const slot = await claimSlot(
+      tx,
+      { patient, slotId, doctorId: doctor.id, facilityId: facility.id },
+      now,
+    );
     if (priceAmd !== undefined && priceAmd !== slot.price) throw new Refusal('price_changed');
 
     const visit: VisitRow = {

@@ -4,6 +4,7 @@ import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { translatorFor } from '../../platform/language';
 import type { Call } from '../../platform/http/route';
+import { readersScript } from '../../platform/readers-script';
 import { readVisitAs } from './viewer';
 
 /** Calendars show on lock screens and get shared, so the event names no specialty or test. */
@@ -14,13 +15,14 @@ export async function readCalendarFile(
   const { visit, doctor, facility, patient } = (await readVisitAs(context, caller, params.id)).view;
   if (visit.status !== 'booked') throw new Refusal('visit_closed');
   const t = translatorFor(language);
+  const respell = await readersScript(context.db, language);
   const event = {
-    title: t('visits.calendar.title', { doctor: doctor.name }),
+    title: t('visits.calendar.title', { doctor: respell(doctor.name) }),
     notes: t('visits.calendar.patient', { name: fullName(patient) }),
     location:
       visit.serviceType === 'consultation'
         ? t('visits.calendar.online')
-        : [facility.name, facility.address, facility.city].filter(Boolean).join(', '),
+        : [facility.name, facility.address, facility.city].filter(Boolean).map(respell).join(', '),
     start: visit.start.toISOString(),
     end: visit.end.toISOString(),
   };

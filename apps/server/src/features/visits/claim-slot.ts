@@ -1,10 +1,10 @@
 import { after, MAX_FUTURE_VISITS, LONGEST_VISIT_MS } from '@portal/contract';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
-import { visits, type PersonRow, type SlotRow } from '../../db/tables';
+import { visits, type PersonRow } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 import { Refusal } from '../../platform/errors';
-import { takeSlot } from '../directory';
+import { takeSlot, type TakenSlot } from '../directory';
 
 const findHeld = statement((db) =>
   db
@@ -26,14 +26,18 @@ interface Claim {
   slotId: string;
   /** The slot's provider as last read. A slot given to another doctor since is not the one chosen. */
   doctorId: string;
-  movedVisitId?: string;
+  /** Where the patient was told that it is. */
+  facilityId: string;
+  /** The visit that is being moved, and the slots that it holds. */
+  moved?: { id: string; slotIds: string[] };
 }
 
 /** Takes a slot under the rules that booking and moving share. A refusal rolls the taking back. */
-export async function claimSlot(tx: Tx, claim: Claim, now: Date): Promise<SlotRow> {
-  const { patient, movedVisitId } = claim;
-  const slot = await takeSlot(tx, claim.slotId);
-  if (slot?.providerId !== claim.doctorId) throw new Refusal('slot_taken');
+export async function claimSlot(tx: Tx, claim: Claim, now: Date): Promise<TakenSlot> {
+  const { patient, moved } = claim;
+  const slot = await takeSlot(tx, claim.slotId, moved?.slotIds);
+  const isAsRead = slot?.providerId === claim.doctorId && slot.facilityId === claim.facilityId;
+  if (!isAsRead) throw new Refusal('slot_taken');
   if (slot.start <= now) throw new Refusal('slot_past');
   if (slot.serviceType === 'primary' && slot.providerId !== patient.enrolledPhysicianId) {
     throw new Refusal('not_enrolled_physician');
@@ -41,7 +45,7 @@ export async function claimSlot(tx: Tx, claim: Claim, now: Date): Promise<SlotRo
 
   const since = after(now, -LONGEST_VISIT_MS).toISOString();
   const held = await findHeld(tx.db).execute({ personId: patient.id, since });
-  const others = held.filter(({ id }) => id !== movedVisitId);
+  const others = held.filter(({ id }) => id !== moved?.id);
   if (others.filter(({ start }) => start > now).length >= MAX_FUTURE_VISITS) {
     throw new Refusal('visit_limit');
   }

@@ -1,18 +1,19 @@
 import { after, type CancelReason, LONGEST_VISIT_MS } from '@portal/contract';
 import { and, eq, gt, ne, type SQL } from 'drizzle-orm';
-import { slots, visits, type SlotRow, type VisitRow } from '../../db/tables';
+import type { Db } from '../../db/database';
+import { visits, type VisitRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
-import type { Tx } from '../../platform/transaction';
+import { hasLostDoctor, hasLostSlot } from '../directory';
 import { cancelVisit } from './cancel';
 import { loseSlot } from './former-slots';
-import { lockView, type VisitView } from './view';
+import { lockView } from './view';
 
 /** A visit that has ended may well have taken place, so it is left for its doctor to mark. */
 async function cancelAffected(
   context: Context,
   candidates: SQL | undefined,
   reason: CancelReason,
-  isAffected: (tx: Tx, view: VisitView) => Promise<boolean>,
+  isAffected: (db: Db, visit: VisitRow) => Promise<boolean>,
 ): Promise<void> {
   const found = await context.db
     .select({ id: visits.id, personId: visits.personId })
@@ -21,37 +22,20 @@ async function cancelAffected(
   for (const visit of found) {
     await context.transact(async (tx) => {
       const view = await lockView(tx, visit);
-      if (view.visit.status !== 'booked' || !(await isAffected(tx, view))) return;
+      if (view.visit.status !== 'booked' || !(await isAffected(tx.db, view.visit))) return;
       await (reason === 'slot_withdrawn' ? loseSlot(tx, view) : cancelVisit(tx, view, reason));
     });
   }
 }
 
-function stillServes(slot: SlotRow, visit: VisitRow): boolean {
-  return (
-    !slot.withdrawn &&
-    slot.providerId === visit.doctorId &&
-    slot.start.getTime() === visit.start.getTime() &&
-    slot.end.getTime() === visit.end.getTime()
-  );
-}
-
 export function followSlot(context: Context, { slotId }: { slotId: string }): Promise<void> {
   // Worded like the partial index on the slot.
   const holder = and(eq(visits.slotId, slotId), ne(visits.status, 'cancelled'));
-  return cancelAffected(context, holder, 'slot_withdrawn', async (tx, { visit }) => {
-    const [slot] = await tx.db.select().from(slots).where(eq(slots.id, visit.slotId));
-    return slot !== undefined && !stillServes(slot, visit);
-  });
+  return cancelAffected(context, holder, 'slot_withdrawn', hasLostSlot);
 }
 
 export function followDoctor(context: Context, { doctorId }: { doctorId: string }): Promise<void> {
   const since = after(Date.now(), -LONGEST_VISIT_MS);
   const theirs = and(eq(visits.doctorId, doctorId), gt(visits.start, since));
-  return cancelAffected(
-    context,
-    theirs,
-    'doctor_inactive',
-    async (_tx, view) => !view.doctor.active,
-  );
+  return cancelAffected(context, theirs, 'doctor_inactive', hasLostDoctor);
 }

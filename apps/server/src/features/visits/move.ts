@@ -33,7 +33,7 @@ export async function moveVisit(
   if (!mayChange(viewer, opened.visit)) throw new Refusal('forbidden');
   const details = await readSlotDetails(context.db, slotId);
 
-  const moved = await context.transact(async (tx) => {
+  const result = await context.transact(async (tx) => {
     const patient = await lockPerson(tx, opened.visit.personId);
     const before = await readView(tx.db, params.id);
     const { id, doctorId, status, start } = before.visit;
@@ -44,14 +44,27 @@ export async function moveVisit(
     requireSameService(before.visit, details.slot);
 
     const formerSlots = await formerSlotsAfterMove(tx, before.visit, slotId);
-    const slot = await claimSlot(tx, { patient, slotId, doctorId, movedVisitId: id }, now);
+    const { facility } = details;
+    const moved = { id, slotIds: formerSlots.map((former) => former.slotId) };
+    const slot = await claimSlot(
+      tx,
+      { patient, slotId, doctorId, facilityId: facility.id, moved },
+      now,
+    );
     // The national system may have repriced the slot since it was read.
     requireSameService(before.visit, slot);
-    const time = { slotId, start: slot.start, end: slot.end, movedAt: now, formerSlots };
-    const view = { ...before, visit: await updateVisit(tx, before.visit, time) };
+    const time = {
+      slotId,
+      facilityId: facility.id,
+      start: slot.start,
+      end: slot.end,
+      movedAt: now,
+      formerSlots,
+    };
+    const view = { ...before, facility, visit: await updateVisit(tx, before.visit, time) };
     if (allowAccess) await allowThroughDay(tx, caller, view.visit);
     await tellPatient(tx, view, 'moved', { exceptUserId: caller.userId });
     return view;
   });
-  return presentVisit(moved, viewer);
+  return presentVisit(result, viewer);
 }

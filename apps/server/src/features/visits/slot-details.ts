@@ -1,5 +1,5 @@
 import type { Doctor, Facility } from '@portal/contract';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { isAskedFor, lookUp } from '../../db/batch';
 import type { Db } from '../../db/database';
 import { doctors, facilities, slots, type SlotRow } from '../../db/tables';
@@ -19,7 +19,10 @@ const findSlotDetails = lookUp(
       .select({ slot: slots, doctor: doctorColumns, facility: facilityColumns })
       .from(slots)
       .innerJoin(doctors, eq(doctors.id, slots.providerId))
-      .innerJoin(facilities, eq(facilities.id, doctors.facilityId))
+      .innerJoin(
+        facilities,
+        eq(facilities.id, sql`coalesce(${slots.facilityId}, ${doctors.facilityId})`),
+      )
       .where(isAskedFor(slots.id))
       .prepare('find_slot_details'),
   ({ slot }) => slot.id,

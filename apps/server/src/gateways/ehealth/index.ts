@@ -7,15 +7,15 @@ import { readCertificate } from './certificate';
 import { FhirClient } from './client';
 import { changedCovidResults, readCovidTests } from './covid';
 import { readDependantIds } from './dependants';
-import { changedDoctors, changedFacilities, findPractitioner } from './doctors';
+import { createDirectoryGateway, findPractitioner } from './directory';
 import { resolveOwner } from './merges';
 import { findPerson, readAssociations, readPerson } from './people';
 import { readRecord } from './record';
 import { createReportingGateway } from './reporting';
-import { changedSlots } from './slots';
 import type { EhealthGateway } from './types';
 
 export type * from './reporting/types';
+export type * from './directory/types';
 export type * from './types';
 
 /** Longer than all the calls of one report can take together. */
@@ -51,9 +51,7 @@ export function createEhealthGateway(
     readRecord: (owner) => readRecord(client, owner),
     readCovidTests: lookUp(readCovidTests),
     readCertificate: lookUp(readCertificate),
-    changedFacilities: (mark) => changedFacilities(client, mark),
-    changedDoctors: (mark) => changedDoctors(client, mark),
-    changedSlots: (mark) => changedSlots(client, mark),
+    ...createDirectoryGateway(client),
     changedCovidResults: (mark) => changedCovidResults(client, mark),
     ...createReportingGateway(client),
   };

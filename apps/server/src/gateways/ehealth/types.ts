@@ -4,17 +4,15 @@ import type {
   Certificate,
   CovidTest,
   Diagnosis,
-  Doctor,
-  Facility,
   GranteeType,
   InvoiceStatus,
   PastVisit,
   Person,
   RefundStatus,
   Relation,
-  Service,
   ServiceType,
 } from '@portal/contract';
+import type { DirectoryGateway, NationalDoctor, NationalFacility } from './directory/types';
 import type { ReportingGateway } from './reporting/types';
 
 export interface NationalPerson extends Person {
@@ -31,25 +29,6 @@ export interface NationalAssociation {
   person: NationalPerson;
   /** The end of the recorded period, if it has one. */
   endsAt: Date | null;
-}
-
-export interface NationalDoctor extends Doctor {
-  active: boolean;
-  /** Work numbers, in E.164. */
-  phones: string[];
-}
-
-export interface NationalSlot {
-  id: string;
-  providerId: string;
-  serviceType: ServiceType;
-  service: Service | null;
-  start: Date;
-  end: Date;
-  price: number;
-  withdrawn: boolean;
-  /** The national system holds a booking for it, normally the portal's own. */
-  busy: boolean;
 }
 
 /** One page of what changed. Passing the last `mark` seen resumes after it. */
@@ -121,21 +100,18 @@ export interface InvoiceReport {
 }
 
 /** The national system. Every call throws an Outage when it gets no usable answer. */
-export interface EhealthGateway extends ReportingGateway {
+export interface EhealthGateway extends DirectoryGateway, ReportingGateway {
   findPerson(nationalId: string): Promise<NationalPerson | null>;
   readPerson(personId: string): Promise<NationalPerson | null>;
   /** The people whom the holder of this ID is recorded as acting for. */
   readAssociations(guardianNationalId: string): Promise<NationalAssociation[]>;
   /** The ids of all whom the holder of this ID is, or ever was, recorded as acting for. */
   readDependantIds(guardianNationalId: string): Promise<string[]>;
-  findPractitioner(
-    nationalId: string,
-  ): Promise<{ doctor: NationalDoctor; facility: Facility; birthDate: string | null } | null>;
-
-  /** Everything when `mark` is null. A page may repeat items that were already seen. */
-  changedFacilities(mark: string | null): AsyncIterable<Changes<Facility>>;
-  changedDoctors(mark: string | null): AsyncIterable<Changes<NationalDoctor>>;
-  changedSlots(mark: string | null): AsyncIterable<Changes<NationalSlot>>;
+  findPractitioner(nationalId: string): Promise<{
+    doctor: NationalDoctor;
+    facility: NationalFacility;
+    birthDate: string | null;
+  } | null>;
 
   resolveOwner(personId: string): Promise<RecordOwner>;
   /** The one call that never throws: a part that fails is null. */

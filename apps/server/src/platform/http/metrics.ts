@@ -26,17 +26,21 @@ export function createMetricsServer(
     done();
   });
 
-  for (const { name, help, read } of [
+  for (const { name, help, label, read } of [
     ...backlogGauges(features),
     ...features.flatMap(({ gauges = [] }) => gauges),
   ]) {
     new PrometheusGauge({
       name: `portal_${name}`,
       help,
+      labelNames: label ? [label] : [],
       registers: [registry],
       async collect() {
         // While the database is away the figure is unknown, and the other metrics still matter.
-        this.set(await read(context).catch(() => NaN));
+        const figures = await read(context).catch(() => NaN);
+        this.reset();
+        if (typeof figures === 'number') return this.set(figures);
+        for (const [value, figure] of Object.entries(figures)) this.labels(value).set(figure);
       },
     });
   }

@@ -12,6 +12,8 @@ import { z } from 'zod';
 import type { Caller, Context, DoctorCaller, PatientCaller } from '../context';
 import { Refusal } from '../errors';
 import { languageOf } from '../language';
+import { readersScript } from '../readers-script';
+import { respellerOf } from './respell-reply';
 
 interface CallerOf {
   public: null;
@@ -71,6 +73,7 @@ export function mountRoutes(
   app.decorateRequest('caller', null);
   for (const { endpoint, handle } of routes) {
     const { method, path, audience, summary, params, query, body, reply: replySchema } = endpoint;
+    const respeller = respellerOf(replySchema);
     app.route({
       method,
       url: API_PREFIX + path,
@@ -96,19 +99,20 @@ export function mountRoutes(
         request.setDecorator('caller', admit(audience, caller));
       },
       async handler(request, reply) {
+        const language = languageOf(request);
         const result = await handle(context, {
           caller: request.getDecorator('caller'),
           params: request.params,
           query: request.query,
           body: request.body,
-          language: languageOf(request),
+          language,
           request,
           reply,
         } as never);
         return reply
           .code(replySchema ? 200 : 204)
           .header('cache-control', 'no-store')
-          .send(result);
+          .send(respeller ? respeller(result, await readersScript(context.db, language)) : result);
       },
     });
   }

@@ -6,9 +6,9 @@ import type { Context } from '../context';
  * one to reach a later feature, which it may not import. Payloads hold ids only.
  */
 export interface JobPayloads {
-  /** A taken slot was withdrawn, retimed or given to another doctor. */
+  /** A taken slot may have been withdrawn, retimed or given to another doctor. */
   'directory.slotChanged': { slotId: string };
-  /** A doctor was deactivated, or moved to another facility. */
+  /** One of a doctor's posts changed. */
   'directory.doctorChanged': { doctorId: string };
 
   /** A person's phones changed, or their record closed. */

@@ -13,7 +13,7 @@ export const booking = {
       lab: 'Lab tests',
       instrumental: 'Scans',
     },
-    searchDoctors: 'Doctor, specialty or clinic',
+    searchDoctors: 'Doctor, specialty or symptom',
     searchTests: 'Test, scan or clinic',
     specialty: 'Specialty',
     all: 'All',
@@ -23,10 +23,14 @@ export const booking = {
     noMatch: 'Nothing matches your search',
     noMatchHint:
       'Only providers with free times are listed. Check the spelling, or try fewer words.',
+    noneToday: 'Nobody here is free today. The earliest time is {{when}}.',
+    cannotWait: 'If it cannot wait, call {{number}}.',
     showAll: 'Show all',
   },
   times: {
     none: 'No free times right now',
+    speaks: 'Speaks {{languages}}',
+    facility: 'Clinic',
     noneHint: 'Times appear here when a clinic adds them or someone cancels.',
     noneToMove: 'No other time is free at the same price. Your visit stays as it is.',
     noneOnDay: 'This day has just filled up. Choose another.',

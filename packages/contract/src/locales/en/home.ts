@@ -6,6 +6,7 @@ export const home = {
   consultation: 'Consultation',
   consultationHint: 'A doctor calls you',
   earliest: 'Earliest {{when}}',
+  noneToday: 'None today. Earliest {{when}}',
   diagnostics: 'Diagnostics',
   diagnosticsHint: 'Lab tests and scans',
 };

@@ -6,6 +6,7 @@ export const home = {
   consultation: 'Առցանց բժիշկ',
   consultationHint: 'Բժիշկը կզանգի ձեզ',
   earliest: 'Մոտակա ժամը՝ {{when}}',
+  noneToday: 'Այսօր ժամ չկա։ Ամենամոտը՝ {{when}}',
   diagnostics: 'Ախտորոշում',
   diagnosticsHint: 'Անալիզներ և հետազոտություններ',
 };

@@ -6,6 +6,7 @@ export const home = {
   consultation: 'Консультация',
   consultationHint: 'Врач позвонит вам',
   earliest: 'Ближайшее время: {{when}}',
+  noneToday: 'Сегодня мест нет. Ближайшее: {{when}}',
   diagnostics: 'Диагностика',
   diagnosticsHint: 'Анализы и обследования',
 };

@@ -6,7 +6,7 @@ import { complaints, visits } from '../../../db/tables';
 import type { Context, PatientCaller } from '../../../platform/context';
 import { found, Refusal } from '../../../platform/errors';
 import { actFor } from '../../people';
-import { nameTerms } from './terms';
+import { nameTerms } from '../../terms';
 
 type ComplaintRow = typeof complaints.$inferSelect;
 

@@ -1,8 +1,7 @@
 import { api } from '@portal/contract';
 import { route, type Route } from '../../../platform/http/route';
 import { readVisitComplaint, presentComplaint, saveComplaint } from './complaint';
-import { suggestTerms } from './suggest-terms';
-import { nameTerms } from './terms';
+import { nameTerms, suggestTerms } from '../../terms';
 
 export const complaintRoutes: Route[] = [
   route(api.suggestTerms, async (_context, { body, language }) => ({

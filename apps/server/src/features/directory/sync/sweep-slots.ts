@@ -1,7 +1,7 @@
 import { after, DAY_MS } from '@portal/contract';
 import { and, lt, sql } from 'drizzle-orm';
-import { slots } from '../../db/tables';
-import type { Context } from '../../platform/context';
+import { slots } from '../../../db/tables';
+import type { Context } from '../../../platform/context';
 
 const BATCH_SIZE = 2000;
 

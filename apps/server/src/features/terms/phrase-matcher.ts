@@ -1,8 +1,6 @@
 import { foldForSearch } from '@portal/contract';
 import MiniSearch from 'minisearch';
-import { complaintTerms } from './terms';
 
-const MAX_SUGGESTIONS = 6;
 const MAX_WORDS = 80;
 const MIN_STEM = 3;
 const MAX_ENDING = 5;
@@ -34,21 +32,36 @@ function allowedTypos(word: string): number {
   return word.length < 8 ? 1 : 2;
 }
 
-const phrases = complaintTerms.flatMap(({ code, phrases }) =>
-  phrases.map((text) => ({ code, text, size: wordsOf(text).length })),
-);
-const index = new MiniSearch({ fields: ['text'], tokenize: wordsOf });
-index.addAll(phrases.map(({ text }, id) => ({ id, text })));
+export interface PhraseMatch {
+  code: string;
+  /** Whether this word of the text is part of the phrase. */
+  uses(word: string): boolean;
+}
 
-/** The codes of the terms that have a phrase whose words all occur in the text, best first. */
-export function suggestTerms(text: string): string[] {
-  const words = wordsOf(text).slice(0, MAX_WORDS);
-  const results = index.search({
-    queries: [{ queries: words, fuzzy: allowedTypos }, { queries: words.flatMap(stemsOf) }],
-  });
-  const codes = results.flatMap(({ id, terms }) => {
-    const phrase = phrases[id];
-    return phrase?.size === terms.length ? phrase.code : [];
-  });
-  return [...new Set(codes)].slice(0, MAX_SUGGESTIONS);
+export type PhraseMatcher = (text: string, options: { typos: boolean }) => PhraseMatch[];
+
+/** The matcher gives the phrases whose words all occur in a text, best first. */
+export function createPhraseMatcher(terms: { code: string; phrases: string[] }[]): PhraseMatcher {
+  const phrases = terms.flatMap(({ code, phrases }) =>
+    phrases.map((text) => ({ code, text, size: wordsOf(text).length })),
+  );
+  const index = new MiniSearch({ fields: ['text'], tokenize: wordsOf });
+  index.addAll(phrases.map(({ text }, id) => ({ id, text })));
+
+  return (text, { typos }) => {
+    const words = wordsOf(text).slice(0, MAX_WORDS);
+    const results = index.search({
+      queries: [
+        { queries: words, fuzzy: typos && allowedTypos },
+        { queries: words.flatMap(stemsOf) },
+      ],
+    });
+    return results.flatMap(({ id, terms: found, queryTerms }) => {
+      const phrase = phrases[id];
+      if (phrase?.size !== found.length) return [];
+      const uses = (word: string): boolean =>
+        wordsOf(word).some((it) => [it, ...stemsOf(it)].some((form) => queryTerms.includes(form)));
+      return { code: phrase.code, uses };
+    });
+  };
 }

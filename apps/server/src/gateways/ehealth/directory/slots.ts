@@ -1,0 +1,60 @@
+import { ServiceType } from '@portal/contract';
+import { z } from 'zod';
+import type { FhirClient, Stored } from '../client';
+import { EXTENSION, SYSTEM } from '../codes';
+import { codesOf, idIn, instantOf, wordsOf } from '../elements';
+import { standingOf, type Found } from './standing';
+import type { NationalSchedule, NationalSlot, Availability } from './types';
+
+const Price = z.object({ value: z.int32().nonnegative(), currency: z.literal('AMD') });
+
+const STATUSES = new Map<unknown, Availability>([
+  ['free', 'free'],
+  ['busy', 'busy'],
+  ['busy-tentative', 'busy'],
+  ['busy-unavailable', 'withdrawn'],
+  ['entered-in-error', 'withdrawn'],
+]);
+
+/** Null for a slot that is not set aside for the portal. A price is never guessed. */
+function toOffer(slot: Stored<'Slot'>): NationalSlot['offer'] {
+  const [category] = codesOf(slot.serviceCategory, SYSTEM.serviceType);
+  if (!category) return null;
+  const serviceType = ServiceType.parse(category);
+  const scheduleId = idIn(slot.schedule, 'Schedule');
+  const start = instantOf(slot.start);
+  const end = instantOf(slot.end);
+  if (!scheduleId || !start || !end || end <= start) throw new RangeError('Unusable slot');
+  const price = slot.extension?.find(({ url }) => url === EXTENSION.price)?.valueMoney;
+  const [code] = codesOf(slot.serviceType);
+  const isNamed = serviceType === 'lab' || serviceType === 'instrumental';
+  return {
+    scheduleId,
+    serviceType,
+    service: isNamed && code ? { code, name: wordsOf(slot.serviceType?.[0]) } : null,
+    start,
+    end,
+    price: Price.parse(price).value,
+  };
+}
+
+/** A withdrawal counts even where the rest of the slot cannot be read. */
+export function toSlot(client: FhirClient, id: string, found: Found<'Slot'>): NationalSlot {
+  if (found === 'deleted') return { id, status: 'withdrawn', offer: null };
+  if (found === 'unknown') return { id, status: 'unclear', offer: null };
+  const [offer = null] = client.readEach([found], toOffer);
+  const status = STATUSES.get(found.status) ?? 'unclear';
+  return { id, status: offer || status === 'withdrawn' ? status : 'unclear', offer };
+}
+
+export function toSchedule(id: string, found: Found<'Schedule'>): NationalSchedule {
+  const actors = typeof found !== 'string' && Array.isArray(found.actor) ? found.actor : [];
+  const firstOf = (type: string): string | null =>
+    actors.flatMap((actor) => idIn(actor, type) ?? [])[0] ?? null;
+  return {
+    id,
+    standing: standingOf(found),
+    postId: firstOf('PractitionerRole'),
+    doctorId: firstOf('Practitioner'),
+  };
+}
