@@ -12,6 +12,7 @@ export const USAGE = `Usage: national-patient-health <command>
     --data DIR  Folder that keeps the demo's data (default .data)
     --lan       Also open the demo to the local network, for a phone
   serve     The production server, set up by the environment (see docs/deployment.md)
+  check     Try serve's settings, writing nothing and sending no message
   migrate   Bring the database at DATABASE_URL up to date`;
 
 export interface DemoCommand {
@@ -21,7 +22,8 @@ export interface DemoCommand {
   lan: boolean;
 }
 
-type Command = DemoCommand | { name: 'serve' } | { name: 'migrate' } | { name: 'help' };
+type Command =
+  DemoCommand | { name: 'serve' } | { name: 'check' } | { name: 'migrate' } | { name: 'help' };
 
 function refuse(reason: string): never {
   throw new StartupProblem(`${reason}\n\n${USAGE}`);
@@ -46,7 +48,7 @@ export function parseCommandLine([name, ...args]: string[]): Command {
   if (!name || name === 'help' || [name, ...args].some((arg) => ['--help', '-h'].includes(arg))) {
     return { name: 'help' };
   }
-  if (name === 'serve' || name === 'migrate') {
+  if (name === 'serve' || name === 'check' || name === 'migrate') {
     return args.length === 0
       ? { name }
       : refuse(`${name} takes its settings from the environment.`);

@@ -10,6 +10,8 @@ async function main(): Promise<void> {
       return (await import('./demo')).runDemo(command);
     case 'serve':
       return (await import('./serve')).runServe();
+    case 'check':
+      return (await import('./check')).runCheck();
     case 'migrate':
       return (await import('./migrate')).runMigrate();
     case 'help':

@@ -1,20 +1,26 @@
-import { openPostgres } from '../../db/database';
+import { openPostgres, type Database } from '../../db/database';
 import { migrate } from '../../db/migrate';
 import { rootCause } from '../../db/root-cause';
+import { inspectDatabase, RIGHTS_NEEDED, whyUnreachable } from './database-fitness';
 import { StartupProblem } from './startup-problem';
 
-function explainUnreachable(error: Error): never {
-  const cause = error.message || rootCause(error).code;
-  throw new StartupProblem(`The database at DATABASE_URL cannot be opened: ${cause}`);
+const INSUFFICIENT_PRIVILEGE = '42501';
+
+async function migrateIfFit(database: Database): Promise<void> {
+  const { server } = await inspectDatabase(database.pool).catch((error: Error) => {
+    throw new StartupProblem(whyUnreachable(error));
+  });
+  const problems = server.flatMap(({ problem }) => problem ?? []);
+  if (problems.length > 0) throw new StartupProblem(problems.join('\n'));
+  await migrate(database).catch((error: unknown) => {
+    throw rootCause(error).code === INSUFFICIENT_PRIVILEGE
+      ? new StartupProblem(RIGHTS_NEEDED)
+      : error;
+  });
 }
 
 /** It opens connections of its own, since a migration may take longer than a server's may be held. */
-export async function migrateDatabase(url: string): Promise<void> {
+export function migrateDatabase(url: string): Promise<void> {
   const database = openPostgres(url);
-  try {
-    await database.pool.query('select 1').catch(explainUnreachable);
-    await migrate(database);
-  } finally {
-    await database.close();
-  }
+  return migrateIfFit(database).finally(database.close);
 }
