@@ -9,9 +9,9 @@ const say = (id, text) => (document.getElementById(id).textContent = text);
 let newest = 0;
 
 async function redraw() {
-  const turn = ++newest;
+  const request = ++newest;
   const text = await (await fetch('/sandbox')).text();
-  if (turn !== newest) return;
+  if (request !== newest) return;
   const focused = document.activeElement.id;
   for (const part of new DOMParser().parseFromString(text, 'text/html').querySelectorAll('[data-live]')) {
     if (drawn.get(part.id) === part.innerHTML) continue;

@@ -6,7 +6,7 @@ import { statement, type Db } from './database';
 const MAX_BATCH = 16;
 
 /**
- * Calls made in one turn of the event loop share one call of `run`, which answers in their order.
+ * Calls made in one tick of the event loop share one call of `run`, which answers in their order.
  * Nothing is remembered and no call joins a query already sent, so no answer is older than its call.
  */
 export function batched<Asked, Answer>(
