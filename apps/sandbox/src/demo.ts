@@ -28,6 +28,8 @@ export interface DemoOptions {
   dataFolder?: string;
   /** PostgreSQL in place of the embedded database. */
   databaseUrl?: string;
+  /** A dump for a new embedded database to start from, which is quicker than making one. */
+  embeddedSeed?: Blob;
   webFolder?: string;
   /** False starts with an empty national system. */
   demoPeople?: boolean;
@@ -84,7 +86,7 @@ async function assemble(
   onClose(clock.uninstall);
   const database = databaseUrl
     ? openPostgres(databaseUrl)
-    : await openEmbedded(dataFolder && join(dataFolder, 'database'));
+    : await openEmbedded(dataFolder && join(dataFolder, 'database'), options.embeddedSeed);
   onClose(database.close);
   await migrate(database);
   await claimDatabase(database, 'demo');
