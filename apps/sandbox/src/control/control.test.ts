@@ -153,3 +153,23 @@ test('the page shows a message as text', async () => {
   expect(body).toContain('&lt;img src=x&gt;');
   expect(body).not.toContain('<img');
 });
+
+test('the clinic desk books, refuses consent and cancels', async () => {
+  const patient = await world.patient();
+  const { doctorId } = await world.national.addDoctor();
+  const slotId = await world.slot({ doctorId });
+  const visit = await patient.call(api.bookVisit, { body: { slotId } });
+  await world.settle();
+  expect((await call('')).body).toContain(`Cancel the booking of ${patient.name}`);
+  expect((await call('/desk/book', { slotId })).body.message).toBe('That slot is not free.');
+
+  const { personId } = patient;
+  await call('/desk/refuse-consent', { personId, doctorId });
+  const { body } = await call(`/records/Consent?patient=Patient/${personId}`);
+  expect(body.entry).toMatchObject([{ resource: { provision: { type: 'deny' } } }]);
+
+  await call('/desk/cancel', { slotId });
+  const { status } = await patient.call(api.readVisit, { params: { id: visit.id } });
+  expect(status).toBe('cancelled');
+  expect((await call('/desk/book', { slotId })).status).toBe(200);
+});

@@ -194,6 +194,7 @@ export const FEEDS = [
   'posts',
   'schedules',
   'slots',
+  'appointments',
   'covid-results',
 ] as const;
 export type FeedName = (typeof FEEDS)[number];

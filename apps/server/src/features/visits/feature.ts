@@ -13,6 +13,7 @@ import { dueVisits } from './due';
 import { listVisits } from './list-visits';
 import { moveVisit } from './move';
 import { readVisit } from './read-visit';
+import { appointmentFeed } from './reporting/appointment-feed';
 import { visitReports } from './reporting/report';
 import { visitSms } from './sms';
 import { stopWaiting } from './stop-waiting';
@@ -43,6 +44,7 @@ export const visitsFeature: Feature = {
     ),
   ],
   owed: [dueVisits, visitSms.delivery, visitReports],
+  schedules: [appointmentFeed],
   jobs: {
     'directory.slotChanged': followSlot,
     'directory.doctorChanged': followDoctor,

@@ -4,6 +4,7 @@ import { visits } from '../../../db/tables';
 import type { NationalAppointment } from '../../../gateways/ehealth';
 import type { Context } from '../../../platform/context';
 import type { Tx } from '../../../platform/transaction';
+import { noteSlotStatus } from '../../directory';
 import { cancelVisit } from '../cancel';
 import { recordOutcome } from '../conclude';
 import { loseSlot } from '../former-slots';
@@ -54,5 +55,6 @@ export function giveWay(
   return ifUnchanged(context, visit, async (tx, view) => {
     if (visit.start <= new Date()) throw conflict('slot');
     await loseSlot(tx, view, heldSlotIds);
+    await noteSlotStatus(tx, visit.slotId, 'busy');
   });
 }

@@ -1,10 +1,10 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { statement } from '../../../db/database';
 import { visits } from '../../../db/tables';
-import type { SharedSlot } from '../../../gateways/ehealth';
+import type { SharedSlot, SlotStatus } from '../../../gateways/ehealth';
 import type { Context } from '../../../platform/context';
 import type { Tx } from '../../../platform/transaction';
-import { freeSlot } from '../../directory';
+import { freeSlot, noteSlotStatus } from '../../directory';
 import { publishVisit } from '../save';
 import { isConfirmationLate } from '../schedule';
 import { lockView } from '../view';
@@ -44,7 +44,19 @@ async function releaseFormerSlots(tx: Tx, reported: ReportedVisit): Promise<void
   for (const { slotId } of released) await freeSlot(tx, slotId);
 }
 
-/** Stores what the national system has accepted, and stops offering the slots that others hold there. */
+/** A cancellation offers its slot again at once, which is wrong if somebody else turns out to have it. */
+async function noteGivenUp(tx: Tx, slot: SharedSlot, written?: SlotStatus): Promise<void> {
+  const status = written ?? slot.status;
+  if (status === 'unknown') return;
+  if (status === 'free' || status === 'busy') {
+    return noteSlotStatus(tx, slot.id, slot.rivals.length > 0 ? 'busy' : status);
+  }
+  await noteSlotStatus(tx, slot.id, 'withdrawn');
+  // The feed will now find no change, and a later visit may hold the slot.
+  tx.enqueue('directory.slotChanged', { slotId: slot.id }, { key: slot.id });
+}
+
+/** Stores what the national system has accepted. */
 export async function recordDelivery(
   context: Context,
   visit: ReportedVisit,
@@ -62,11 +74,11 @@ export async function recordDelivery(
   await context.transact(async (tx) => {
     if (visit.formerSlots.length > 0) await releaseFormerSlots(tx, visit);
     await markReported(tx.db).execute(mark);
-    for (const slot of givenUp) {
-      const isFree =
-        (changes.slots.get(slot.id) ?? slot.status) === 'free' && slot.rivals.length === 0;
-      if (isFree && changes.slots.has(slot.id)) await wakeNextHolder(tx, slot.id);
+    // Visits are locked before their slots, as everywhere else.
+    for (const [slotId, status] of changes.slots) {
+      if (status === 'free') await wakeNextHolder(tx, slotId);
     }
+    for (const slot of givenUp) await noteGivenUp(tx, slot, changes.slots.get(slot.id));
     if (wasLate) publishVisit(tx, visit);
   });
 }
