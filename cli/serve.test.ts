@@ -75,10 +75,10 @@ describe.runIf(onPostgres)('serve', () => {
     await vi.waitUntil(() => Date.now() % MINUTE_MS < MINUTE_MS / 2, { timeout: MINUTE_MS });
     const statuses: number[] = [];
     for (let sent = 0; sent < 2 * limit; sent++) {
-      statuses.push((await fetch(`${servers[sent % 2].origin}/health`)).status);
+      statuses.push((await fetch(`${servers[sent % 2].origin}/api/me`)).status);
       await setTimeout(10);
     }
-    expect(new Set(statuses.slice(0, limit))).toEqual(new Set([204]));
+    expect(new Set(statuses.slice(0, limit))).toEqual(new Set([401]));
     expect(statuses.slice(-2)).toEqual([429, 429]);
   });
 

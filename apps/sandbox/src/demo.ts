@@ -51,8 +51,9 @@ export interface Demo {
 /** A demo or a test run comes from one address. */
 const ROOMY_LIMITS = {
   requestsPerAddressPerMinute: 1_000_000,
+  requestsPerAccountPerMinute: 1_000_000,
   codesPerAddressPerHour: 100_000,
-  foreignCodesPerHour: 1000,
+  foreignCodesPerHour: 10_000,
 };
 
 function keptSecret(folder: string | undefined): string {

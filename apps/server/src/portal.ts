@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { createContext, type ContextOptions } from './create-context';
-import { accountsFeature, authenticate, roomsOf } from './features/accounts';
+import { accountsFeature, callerOf, roomsOf } from './features/accounts';
 import { billingFeature } from './features/billing';
 import { consentFeature } from './features/consent';
 import { consultationFeature } from './features/consultation';
@@ -57,12 +57,12 @@ export async function createPortal(options: PortalOptions): Promise<Portal> {
   const app = await createHttpServer(settings, context.db, log, certificate);
 
   const routes = features.flatMap((feature) => feature.routes ?? []);
-  mountRoutes(app, context, routes, authenticate);
+  mountRoutes(app, context, routes, callerOf);
   for (const feature of features) feature.pages?.(app, context);
   serveHealth(app, database.pool);
   await serveWebApp(app, webFolder);
-  await serveSockets(app, relay, async (token) => {
-    const caller = await authenticate(context, token);
+  await serveSockets(app, settings, relay, async (arrival, token) => {
+    const caller = await callerOf(context, arrival, token);
     return caller && { rooms: await roomsOf(context, caller), until: caller.tokenExpiresAt };
   });
 

@@ -1,7 +1,8 @@
-import { normalizeIP } from '@fastify/rate-limit';
 import { api, DEFAULT_PAGE_SIZE, MINUTE_MS } from '@portal/contract';
+import { Refusal } from '../../platform/errors';
 import type { Feature } from '../../platform/feature';
-import { bearerToken, route } from '../../platform/http/route';
+import { addressOf, limitCall } from '../../platform/http/limits';
+import { bearerToken, route, routeWithToken } from '../../platform/http/route';
 import { accountSms } from './announce';
 import { authenticate } from './authenticate';
 import { identify } from './identify';
@@ -17,26 +18,30 @@ import { verifyCode } from './verify-code';
 export const accountsFeature: Feature = {
   routes: [
     route(api.sendCode, (context, { body, language, request }) =>
-      sendCode(context, { phone: body.phone, address: normalizeIP(request.ip), language }),
+      sendCode(context, { phone: body.phone, address: addressOf(request), language }),
     ),
     route(api.verifyCode, async (context, call) => {
       const kind = call.body.deviceKind ?? (call.body.cookie ? 'browser' : 'unknown');
       const signIn = await verifyCode(context, { ...call.body, kind }, call.language);
       return call.body.cookie ? refreshCookie(context, call).keep(signIn) : signIn;
     }),
-    route(api.refresh, async (context, call) => {
-      if (call.body.refreshToken) return refresh(context, call.body.refreshToken);
+    routeWithToken(api.refresh, async (context, call) => {
       const cookie = refreshCookie(context, call);
-      return cookie.keep(await refresh(context, cookie.value));
+      const token = call.body.refreshToken || cookie.value;
+      const device = await deviceOf(context, token);
+      limitCall(call.request, device?.deviceId);
+      if (!token || !device) throw new Refusal('unauthorized');
+      const signIn = await refresh(context, device, token);
+      return call.body.refreshToken ? signIn : cookie.keep(signIn);
     }),
-    route(api.signOut, async (context, call) => {
+    routeWithToken(api.signOut, async (context, call) => {
       const cookie = refreshCookie(context, call);
-      const refreshToken = call.body.refreshToken ?? cookie.value;
       const accessToken = bearerToken(call.request);
       // Either token names the device. One that names none has nothing left to end.
       const device =
-        (refreshToken && (await deviceOf(context, refreshToken))) ||
-        (accessToken && (await authenticate(context, accessToken)));
+        (await deviceOf(context, call.body.refreshToken ?? cookie.value)) ??
+        (accessToken ? await authenticate(context, accessToken) : null);
+      limitCall(call.request, device?.deviceId);
       if (device) await signOut(context, device);
       if (cookie.value) cookie.clear();
     }),

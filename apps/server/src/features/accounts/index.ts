@@ -1,5 +1,5 @@
 export { presentUser, readAccount } from './account';
-export { authenticate } from './authenticate';
+export { callerOf } from './authenticate';
 export { endDevices } from './devices';
 export { accountsFeature } from './feature';
 export { lockCallersAccount, reachableAccount, unlinkAccount } from './link';

@@ -15,8 +15,9 @@ const OVERLAP_MS = 60 * SECOND_MS;
 
 export async function deviceOf(
   { db, settings }: Context,
-  refreshToken: string,
+  refreshToken: string | undefined,
 ): Promise<DeviceKey | undefined> {
+  if (!refreshToken) return undefined;
   const [device] = await db
     .select({ deviceId: devices.id, userId: devices.userId })
     .from(refreshTokens)
@@ -31,10 +32,8 @@ export async function deviceOf(
 }
 
 /** The successor is derived from the token, so a retry after a lost reply gets the same one. */
-export async function refresh(context: Context, token: string | undefined): Promise<SignIn> {
+export async function refresh(context: Context, device: DeviceKey, token: string): Promise<SignIn> {
   const { settings } = context;
-  const device = token && (await deviceOf(context, token));
-  if (!device) throw new Refusal('unauthorized');
   const { deviceId, userId } = device;
   await reviewedAccount(context, userId);
   const successor = keyedHash(settings, 'successor', token);

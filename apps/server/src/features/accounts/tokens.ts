@@ -8,6 +8,8 @@ import { keyedHash } from './secrets';
 const ACCESS_LIFE_MS = 15 * MINUTE_MS;
 export const REFRESH_LIFE_MS = 30 * DAY_MS;
 
+const SEAL_LENGTH = 16;
+
 export interface Tokens {
   accessToken: string;
   refreshToken: string;
@@ -17,6 +19,15 @@ export function randomToken(): string {
   return randomBytes(32).toString('base64url');
 }
 
+function sealed(settings: Settings, random: string): string {
+  return `${random}.${keyedHash(settings, 'seal', random).slice(0, SEAL_LENGTH)}`;
+}
+
+/** Whether the portal issued this access token, however long ago. It proves nothing more. */
+export function wasIssued(settings: Settings, accessToken: string): boolean {
+  return accessToken === sealed(settings, accessToken.split('.')[0] ?? '');
+}
+
 /** Stores a new access token, and the refresh token unless it is being handed out again. */
 export async function issueTokens(
   tx: Tx,
@@ -24,7 +35,7 @@ export async function issueTokens(
   deviceId: string,
   refreshToken: string,
 ): Promise<Tokens> {
-  const accessToken = randomToken();
+  const accessToken = sealed(settings, randomToken());
   await tx.db.insert(accessTokens).values({
     hash: keyedHash(settings, 'access', accessToken),
     deviceId,

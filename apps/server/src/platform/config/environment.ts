@@ -116,6 +116,7 @@ const schema = z.object({
     .optional(),
   PRIVACY_URL: webAddress.optional(),
   REQUESTS_PER_ADDRESS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(6000),
+  REQUESTS_PER_ACCOUNT_PER_MINUTE: wholeNumber(1, 1_000_000_000).optional(),
   CODES_PER_ADDRESS_PER_HOUR: count.default(300),
   FOREIGN_CODES_PER_HOUR: count.default(200),
   EHEALTH_URL: webAddress,
@@ -248,6 +249,10 @@ export function readEnvironment(variables: Variables): Environment {
         env.TURN_URLS && env.TURN_SECRET ? { urls: env.TURN_URLS, secret: env.TURN_SECRET } : 'off',
       limits: {
         requestsPerAddressPerMinute: env.REQUESTS_PER_ADDRESS_PER_MINUTE,
+        // An operator who has raised the address's limit for a busy client means this one too.
+        requestsPerAccountPerMinute:
+          env.REQUESTS_PER_ACCOUNT_PER_MINUTE ??
+          Math.max(1200, Math.ceil(env.REQUESTS_PER_ADDRESS_PER_MINUTE / 5)),
         codesPerAddressPerHour: env.CODES_PER_ADDRESS_PER_HOUR,
         foreignCodesPerHour: env.FOREIGN_CODES_PER_HOUR,
       },

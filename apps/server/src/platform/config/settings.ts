@@ -33,6 +33,7 @@ export interface Settings {
   video: RelaySettings | 'direct' | 'off';
   limits: {
     requestsPerAddressPerMinute: number;
+    requestsPerAccountPerMinute: number;
     codesPerAddressPerHour: number;
     foreignCodesPerHour: number;
   };

@@ -1,7 +1,6 @@
 import cookie from '@fastify/cookie';
-import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import { API_PREFIX, MINUTE_MS, SECOND_MS } from '@portal/contract';
+import { API_PREFIX, SECOND_MS } from '@portal/contract';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { randomUUID } from 'node:crypto';
@@ -9,7 +8,8 @@ import { z } from 'zod';
 import type { Db } from '../../db/database';
 import { sendError } from './error-reply';
 import { oncePer } from '../../db/once-per';
-import { requestCounter } from './request-counter';
+import { addLimits, limitCall } from './limits';
+import { warnOfUnnamedProxy } from './proxy-warning';
 import { securityHeaders } from './security-headers';
 import type { Certificate, Settings } from '../config/settings';
 
@@ -67,11 +67,8 @@ export async function createHttpServer(
   });
 
   await app.register(cookie);
-  await app.register(rateLimit, {
-    max: settings.limits.requestsPerAddressPerMinute,
-    timeWindow: MINUTE_MS,
-    store: requestCounter(db, settings),
-  });
+  addLimits(app, db, settings);
+  warnOfUnnamedProxy(app, settings);
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -80,6 +77,9 @@ export async function createHttpServer(
     },
     transform: jsonSchemaTransform,
   });
-  app.get(`${API_PREFIX}/openapi.json`, { schema: { hide: true } }, () => app.swagger());
+  app.get(`${API_PREFIX}/openapi.json`, { schema: { hide: true } }, (request) => {
+    limitCall(request);
+    return app.swagger();
+  });
   return app;
 }

@@ -1,24 +1,25 @@
-import type { FastifyRateLimitStore, FastifyRateLimitStoreCtor } from '@fastify/rate-limit';
 import { MINUTE_MS } from '@portal/contract';
 import { lt, sql } from 'drizzle-orm';
 import { createHmac } from 'node:crypto';
 import type { Db } from '../../db/database';
 import { requestCounts } from '../../db/tables';
-import type { Settings } from '../config/settings';
 
-/** A server tells the others about an address each time it has used this much of the limit. */
+/** A server tells the others about a caller each time that caller has used this much of the limit. */
 const SHARE_EVERY = 0.02;
 
+/** Counts one request. If its caller is over the limit, it gives the moment at which that ends. */
+type CountRequest = (caller: string) => Date | null;
+
 /**
- * Counts each address's requests in the current minute, across all servers. An ordinary user never
- * comes near the limit, and so costs no query.
+ * Counts each caller's requests in the current minute, across all servers. An ordinary user stays
+ * far below the limit, and so rarely costs a query.
  */
-export function requestCounter(db: Db, { secret, limits }: Settings): FastifyRateLimitStoreCtor {
-  const step = Math.ceil(limits.requestsPerAddressPerMinute * SHARE_EVERY);
+export function createRequestCounter(db: Db, secret: string, limit: number): CountRequest {
+  const step = Math.ceil(limit * SHARE_EVERY);
   let current = { minute: 0, counts: new Map<string, { here: number; elsewhere: number }>() };
 
-  async function share(address: string, minute: number): Promise<number> {
-    const key = createHmac('sha256', secret).update(`${minute} ${address}`).digest('base64url');
+  async function share(caller: string, minute: number): Promise<number> {
+    const key = createHmac('sha256', secret).update(`${minute} ${caller}`).digest('base64url');
     const forget = db
       .$with('forget')
       .as(db.delete(requestCounts).where(lt(requestCounts.minute, minute - 1)));
@@ -34,27 +35,20 @@ export function requestCounter(db: Db, { secret, limits }: Settings): FastifyRat
     return row?.count ?? 0;
   }
 
-  return class implements FastifyRateLimitStore {
-    incr(address: string, answer: Parameters<FastifyRateLimitStore['incr']>[1]): void {
-      const now = Date.now();
-      const minute = Math.floor(now / MINUTE_MS);
-      if (minute !== current.minute) current = { minute, counts: new Map() };
-      const count = current.counts.get(address) ?? { here: 0, elsewhere: 0 };
-      current.counts.set(address, count);
-      const here = ++count.here;
-      const total = here + count.elsewhere;
-      if (here % step === 0 && total <= limits.requestsPerAddressPerMinute) {
-        share(address, minute).then(
-          (everywhere) => (count.elsewhere = Math.max(count.elsewhere, everywhere - count.here)),
-          // Without the database, each server still holds the limit by itself.
-          () => undefined,
-        );
-      }
-      answer(null, { current: total, ttl: (minute + 1) * MINUTE_MS - now });
+  return (caller) => {
+    const minute = Math.floor(Date.now() / MINUTE_MS);
+    if (minute !== current.minute) current = { minute, counts: new Map() };
+    const count = current.counts.get(caller) ?? { here: 0, elsewhere: 0 };
+    current.counts.set(caller, count);
+    const here = ++count.here;
+    if (here + count.elsewhere > limit) return new Date((minute + 1) * MINUTE_MS);
+    if (here % step === 0) {
+      share(caller, minute).then(
+        (everywhere) => (count.elsewhere = Math.max(count.elsewhere, everywhere - count.here)),
+        // Without the database, each server still holds the limit by itself.
+        () => undefined,
+      );
     }
-
-    child(): FastifyRateLimitStore {
-      return this;
-    }
+    return null;
   };
 }

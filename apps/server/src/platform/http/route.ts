@@ -12,6 +12,7 @@ import { z } from 'zod';
 import type { Caller, Context, DoctorCaller, PatientCaller } from '../context';
 import { Refusal } from '../errors';
 import { languageOf } from '../language';
+import { limitCall, type Arrival } from './limits';
 import { readersScript } from '../readers-script';
 import { respellerOf } from './respell-reply';
 
@@ -33,9 +34,15 @@ export type Call<E extends Endpoint> = ParsedRequestOf<E> & {
 export interface Route {
   endpoint: Endpoint;
   handle(context: Context, call: never): Promise<unknown>;
+  limitsItself?: boolean;
 }
 
-export type Authenticate = (context: Context, accessToken: string) => Promise<Caller | null>;
+/** Finds whose token came with a call, and counts the call against the limit that applies. */
+export type Authenticate = (
+  context: Context,
+  arrival: Arrival,
+  accessToken: string | null,
+) => Promise<Caller | null>;
 
 /** Pairs an endpoint of the contract with its handler, which gets clean input and a checked caller. */
 export function route<E extends Endpoint>(
@@ -44,6 +51,12 @@ export function route<E extends Endpoint>(
 ): Route {
   return { endpoint, handle };
 }
+
+/** A public route that finds a token for itself. Its handler calls `limitCall` once it knows whose. */
+export const routeWithToken: typeof route = (endpoint, handle) => ({
+  ...route(endpoint, handle),
+  limitsItself: true,
+});
 
 export function bearerToken(request: FastifyRequest): string | null {
   return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? null;
@@ -71,7 +84,7 @@ export function mountRoutes(
   authenticate: Authenticate,
 ): void {
   app.decorateRequest('caller', null);
-  for (const { endpoint, handle } of routes) {
+  for (const { endpoint, handle, limitsItself } of routes) {
     const { method, path, audience, summary, params, query, body, reply: replySchema } = endpoint;
     const respeller = respellerOf(replySchema);
     app.route({
@@ -93,9 +106,9 @@ export function mountRoutes(
       },
       // Before parsing, so that a stranger learns nothing from validation.
       async onRequest(request) {
-        if (audience === 'public') return;
-        const token = bearerToken(request);
-        const caller = token ? await authenticate(context, token) : null;
+        if (limitsItself) return;
+        if (audience === 'public') return limitCall(request);
+        const caller = await authenticate(context, request, bearerToken(request));
         request.setDecorator('caller', admit(audience, caller));
       },
       async handler(request, reply) {

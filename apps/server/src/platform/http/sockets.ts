@@ -1,18 +1,32 @@
 import { LIVE_EVENT, LIVE_PATH } from '@portal/contract';
 import type { FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
+import type { Settings } from '../config/settings';
+import { Refusal } from '../errors';
 import type { Relay, Room } from '../live/effects';
+import type { Arrival } from './limits';
+import { admitSockets } from './socket-admission';
 
-/** The rooms that a token's holder may hear, and until when; null for a token that is not valid. */
-export type Admit = (token: string) => Promise<{ rooms: Room[]; until: Date } | null>;
+/** The rooms that a token's holder may hear, and until when. */
+interface Pass {
+  rooms: Room[];
+  until: Date;
+}
+
+/** Null for a token that is not valid. */
+type Admit = (arrival: Arrival, token: string) => Promise<Pass | null>;
+
+type Admitted = Pass & { recheck(): ReturnType<Admit> };
 
 const MAX_MESSAGE_BYTES = 2048;
+const SIGN_IN_WITHIN_MS = 15_000;
 /** The doctor's page blanks when its socket is lost, so a silent loss must be noticed soon. */
 const HEARTBEAT = { pingInterval: 10_000, pingTimeout: 8000 };
 
 /** Serves live updates. A socket is open only while no update can have passed it by. */
 export async function serveSockets(
   app: FastifyInstance,
+  settings: Settings,
   relay: Relay,
   admit: Admit,
 ): Promise<void> {
@@ -21,25 +35,22 @@ export async function serveSockets(
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
+    connectTimeout: SIGN_IN_WITHIN_MS,
     ...HEARTBEAT,
   });
 
-  io.use((socket, next) => {
-    admit(String(socket.handshake.auth.token)).then(
-      (pass) => {
-        if (!pass) return next(new Error('unauthorized'));
-        if (!relay.isListening()) return next(new Error('busy'));
-        socket.data = pass;
-        next();
-      },
-      () => next(new Error('busy')),
-    );
+  admitSockets(app, io, settings, async (socket, arrival) => {
+    const recheck = (): ReturnType<Admit> => admit(arrival, String(socket.handshake.auth.token));
+    const pass = await recheck();
+    if (!pass) throw new Refusal('unauthorized');
+    if (!relay.isListening()) throw new Refusal('busy');
+    socket.data = { ...pass, recheck } satisfies Admitted;
   });
   io.on('connection', (socket) => {
-    const { rooms, until }: { rooms: Room[]; until: Date } = socket.data;
+    const { rooms, until, recheck }: Admitted = socket.data;
     void socket.join(rooms);
     // A sign-out or a lost association during admission found no socket to close.
-    void admit(String(socket.handshake.auth.token))
+    void recheck()
       .catch(() => null)
       .then((pass) => rooms.every((room) => pass?.rooms.includes(room)) || socket.disconnect(true));
     const expiry = setTimeout(() => socket.disconnect(true), until.getTime() - Date.now());

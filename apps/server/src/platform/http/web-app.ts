@@ -2,6 +2,7 @@ import staticFiles from '@fastify/static';
 import { API_PREFIX } from '@portal/contract';
 import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../errors';
+import { limitCall } from './limits';
 
 /** Serves the web build, if there is one. Every page address is the app's; the app routes it. */
 export async function serveWebApp(app: FastifyInstance, folder?: string): Promise<void> {
@@ -22,7 +23,8 @@ export async function serveWebApp(app: FastifyInstance, folder?: string): Promis
       request.method === 'GET' &&
       !request.url.startsWith(`${API_PREFIX}/`) &&
       (request.url === '/' || request.headers.accept?.includes('text/html'));
-    if (!folder || !isPage) throw new Refusal('not_found');
-    return reply.sendFile('index.html', { immutable: false, maxAge: 0 });
+    if (folder && isPage) return reply.sendFile('index.html', { immutable: false, maxAge: 0 });
+    limitCall(request);
+    throw new Refusal('not_found');
   });
 }

@@ -23,9 +23,6 @@ export interface JobPayloads {
 
   /** An account was unlinked from the person for whom it saved cards. */
   'billing.forgetCards': { userId: string };
-
-  /** `personId` is whom the account was linked to when it asked. */
-  'erasure.erase': { userId: string; personId: string | null };
 }
 
 export type JobName = keyof JobPayloads;

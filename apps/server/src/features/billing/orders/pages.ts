@@ -6,6 +6,7 @@ import { randomBytes } from 'node:crypto';
 import { bankOrders, type OrderRow } from '../../../db/tables';
 import type { IssuerForm } from '../../../gateways/bank';
 import type { Context } from '../../../platform/context';
+import { limitCall } from '../../../platform/http/limits';
 import { languageOf, translatorFor } from '../../../platform/language';
 import { checkNow } from './apply-event';
 import { isCharging, orderPages, pageToOpen } from './order';
@@ -88,8 +89,10 @@ function sendToIssuer(reply: FastifyReply, order: OrderRow, form: IssuerForm): F
 export function paymentPages(app: FastifyInstance, context: Context): void {
   async function findOrder(request: FastifyRequest): Promise<OrderRow | undefined> {
     const id = idParams.safeParse(request.params).data?.id;
-    if (!id) return undefined;
-    const [order] = await context.db.select().from(bankOrders).where(eq(bankOrders.id, id));
+    const [order] = id
+      ? await context.db.select().from(bankOrders).where(eq(bankOrders.id, id))
+      : [];
+    limitCall(request, order?.id);
     return order;
   }
   const hidden = { schema: { hide: true } };
