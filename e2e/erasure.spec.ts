@@ -28,10 +28,17 @@ test('a patient cancels a visit, asks for deletion, and withdraws', async ({ dev
   await inspect(page, 'erasure-sheet');
   await page.getByRole('button', { name: 'Delete my data' }).click();
   for (const signedOut of [page, otherDevice]) await expect(signedOut).toHaveURL(/sign-in|intro/);
+  await expect(page.getByText('Your deletion request was received')).toBeVisible();
+  await expect(otherDevice.getByText('Your deletion request was received')).toBeHidden();
+  await inspect(page, 'erasure-requested');
 
   const back = await device({ as: patient, path: '/bookings' });
   await expect(back.getByText('Your data will be erased')).toBeVisible();
-  await expect(back.getByRole('button')).toHaveText(['Withdraw the request', 'Sign out']);
+  await expect(back.getByRole('button')).toHaveText([
+    'Withdraw the request',
+    'Sign out',
+    'This is not my account',
+  ]);
   await inspect(back, 'erasure-pending');
   await back.getByRole('button', { name: 'Withdraw the request' }).click();
   await expect(back).toHaveURL('/');
@@ -56,6 +63,23 @@ test('deletion works in Armenian on a narrow phone, and not offline', async ({ d
   const back = await device(narrow);
   await expect(back.getByRole('button', { name: 'Հետ վերցնել հայտը' })).toBeInViewport();
   await inspect(back, 'erasure-pending-hy');
+});
+
+test('a number’s new holder gets to Home past the stranger’s deletion', async ({
+  device,
+  world,
+}) => {
+  const [former, next] = [await world.patient(), await world.national.addPatient()];
+  await former.call(api.requestDeletion);
+  await world.national.setPhone(next.personId, former.phone);
+  const page = await device({ as: former });
+  await page.getByRole('button', { name: 'This is not my account' }).click();
+  await page.getByRole('textbox', { name: 'National ID' }).fill(next.nationalId);
+  await page.getByRole('textbox', { name: 'Date of birth' }).fill(next.birthDate);
+  await inspect(page, 'erasure-new-holder');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await expect(page.getByText(next.nationalId)).toBeVisible();
 });
 
 test('a doctor asks for deletion from the menu', async ({ device, world }) => {

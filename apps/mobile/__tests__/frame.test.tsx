@@ -1,6 +1,7 @@
 import { api } from '@portal/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 import { checkedOrigin } from '@/lib/api-address';
 import { cacheStorage } from '@/lib/cache-storage';
 import { callSignedIn } from '@/lib/sign-in';
@@ -90,7 +91,7 @@ describe('signing in', () => {
       await askForCode();
       await type('Six-digit code', text);
       expect(server.calls(api.verifyCode).map(({ body }) => body)).toEqual([
-        { phone: '+37491234567', code: '004217', cookie: false },
+        { phone: '+37491234567', code: '004217', cookie: false, deviceKind: Platform.OS },
       ]);
       expect(screen).toHavePathname('/');
     },

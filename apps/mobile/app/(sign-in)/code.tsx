@@ -10,5 +10,6 @@ export default function CodeRoute(): ReactElement {
   const params = useLocalSearchParams();
   const phone = normalizePhone(String(params.phone ?? ''));
   if (status !== 'signedOut' || !phone) return <ToFirstScreen />;
-  return <CodeForm phone={phone} firstResendAt={Number(params.resendAt) || 0} />;
+  const asked = { sent: params.sent === 'true', resendAt: Number(params.resendAt) || 0 };
+  return <CodeForm phone={phone} firstAsked={asked} />;
 }

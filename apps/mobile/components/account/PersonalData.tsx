@@ -1,16 +1,14 @@
-import { formatPhone } from '@portal/contract';
+import { formatPhone, type Person } from '@portal/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupLabel, Row, Rows, Text, useWhen } from '@/components/ui';
-import { useMe } from '@/context/session';
 
-/** The account holder's own details. Before identification there is only the phone. */
-export function PersonalData(): ReactElement {
+/** Before identification there is only the phone, and of a dependant there is none. */
+export function PersonalData({ phone, person }: { phone?: string; person?: Person }): ReactElement {
   const { t } = useTranslation();
   const when = useWhen();
-  const { phone, person } = useMe();
   const details = [
-    { name: 'phone', icon: 'phone', value: formatPhone(phone) },
+    { name: 'phone', icon: 'phone', value: phone && formatPhone(phone) },
     { name: 'nationalId', icon: 'credit-card', value: person?.nationalId },
     {
       name: 'birthDate',

@@ -8,11 +8,13 @@ import { useUpdateMeMutation } from '@/store/me';
 export function SaveLanguage(): null {
   const session = useSession();
   const userId = 'me' in session ? session.me.id : null;
+  // The server heeds a device only once it is identified, so the language is sent again then.
+  const { status } = session;
   const language = useLanguage();
   const isOnline = useOnline();
   const [updateMe] = useUpdateMeMutation();
   useEffect(() => {
     if (userId && isOnline) void updateMe({ body: { language } });
-  }, [userId, isOnline, language, updateMe]);
+  }, [userId, status, isOnline, language, updateMe]);
   return null;
 }

@@ -1,6 +1,7 @@
-import { formatPhone, screens } from '@portal/contract';
+import { formatPhone, screens, type DeviceKind } from '@portal/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { ErrorNotice, Notice, Panel, Screen, useRich } from '@/components/ui';
 import { failureOf } from '@/lib/failure';
 import { usesCookie } from '@/lib/tokens';
@@ -12,20 +13,22 @@ import { CODE_LENGTH, CodeBoxes } from './CodeBoxes';
 import { ContinueButton } from './ContinueButton';
 import { Hero } from './Hero';
 import { ResendCode } from './ResendCode';
-import { useCodeRequest } from './use-code-request';
+import { useCodeRequest, type AskedCode } from './use-code-request';
+
+const DEVICE_KIND = Platform.select<DeviceKind>({ ios: 'ios', android: 'android', web: 'browser' });
 
 interface Props {
   phone: string;
-  firstResendAt: number;
+  firstAsked: AskedCode;
 }
 
-export function CodeForm({ phone, firstResendAt }: Props): ReactElement {
+export function CodeForm({ phone, firstAsked }: Props): ReactElement {
   const { t } = useTranslation();
   const rich = useRich();
   const dispatch = useAppDispatch();
   const [code, setCode] = useState('');
   const [problem, setProblem] = useState<string>();
-  const [resendAt, setResendAt] = useState(firstResendAt);
+  const [{ sent, resendAt }, setAsked] = useState(firstAsked);
   const [verifyCode, { isLoading }] = useVerifyCodeMutation();
   const request = useCodeRequest();
   const isDemo = Boolean(useDemoPeopleQuery().data);
@@ -35,7 +38,7 @@ export function CodeForm({ phone, firstResendAt }: Props): ReactElement {
     if (isLoading) return;
     if (entered.length < CODE_LENGTH) return setProblem(t('input.code'));
     try {
-      const body = { phone, code: entered, cookie: usesCookie };
+      const body = { phone, code: entered, cookie: usesCookie, deviceKind: DEVICE_KIND };
       await dispatch(startSession(await verifyCode({ body }).unwrap()));
     } catch (error) {
       const failure = failureOf(error);
@@ -51,9 +54,9 @@ export function CodeForm({ phone, firstResendAt }: Props): ReactElement {
   }
 
   async function resend(): Promise<void> {
-    const nextAt = await request.send(phone);
-    if (!nextAt) return;
-    setResendAt(nextAt);
+    const asked = await request.send(phone);
+    if (!asked) return;
+    setAsked(asked);
     enter('');
   }
 
@@ -66,7 +69,7 @@ export function CodeForm({ phone, firstResendAt }: Props): ReactElement {
       footer={<ContinueButton busy={isLoading} onPress={() => void submit(code)} />}
     >
       <Hero icon="message-square" title={t('signIn.code.title')}>
-        {rich('signIn.code.sentTo', { phone: formatPhone(phone) })}
+        {rich(sent ? 'signIn.code.sentTo' : 'signIn.code.noneSent', { phone: formatPhone(phone) })}
       </Hero>
       <CodeBoxes code={code} onChange={enter} invalid={Boolean(problem)} />
       {problem && <Notice>{problem}</Notice>}

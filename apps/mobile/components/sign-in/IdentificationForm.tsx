@@ -1,6 +1,7 @@
 import { addToDay, DayInput, describeIssue, formatDate, NationalIdInput } from '@portal/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Help } from '@/components/account/Help';
 import { DateField, ErrorNotice, Field, Notice, Panel, Screen, useRich } from '@/components/ui';
 import { useMe } from '@/context/session';
 import { useToday } from '@/lib/clock';
@@ -9,6 +10,9 @@ import { useDemoPeopleQuery } from '@/store/demo';
 import { useIdentifyMutation } from '@/store/me';
 import { ContinueButton } from './ContinueButton';
 import { Hero } from './Hero';
+
+/** Where the calendar opens: within easy reach of most adults' years. */
+const TYPICAL_AGE = 40;
 
 interface Details {
   nationalId: string;
@@ -32,7 +36,8 @@ function DemoDetails({ onPick }: { onPick: (details: Details) => void }): ReactE
   );
 }
 
-export function IdentificationForm(): ReactElement {
+/** As a tab, or with `onLeave` as a step that can be left, and that ends once the details match. */
+export function IdentificationForm({ onLeave }: { onLeave?: () => void }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const [typed, setTyped] = useState<Details>({ nationalId: '', birthDate: '' });
@@ -53,14 +58,14 @@ export function IdentificationForm(): ReactElement {
   function submit(): void {
     setShowProblems(true);
     if (!nationalId.success || !birthDate.success || isLoading) return;
-    void identify({ body: { nationalId: nationalId.data, birthDate: birthDate.data } });
+    const body = { nationalId: nationalId.data, birthDate: birthDate.data };
+    void identify({ body }).then((outcome) => !outcome.error && onLeave?.());
   }
 
   return (
     <Screen
       title={t('signIn.identify.title')}
-      header={null}
-      tab
+      {...(onLeave ? { back: onLeave, hideTitle: true } : { header: null, tab: true })}
       plainFooter
       footer={<ContinueButton busy={isLoading} onPress={submit} />}
     >
@@ -69,6 +74,7 @@ export function IdentificationForm(): ReactElement {
       </Hero>
       {failure?.mismatch && <Notice>{t('errors.identity_mismatch')}</Notice>}
       <ErrorNotice error={error} />
+      {failure?.code === 'already_linked' && <Help as="button" />}
       <Field
         label={t('profile.nationalId')}
         icon="credit-card"
@@ -88,6 +94,7 @@ export function IdentificationForm(): ReactElement {
         hint={t('signIn.identify.birthDateHint')}
         min="1900-01-01"
         max={addToDay(today, -1, 'day')}
+        opensAt={addToDay(today, -TYPICAL_AGE, 'year')}
       />
       <Panel tone="info" icon="info">
         {t('signIn.identify.phoneOnFile')}

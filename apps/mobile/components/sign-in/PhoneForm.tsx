@@ -4,6 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Help } from '@/components/account/Help';
 import { LanguagePills } from '@/components/account/LanguagePills';
+import {
+  DeletionRequested,
+  requestedErasure,
+} from '@/components/patient/deletion/DeletionRequested';
 import { ErrorNotice, Field, Screen } from '@/components/ui';
 import { ContinueButton } from './ContinueButton';
 import { DemoPeople } from './DemoPeople';
@@ -21,8 +25,10 @@ export function PhoneForm({ initialPhone }: { initialPhone: string | null }): Re
     const phone = PhoneInput.safeParse(text).data;
     setSubmitted(true);
     if (!phone || isSending) return;
-    const resendAt = await send(phone);
-    if (resendAt) router.push({ pathname: '/code', params: { phone, resendAt } });
+    requestedErasure.set(null);
+    const asked = await send(phone);
+    if (!asked) return;
+    router.push({ pathname: '/code', params: { phone, ...asked, sent: String(asked.sent) } });
   }
 
   return (
@@ -33,6 +39,7 @@ export function PhoneForm({ initialPhone }: { initialPhone: string | null }): Re
       footer={<ContinueButton busy={isSending} onPress={() => void submit(typed)} />}
     >
       <LanguagePills />
+      <DeletionRequested />
       <Hero icon="smartphone" title={t('signIn.phone.title')}>
         {t('signIn.phone.explanation')}
       </Hero>

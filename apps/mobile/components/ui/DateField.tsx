@@ -12,9 +12,11 @@ interface DateFieldProps extends FieldProps {
   onChangeText: (text: string) => void;
   min?: string;
   max?: string;
+  /** The day that the calendar shows while none is typed. The earliest allowed, by default. */
+  opensAt?: string;
 }
 
-export function DateField({ min, max, ...field }: DateFieldProps): ReactElement {
+export function DateField({ min, max, opensAt, ...field }: DateFieldProps): ReactElement {
   const { t } = useTranslation();
   const when = useWhen();
   return (
@@ -25,7 +27,7 @@ export function DateField({ min, max, ...field }: DateFieldProps): ReactElement 
       {...field}
       trailing={
         <DatePicker
-          day={DayInput.safeParse(field.value).data ?? min ?? max ?? when.today}
+          day={DayInput.safeParse(field.value).data ?? opensAt ?? min ?? max ?? when.today}
           min={min}
           max={max}
           onPick={(day) => field.onChangeText(when.date(day, 'numericDate'))}

@@ -1,12 +1,15 @@
 import { erasureDeadline, screens } from '@portal/contract';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmSheet, Screen, Text, useRich } from '@/components/ui';
+import { Button, ConfirmSheet, Notice, Screen, Text, useRich } from '@/components/ui';
 import { useMe, useSignOut } from '@/context/session';
 import { useNow } from '@/lib/clock';
 import { useOnline } from '@/lib/connection';
+import { failureOf } from '@/lib/failure';
 import { useRequestDeletionMutation } from '@/store/erasure';
+import { useMeQuery } from '@/store/me';
 import { Consequences, DoctorConsequences } from './Consequences';
+import { requestedErasure } from './DeletionRequested';
 import { FutureVisits } from './FutureVisits';
 
 export function DeleteAccount(): ReactElement {
@@ -18,14 +21,28 @@ export function DeleteAccount(): ReactElement {
   const erasesAt = erasureDeadline(useNow()).toISOString();
   const [asking, setAsking] = useState(false);
   const [requestDeletion, { isLoading, error, reset }] = useRequestDeletionMutation();
+  const { refetch: checkSignIn } = useMeQuery(undefined, { refetchOnMountOrArgChange: false });
+  const [isChecking, setChecking] = useState(false);
+  const code = failureOf(error)?.code;
+  const isUncertain = code === 'offline' || code === 'timeout';
+  const isRefused = code !== undefined && !isUncertain && code !== 'unauthorized';
+  useEffect(() => void (isRefused && requestedErasure.set(null)), [isRefused]);
 
   async function confirm(): Promise<void> {
-    const outcome = await requestDeletion();
-    if (!outcome.error) signOut();
+    setChecking(true);
+    // Otherwise a sign-in that had already ended would pass for an accepted request.
+    const { isSuccess } = await checkSignIn();
+    if (isSuccess) requestedErasure.set(erasesAt);
+    const request = requestDeletion();
+    setChecking(false);
+    if ((await request).error) return;
+    requestedErasure.set(erasesAt);
+    signOut();
   }
 
   function close(): void {
     setAsking(false);
+    requestedErasure.set(null);
     reset();
   }
 
@@ -55,11 +72,12 @@ export function DeleteAccount(): ReactElement {
         confirmLabel={t('erasure.confirm.delete')}
         cancelLabel={t('erasure.confirm.keep')}
         onConfirm={() => void confirm()}
-        busy={isLoading}
+        busy={isChecking || isLoading}
         disabled={!online}
-        error={error}
+        error={isUncertain ? undefined : error}
       >
-        {t('erasure.confirm.message', { erasesAt })}
+        <Text>{t('erasure.confirm.message', { erasesAt })}</Text>
+        {isUncertain && <Notice tone="warning">{t('erasure.confirm.uncertain')}</Notice>}
       </ConfirmSheet>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { erasureDeadline } from '@portal/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IdentificationForm } from '@/components/sign-in/IdentificationForm';
 import { Button, EmptyState, ErrorNotice, Screen } from '@/components/ui';
 import { useMe, useSignOut } from '@/context/session';
 import { useOnline } from '@/lib/connection';
@@ -13,7 +14,9 @@ export function DeletionPending(): ReactElement | null {
   const signOut = useSignOut();
   const { deletionRequestedAt: requestedAt } = useMe();
   const [withdraw, { isLoading, error }] = useWithdrawDeletionMutation();
+  const [isNewHolder, setNewHolder] = useState(false);
   if (!requestedAt) return null;
+  if (isNewHolder) return <IdentificationForm onLeave={() => setNewHolder(false)} />;
 
   const erasesAt = erasureDeadline(requestedAt).toISOString();
   const actions = (
@@ -26,6 +29,11 @@ export function DeletionPending(): ReactElement | null {
         onPress={() => void withdraw()}
       />
       <Button variant="outline" label={t('erasure.pending.signOut')} onPress={signOut} />
+      <Button
+        variant="plain"
+        label={t('erasure.pending.notMine')}
+        onPress={() => setNewHolder(true)}
+      />
     </>
   );
   return (

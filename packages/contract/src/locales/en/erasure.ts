@@ -34,13 +34,21 @@ export const erasure = {
   confirm: {
     title: 'Delete your data?',
     message: 'You will be signed out now, and your data will be erased on {{erasesAt, date}}.',
+    uncertain:
+      'No answer came, so the request may have gone through. If it did, you will be signed out as soon as the connection is back.',
     delete: 'Delete my data',
     keep: 'Keep my account',
+  },
+  requested: {
+    title: 'Your deletion request was received',
+    message:
+      'Your data will be erased on {{erasesAt, date}}. Until then you can sign in and withdraw the request.',
   },
   pending: {
     title: 'Your data will be erased',
     message:
       'You asked for this on {{requestedAt, date}}. It happens on {{erasesAt, date}}. To use the app again, withdraw the request. Cancelled consultations stay cancelled.',
+    notMine: 'This is not my account',
     withdraw: 'Withdraw the request',
     signOut: 'Sign out',
   },

@@ -21,6 +21,7 @@ export const signIn = {
   code: {
     title: 'Enter your code',
     sentTo: 'We sent six digits to <b>{{phone}}</b>',
+    noneSent: 'No new code was sent. Enter the last one sent to <b>{{phone}}</b>',
     label: 'Six-digit code',
     resend: 'Send a new code',
     resendIn: 'Send again in {{wait}}',
