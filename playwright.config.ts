@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { browserPath } from './e2e/support/browser';
+import { browserPath, FAKE_MEDIA } from './e2e/support/browser';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -16,6 +16,6 @@ export default defineConfig({
     timezoneId: 'Asia/Yerevan',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: browserPath() },
+    launchOptions: { executablePath: browserPath(), args: FAKE_MEDIA },
   },
 });

@@ -51,7 +51,7 @@ test.each<[Role, string, Step[], Phase, string]>([
   ['doctor', 'is connected', [...inCall, 600], 'connected', ''],
   ['doctor', 'gives a first try 8 seconds', [room({}), 7, 1], 'connecting', 'connect a2'],
   ['doctor', 'gives a second try 16', [room({}), 8, 15], 'connecting', ''],
-  ['doctor', 'never gives a try over 24', [room({}), 8 + 16 + 24, 24], 'connecting', 'connect a4'],
+  ['doctor', 'never gives a try over 24', [room({}), 8 + 16 + 24, 24], 'connecting', 'connect a5'],
   ['doctor', 'gets an answer to an older offer', [room({}), 8, room({ round: 1 })], 'connecting', ''],
   ['doctor', 'has a hiccup', [...inCall, link('disconnected'), 1, link('connected'), 9], 'connected', ''],
   ['doctor', 'stays disconnected', [...inCall, link('disconnected'), 2], 'reconnecting', 'connect a2'],

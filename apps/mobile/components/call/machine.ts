@@ -112,7 +112,8 @@ function followConnection(link: Link, state: RTCPeerConnectionState, now: number
 
 function redialIfDue(state: CallState, now: number): Step {
   const { side, room, link } = state;
-  if (side !== 'doctor' || !room || !link?.deadline || now < link.deadline) return [state, []];
+  const isDue = link !== null && link.deadline !== null && now >= link.deadline;
+  if (side !== 'doctor' || !room || !isDue) return [state, []];
   return room.peer?.present ? offer(state, room, link.peerSeatId, now) : disconnect(state);
 }
 

@@ -7,6 +7,7 @@ import type { Credentials } from '../national';
 import type { Sms } from '../sms-centre';
 import { button } from './button';
 import { CHECKS, type Check } from './checks';
+import { CONSULTATION_NOW } from './consultation';
 import { deskPanel } from './desk-panel';
 import { problemsPanel } from './problems-panel';
 import { signInUrl, type CheckSetUp } from './scene';
@@ -61,6 +62,21 @@ function checkCard({ title, steps }: Check, n: string, setUp?: CheckSetUp): stri
       <span class="disc">${n}</span>
       <h3>${title}</h3>
       $${button(action)}
+    </header>
+    <ol>
+      ${steps.map((step) => html`<li>${step}</li>`)}
+    </ol>
+    $${setUp ? cast(setUp) : ''}
+  </article>`;
+}
+
+function consultationCard(setUp?: CheckSetUp): string {
+  const { title, steps } = CONSULTATION_NOW;
+  const label = setUp ? 'Start another' : 'Start a consultation';
+  return html`<article class="card" id="consultation" data-live>
+    <header>
+      <h3>${title}</h3>
+      $${button({ id: 'start-consultation', label, path: 'consultation' })}
     </header>
     <ol>
       ${steps.map((step) => html`<li>${step}</li>`)}
@@ -150,10 +166,10 @@ function panel(id: string, title: string, content: string): string {
   </section>`;
 }
 
-export async function renderPage(demo: Demo, setUps: Map<number, CheckSetUp>): Promise<string> {
+export async function renderPage(demo: Demo, setUps: Map<Check, CheckSetUp>): Promise<string> {
   const desk = await deskPanel(demo.standIns.national);
   const problems = problemsPanel(await listOpenProblems(demo.portal.context.db));
-  const cards = CHECKS.map((check, at) => checkCard(check, String(at + 1), setUps.get(at + 1)));
+  const cards = CHECKS.map((check, at) => checkCard(check, String(at + 1), setUps.get(check)));
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -175,6 +191,8 @@ export async function renderPage(demo: Demo, setUps: Map<number, CheckSetUp>): P
         </header>
         <main>
           <div class="column">
+            <h2>Video call</h2>
+            $${consultationCard(setUps.get(CONSULTATION_NOW))}
             <h2>Acceptance checks</h2>
             <p class="faint">
               Set up makes fresh people in the check’s starting state. To look around freely, sign

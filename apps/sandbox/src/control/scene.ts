@@ -8,6 +8,7 @@ import {
   screens,
   startOfDay,
 } from '@portal/contract';
+import { payOnPage } from '../bank/card-holder';
 import type { Demo } from '../demo';
 import type { NewPatient, NewSlot, SandboxDoctor, SandboxPatient } from '../national';
 import { signInAndIdentify, type SignedInClient } from '../signed-in-client';
@@ -109,6 +110,12 @@ export class Scene {
     const visit = await client.call(api.bookVisit, { body: { slotId, personId: child?.personId } });
     this.made.visitIds.push(visit.id);
     if (visit.invoiceId) this.made.invoiceIds.push(visit.invoiceId);
+  }
+
+  async payLastInvoice(client: SignedInClient): Promise<void> {
+    const params = { id: String(this.made.invoiceIds.at(-1)) };
+    const { bankPageUrl } = await client.call(api.payInvoice, { params, body: { newCard: true } });
+    await payOnPage(String(bankPageUrl));
   }
 
   async finish(): Promise<CheckSetUp> {

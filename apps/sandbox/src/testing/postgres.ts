@@ -7,15 +7,19 @@ import { freePort } from './server-process';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
+const debian = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : [];
+const programFolder = [
+  ...debian.map((version) => join(DEBIAN_VERSIONS, version, 'bin')),
+  ...(process.env.PATH ?? '').split(delimiter),
+].find((candidate) => existsSync(join(candidate, 'initdb')));
+
+export const hasPostgres = programFolder !== undefined;
+
 /** The path of one of PostgreSQL's programs, from the installation that has a server. */
 export function postgresProgram(name: string) {
-  const debian = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : [];
-  const folder = [
-    ...debian.map((version) => join(DEBIAN_VERSIONS, version, 'bin')),
-    ...(process.env.PATH ?? '').split(delimiter),
-  ].find((candidate) => existsSync(join(candidate, 'initdb')));
-  if (!folder) throw new Error('This needs PostgreSQL 15 or later, with initdb on the PATH.');
-  return join(folder, name);
+  if (!programFolder)
+    throw new Error('This needs PostgreSQL 15 or later, with initdb on the PATH.');
+  return join(programFolder, name);
 }
 
 /** A throwaway PostgreSQL server on loopback, with the default durability. */

@@ -53,7 +53,7 @@ export function VisitPage({ visitId }: { visitId: string }): ReactElement {
             {visit.status === 'booked' && now < new Date(visit.start) && (
               <ChangeVisit visit={visit} />
             )}
-            {online && <VisitProblem visitId={visit.id} />}
+            <VisitProblem visitId={visit.id} />
           </>
         )}
       </QueryState>
