@@ -9,6 +9,7 @@ import { noFaults } from '@portal/sandbox/faults';
 import { lastCode } from '@portal/sandbox/signed-in-client';
 import { openWorld, type World } from '@portal/sandbox/testing/open-world';
 import { resolve } from 'node:path';
+import { repeatEveryTap } from './double-taps';
 
 export { inspect } from './inspect';
 export { expect };
@@ -20,7 +21,10 @@ interface DeviceOptions extends BrowserContextOptions {
 }
 
 interface Fixtures {
-  /** Opens the app in a browser of its own. The test fails if it throws or leaves loopback. */
+  /**
+   * Opens the app in a browser of its own. The test fails if it throws, leaves loopback, or
+   * lets the second tap of a double tap press anything.
+   */
   device(options?: DeviceOptions): Promise<Page>;
 }
 
@@ -46,6 +50,7 @@ export const test = base.extend<Fixtures, { world: World }>({
         const outside = /^https?:\/\/(?!(localhost|127\.0\.0\.1):)/.test(request.url());
         if (outside) troubles.push(`left loopback: ${request.url()}`);
       });
+      await repeatEveryTap(context, (trouble) => troubles.push(trouble));
       if (as) {
         const { phone } = as;
         await expect(await context.request.post('/api/auth/otp', { data: { phone } })).toBeOK();

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { LanguagePills } from '@/components/account/LanguagePills';
 import { ContinueButton } from '@/components/sign-in/ContinueButton';
 import { Hero } from '@/components/sign-in/Hero';
+import { IntroPicture } from '@/components/sign-in/IntroPicture';
 import { GroupLabel, IconDisc, Item, Screen, TextLink } from '@/components/ui';
 import { markIntroSeen } from '@/lib/preferences';
 
@@ -29,10 +30,10 @@ export default function IntroRoute(): ReactElement {
       plainFooter
       footer={<ContinueButton onPress={leave} />}
     >
-      <View className="items-end">
+      <View className="-mb-10 z-10 items-end self-end">
         <TextLink label={t('signIn.intro.skip')} onPress={leave} />
       </View>
-      <Hero icon="heart" title={t('frame.appName')}>
+      <Hero icon={<IntroPicture />} title={t('frame.appName')}>
         {t('signIn.intro.explanation')}
       </Hero>
       <View className="gap-4 py-4">

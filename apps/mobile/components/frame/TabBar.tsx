@@ -35,7 +35,7 @@ export function TabBar({ state, navigation, insets, unread }: Props): ReactEleme
             aria-selected={selected}
             aria-label={count > 0 ? t('frame.unreadTab', { label, unread }) : label}
             onPress={() => navigation.navigate(name)}
-            className="min-h-16 min-w-11 shrink grow items-center justify-center gap-1 py-1.5 active:opacity-60"
+            className="min-h-16 min-w-11 shrink grow items-center justify-center gap-1 px-0.5 py-1.5 active:opacity-60"
           >
             <View>
               <Icon name={icon} size={22} color={color} />
@@ -45,7 +45,13 @@ export function TabBar({ state, navigation, insets, unread }: Props): ReactEleme
                 </View>
               )}
             </View>
-            <Text variant="small" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <Text
+              variant="small"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
+            >
               {label}
             </Text>
           </Pressable>

@@ -1,9 +1,10 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconDisc, Text } from '@/components/ui';
+import { IconDisc, Text, type IconName } from '@/components/ui';
 
 interface Props {
-  icon: ComponentProps<typeof IconDisc>['icon'];
+  /** An icon, or a whole picture. */
+  icon: IconName | ReactElement;
   title: string;
   children: ReactNode;
 }
@@ -11,7 +12,7 @@ interface Props {
 export function Hero({ icon, title, children }: Props): ReactElement {
   return (
     <View className="items-center gap-1 pb-2 pt-6">
-      <IconDisc icon={icon} tone="good" size="large" />
+      {typeof icon === 'string' ? <IconDisc icon={icon} tone="good" size="large" /> : icon}
       <Text variant="hero" heading={1} className="mt-3 text-center">
         {title}
       </Text>

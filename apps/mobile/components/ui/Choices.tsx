@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Pressable } from './taps';
@@ -9,15 +9,28 @@ import { useWhen } from './when';
 function Strip({
   label,
   className = '',
+  reveal,
   children,
 }: {
   label: string;
+  /** Where the chosen one lies in the row, which scrolls to keep it in the middle. */
+  reveal?: number;
   className?: string;
   children: ReactNode;
 }): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  useEffect(() => {
+    if (reveal !== undefined && width > 0)
+      scroller.current?.scrollTo({ x: Math.max(0, reveal - width / 2), animated: false });
+  }, [reveal, width]);
   return (
-    <View className={`-mx-4 ${className}`}>
+    <View
+      className={`-mx-4 ${className}`}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <ScrollView
+        ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -30,6 +43,9 @@ function Strip({
     </View>
   );
 }
+
+/** So few pills go onto a second line when the text is large, and none is out of sight. */
+const MAX_WRAPPING = 3;
 
 interface PillsProps<Value> {
   label: string;
@@ -45,26 +61,39 @@ export function Pills<const Value>({
   onChange,
   ...strip
 }: PillsProps<Value>): ReactElement {
-  return (
-    <Strip {...strip}>
-      {options.map((option) => {
-        const selected = option.value === value;
-        return (
-          <Pressable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={selected}
-            aria-label={option.accessibilityLabel}
-            onPress={() => onChange(option.value)}
-            className={`min-h-11 justify-center rounded-full border px-4 active:opacity-70 ${selected ? 'border-primary bg-primary' : 'border-outline bg-card'}`}
-          >
-            <Text weight="semibold" color={selected ? 'white' : 'body'}>
-              {option.label}
-            </Text>
-          </Pressable>
-        );
-      })}
+  const [middles, setMiddles] = useState<Record<string, number>>({});
+  const pills = options.map((option) => {
+    const selected = option.value === value;
+    return (
+      <Pressable
+        key={String(option.value)}
+        role="radio"
+        aria-checked={selected}
+        aria-label={option.accessibilityLabel}
+        onPress={() => onChange(option.value)}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setMiddles((known) => ({ ...known, [String(option.value)]: layout.x + layout.width / 2 }))
+        }
+        className={`min-h-11 justify-center rounded-full border px-4 active:opacity-70 ${selected ? 'border-primary bg-primary' : 'border-outline bg-card'}`}
+      >
+        <Text weight="semibold" color={selected ? 'white' : 'body'}>
+          {option.label}
+        </Text>
+      </Pressable>
+    );
+  });
+  return options.length > MAX_WRAPPING ? (
+    <Strip {...strip} reveal={middles[String(value)]}>
+      {pills}
     </Strip>
+  ) : (
+    <View
+      role="radiogroup"
+      aria-label={strip.label}
+      className={`flex-row flex-wrap gap-2 ${strip.className ?? ''}`}
+    >
+      {pills}
+    </View>
   );
 }
 

@@ -67,6 +67,7 @@ export function TapShield(): ReactElement | null {
   return (
     <View aria-hidden style={styles.window}>
       <View
+        testID="tap-shield"
         collapsable={false}
         style={[styles.shield, { left: point.x - REACH, top: point.y - REACH }]}
       />
