@@ -21,6 +21,7 @@ async function guardianOf(world: World, relation: 'child' | 'other', firstNames 
   return { guardian, childId: dependants[0]!.personId };
 }
 
+const forDavit = /^For Davit Sargsyan$/;
 const aTime = /^\d\d:\d\d/;
 
 test('from the parent’s profile, a child’s invoice leads to a booking for the child', async ({
@@ -40,7 +41,7 @@ test('from the parent’s profile, a child’s invoice leads to a booking for th
   await button(page, /the visit$/).click();
   await button(page, 'Book again').click();
   await button(page, aTime).first().click();
-  await expect(page.getByRole('dialog').getByText('For Davit Sargsyan')).toBeVisible();
+  await expect(page.getByRole('dialog').getByText(forDavit)).toBeVisible();
   await expect(button(page, 'Confirm')).toBeEnabled();
   await inspect(page, 'confirm-for-child');
   await button(page, 'Confirm').click();
@@ -83,7 +84,7 @@ test('a double tap on a revocation for a child leaves it revoked, and the parent
   const own = await bookFree(world, guardian, second, { start: fromNow(4 * DAY_MS) });
 
   const page = await device({ as: guardian, path: screens.visit(childs.id) });
-  await expect(shown(page, 'For Davit Sargsyan')).toBeVisible();
+  await expect(shown(page, forDavit)).toBeVisible();
   await page.goto(`${screens.consents}?personId=${childId}`);
   await button(page, `Revoke: ${second.name}`).click();
   await doubleTap(button(page, 'Revoke access'), shown(page, /^Saved/));

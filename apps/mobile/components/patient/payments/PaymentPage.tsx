@@ -57,7 +57,7 @@ function LoadedPage({ invoice, thenComplaint }: LoadedProps): ReactElement {
     chatIsNext
       ? router.replace(`/visits/${invoice.visitId}/complaint`)
       : router.dismissTo(visitPage);
-  const payLater = (): void => (!chatIsNext && router.canGoBack() ? router.back() : openNext());
+  const payLater = (): void => (!thenComplaint && router.canGoBack() ? router.back() : openNext());
 
   const footer = invoice.canPay ? (
     <>
