@@ -1,5 +1,5 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Pressable } from './taps';
 import { Text } from './Text';
@@ -77,6 +77,9 @@ interface ItemProps {
   className?: string;
 }
 
+/** In points of normal-sized text. On less, a long word needs the room of the disc or avatar. */
+const MIN_WIDTH_FOR_PICTURE = 240;
+
 /** A titled line. What trails it moves below the title when there is no room beside it. */
 export function Item({
   leading,
@@ -87,9 +90,10 @@ export function Item({
   large,
   className = '',
 }: ItemProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   return (
     <View className={`flex-row items-center gap-3 ${className}`}>
-      {leading}
+      {width / fontScale >= MIN_WIDTH_FOR_PICTURE && leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <View className="grow basis-32">
           <Text variant={large ? 'title' : 'subtitle'} heading={false}>

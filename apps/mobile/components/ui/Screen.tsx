@@ -47,20 +47,23 @@ function Bar({ title, hideTitle, tab, back = !tab, actions }: ScreenProps): Reac
           className="-ml-2.5"
         />
       )}
-      <View className="flex-1">
-        {!hideTitle && (
-          <Text
-            variant={back ? 'section' : 'title'}
-            heading={1}
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-          >
-            {title}
-          </Text>
-        )}
-        <ForWhom />
+      {/* With large text the actions go below the title, which would otherwise be squeezed out. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-1">
+        <View className="grow basis-28">
+          {!hideTitle && (
+            <Text
+              variant={back ? 'section' : 'title'}
+              heading={1}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+            >
+              {title}
+            </Text>
+          )}
+          <ForWhom />
+        </View>
+        {actions}
       </View>
-      {actions}
     </View>
   );
 }

@@ -27,8 +27,11 @@ export function Segments<const Value>(props: SegmentsProps<Value>): ReactElement
             role="radio"
             aria-checked={selected}
             onPress={() => props.onChange(value)}
-            className={`min-h-11 min-w-[33%] grow items-center justify-center rounded-[10px] px-3 active:opacity-70 ${selected ? 'bg-card' : ''}`}
-            style={selected ? { boxShadow: shadows.card } : undefined}
+            className={`min-h-11 grow items-center justify-center rounded-[10px] px-3 active:opacity-70 ${selected ? 'bg-card' : ''}`}
+            style={[
+              { minWidth: `${99 / props.options.length}%` },
+              selected && { boxShadow: shadows.card },
+            ]}
           >
             <Text weight="semibold" color={selected ? 'info-text' : 'body'}>
               {label}

@@ -75,8 +75,14 @@ export function TapShield(): ReactElement | null {
   );
 }
 
-/** React Native's `Modal`, over the whole window, so that a tap's position means the same in it. */
-export function Modal({ children, ...props }: ModalProps): ReactElement {
+/**
+ * React Native's `Modal`. It covers the whole window and never slides in, so that a tap's position
+ * means the same in it.
+ */
+export function Modal({
+  children,
+  ...props
+}: ModalProps & { animationType?: 'fade' }): ReactElement {
   return (
     <NativeModal statusBarTranslucent navigationBarTranslucent {...props}>
       {children}

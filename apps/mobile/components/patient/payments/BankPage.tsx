@@ -14,7 +14,7 @@ export function BankPage({ url, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const title = t('payments.bankPage.title');
   return (
-    <Modal animationType="slide" onRequestClose={onClose} aria-label={title}>
+    <Modal animationType="fade" onRequestClose={onClose} aria-label={title}>
       {/* On iOS the web view moves its own fields clear of the keyboard. */}
       <KeyboardAvoidingView
         behavior="padding"
