@@ -1,4 +1,4 @@
-import { api, type ServiceType } from '@portal/contract';
+import { api, type Provider } from '@portal/contract';
 import { portalApi } from './api';
 import { itemsOf, read, readPages } from './endpoints';
 
@@ -18,8 +18,9 @@ export const {
   }),
 });
 
-/** When the earliest free slot starts. It shares the providers' list, which then opens at once. */
-export function useEarliestSlot(serviceType: ServiceType): string | undefined {
-  const { currentData, isError } = useProvidersInfiniteQuery({ query: { serviceType } });
-  return isError ? undefined : itemsOf(currentData)[0]?.slots[0]?.start;
+/** The first page of consultations. It shares an adult's list, which then opens at once. */
+export function useFirstProviders(forChild: boolean): Provider[] {
+  const query = { serviceType: 'consultation', forChild: forChild || undefined } as const;
+  const { currentData, isError } = useProvidersInfiniteQuery({ query });
+  return isError ? [] : itemsOf(currentData);
 }

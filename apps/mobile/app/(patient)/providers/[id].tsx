@@ -7,10 +7,11 @@ import { useDirectoryWords } from '@/components/directory/directory-words';
 
 export default function ProviderScreen(): ReactElement {
   const words = useDirectoryWords();
-  const { id, serviceCode, moveVisitId, ...params } = useLocalSearchParams<{
+  const { id, serviceCode, facilityId, moveVisitId, ...params } = useLocalSearchParams<{
     id: string;
     serviceType?: string;
     serviceCode?: string;
+    facilityId?: string;
     moveVisitId?: string;
   }>();
   if (moveVisitId) return <MoveVisit visitId={moveVisitId} />;
@@ -18,7 +19,7 @@ export default function ProviderScreen(): ReactElement {
   const serviceType = ServiceType.catch('consultation').parse(params.serviceType);
   return (
     <TimesScreen title={words.serviceType(serviceType)}>
-      <ProviderTimes offer={{ providerId: id, serviceType, serviceCode }} />
+      <ProviderTimes offer={{ providerId: id, serviceType, serviceCode, facilityId }} />
     </TimesScreen>
   );
 }

@@ -1,20 +1,22 @@
 import type { DoctorAtFacility } from '@portal/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { Avatar, Item } from '@/components/ui';
-import { useBookingWords } from './use-booking-words';
+import { joinFilled, useBookingWords } from './use-booking-words';
 
 interface Props {
   doctor: DoctorAtFacility;
+  /** A further line under the specialty and clinic. */
+  detail?: string;
   trailing?: ReactNode;
 }
 
-export function DoctorItem({ doctor, trailing }: Props): ReactElement {
+export function DoctorItem({ doctor, detail = '', trailing }: Props): ReactElement {
   const words = useBookingWords();
   return (
     <Item
       leading={<Avatar name={doctor.name} />}
       title={doctor.name}
-      subtitle={words.practice(doctor)}
+      subtitle={joinFilled([words.practice(doctor), detail], '\n')}
       trailing={trailing}
     />
   );

@@ -24,8 +24,9 @@ export function ProviderCard({ provider, onChoose }: Props): ReactElement {
   const when = useWhen();
   const words = useBookingWords();
   const service = useDirectoryWords().service(provider);
-  const { id, serviceType, facility } = provider;
+  const { id, serviceType, facility, facilityId } = provider;
   const serviceCode = provider.service?.code;
+  const offer = { providerId: id, serviceType, serviceCode, facilityId };
   const name = provider.service ? `${service}, ${facility.name}` : provider.name;
   const price = (
     <Text weight="bold" color="price">
@@ -43,7 +44,7 @@ export function ProviderCard({ provider, onChoose }: Props): ReactElement {
           trailing={price}
         />
       ) : (
-        <DoctorItem doctor={provider} trailing={price} />
+        <DoctorItem doctor={provider} detail={provider.languages.join(', ')} trailing={price} />
       )}
       <Grid columns={3} stretch>
         {quickTimes(provider).map((slot) => (
@@ -52,7 +53,7 @@ export function ProviderCard({ provider, onChoose }: Props): ReactElement {
             label={when.short(slot.start)}
             detail={slot.price === provider.price ? undefined : words.price(slot.price)}
             accessibilityLabel={t('booking.find.timeWith', { time: when.short(slot.start), name })}
-            onPress={() => onChoose({ offer: { providerId: id, serviceType, serviceCode }, slot })}
+            onPress={() => onChoose({ offer, slot })}
           />
         ))}
         <Option
@@ -61,7 +62,7 @@ export function ProviderCard({ provider, onChoose }: Props): ReactElement {
           onPress={() =>
             router.push({
               pathname: '/providers/[id]',
-              params: { id, serviceType, ...(serviceCode && { serviceCode }) },
+              params: { id, serviceType, facilityId, ...(serviceCode && { serviceCode }) },
             })
           }
         />

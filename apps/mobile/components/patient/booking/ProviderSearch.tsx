@@ -1,4 +1,4 @@
-import type { Provider, ServiceType } from '@portal/contract';
+import { PAEDIATRICS, type Provider, type ServiceType } from '@portal/contract';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,19 +6,23 @@ import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Button, EmptyState, PagedList, Pills, Screen, SearchField } from '@/components/ui';
 import { useDirectoryWords } from '@/components/directory/directory-words';
-import { useProvidersInfiniteQuery, useSpecialtiesQuery } from '@/store/directory';
+import { useProvidersInfiniteQuery } from '@/store/directory';
+import { itemsOf } from '@/store/endpoints';
+import { EmergencyLine } from '../complaint/EmergencyLine';
+import { useIsChild } from '../use-is-child';
 import { BookingSheet } from './BookingSheet';
 import type { ChosenSlot } from './chosen-slot';
+import { NobodyToday } from './NobodyToday';
 import { ProviderCard } from './ProviderCard';
+import { ANY_SPECIALTY, SpecialtyFilter } from './SpecialtyFilter';
 import { ZoneNote } from './ZoneNote';
 
 const TYPING_PAUSE_MS = 250;
 const MAX_SEARCH_LENGTH = 100;
-const ANY_SPECIALTY = '';
 const DIAGNOSTICS = ['lab', 'instrumental'] as const;
 
-function keyOf({ id, service }: Provider): string {
-  return `${id} ${service?.code ?? ''}`;
+function keyOf({ id, facilityId, service }: Provider): string {
+  return `${id} ${facilityId} ${service?.code ?? ''}`;
 }
 
 /** A provider's page opens on top of this screen, so the search and the filter outlast it. */
@@ -26,13 +30,22 @@ export function ProviderSearch({ serviceType }: { serviceType: ServiceType }): R
   const { t } = useTranslation();
   const words = useDirectoryWords();
   const [typed, setTyped] = useState('');
-  const [specialty, setSpecialty] = useState(ANY_SPECIALTY);
+  const [chosenSpecialty, setSpecialty] = useState<string>();
   const [choice, setChoice] = useState<ChosenSlot | null>(null);
   const [q] = useDebounce(typed.trim().slice(0, MAX_SEARCH_LENGTH), TYPING_PAUSE_MS);
-  const providers = useProvidersInfiniteQuery({
-    query: { serviceType, q: q || undefined, specialty: specialty || undefined },
-  });
   const isConsultation = serviceType === 'consultation';
+  const forChild = useIsChild() && isConsultation;
+  const query = { serviceType, q: q || undefined, forChild: forChild || undefined };
+
+  // A child's list opens on paediatrics, unless the search asks for somebody else.
+  const best = itemsOf(useProvidersInfiniteQuery({ query }, { skip: !forChild }).data)[0];
+  const suggested = forChild && best?.specialtyCode === PAEDIATRICS ? PAEDIATRICS : ANY_SPECIALTY;
+  const specialty = chosenSpecialty ?? suggested;
+  const providers = useProvidersInfiniteQuery({
+    query: { ...query, specialty: specialty || undefined },
+  });
+  // Where the best match comes first, the earliest time may be on a later page.
+  const hasEarliest = !providers.hasNextPage || (!q && (specialty !== ANY_SPECIALTY || !forChild));
 
   function showAll(): void {
     setTyped('');
@@ -47,7 +60,11 @@ export function ProviderSearch({ serviceType }: { serviceType: ServiceType }): R
         onChangeText={setTyped}
       />
       {isConsultation ? (
-        <SpecialtyFilter value={specialty} onChange={setSpecialty} />
+        <>
+          <SpecialtyFilter value={specialty} forChild={forChild} onChange={setSpecialty} />
+          <EmergencyLine />
+          {hasEarliest && <NobodyToday providers={itemsOf(providers.currentData)} />}
+        </>
       ) : (
         <Pills
           label={t('booking.find.serviceType')}
@@ -97,28 +114,5 @@ export function ProviderSearch({ serviceType }: { serviceType: ServiceType }): R
       />
       {choice && <BookingSheet choice={choice} onChange={setChoice} />}
     </Screen>
-  );
-}
-
-interface FilterProps {
-  value: string;
-  onChange(specialty: string): void;
-}
-
-/** Without its specialties the list can still be searched, so a failed load leaves only "All". */
-function SpecialtyFilter({ value, onChange }: FilterProps): ReactElement {
-  const { t } = useTranslation();
-  const words = useDirectoryWords();
-  const { data } = useSpecialtiesQuery({ query: { serviceType: 'consultation' } });
-  const specialties = (data?.items ?? [])
-    .map((specialty) => ({ value: specialty.key, label: words.specialty(specialty) }))
-    .sort((one, other) => one.label.localeCompare(other.label));
-  return (
-    <Pills
-      label={t('booking.find.specialty')}
-      options={[{ value: ANY_SPECIALTY, label: t('booking.find.all') }, ...specialties]}
-      value={value}
-      onChange={onChange}
-    />
   );
 }

@@ -2,24 +2,14 @@ import type { DoctorAtFacility, Visit } from '@portal/contract';
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Card,
-  DayStrip,
-  DetailLine,
-  EmptyState,
-  QueryState,
-  Screen,
-} from '@/components/ui';
-import { useDirectoryWords } from '@/components/directory/directory-words';
+import { Button, DayStrip, EmptyState, Pills, QueryState, Screen } from '@/components/ui';
 import { refetchTags } from '@/store/api';
 import { useProviderQuery } from '@/store/directory';
 import { useAppDispatch } from '@/store/hooks';
 import { BookingSheet } from './BookingSheet';
 import { DaySlots } from './DaySlots';
-import { DoctorItem } from './DoctorItem';
+import { DoctorProfile } from './DoctorProfile';
 import type { ChosenSlot, SlotFilter } from './chosen-slot';
-import { addressOf } from './use-booking-words';
 import { ZoneNote } from './ZoneNote';
 
 export function TimesScreen(props: { title: string; children: ReactNode }): ReactElement {
@@ -35,27 +25,33 @@ interface Props {
 }
 
 /** A provider, the days with free slots and one day's times, any of which opens the Confirm sheet. */
-export function ProviderTimes({ offer, known, moving }: Props): ReactElement {
-  const words = useDirectoryWords();
+export function ProviderTimes({ offer: asked, known, moving }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [facilityId, setFacilityId] = useState(asked.facilityId);
+  const offer = { ...asked, facilityId };
   const { providerId, ...filter } = offer;
   const calendar = useProviderQuery({ params: { id: providerId }, query: filter });
   const [pickedDay, setPickedDay] = useState('');
   const [choice, setChoice] = useState<ChosenSlot | null>(null);
-  const doctor = calendar.currentData ?? known;
-  const service = calendar.currentData?.service;
+  // The last reply stands while another facility's calendar loads, so that the choice stays in view.
+  const doctor = calendar.data ?? known;
+  const facilities = calendar.data?.facilities ?? [];
+
+  // Times are shown for one facility at a time, so that the address above them is true.
+  if (!facilityId && facilities.length > 1) {
+    setFacilityId((facilities.find(({ id }) => id === moving?.facility.id) ?? facilities[0])?.id);
+  }
 
   return (
     <>
-      {doctor && (
-        <Card>
-          <DoctorItem doctor={doctor} />
-          {service && (
-            <DetailLine icon="activity">{words.service({ ...offer, service })}</DetailLine>
-          )}
-          {offer.serviceType !== 'consultation' && addressOf(doctor.facility) !== '' && (
-            <DetailLine icon="map-pin">{addressOf(doctor.facility)}</DetailLine>
-          )}
-        </Card>
+      {doctor && <DoctorProfile doctor={doctor} serviceType={offer.serviceType} />}
+      {facilityId && facilities.some(({ id }) => id !== facilityId) && (
+        <Pills
+          label={t('booking.times.facility')}
+          options={facilities.map(({ id, name }) => ({ value: id, label: name }))}
+          value={facilityId}
+          onChange={setFacilityId}
+        />
       )}
       <QueryState query={calendar}>
         {({ days }) => {

@@ -5,6 +5,7 @@ export interface SlotFilter {
   providerId: string;
   serviceType: ServiceType;
   serviceCode?: string;
+  facilityId?: string;
   /** Set for a move, which keeps the visit's price. */
   price?: number;
 }

@@ -6,13 +6,13 @@ import { Grid, Screen, Text, useWhen } from '@/components/ui';
 import { useProfile } from '@/context/profile';
 import { useMe } from '@/context/session';
 import { allTags, refetchTags } from '@/store/api';
-import { useEarliestSlot } from '@/store/directory';
 import { useAppDispatch } from '@/store/hooks';
 import { PhysicianCard } from '../booking/PhysicianCard';
 import { ConsentsShortcut } from '../consents/ConsentsShortcut';
 import { CurrentVisits } from '../consultation/CurrentVisits';
 import { ProfileSwitcher } from '../ProfileSwitcher';
 import { NextVisitCard } from '../visits/NextVisitCard';
+import { ConsultationTile } from './ConsultationTile';
 import { Tile } from './Tile';
 
 export function Home(): ReactElement {
@@ -21,7 +21,6 @@ export function Home(): ReactElement {
   const dispatch = useAppDispatch();
   const holder = useMe().person;
   const { person, relation } = useProfile();
-  const earliest = useEarliestSlot('consultation');
 
   return (
     <Screen
@@ -44,17 +43,7 @@ export function Home(): ReactElement {
         {relation === 'self' ? t('home.need') : t('home.needOf', { name: person.firstName })}
       </Text>
       <Grid columns={2}>
-        <Tile
-          icon="video"
-          title={t('home.consultation')}
-          caption={
-            earliest
-              ? t('home.earliest', { when: when.inline(earliest) })
-              : t('home.consultationHint')
-          }
-          href="/providers?serviceType=consultation"
-          className="bg-primary"
-        />
+        <ConsultationTile />
         <Tile
           icon="activity"
           title={t('home.diagnostics')}

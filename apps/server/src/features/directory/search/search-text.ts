@@ -5,7 +5,7 @@ import { foldedSpelling, latinSpelling } from './spelling';
 const BETWEEN_WORDS = /[\s.,;:!?()/"'’«»՝։-]+/;
 const MAX_SEARCH_WORDS = 12;
 /** A folded word that is shorter would begin too many others, so it must be whole. */
-const MIN_FOLDED_BEGINNING = 5;
+const MIN_FOLDED_BEGINNING = 3;
 
 function wordsOf(text: string): string[] {
   return latinSpelling(text).split(BETWEEN_WORDS).filter(Boolean);

@@ -46,7 +46,7 @@ const FOLDS: [RegExp, string][] = [
   [/w/g, 'v'],
   // Ո at the start is written Vo or O, and Hovhannes is Оганес.
   [/^vo|^ov(?=an)/, 'o'],
-  [/ou|oo|iu/g, 'u'],
+  [/i?(ou|oo|u)/g, 'u'],
   [/e/g, 'i'],
   [/(.)\1+/g, '$1'],
   [/(?<=[JS])an$/, 'ian'],
