@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint, pageOf, pageQuery } from '../endpoint';
 import {
+  DirectoryText,
   idParams,
   Instant,
   InvoiceStatus,
@@ -94,8 +95,8 @@ export const Invoice = z.object({
     serviceCode: z.string().nullable(),
     serviceName: z.string().nullable(),
     start: Instant,
-    doctorName: z.string(),
-    facilityName: z.string(),
+    doctorName: DirectoryText,
+    facilityName: DirectoryText,
   }),
   /** Newest first. */
   timeline: z.array(InvoiceEvent),

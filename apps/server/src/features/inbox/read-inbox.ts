@@ -4,6 +4,7 @@ import { statement } from '../../db/database';
 import { associations, notifications, persons } from '../../db/tables';
 import type { Context, PatientCaller } from '../../platform/context';
 import { translatorFor } from '../../platform/language';
+import { readersScript } from '../../platform/readers-script';
 import { InstantAndId, keyset, LOWEST_ID, pageLimit, readPage } from '../../platform/http/paging';
 import type { Call } from '../../platform/http/route';
 import { guardianMayHear, isForDevice } from './audience';
@@ -61,12 +62,13 @@ const findUnread = statement((db) => {
   return db.select({ count: count() }).from(unread.as('unread')).prepare('count_unread');
 });
 
-export function listNotifications(
+export async function listNotifications(
   { db }: Context,
   reader: Reader,
   { query, language }: Call<typeof api.listNotifications>,
 ): Promise<Page<Notification>> {
   const t = translatorFor(language);
+  const respell = await readersScript(db, language);
   return readPage(query, {
     key: InstantAndId,
     first: ['infinity', LOWEST_ID],
@@ -74,7 +76,11 @@ export function listNotifications(
     keyOf: ({ notice }) => [notice.createdAt, notice.id],
     present: ({ notice, patient }) => {
       const key = notice.key as NoticeKey;
-      const values = { ...notice.params, patient };
+      const params = Object.entries(notice.params).map(([name, value]) => [
+        name,
+        typeof value === 'string' ? respell(value) : value,
+      ]);
+      const values: Record<string, unknown> = { ...Object.fromEntries(params), patient };
       return {
         ...notice,
         title: t(`${key}.title`, values),

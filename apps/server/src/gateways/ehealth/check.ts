@@ -20,7 +20,7 @@ export const SEARCHES: [ResourceType, ...Query[]][] = [
   ['RelatedPerson', BY_IDENTIFIER, { patient: PATIENT }],
   ['Organization', BY_ID, FEED],
   ['Practitioner', BY_ID, BY_IDENTIFIER, FEED],
-  ['PractitionerRole', BY_ID, FEED, { practitioner: `Practitioner/${NO_ID}` }, { date: 'sa2999' }],
+  ['PractitionerRole', BY_ID, FEED, { practitioner: `Practitioner/${NO_ID}` }],
   ['Schedule', BY_ID, FEED],
   ['Slot', BY_ID, FEED],
   ['Appointment', BY_IDENTIFIER, FEED, { slot: `Slot/${NO_ID}` }],

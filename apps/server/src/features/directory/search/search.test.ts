@@ -1,7 +1,7 @@
 import { api, PAEDIATRICS, type RequestOf } from '@portal/contract';
 import { useWorld, type TestPatient } from '@portal/sandbox/testing/world';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { DEVELOPMENT, type Search } from './testing/searches';
+import { DEVELOPMENT, HELD_OUT, type Search } from './testing/searches';
 
 const world = useWorld({ demoPeople: true });
 let patient: TestPatient;
@@ -31,6 +31,11 @@ test('every search that the rules were worked out on finds its doctor', async ()
   expect(await missesOf(DEVELOPMENT)).toEqual([]);
 });
 
+test('95% of the searches that were written afterwards find their doctor', async () => {
+  const misses = await missesOf(HELD_OUT);
+  expect(misses.length / HELD_OUT.length, misses.join('\n')).toBeLessThanOrEqual(0.05);
+});
+
 test.each([
   ['ENT', ['Otolaryngology']],
   ['urologist', ['Urology']],
@@ -50,7 +55,10 @@ test('a doctor’s name, in any script, finds that doctor alone', async () => {
     const { items } = await patient.call(api.listProviders, { query: {}, headers });
     for (const { id, name } of items) {
       for (const q of [name, name.split(' ').at(-1)]) {
-        expect((await providers({ q })).map((it) => it.id), q).toEqual([id]);
+        expect(
+          (await providers({ q })).map((it) => it.id),
+          q,
+        ).toEqual([id]);
       }
     }
   }
@@ -69,7 +77,9 @@ describe('for a child', () => {
       const paged = [];
       let cursor: string | undefined;
       do {
-        const page = await patient.call(api.listProviders, { query: { forChild: true, limit, cursor } });
+        const page = await patient.call(api.listProviders, {
+          query: { forChild: true, limit, cursor },
+        });
         paged.push(...page.items);
         cursor = page.next ?? undefined;
       } while (cursor);

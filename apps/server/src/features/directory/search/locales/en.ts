@@ -16,7 +16,7 @@ export const en: SpecialtyWords = {
   allergy: ['allergist, allergologist, immunologist'],
   cardiology: ['cardiologist, cardiac, cardio', 'heart, heartbeat, blood pressure, pulse, chest'],
   dentistry: ['dentist, dental, stomatologist', 'tooth, teeth, gum'],
-  dermatology: ['dermatologist', 'skin, hair, nail, mole, scalp'],
+  dermatology: ['dermatologist', 'skin, hair, nail, mole, scalp, spot, face'],
   endocrinology: ['endocrinologist, diabetologist', 'hormone, hormonal, sugar, weight'],
   gastroenterology: [
     'gastroenterologist, gastro, gi, hepatologist',

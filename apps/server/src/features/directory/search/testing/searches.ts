@@ -22,3 +22,23 @@ export const DEVELOPMENT: Search[] = [
   ...each('Martirosyan', 'cough', 'астма', 'թոքեր', 'lung specialist'),
   ...each('Ghazaryan', 'urologist', 'Казарян', 'почки', 'շագանակագեղձ', 'Dr Kazarian'),
 ];
+
+/** Written after the search was finished. docs/booking.md gives their first measurement. */
+export const HELD_OUT: Search[] = [
+  ...each('Petrosyan', 'my heart skips beats', 'սրտի բժիշկ', 'скачет давление'),
+  ...each('Galstyan', 'Рузанна кардиолог', 'pulse too fast at night'),
+  ...each('Mkrtchyan', 'baby won’t stop crying', 'երեխայի ջերմությունը չի իջնում', 'педиатор'),
+  ...each('Voskanyan', 'Lusine Voskanian', 'врач для ребенка вечером'),
+  ...each('Sahakyan', 'need a doctor for the flu', 'մրսել եմ'),
+  ...each('Danielyan', 'продлить больничный', 'Աստղիկ'),
+  ...each('Grigoryan', 'spots on my face', 'մազերս թափվում են', 'шелушится кожа на руках'),
+  ...each('Avetisyan', 'migraines every week', 'ձեռքերս թմրում են', 'кружится голова'),
+  ...each('Asatryan', 'thyroid check', 'վահանաձև գեղձ', 'повышенный сахар в крови'),
+  ...each('Yeghiazaryan', 'acid reflux', 'ստամոքսի այրոց', 'тошнит после еды'),
+  ...each('Karapetyan', 'pregnancy test positive', 'գինեկոլոգի խորհրդատվություն', 'женский врач'),
+  ...each('Khachatryan', 'feeling depressed', 'չեմ կարողանում քնել', 'панические атаки'),
+  ...each('Stepanyan', 'something in my eye', 'տեսողությունս վատացել է', 'глазной врач'),
+  ...each('Muradyan', 'ear nose and throat', 'kokords cavum e', 'ухогорлонос'),
+  ...each('Martirosyan', 'wheezing at night', 'շունչս կտրվում է'),
+  ...each('Ghazaryan', 'hurts when I pee', 'камни в почках'),
+];
