@@ -1,6 +1,7 @@
 import { after, DAY_MS, MINUTE_MS } from '@portal/contract';
-import { and, eq, gt, isNull, lte, max } from 'drizzle-orm';
-import { associations, erasures, users, visits, type ErasureRow } from '../../db/tables';
+import { and, eq, gt, isNull, lte, max, sql } from 'drizzle-orm';
+import { guardianshipHolds, personAndGuardians } from '../../db/guardianship';
+import { erasures, users, visits, type ErasureRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import type { OwedWork } from '../../platform/jobs/owed-work';
 import type { Tx } from '../../platform/transaction';
@@ -44,10 +45,10 @@ async function endOfComingVisits(tx: Tx, personId: string): Promise<Date | null>
   return last?.end ?? null;
 }
 
-/** Someone whom the erased account acted for stays while another account needs them. */
+/** Someone whom the erased account acted for stays while they or a guardian have an account. */
 async function eraseDependant(tx: Tx, personId: string, requestedAt: Date): Promise<void> {
-  const guardians = await tx.db.$count(associations, eq(associations.personId, personId));
-  if (guardians > 0 || (await hasAccount(tx, personId))) return;
+  const household = personAndGuardians(sql`${personId}::text`, guardianshipHolds(new Date()));
+  if ((await tx.db.$count(users, eq(users.personId, household))) > 0) return;
   const latest = after(requestedAt, LATEST_ERASURE_MS);
   const visitsEnd = await endOfComingVisits(tx, personId);
   if (!visitsEnd || latest <= new Date()) return erasePerson(tx, personId);
@@ -59,7 +60,8 @@ async function eraseDependant(tx: Tx, personId: string, requestedAt: Date): Prom
 /** Visits, payments, consents and the access log are the national record, and stay. */
 function erase(context: Context, { id, userId, personId, requestedAt }: ErasureRow): Promise<void> {
   return context.transact(async (tx) => {
-    const household = await lockHousehold(tx, personId);
+    const [user] = userId ? await tx.db.select().from(users).where(eq(users.id, userId)) : [];
+    const household = await lockHousehold(tx, personId, user?.dependantIds);
     if (userId) await tx.db.select().from(users).where(eq(users.id, userId)).for('update');
     const [owed] = await tx.db.delete(erasures).where(eq(erasures.id, id)).returning();
     // It was withdrawn meanwhile.

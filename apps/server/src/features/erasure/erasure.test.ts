@@ -205,11 +205,21 @@ async function complaintOfWard(days: number) {
     const rows = await everyRow(world);
     return [body.text, ward.nationalId].filter((value) => rows.includes(value)).length;
   }
-  return { guardian, kept };
+  return { guardian, ward, kept };
 }
 
 test('an old visit that nobody marked does not hold up a dependant’s erasure', async () => {
   const { guardian, kept } = await complaintOfWard(1);
+  await world.advance(3 * DAY_MS);
+  await guardian.call(api.requestDeletion);
+  expect(await kept()).toBe(2);
+  await world.advance(14 * DAY_MS);
+  expect(await kept()).toBe(0);
+});
+
+test('someone for whom the account no longer acts is erased with it too', async () => {
+  const { guardian, ward, kept } = await complaintOfWard(2);
+  await world.national.endAssociation(guardian, ward.personId);
   await world.advance(3 * DAY_MS);
   await guardian.call(api.requestDeletion);
   expect(await kept()).toBe(2);

@@ -3,13 +3,24 @@ import { associations } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 import { lockPeople } from '../people';
 
-/** Locks a person and everyone they act for, and gives their ids. A doctor's account has nobody. */
-export async function lockHousehold(tx: Tx, personId: string | null): Promise<string[]> {
+/**
+ * Locks a person, everyone they act for and any `formerDependantIds`, and gives their ids. A doctor's
+ * account has nobody.
+ */
+export async function lockHousehold(
+  tx: Tx,
+  personId: string | null,
+  formerDependantIds: string[] = [],
+): Promise<string[]> {
   if (!personId) return [];
   const actedFor = await tx.db
     .select({ id: associations.personId })
     .from(associations)
     .where(eq(associations.guardianPersonId, personId));
-  const locked = await lockPeople(tx, [personId, ...actedFor.map(({ id }) => id)]);
+  const locked = await lockPeople(tx, [
+    personId,
+    ...formerDependantIds,
+    ...actedFor.map(({ id }) => id),
+  ]);
   return locked.map(({ id }) => id);
 }
