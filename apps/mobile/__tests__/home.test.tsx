@@ -3,7 +3,16 @@ import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { act, fireEvent, render, screen } from 'expo-router/testing-library';
 import { Linking, Modal } from 'react-native';
 import { Text, useRich } from '@/components/ui';
-import { live, refuse, renderApp, restartApp, server, settle, TIMEOUT } from '@/testing/app';
+import {
+  live,
+  refuse,
+  renderApp,
+  restartApp,
+  server,
+  setOnline,
+  settle,
+  TIMEOUT,
+} from '@/testing/app';
 import { anahit, davit, guardianMe, NOW } from '@/testing/people';
 import { phone } from '@/testing/phone-notifications';
 import { consultation } from '@/testing/visits';
@@ -210,6 +219,14 @@ describe('reminders on the phone', () => {
     await press('button', 'Sign out');
     expect([phone.scheduled.length, live.isOpen()]).toEqual([0, false]);
   });
+});
+
+test('the inbox opens offline after a restart, though only Home was ever opened', async () => {
+  await open();
+  await setOnline(false);
+  await restartApp('/notifications');
+  expect(screen.getByText(notice.title)).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
 });
 
 test('a value in an emphasised text stays text', () => {

@@ -6,7 +6,6 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { AreaGuard } from '@/components/frame/AreaGuard';
 import { Column } from '@/components/frame/Column';
@@ -49,16 +48,14 @@ export default function RootLayout(): ReactElement | null {
           <StatusBar style="dark" />
           <GestureHandlerRootView>
             <Column>
-              <OfflineBanner />
-              {/* Measured below the banner, which takes the status bar's inset when it shows. */}
-              <SafeAreaProvider>
+              <OfflineBanner>
                 <Stack
                   screenOptions={{ ...stackOptions, animation: 'none' }}
                   screenLayout={({ route, children }) => (
                     <AreaGuard area={route.name}>{children}</AreaGuard>
                   )}
                 />
-              </SafeAreaProvider>
+              </OfflineBanner>
             </Column>
             <TapShield />
           </GestureHandlerRootView>

@@ -1,7 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  SafeAreaInsetsContext,
+  SafeAreaProvider,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { Icon, Text, useAnnounce } from '@/components/ui';
 import { useOnline } from '@/lib/connection';
 
@@ -21,6 +25,25 @@ function Banner(): ReactElement {
   );
 }
 
-export function OfflineBanner(): ReactElement | null {
-  return useOnline() ? null : <Banner />;
+/** A browser measures insets for the whole window, which would leave a band below the banner. */
+function Insets({ hasTop, children }: { hasTop: boolean; children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <SafeAreaInsetsContext value={hasTop ? insets : { ...insets, top: 0 }}>
+      {children}
+    </SafeAreaInsetsContext>
+  );
+}
+
+/** Shows above its children while there is no connection, and takes the status bar's inset. */
+export function OfflineBanner({ children }: { children: ReactNode }): ReactElement {
+  const isOnline = useOnline();
+  return (
+    <>
+      {!isOnline && <Banner />}
+      <SafeAreaProvider>
+        <Insets hasTop={isOnline}>{children}</Insets>
+      </SafeAreaProvider>
+    </>
+  );
 }
