@@ -13,7 +13,8 @@ export const USAGE = `Usage: national-patient-health <command>
     --lan       Also open the demo to the local network, for a phone
   serve     The production server, set up by the environment (see docs/deployment.md)
   check     Try serve's settings, writing nothing and sending no message
-  migrate   Bring the database at DATABASE_URL up to date`;
+  migrate   Bring the database at DATABASE_URL up to date
+  support   Find payments, close problems, refund and more (see support --help)`;
 
 export interface DemoCommand {
   name: 'demo';
@@ -23,7 +24,12 @@ export interface DemoCommand {
 }
 
 type Command =
-  DemoCommand | { name: 'serve' } | { name: 'check' } | { name: 'migrate' } | { name: 'help' };
+  | DemoCommand
+  | { name: 'serve' }
+  | { name: 'check' }
+  | { name: 'migrate' }
+  | { name: 'support'; args: string[] }
+  | { name: 'help' };
 
 function refuse(reason: string): never {
   throw new StartupProblem(`${reason}\n\n${USAGE}`);
@@ -45,6 +51,7 @@ function parseDemo(args: string[]): DemoCommand {
 }
 
 export function parseCommandLine([name, ...args]: string[]): Command {
+  if (name === 'support') return { name, args };
   if (!name || name === 'help' || [name, ...args].some((arg) => ['--help', '-h'].includes(arg))) {
     return { name: 'help' };
   }

@@ -14,6 +14,8 @@ async function main(): Promise<void> {
       return (await import('./check')).runCheck();
     case 'migrate':
       return (await import('./migrate')).runMigrate();
+    case 'support':
+      return (await import('./support')).runSupport(command.args);
     case 'help':
       return console.log(USAGE);
   }

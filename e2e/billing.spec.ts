@@ -94,6 +94,18 @@ test('a saved card goes through 3-D Secure, also after its page was closed', asy
   await expect(page).toHaveURL(`/visits/${next.id}/complaint`);
 });
 
+test('an issuer checks the device in a hidden frame, and the saved card pays in one tap', async ({
+  world,
+  device,
+}) => {
+  const { patient, id, path } = await unpaid(world, 'checksDevice');
+  const page = await device({ as: patient, path });
+  await payButton(page).click();
+  // Without the check, this issuer would ask for a confirmation.
+  await expect(shown(page, 'Payment received')).toBeVisible();
+  expect(await movementsOf(world, id)).toEqual([5000]);
+});
+
 test('paying by keyboard alone, the receipt, and a refund from pending to done', async ({
   world,
   device,

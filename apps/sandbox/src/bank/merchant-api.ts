@@ -41,6 +41,9 @@ const Registration = z.object({
     .regex(/^[^%+\r\n]{0,99}$/)
     .optional(),
   clientId: z.string().max(255).optional(),
+  language: z.string().length(2).optional(),
+  pageView: z.enum(['DESKTOP', 'MOBILE']).optional(),
+  jsonParams: z.string().max(1024).optional(),
   sessionTimeoutSecs: z.coerce.number().positive().default(MAX_SESSION_SECONDS),
 });
 
