@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 import { after, api, DAY_MS, endOfDay, formatDate, texts } from '@portal/contract';
 import {
   bookFree,
@@ -9,19 +9,9 @@ import {
   patientWithVisit,
 } from '@portal/sandbox/testing/consenting';
 import { setUpCheck } from './support/checks';
+import { allergy, noAccess, sheet, tap, visitPage } from './support/consent';
 import { enlargeText, expect, inspect, pressByKeyboard, test } from './support/fixtures';
 import { button } from './support/locators';
-
-const sheet = (page: Page) => page.getByRole('dialog').last();
-const noAccess = (page: Page) => page.getByRole('heading', { name: 'No access' });
-const allergy = (scope: Page | Locator) => scope.getByText(/penicillin/i);
-const visitPage = ({ id }: { id: string }) => `/doctor/visits/${id}`;
-
-/** Taps each target in turn, and gives how many taps that took. */
-async function tap(...targets: Locator[]) {
-  for (const target of targets) await target.click();
-  return targets.length;
-}
 
 test('check 9: Revoking consent hides the record from the doctor', async ({ world, device }) => {
   const { patients, doctors, visitIds } = await setUpCheck(world, 9);
@@ -62,7 +52,7 @@ test('an open page follows a revocation, a request and a grant, and all of it is
   expect(stored).not.toMatch(/penicillin|headache/i);
 
   const phone = await device({ as: patient, path: `/visits/${visit.id}` });
-  await phone.getByText('Change', { exact: true }).click();
+  await tap(button(phone, /^Change$/), button(sheet(phone), 'All consents'));
   await expect(phone.getByText('Because of the visit on')).toBeVisible();
   await phone.getByText('See what they see').click();
   await expect(sheet(phone).getByText(complaint.text)).toBeVisible();
@@ -83,17 +73,16 @@ test('an open page follows a revocation, a request and a grant, and all of it is
   await inspect(phone, 'consent-request');
   await tap(button(phone, `Allow: ${doctor.name}`), button(sheet(phone), 'Allow'));
   await expect(allergy(desk)).toBeVisible();
-  expect((await entryFor(patient, doctor))?.until).toBe(inDays(3));
+  expect(await entryFor(patient, doctor)).toMatchObject({ granted: false, reason: 'shared' });
 
   await phone.getByRole('radio', { name: 'Activity' }).click();
   for (const line of [
     `${doctor.name} opened your record`,
     `You revoked access for ${doctor.name}`,
-    `${doctor.name} was refused`,
     `${doctor.name} asked for access`,
-    `You allowed ${doctor.name}`,
+    `You chose what ${doctor.name} sees for a visit`,
   ]) {
-    await expect(phone.getByText(line)).toBeVisible();
+    await expect(phone.getByText(line).first()).toBeVisible();
   }
   await inspect(phone, 'consent-activity');
 });
@@ -128,12 +117,12 @@ test('granting takes five taps from Home, and the date can be changed later', as
   await expect(sheet(phone).getByText('The end date has passed')).toBeVisible();
   await field.fill('30/6/2099');
   await inspect(phone, 'consent-end-date');
-  await button(sheet(phone), 'Save').click();
+  await button(sheet(phone), 'Allow').click();
   await expect(phone.getByText('Allowed through 30 June 2099.')).toBeVisible();
   await tap(
     button(phone, `Change end date: ${doctor.name}`),
     phone.getByRole('radio', { name: 'No end date' }),
-    button(sheet(phone), 'Save'),
+    button(sheet(phone), 'Allow'),
   );
   await expect(phone.getByText('Allowed with no end date.')).toBeVisible();
 });
@@ -158,7 +147,10 @@ test('revoking a clinic names its doctors; one is renewed as an exception', asyn
   await expect(noAccess(desk)).toBeVisible();
   await expect(phone.getByText('this doctor follows it')).toBeVisible();
 
-  await button(phone, `Renew for 1 month: ${doctor.name}`).click();
+  await button(phone, `Grant access…: ${doctor.name}`).click();
+  await expect(sheet(phone).getByText(`This gives ${doctor.name} access`)).toBeVisible();
+  await expect(noAccess(desk)).toBeVisible();
+  await button(sheet(phone), 'Allow').click();
   await expect(allergy(desk)).toBeVisible();
   await expect(phone.getByText(`Except ${doctor.name}`)).toBeVisible();
   await inspect(phone, 'consent-exception');
@@ -236,7 +228,9 @@ test('a guardian’s act is told to the other under their name; `other` is told 
   await choose(mother, doctor, { granted: false }, child.personId);
 
   await phone.getByText('A guardian revoked access').click();
-  await expect(phone.getByRole('heading', { name: 'Consents: Davit' })).toBeVisible();
+  await button(phone, `Grant access…: ${doctor.name}`).click();
+  await expect(sheet(phone).getByText(`For ${child.name}`)).toBeVisible();
+  await button(sheet(phone), 'Close').click();
   await phone.getByRole('radio', { name: 'Activity' }).click();
   await expect(phone.getByText(`${mother.name} revoked access for ${doctor.name}`)).toBeVisible();
 
@@ -254,7 +248,7 @@ test('revoking and granting by keyboard alone', async ({ world, device }) => {
   await pressByKeyboard(phone, button(sheet(phone), 'Revoke access'));
   await expect(phone.getByText('Access was revoked on')).toBeVisible();
 
-  await pressByKeyboard(phone, button(phone, 'Grant access'));
+  await pressByKeyboard(phone, button(phone, /^Grant access$/));
   await expect(phone.getByText('Your doctors and clinics')).toBeVisible();
   await pressByKeyboard(phone, button(phone, doctor.name).first());
   await pressByKeyboard(phone, phone.getByRole('radio', { name: 'Pick a date' }));

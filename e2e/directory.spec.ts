@@ -122,7 +122,7 @@ test('a lab test shows where to go, and leads to payment with no chat', async ({
   await expect(page).toHaveURL(/\/invoices\/[\w-]+$/);
 });
 
-test('a revoked doctor is allowed in one tap, once the booking succeeds', async ({
+test('a revoked doctor is allowed for the visit, once the booking succeeds', async ({
   world,
   device,
 }) => {
@@ -136,11 +136,12 @@ test('a revoked doctor is allowed in one tap, once the booking succeeds', async 
   await expect(shown(page, /access was revoked/)).toBeVisible();
   await inspect(page, 'directory-confirm-revoked');
 
-  await page.getByText(/^Allow until/).click();
-  expect(await consents()).toMatchObject([{ granted: false }]);
+  await button(page, /^Change: The record/).click();
+  await button(page, 'Allow').click();
+  expect(await consents()).toMatchObject([{ access: false }]);
   await button(page, 'Confirm').click();
   await expect(page).toHaveURL(/then=complaint$/);
-  expect(await consents()).toMatchObject([{ granted: true, until: dayOf(inTwoDaysAt('15:00')) }]);
+  expect(await consents()).toMatchObject([{ granted: false, access: true }]);
 });
 
 test('a visit moves to another time of the same price', async ({ world, device }) => {

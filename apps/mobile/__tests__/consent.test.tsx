@@ -1,4 +1,4 @@
-import { api, type Consent, type ServedRecord } from '@portal/contract';
+import { api, EMPTY_SCOPE, USUAL_SCOPE, type Consent, type ServedRecord } from '@portal/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { usePreventScreenCapture } from 'expo-screen-capture';
@@ -27,12 +27,25 @@ const implicit: Consent = {
   access: true,
   reason: 'visit',
   lastDay: '2027-01-08',
+  ...USUAL_SCOPE,
+  entry: null,
+  refusedElsewhereAt: null,
   implicit: true,
   changedAt: null,
   awaitsVisit: false,
   facilityName: null,
   exceptions: [],
-  visits: [{ ...VISIT, allowed: true, allowedOnDay: true }],
+  visits: [
+    {
+      ...VISIT,
+      ...USUAL_SCOPE,
+      end: '2027-01-07T11:30:00.000Z',
+      allowed: true,
+      allowedOnDay: true,
+      hasSharing: false,
+    },
+  ],
+  earlierVisits: [],
   onRevoke: { visits: [VISIT], doctors: [] },
 };
 
@@ -40,10 +53,21 @@ const revoked: Consent = {
   ...implicit,
   granted: false,
   access: false,
+  ...EMPTY_SCOPE,
+  entry: { ...USUAL_SCOPE, live: false },
   implicit: false,
   reason: 'revoked',
   changedAt: NOW,
   version: 1,
+};
+
+const granted: Consent = {
+  ...implicit,
+  implicit: false,
+  reason: 'granted',
+  lastDay: null,
+  entry: { ...USUAL_SCOPE, live: true },
+  version: 2,
 };
 
 const record: ServedRecord = {
@@ -59,6 +83,7 @@ const record: ServedRecord = {
     },
   ],
   noKnownAllergies: [],
+  withheld: [],
   unavailable: [],
   allergies: [],
   recentVisits: [],
@@ -67,7 +92,12 @@ const record: ServedRecord = {
 };
 const DIAGNOSIS = 'Hypertension, since 2021';
 
-const list = (...items: Consent[]) => ({ items, next: null, requests: [] });
+const list = (...items: Consent[]) => ({
+  items,
+  next: null,
+  requests: [],
+  everybodyRefusedAt: null,
+});
 const sent = () => server.calls(api.updateConsent).map(({ body }) => body);
 
 async function press(name: string, role = 'button') {
@@ -100,11 +130,47 @@ describe('the patient', () => {
     expect(sent()).toEqual([{ granted: false }, { granted: false }]);
   });
 
-  test('presets count from the server’s day, not the phone’s', async () => {
+  test('granting again says that it grants and asks; presets count from the server’s day', async () => {
     server.on(api.getMe, { ...patientMe, now: '2027-01-30T20:30:00.000Z' });
     await openConsents(revoked);
-    await press('Renew for 1 month: Aram Petrosyan');
-    expect(sent()).toEqual([{ granted: true, until: '2027-02-28', version: 1 }]);
+    await press('Grant access…: Aram Petrosyan');
+    expect(screen.getByText('This gives Aram Petrosyan access to the record.')).toBeVisible();
+    expect(sent()).toEqual([]);
+    await press('In 1 month', 'radio');
+    await press('Allow');
+    expect(sent()).toEqual([{ granted: true, until: '2027-02-28', version: 1, ...USUAL_SCOPE }]);
+  });
+
+  test('a grant whose reply is lost closes its sheet, and "Saved." never changes its words', async () => {
+    await openConsents(revoked);
+    await press('Grant access…: Aram Petrosyan');
+    await press('No end date', 'radio');
+    server.on(api.updateConsent, TIMEOUT);
+    server.on(api.listConsents, list(granted));
+    await press('Allow');
+    await settle(30_000);
+    expect(screen.getByText('Saved. Aram Petrosyan has access.')).toBeVisible();
+    expect(screen.queryByText('Access ends')).toBeNull();
+
+    server.on(
+      api.listConsents,
+      list({ ...granted, access: false, reason: 'expired', until: '2027-01-05' }),
+    );
+    await live.emit({ kind: 'consent', id: anahit.id });
+    expect(screen.queryByText(/^Saved/)).toBeNull();
+  });
+
+  test('a grant says that it replaces a visit’s sharing, unless it only narrows', async () => {
+    await openConsents({ ...granted, visits: [{ ...implicit.visits[0]!, hasSharing: true }] });
+    await press('Choose parts: Aram Petrosyan');
+    expect(screen.getByText(/replaces what was chosen for the visit on 7 January/)).toBeVisible();
+    fireEvent.press(screen.getByRole('switch', { name: /^Allergies/ }));
+    expect(screen.queryByText(/replaces what was chosen/)).toBeNull();
+    expect(screen.getByText(/may prescribe something harmful/)).toBeVisible();
+    await press('Save');
+    expect(sent()).toMatchObject([
+      { parts: ['diagnoses', 'recentVisits', 'complaint'], until: null },
+    ]);
   });
 
   test('a typed date is checked, and survives a look at the preview', async () => {
@@ -112,6 +178,9 @@ describe('the patient', () => {
     await openConsents(implicit);
     await press('Set end date: Aram Petrosyan');
     await press('Pick a date', 'radio');
+    fireEvent.changeText(screen.getByLabelText('Last day of access'), 'soon');
+    await press('Save');
+    expect(screen.getByText('Enter day, month and year, such as 06.02.2027.')).toBeVisible();
     fireEvent.changeText(screen.getByLabelText('Last day of access'), '30.6.27');
     await press('Save');
     expect(screen.getByText('Write the year with four digits.')).toBeVisible();
@@ -121,8 +190,8 @@ describe('the patient', () => {
     await settle();
     expect(screen.getByText(DIAGNOSIS)).toBeVisible();
     fireEvent.press(screen.getByText('Back'));
-    await press('Save');
-    expect(sent()).toEqual([{ granted: true, until: '2027-06-30', version: 0 }]);
+    await press('Allow');
+    expect(sent()).toMatchObject([{ granted: true, until: '2027-06-30', version: 0 }]);
   });
 
   test('a grant does not pass over a revocation made while its sheet was open', async () => {
@@ -154,8 +223,12 @@ describe('the patient', () => {
 });
 
 describe('the doctor', () => {
-  async function openVisit(reply: unknown = record) {
-    server.on(api.readVisit, consultation);
+  const checkSays = (open: boolean, revision = String(open)) =>
+    server.on(api.checkRecord, { open, revision });
+
+  async function openVisit(reply: unknown = record, visit = consultation) {
+    server.on(api.readVisit, visit);
+    if (!server.has(api.checkRecord)) checkSays(true);
     server.on(api.getRecord, reply);
     server.on(api.getAccessRequest, { state: 'available' });
     await renderApp(`/doctor/visits/${VISIT.id}`, { me: doctorMe });
@@ -167,6 +240,7 @@ describe('the doctor', () => {
     await openVisit(refuse('no_access'));
     expect(screen.getByText('No access')).toBeVisible();
     server.on(api.requestAccess, { state: 'asked' });
+    server.on(api.getAccessRequest, { state: 'asked' });
     await press('Ask for access');
     expect(screen.getByText(/You have asked for access/)).toBeVisible();
 
@@ -192,7 +266,6 @@ describe('the doctor', () => {
   test.each([
     ['a change', changed],
     ['its expiry', () => settle(record.validForMs)],
-    ['a lost socket', () => live.drop()],
     ['going offline', () => setOnline(false)],
   ])('%s blanks the record without waiting for the server', async (_name, happen) => {
     await openVisit();
@@ -200,6 +273,40 @@ describe('the doctor', () => {
     server.on(api.getRecord, TIMEOUT);
     await happen();
     expect(screen.queryByText(DIAGNOSIS)).toBeNull();
+  });
+
+  test('without a socket it stays, is checked every few seconds, and is not read again', async () => {
+    await openVisit();
+    await live.drop();
+    await settle(10_000);
+    expect(screen.getByText(DIAGNOSIS)).toBeVisible();
+    checkSays(false);
+    await settle(3000);
+    expect(screen.getByText('No access')).toBeVisible();
+    expect(server.calls(api.getRecord)).toHaveLength(1);
+  });
+
+  test('a check that fails drops the record', async () => {
+    await openVisit();
+    server.on(api.checkRecord, refuse('busy'));
+    await live.drop();
+    await settle(3000);
+    expect(screen.queryByText(DIAGNOSIS)).toBeNull();
+  });
+
+  test('after a no-show the page does not ask for a closed record', async () => {
+    checkSays(false);
+    await openVisit(record, { ...consultation, status: 'no_show' });
+    expect(screen.getByText('A missed visit gives no access to the record.')).toBeVisible();
+    expect(server.calls(api.getRecord)).toEqual([]);
+  });
+
+  test('a part that is not shared is never "none", and can be asked for', async () => {
+    await openVisit({ ...record, allergies: null, withheld: ['allergies'] });
+    expect(screen.getByText('Not shared')).toBeVisible();
+    expect(screen.getAllByText('None recorded')).toHaveLength(1);
+    await press('Ask for the parts that are not shared');
+    expect(server.calls(api.requestAccess)).toHaveLength(1);
   });
 
   test('a reply that a revocation overtook is dropped', async () => {

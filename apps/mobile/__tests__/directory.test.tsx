@@ -1,6 +1,8 @@
 import {
   after,
   api,
+  EMPTY_SCOPE,
+  USUAL_SCOPE,
   dayOf,
   HOUR_MS,
   IDEMPOTENCY_HEADER,
@@ -68,7 +70,7 @@ beforeEach(() => {
       payBy: slot.price ? after(slot.start, -HOUR_MS).toISOString() : null,
       mustPayNow: false,
       callNumber: '+37491234567',
-      access: { allowed: true, reason: 'visit', lastDay: '2027-01-08' },
+      access: { allowed: true, reason: 'visit', lastDay: '2027-01-08', ...USUAL_SCOPE },
       ...terms,
     };
   });
@@ -91,7 +93,8 @@ const bookings = () => server.calls(api.bookVisit);
 test('check 3: a slot and Confirm book the physician, and lead to the chat', async () => {
   await openSheet();
   expect(screen.getByText('Anahit Sargsyan')).toBeOnTheScreen();
-  expect(screen.getByText('Polyclinic No. 8, 8 Example Street, Yerevan')).toBeOnTheScreen();
+  expect(screen.getByText('In person at Polyclinic No. 8')).toBeOnTheScreen();
+  expect(screen.getByText('8 Example Street, Yerevan')).toBeOnTheScreen();
   await press('Confirm');
 
   expect(bookings()).toMatchObject([
@@ -151,13 +154,30 @@ test('a changed price is shown, and only then sent', async () => {
 });
 
 test('allowing access goes with the booking, and is not sent on its own', async () => {
-  terms = { access: { allowed: false, reason: 'revoked', lastDay: null } };
+  terms = { access: { allowed: false, reason: 'revoked', lastDay: null, ...EMPTY_SCOPE } };
   await openSheet();
-  fireEvent.press(screen.getByText('Allow until 7 January'));
+  await press('Change: The record and the complaint stay hidden');
+  await press('Allow');
   await press('Confirm');
 
-  expect(bookings()).toMatchObject([{ body: { allowAccess: true } }]);
-  expect(server.calls(api.setConsent)).toEqual([]);
+  expect(bookings()).toMatchObject([{ body: { sharing: USUAL_SCOPE } }]);
+  expect(server.calls(api.shareVisit)).toEqual([]);
+});
+
+test('looking at the parts and changing nothing sends no sharing', async () => {
+  await openSheet();
+  await press('Change: The doctor sees the record');
+  await press('Save');
+  await press('Confirm');
+  expect(bookings()[0]?.body).not.toHaveProperty('sharing');
+});
+
+test('the limit of three is told before Confirm', async () => {
+  terms = { atVisitLimit: true };
+  await openSheet();
+  expect(screen.getByText('See booked visits')).toBeOnTheScreen();
+  expect(screen.getByText(/at most 3 future visits/)).toBeOnTheScreen();
+  expect(bookings()).toEqual([]);
 });
 
 test('a slot within the hour says that it must be paid now and cannot be cancelled', async () => {

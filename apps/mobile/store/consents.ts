@@ -9,19 +9,33 @@ const listApi = portalApi.injectEndpoints({
   }),
 });
 
+const privateApi = portalApi.injectEndpoints({
+  endpoints: (build) => ({
+    privateEntries: read(build, api.listPrivateEntries, {
+      tags: ['consent'],
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});
+
 export const { useConsentsQuery } = listApi;
+export const { usePrivateEntriesQuery } = privateApi;
 
 export const {
   useAccessLogInfiniteQuery,
+  useConsentQuery,
   useGranteesQuery,
   useRecordPreviewQuery,
   useUpdateConsentMutation,
+  useShareVisitMutation,
+  useSetPrivateEntryMutation,
   useDeclineAccessRequestMutation,
   useAccessRequestQuery,
   useRequestAccessMutation,
 } = portalApi.injectEndpoints({
   endpoints: (build) => ({
     accessLog: readPages(build, api.listAccessLog, { tags: ['access-log'] }),
+    consent: read(build, api.readConsent, { tags: ['consent', 'visit'], keepUnusedDataFor: 0 }),
     grantees: read(build, api.searchGrantees, { tags: ['consent'] }),
     recordPreview: read(build, api.previewRecord, { tags: ['consent'], keepUnusedDataFor: 0 }),
     updateConsent: write(build, api.updateConsent, {
@@ -35,6 +49,20 @@ export const {
           listApi.util.updateQueryData('consents', { query }, ({ items }) => {
             const position = items.findIndex(({ id }) => id === saved.id);
             items[position < 0 ? items.length : position] = saved;
+          }),
+        );
+      },
+    }),
+    shareVisit: write(build, api.shareVisit, { changes: ['consent', 'access-log', 'visit'] }),
+    setPrivateEntry: write(build, api.setPrivateEntry, {
+      changes: ['consent', 'access-log'],
+      // The list is read from the national system, which is too slow for a switch to wait on.
+      async onQueryStarted(_request, { dispatch, queryFulfilled }) {
+        const saved = (await queryFulfilled.catch(() => null))?.data;
+        if (!saved) return;
+        dispatch(
+          privateApi.util.updateQueryData('privateEntries', { query: {} }, (list) => {
+            list.items = list.items.map((entry) => (entry.id === saved.id ? saved : entry));
           }),
         );
       },

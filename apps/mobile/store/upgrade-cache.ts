@@ -1,16 +1,19 @@
-import type {
-  Certificate,
-  Consent,
-  ConsentList,
-  CovidTest,
-  Doctor,
-  DoctorAtFacility,
-  Facility,
-  Me,
-  Page,
-  Person,
-  Visit,
-  VisitDetail,
+import {
+  EMPTY_SCOPE,
+  USUAL_SCOPE,
+  type Certificate,
+  type Consent,
+  type ConsentList,
+  type CovidTest,
+  type Doctor,
+  type DoctorAtFacility,
+  type Facility,
+  type Me,
+  type Page,
+  type Person,
+  type Scope,
+  type Visit,
+  type VisitDetail,
 } from '@portal/contract';
 import type { RootState } from '.';
 
@@ -64,22 +67,44 @@ function visit(stored: Visit): Visit {
   };
 }
 
+/** Before a record had parts, access was to all of them. */
+function wholeIf(allowed: boolean): Scope {
+  return allowed ? USUAL_SCOPE : EMPTY_SCOPE;
+}
+
 function visitDetail(stored: VisitDetail): VisitDetail {
   return filled(
-    { ...stored, ...visit(stored) },
+    {
+      ...stored,
+      ...visit(stored),
+      access: stored.access && filled(stored.access, wholeIf(stored.access.allowed)),
+    },
     { callTaker: null, callTakerOptions: [], canJoin: false },
   );
 }
 
 function consent(stored: Consent): Consent {
-  return filled(stored, {});
+  const { access, implicit, visits } = stored;
+  return {
+    ...filled(stored, {
+      ...wholeIf(access),
+      entry: implicit ? null : { ...USUAL_SCOPE, live: access },
+      refusedElsewhereAt: null,
+      earlierVisits: [],
+    }),
+    visits: visits.map((it) =>
+      filled(it, { ...wholeIf(it.allowed), end: it.start, hasSharing: false }),
+    ),
+  };
 }
 
 function consentList(stored: ConsentList): ConsentList {
   return {
-    ...filled(stored, {}),
+    ...filled(stored, { everybodyRefusedAt: null }),
     items: stored.items.map(consent),
-    requests: stored.requests.map((it) => filled({ ...it, consent: consent(it.consent) }, {})),
+    requests: stored.requests.map((it) =>
+      filled({ ...it, consent: consent(it.consent) }, { end: it.start, parts: USUAL_SCOPE.parts }),
+    ),
   };
 }
 

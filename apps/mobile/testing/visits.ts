@@ -1,4 +1,4 @@
-import type { VisitDetail } from '@portal/contract';
+import { USUAL_SCOPE, type VisitDetail } from '@portal/contract';
 import { anahit, doctorMe, NOW } from './people';
 
 /** A free online consultation tomorrow at 15:00, as its patient sees it. */
@@ -51,6 +51,6 @@ export const consultation: VisitDetail = {
   callTaker: { personId: anahit.id, name: 'Anahit Sargsyan', isPatient: true },
   callTakerOptions: [],
   canJoin: false,
-  access: { allowed: true, reason: 'visit', lastDay: '2027-01-08' },
+  access: { allowed: true, reason: 'visit', lastDay: '2027-01-08', ...USUAL_SCOPE },
   canDescribeComplaint: true,
 };

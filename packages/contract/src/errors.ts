@@ -59,6 +59,7 @@ export const errorStatus = {
   end_date_past: 422,
   already_requested: 409,
   has_access: 409,
+  never_private: 422,
   ehealth_unavailable: 503,
 } as const;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { after, DAY_MS, dayOf, type Moment } from './time';
 
 /** The parts of a record that are shared separately, in the order in which screens list them. */
 export const RecordPart = z.enum(['allergies', 'diagnoses', 'recentVisits', 'complaint']);
@@ -66,4 +67,16 @@ export function grantsMore(one: GrantTerms, other: GrantTerms): boolean {
 /** Whether a change of a live grant takes something away and adds nothing. */
 export function onlyNarrows(before: GrantTerms, after: GrantTerms): boolean {
   return grantsMore(before, after) && !grantsMore(after, before);
+}
+
+/** How long after its end a visit by itself gives its doctor access to the record. */
+export const ACCESS_AFTER_VISIT_MS = DAY_MS;
+
+export function visitAccessEnd(visit: { end: Moment }): Date {
+  return after(visit.end, ACCESS_AFTER_VISIT_MS);
+}
+
+/** The last day on which a visit's sharing gives access by itself. */
+export function lastSharingDay(visit: { end: Moment }): string {
+  return dayOf(after(visitAccessEnd(visit), -1));
 }

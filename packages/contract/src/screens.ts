@@ -7,6 +7,7 @@ export const screens = {
   profile: '/profile',
   devices: '/devices',
   consents: '/consents',
+  activity: '/consents/activity',
   visit: (id: string) => `/visits/${id}` as const,
   room: (id: string) => `/visits/${id}/room` as const,
   invoice: (id: string) => `/invoices/${id}` as const,

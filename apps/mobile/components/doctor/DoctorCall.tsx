@@ -57,7 +57,7 @@ export function DoctorCall({ visitId, visit, call, isPane, onEnd }: Props): Reac
         {controls}
       </CallScreen>
       <Sheet open={showsRecord} onClose={() => setShowsRecord(false)} title={record}>
-        <RecordPanel visitId={visitId} />
+        <RecordPanel visitId={visitId} status={visit?.status ?? 'booked'} />
       </Sheet>
     </>
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Help } from '@/components/account/Help';
 import { LanguageRow } from '@/components/account/LanguageRow';
 import { SignOutRow } from '@/components/account/SignOutRow';
 import { IconButton, Row, Rows, Sheet, Text, useWhen } from '@/components/ui';
@@ -20,10 +21,16 @@ export function DoctorHeader(): ReactElement {
           {doctor?.name}
         </Text>
       </View>
+      <IconButton
+        icon="search"
+        label={t('record.earlier.title')}
+        onPress={() => router.push('/doctor/earlier')}
+      />
       <IconButton icon="menu" label={t('doctor.menu')} onPress={() => setMenuOpen(true)} />
       <Sheet open={menuOpen} onClose={() => setMenuOpen(false)} title={t('doctor.menu')}>
         <Rows>
           <LanguageRow />
+          <Help as="row" />
           <SignOutRow />
           <Row
             icon="trash-2"

@@ -36,7 +36,7 @@ export function DoctorVisitPage({ visitId, wantsCall }: Props): ReactElement {
   const outcome = visit?.status === 'booked' && visit.doctorActions && (
     <OutcomeButtons visitId={visitId} actions={visit.doctorActions} />
   );
-  const record = visit && <RecordPanel visitId={visitId} />;
+  const record = visit && <RecordPanel visitId={visitId} status={visit.status} />;
   const page = (
     <QueryState query={query}>
       {(shown) => (

@@ -1,21 +1,41 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { VisitStatus } from '@portal/contract';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { Button, EmptyState, ErrorNotice, Loading, Notice, useAnnounce } from '@/components/ui';
+import { NoAccessCard, RecordView } from '@/components/record/RecordView';
+import {
+  Button,
+  EmptyState,
+  ErrorNotice,
+  Loading,
+  Notice,
+  TextLink,
+  useAnnounce,
+} from '@/components/ui';
 import { useOnline } from '@/lib/connection';
-import { useLiveConnected } from '@/lib/live';
 import { useCaptureBlocked } from '@/lib/screen-capture';
 import { useAccessRequestQuery, useRequestAccessMutation } from '@/store/consents';
-import { NoAccessCard, RecordView } from '@/components/record/RecordView';
 import { useRecord } from './use-record';
 
-/** The record is on the screen only while a revocation would be heard of at once. */
-export function RecordPanel({ visitId }: { visitId: string }): ReactElement {
+interface RecordPanelProps {
+  visitId: string;
+  status: VisitStatus;
+}
+
+/** The record is on the screen only while a revocation would be noticed within seconds. */
+export function RecordPanel({ visitId, status }: RecordPanelProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  const isLive = useLiveConnected();
   const inFront = useInFront();
+  const attempted = useRef<string>(undefined);
   useCaptureBlocked();
+
+  /** Only opening the page is an attempt, and not even that once the doctor has closed the visit. */
+  function isAttempt(): boolean {
+    const isFirst = attempted.current !== visitId;
+    attempted.current = visitId;
+    return isFirst && status !== 'no_show' && status !== 'cancelled';
+  }
 
   if (!isOnline) {
     return (
@@ -26,45 +46,60 @@ export function RecordPanel({ visitId }: { visitId: string }): ReactElement {
       />
     );
   }
-  if (!isLive || !inFront) return <Loading label={t('record.connecting')} />;
-  return <LiveRecord key={visitId} visitId={visitId} />;
+  if (!inFront) return <Loading label={t('record.loading')} />;
+  return <LiveRecord key={visitId} visitId={visitId} status={status} isAttempt={isAttempt} />;
 }
 
-function LiveRecord({ visitId }: { visitId: string }): ReactElement {
+function LiveRecord(props: RecordPanelProps & { isAttempt: () => boolean }): ReactElement {
+  const { visitId, status, isAttempt } = props;
   const { t } = useTranslation();
-  const reading = useRecord(visitId);
-  const refused = reading.status === 'failed' && reading.failure.code === 'no_access';
+  const reading = useRecord(visitId, isAttempt);
+  const params = { id: visitId };
+  const lacksPart =
+    reading.status === 'refused' ||
+    (reading.status === 'shown' && reading.record.withheld.length > 0);
+  const request = useAccessRequestQuery({ params }, { skip: !lacksPart });
+  const [requestAccess, asking] = useRequestAccessMutation();
+  const state = request.currentData?.state;
+  const ask = (): void => void requestAccess({ params });
   const shown = reading.status === 'shown' ? t('record.shown') : undefined;
-  useAnnounce(refused ? t('errors.no_access') : shown);
+  useAnnounce(reading.status === 'refused' ? t('errors.no_access') : shown);
 
   if (reading.status === 'loading') return <Loading label={t('record.loading')} />;
-  if (reading.status === 'shown') return <RecordView record={reading.record} ofVisit />;
-  if (refused) return <Refused visitId={visitId} />;
-  return <ErrorNotice error={reading.failure} onRetry={reading.reload} />;
-}
+  if (reading.status === 'failed')
+    return <ErrorNotice error={reading.failure} onRetry={reading.reload} />;
 
-function Refused({ visitId }: { visitId: string }): ReactElement {
-  const { t } = useTranslation();
-  const params = { id: visitId };
-  const request = useAccessRequestQuery({ params });
-  const [ask, asking] = useRequestAccessMutation();
-  const state = (asking.data ?? request.currentData)?.state;
-
-  return (
-    <NoAccessCard cancelled={state === 'closed'}>
+  const news = lacksPart && (
+    <>
       {state === 'asked' && <Notice tone="info">{t('record.asked')}</Notice>}
-      {state === 'available' && (
-        <>
-          <ErrorNotice error={asking.error} />
-          <Button
-            label={t('record.ask')}
-            busy={asking.isLoading}
-            onPress={() => void ask({ params })}
-          />
-        </>
-      )}
+      {state === 'available' && <ErrorNotice error={asking.error} />}
       {!state && <ErrorNotice error={request.error} onRetry={() => void request.refetch()} />}
-    </NoAccessCard>
+    </>
+  );
+  if (reading.status === 'refused') {
+    return (
+      <NoAccessCard message={t(`record.noAccess.${status}`)}>
+        {news}
+        {state === 'available' && (
+          <Button label={t('record.ask')} busy={asking.isLoading} onPress={ask} />
+        )}
+      </NoAccessCard>
+    );
+  }
+  const askLink = state === 'available' && (
+    <TextLink
+      label={t('record.askPart')}
+      accessibilityLabel={t('record.askPartLabel')}
+      disabled={asking.isLoading}
+      className="-my-3 items-end"
+      onPress={ask}
+    />
+  );
+  return (
+    <>
+      {news}
+      <RecordView record={reading.record} ofVisit besideWithheld={askLink} />
+    </>
   );
 }
 

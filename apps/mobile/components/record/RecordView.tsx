@@ -1,4 +1,4 @@
-import type { Allergy, Diagnosis, MedicalRecord } from '@portal/contract';
+import type { Allergy, Diagnosis, MedicalRecord, RecordPart } from '@portal/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,29 +13,38 @@ import {
   useWhen,
   type Tone,
 } from '@/components/ui';
-import { onsetWords } from './record-words';
+import { onsetWords, recordedDay } from './record-words';
 
 interface RecordViewProps {
   record: MedicalRecord;
   /** Without a visit there is no place for a complaint. */
   ofVisit: boolean;
+  /** Stands beside each part that is not shared. */
+  besideWithheld?: ReactNode;
 }
 
 /** The record as the doctor sees it. The patient's preview is this same view. */
-export function RecordView({ record, ofVisit }: RecordViewProps): ReactElement {
+export function RecordView({ record, ofVisit, besideWithheld }: RecordViewProps): ReactElement {
   const { t } = useTranslation();
   const when = useWhen();
   const { allergies, noKnownAllergies, diagnoses, recentVisits } = record;
-  const dateOf = (date: string): string =>
-    date.length === 'YYYY-MM-DD'.length
-      ? when.date(date, 'shortDate')
-      : date.split('-').reverse().join('.');
+  const section = (part: RecordPart): Omit<SectionProps, 'children'> => ({
+    label: t(`record.${part}`),
+    withheld: record.withheld.includes(part),
+    besideWithheld,
+  });
 
   return (
     <View className="gap-3">
-      {ofVisit && <ComplaintCard complaint={record.complaint} />}
+      {record.withheld.includes('complaint') ? (
+        <Card>
+          <Section {...section('complaint')} />
+        </Card>
+      ) : (
+        ofVisit && <ComplaintCard complaint={record.complaint} />
+      )}
       <Card>
-        <Section label={t('record.allergies')}>
+        <Section {...section('allergies')}>
           {allergies && [
             ...allergies.map((allergy, position) => <AllergyLine key={position} {...allergy} />),
             ...noKnownAllergies.map((kind) => (
@@ -44,34 +53,36 @@ export function RecordView({ record, ofVisit }: RecordViewProps): ReactElement {
           ]}
         </Section>
         <Divider />
-        <Section label={t('record.diagnoses')}>
+        <Section {...section('diagnoses')}>
           {diagnoses?.map((diagnosis, position) => (
             <DiagnosisLine key={position} {...diagnosis} />
           ))}
         </Section>
         <Divider />
-        <Section label={t('record.recentVisits')}>
+        <Section {...section('recentVisits')}>
           {recentVisits?.map(({ date, title, facility }, position) => (
             <DetailLine key={position} icon="calendar">
-              {[date && dateOf(date), title, facility].filter(Boolean).join(' · ') ||
+              {[date && recordedDay(date, when), title, facility].filter(Boolean).join(' · ') ||
                 t('record.unnamed.visit')}
             </DetailLine>
           ))}
         </Section>
       </Card>
+      <Text variant="caption" className="text-center">
+        {t('record.mayBeIncomplete')}
+      </Text>
     </View>
   );
 }
 
 export function NoAccessCard({
-  cancelled,
+  message,
   children,
 }: {
-  cancelled?: boolean;
+  message: string;
   children?: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
-  const message = t(cancelled ? 'record.cancelled' : 'record.noAccess');
   return (
     <EmptyState icon="lock" title={t('errors.no_access')} message={message}>
       {children}
@@ -81,12 +92,27 @@ export function NoAccessCard({
 
 interface SectionProps {
   label: string;
+  withheld: boolean;
+  besideWithheld: ReactNode;
   /** No list at all means that the part could not be read, which must never look like "none". */
-  children: ReactElement[] | null | undefined;
+  children?: ReactElement[] | null;
 }
 
-function Section({ label, children }: SectionProps): ReactElement {
+function Section({ label, withheld, besideWithheld, children }: SectionProps): ReactElement {
   const { t } = useTranslation();
+  if (withheld) {
+    return (
+      <View className="gap-2">
+        <GroupLabel>{label}</GroupLabel>
+        <View className="flex-row items-center gap-2">
+          <DetailLine icon="lock" color="muted" className="flex-1">
+            {t('record.withheld')}
+          </DetailLine>
+          {besideWithheld}
+        </View>
+      </View>
+    );
+  }
   return (
     <View className="gap-2">
       <GroupLabel>{label}</GroupLabel>
@@ -145,7 +171,7 @@ function toneOfSeverity(severity: number): Tone {
   return severity >= 5 ? 'warning' : 'neutral';
 }
 
-function ComplaintCard({ complaint }: Pick<MedicalRecord, 'complaint'>): ReactElement {
+export function ComplaintCard({ complaint }: Pick<MedicalRecord, 'complaint'>): ReactElement {
   const { t } = useTranslation();
   const label = <GroupLabel>{t('record.complaint')}</GroupLabel>;
   if (!complaint) {

@@ -1,4 +1,12 @@
-import { addToDay, api, consentId, dayOf, type ConsentChoice } from '@portal/contract';
+import {
+  addToDay,
+  api,
+  consentId,
+  dayOf,
+  MINUTE_MS,
+  type ConsentChoice,
+  type SharingChoice,
+} from '@portal/contract';
 import type { SignedInClient } from '../signed-in-client';
 import type { TestDoctor, TestPatient, World } from './world';
 
@@ -44,6 +52,7 @@ interface BookingOptions {
   start?: Date;
   personId?: string;
   allowAccess?: boolean;
+  sharing?: SharingChoice;
 }
 
 export async function doctorAtNewFacility(world: World): Promise<TestDoctor> {
@@ -56,6 +65,15 @@ export async function patientWithVisit(world: World) {
   const doctor = await doctorAtNewFacility(world);
   const visit = await bookFree(world, patient, doctor);
   return { patient, doctor, visit, clinic: { facility: doctor.facilityId } };
+}
+
+/** Makes the patient somebody's ward. */
+export async function addGuardian(world: World, patient: TestPatient) {
+  const guardian = await world.patient();
+  await world.national.associate(guardian, patient.personId, 'ward');
+  await world.advance(6 * MINUTE_MS);
+  await guardian.call(api.getMe);
+  return guardian;
 }
 
 export const GRANT = { granted: true };

@@ -37,6 +37,7 @@ export async function ownerWithCases(world: World) {
 
   await world.signIn(phone);
   const [otherDevice] = (await owner.call(api.listDevices)).items;
+  const [entry] = (await owner.call(api.listPrivateEntries)).items;
 
   const open = { about: 'open' } as const;
   const ofPerson = { about: 'owner', query: { personId } } as const;
@@ -73,9 +74,14 @@ export async function ownerWithCases(world: World) {
     listConsents: ofPerson,
     searchGrantees: ofPerson,
     listAccessLog: ofPerson,
+    readConsent: withId(consent.id),
+    listPrivateEntries: ofPerson,
+    setPrivateEntry: { ...ofPerson, params: { id: entry!.id }, body: { private: true } },
+    checkRecord: ofVisit,
     getAccessRequest: ofVisit,
     requestAccess: ofVisit,
     declineAccessRequest: ofVisit,
+    shareVisit: { ...ofVisit, body: { parts: ['allergies'] } },
     updateConsent: { ...withId(consent.id), body: { granted: true } },
     setConsent: {
       about: 'owner',

@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import { endpoint, pageOf, pageQuery } from '../endpoint';
 import { DayInput, SearchInput } from '../input';
-import { Day, GranteeType, idParams, Instant, NationalRef, personQuery } from '../model';
+import {
+  Day,
+  DirectoryText,
+  GranteeType,
+  idParams,
+  Instant,
+  NationalRef,
+  personQuery,
+} from '../model';
+import { RecordPart } from '../record-parts';
 
 /** The rule that decided whether a doctor sees a record. Only the patient's side is told it. */
 export const AccessReason = z.enum([
@@ -12,17 +21,24 @@ export const AccessReason = z.enum([
   'facility_granted',
   'facility_revoked',
   'facility_expired',
+  'refused_elsewhere',
+  'shared',
+  'not_shared',
   'visit',
   'none',
 ]);
 export type AccessReason = z.infer<typeof AccessReason>;
 
-/** Whether a visit's doctor sees the record at a given moment. */
+/** A guardian is never told that private entries are included. */
+const scope = { parts: z.array(RecordPart), includePrivate: z.boolean() };
+
+/** What a visit's doctor sees of the record at a given moment. */
 export const VisitAccess = z.object({
   allowed: z.boolean(),
   reason: AccessReason,
   /** The last day with access. Null when access has no end, or there is none. */
   lastDay: Day.nullable(),
+  ...scope,
 });
 export type VisitAccess = z.infer<typeof VisitAccess>;
 
@@ -45,8 +61,18 @@ export function parseConsentId(id: string): ConsentKey | null {
   return key.success && rest.length === 0 ? key.data : null;
 }
 
-const ConsentVisit = z.object({ id: z.string(), start: Instant, doctorName: z.string() });
-const NamedDoctor = z.object({ id: z.string(), name: z.string() });
+const ConsentVisit = z.object({ id: z.string(), start: Instant, doctorName: DirectoryText });
+const VisitWithAccess = ConsentVisit.extend({
+  end: Instant,
+  allowed: z.boolean(),
+  allowedOnDay: z.boolean(),
+  /** What its doctor sees through it now. */
+  ...scope,
+  /** A sharing choice decides or limits this visit. A new grant to its doctor would replace that. */
+  hasSharing: z.boolean(),
+});
+export type VisitWithAccess = z.infer<typeof VisitWithAccess>;
+const NamedDoctor = z.object({ id: z.string(), name: DirectoryText });
 
 export const Consent = z.object({
   id: z.string(),
@@ -58,38 +84,55 @@ export const Consent = z.object({
   until: Day.nullable(),
   version: z.int(),
 
-  name: z.string(),
+  name: DirectoryText,
   specialty: z.string().nullable(),
   specialtyCode: z.string().nullable(),
   /** A doctor's facility, or a facility's city. */
-  place: z.string(),
+  place: DirectoryText,
 
   access: z.boolean(),
   reason: AccessReason,
   lastDay: Day.nullable(),
+  /** The most that can be seen now, through any visit. */
+  ...scope,
+  /** What the entry itself grants or last granted. `live` is false once it opens nothing. */
+  entry: z.object({ ...scope, live: z.boolean() }).nullable(),
+  /** When a refusal that was recorded outside the portal, and still applies, was made. */
+  refusedElsewhereAt: Instant.nullable(),
   /** True when the patient has made no choice about this grantee itself. */
   implicit: z.boolean(),
   changedAt: Instant.nullable(),
   /** A grant to a doctor with whom there is no visit, and so no page on which to read. */
   awaitsVisit: z.boolean(),
   /** The facility whose entry a doctor follows, or that the doctor's own entry overrides. */
-  facilityName: z.string().nullable(),
+  facilityName: DirectoryText.nullable(),
   /** A facility's doctors whose own entry says the opposite. */
   exceptions: z.array(NamedDoctor),
   /** Coming and just finished visits, soonest first, with access now and on the day. */
-  visits: z.array(ConsentVisit.extend({ allowed: z.boolean(), allowedOnDay: z.boolean() })),
+  visits: z.array(VisitWithAccess),
+  /** Older visits that still open the record: for each doctor and scope, the latest. */
+  earlierVisits: z.array(VisitWithAccess),
   /** What a revocation would do: visits that lose access, and doctors whose grant is withdrawn. */
   onRevoke: z.object({ visits: z.array(ConsentVisit), doctors: z.array(NamedDoctor) }),
 });
 export type Consent = z.infer<typeof Consent>;
 
-/** A doctor's open request. Granting its `consent` allows it. */
-export const AccessRequest = z.object({ visitId: z.string(), start: Instant, consent: Consent });
+/** A doctor's open request. Sharing for its visit answers it, and so does granting its `consent`. */
+export const AccessRequest = z.object({
+  visitId: z.string(),
+  start: Instant,
+  end: Instant,
+  /** The parts that the doctor did not see when asking. */
+  parts: z.array(RecordPart),
+  consent: Consent,
+});
 export type AccessRequest = z.infer<typeof AccessRequest>;
 
 /** Always one page: whoever has access must never be hidden behind "more". */
 export const ConsentList = pageOf(Consent).extend({
   requests: z.array(AccessRequest),
+  /** When a refusal of every doctor was recorded outside the portal, if one stands. */
+  everybodyRefusedAt: Instant.nullable(),
 });
 export type ConsentList = z.infer<typeof ConsentList>;
 
@@ -108,6 +151,10 @@ export const AccessLogKind = z.enum([
   'expired',
   'requested',
   'declined',
+  'shared',
+  'refused_elsewhere',
+  'made_private',
+  'made_visible',
 ]);
 export type AccessLogKind = z.infer<typeof AccessLogKind>;
 
@@ -115,22 +162,28 @@ export const AccessLogEntry = z.object({
   id: z.string(),
   kind: AccessLogKind,
   at: Instant,
-  /** The doctor, patient or guardian who acted. For an expiry, whose access ended. */
+  /** The doctor, patient or guardian who acted. For an expiry or an outside refusal, whose access ended. */
   actorName: z.string(),
   byCaller: z.boolean(),
+  /** Null for a line about a private entry, and for an outside refusal of everybody. */
   granteeType: GranteeType.nullable(),
   granteeId: z.string().nullable(),
-  granteeName: z.string().nullable(),
+  granteeName: DirectoryText.nullable(),
   /** Where the doctor worked at the time. */
-  facilityName: z.string().nullable(),
+  facilityName: DirectoryText.nullable(),
   until: Day.nullable(),
+  /** What was read, granted, shared or asked for. */
+  ...scope,
   /** How many reads or refusals this line stands for, and when the last one was. */
   count: z.int(),
   lastAt: Instant,
 });
 export type AccessLogEntry = z.infer<typeof AccessLogEntry>;
 
-/** A declined request stays `asked`: the doctor is not told of a patient's refusal. */
+/**
+ * `closed` is a request that was allowed, or a visit for which it is too late to ask. A declined one
+ * stays `asked`: the doctor is not told of a patient's refusal.
+ */
 export const AccessRequestState = z.object({ state: z.enum(['available', 'asked', 'closed']) });
 export type AccessRequestState = z.infer<typeof AccessRequestState>;
 
@@ -138,10 +191,25 @@ export const ConsentChoice = z.object({
   granted: z.boolean(),
   /** The last day with access. Null is no end; left out, a live grant keeps its date. */
   until: DayInput.nullable().optional(),
+  /** Left out, a live grant keeps its parts and any other gets all four. */
+  parts: z.array(RecordPart).max(20).optional(),
+  /** Only the patient can set it, and only for a doctor. Left out, a live grant keeps it. */
+  includePrivate: z.boolean().optional(),
   /** The version that the caller saw. A grant is refused when the entry has changed since. */
   version: z.int().min(0).optional(),
 });
 export type ConsentChoice = z.infer<typeof ConsentChoice>;
+
+/** What the doctor sees for one visit. No parts is no access. */
+export const SharingChoice = z.object({
+  parts: z.array(RecordPart).max(20),
+  includePrivate: z.boolean().optional(),
+  /** Also limits every other visit through which this doctor sees more. */
+  narrowOthers: z.boolean().optional(),
+});
+export type SharingChoice = z.infer<typeof SharingChoice>;
+
+const consentParams = z.object({ id: z.string() });
 
 export const consentApi = {
   listConsents: endpoint({
@@ -161,14 +229,31 @@ export const consentApi = {
     body: ConsentChoice.extend({ ...ConsentKey.shape, ...personQuery }),
     reply: Consent,
   }),
+  readConsent: endpoint({
+    method: 'GET',
+    path: '/consents/:id',
+    audience: 'patient',
+    summary: 'Where one doctor or facility stands, with or without an entry',
+    params: consentParams,
+    reply: Consent,
+  }),
   updateConsent: endpoint({
     method: 'PUT',
     path: '/consents/:id',
     audience: 'patient',
-    summary: 'Grant, revoke or change the end date',
-    params: z.object({ id: z.string() }),
+    summary: 'Grant, revoke, or change the parts or the end date',
+    params: consentParams,
     body: ConsentChoice,
     reply: Consent,
+  }),
+  shareVisit: endpoint({
+    method: 'PUT',
+    path: '/visits/:id/sharing',
+    audience: 'patient',
+    summary: 'Choose the parts of the record that the doctor sees for one visit',
+    params: idParams,
+    body: SharingChoice,
+    reply: VisitAccess,
   }),
   searchGrantees: endpoint({
     method: 'GET',
@@ -183,8 +268,20 @@ export const consentApi = {
     path: '/access-log',
     audience: 'patient',
     summary: 'Reads, refusals and changes of consent, newest first',
-    query: z.object({ ...personQuery, ...pageQuery }),
+    query: z.object({ ...personQuery, ...pageQuery, doctorId: NationalRef.optional() }),
     reply: pageOf(AccessLogEntry),
+  }),
+  checkRecord: endpoint({
+    method: 'GET',
+    path: '/visits/:id/record-check',
+    audience: 'doctor',
+    summary: 'Whether a record on the screen may stay there; not logged',
+    params: idParams,
+    reply: z.object({
+      open: z.boolean(),
+      /** Changes whenever the doctor's view of the record may have. */
+      revision: z.string(),
+    }),
   }),
   getAccessRequest: endpoint({
     method: 'GET',
@@ -198,7 +295,7 @@ export const consentApi = {
     method: 'POST',
     path: '/visits/:id/access-request',
     audience: 'doctor',
-    summary: 'Ask the patient for access, once per visit',
+    summary: 'Ask the patient for the parts that are not shared, once per visit',
     params: idParams,
     reply: AccessRequestState,
   }),

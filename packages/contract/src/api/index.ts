@@ -7,6 +7,7 @@ import { covidApi } from './covid';
 import { directoryApi } from './directory';
 import { erasureApi } from './erasure';
 import { inboxApi } from './inbox';
+import { privateEntriesApi } from './private-entries';
 import { recordApi } from './record';
 import { supportApi } from './support';
 import { visitsApi } from './visits';
@@ -20,6 +21,7 @@ export * from './covid';
 export * from './directory';
 export * from './erasure';
 export * from './inbox';
+export * from './private-entries';
 export * from './record';
 export * from './support';
 export * from './visits';
@@ -35,6 +37,7 @@ export const api = {
   ...directoryApi,
   ...erasureApi,
   ...inboxApi,
+  ...privateEntriesApi,
   ...recordApi,
   ...supportApi,
   ...visitsApi,

@@ -64,6 +64,8 @@ export const MedicalRecord = z.object({
   noKnownAllergies: z.array(AllergyKind),
   recentVisits: z.array(PastVisit).nullable(),
   complaint: Complaint.nullable(),
+  /** The parts that are null because the patient does not share them. */
+  withheld: z.array(RecordPart),
   /** The parts that are null because they could not be read. */
   unavailable: z.array(RecordPart),
 });
@@ -88,8 +90,18 @@ export const recordApi = {
     method: 'GET',
     path: '/record-preview',
     audience: 'patient',
-    summary: 'What a visit’s doctor sees now or, without a visit, what access would show',
-    query: z.object({ ...personQuery, visitId: PortalId.optional() }),
+    summary: 'What a visit’s doctor sees now or, with `parts` or no visit, what access would show',
+    query: z.object({
+      ...personQuery,
+      visitId: PortalId.optional(),
+      /** Separated by commas. */
+      parts: z
+        .string()
+        .transform((list) => list.split(','))
+        .pipe(z.array(RecordPart))
+        .optional(),
+      includePrivate: z.stringbool().optional(),
+    }),
     reply: MedicalRecord,
   }),
 };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { endpoint, pageOf, pageQuery } from '../endpoint';
 import { ApiError } from '../errors';
-import { DayInput } from '../input';
+import { DayInput, SearchInput } from '../input';
 import {
   Day,
   Doctor,
@@ -20,7 +20,7 @@ import {
   VisitStatus,
 } from '../model';
 import { Attempt } from './call';
-import { VisitAccess } from './consent';
+import { SharingChoice, VisitAccess } from './consent';
 
 export const IDEMPOTENCY_HEADER = 'idempotency-key';
 
@@ -165,6 +165,8 @@ export const BookingTerms = z.object({
   /** Null when there is nothing to pay: a free slot, or the move of a paid visit. */
   payBy: Instant.nullable(),
   mustPayNow: z.boolean(),
+  /** The patient already has the most future visits allowed, so confirming would be refused. */
+  atVisitLimit: z.boolean(),
   ...forPatient,
 });
 export type BookingTerms = z.infer<typeof BookingTerms>;
@@ -194,7 +196,9 @@ export type DoctorDays = z.infer<typeof DoctorDays>;
 
 const slotChoice = {
   slotId: NationalRef,
-  /** Lets the doctor see the record through the visit's day, only if the call succeeds. */
+  /** What the doctor sees for this visit. It takes effect only if the call succeeds. */
+  sharing: SharingChoice.optional(),
+  /** Short for `sharing` with all four parts. */
   allowAccess: z.boolean().optional(),
 };
 
@@ -233,6 +237,8 @@ export const visitsApi = {
       when: z.enum(['upcoming', 'past']).optional(),
       status: VisitStatus.optional(),
       day: DayInput.optional(),
+      /** For a doctor: the beginnings of a patient's names, in any of the three scripts. */
+      q: SearchInput.optional(),
       ...personQuery,
       ...pageQuery,
     }),

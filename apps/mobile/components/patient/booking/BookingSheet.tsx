@@ -1,16 +1,21 @@
-import { screens, type Slot, type Visit } from '@portal/contract';
+import { isSameScope, lastSharingDay, screens, type Slot, type Visit } from '@portal/contract';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  offeredScope,
+  SharingEditor,
+  type ChosenSharing,
+} from '@/components/patient/sharing/SharingEditor';
 import { Button, ErrorNotice, Loading, Notice, Sheet, useWhen } from '@/components/ui';
 import { useProfile } from '@/context/profile';
 import { useOnline } from '@/lib/connection';
 import { failureOf, type Failure } from '@/lib/failure';
 import { useBookingTermsQuery } from '@/store/visits';
-import { AccessChoice } from './AccessChoice';
+import { AccessRow } from './AccessRow';
 import type { ChosenSlot } from './chosen-slot';
 import { OtherTimes } from './OtherTimes';
-import { Terms } from './Terms';
+import { Terms, TermsSummary } from './Terms';
 import { useConfirm } from './use-confirm';
 
 /** Refusals of this one slot, after which another time of the same provider may do. */
@@ -37,7 +42,8 @@ export function BookingSheet({ choice, moving, onChange }: Props): ReactElement 
   const { personId } = useProfile();
   const { offer, slot } = choice;
   const close = (): void => onChange(null);
-  const [allowAccess, setAllowAccess] = useState(false);
+  const [sharing, setSharing] = useState<ChosenSharing>();
+  const [choosingParts, setChoosingParts] = useState(false);
   const { confirm, reset, busy, failure } = useConfirm(moving?.id, close);
   const query = useBookingTermsQuery({
     query: { slotId: slot.id, personId: moving?.personId ?? personId, moveVisitId: moving?.id },
@@ -51,6 +57,11 @@ export function BookingSheet({ choice, moving, onChange }: Props): ReactElement 
     onChange({ offer, slot: other });
   }
 
+  function seeVisits(): void {
+    close();
+    router.dismissTo(screens.bookings);
+  }
+
   function content(): ReactElement {
     if (problem && SLOT_REFUSALS.includes(problem.code)) {
       return (
@@ -62,10 +73,6 @@ export function BookingSheet({ choice, moving, onChange }: Props): ReactElement 
       );
     }
     if (problem?.code === 'visit_limit') {
-      const seeVisits = (): void => {
-        close();
-        router.dismissTo(screens.bookings);
-      };
       return (
         <>
           <Notice>{problem.message}</Notice>
@@ -78,14 +85,24 @@ export function BookingSheet({ choice, moving, onChange }: Props): ReactElement 
     }
     return (
       <>
-        <Terms terms={terms} isMove={Boolean(moving)} />
-        {terms.access && (
-          <AccessChoice
-            access={terms.access}
-            start={terms.slot.start}
-            allowed={allowAccess}
-            onChange={setAllowAccess}
-          />
+        <Terms terms={terms} isMove={Boolean(moving)}>
+          {terms.access && (
+            <AccessRow
+              access={terms.access}
+              sharing={sharing}
+              slot={terms.slot}
+              onChange={() => setChoosingParts(true)}
+            />
+          )}
+        </Terms>
+        {/* During or after a try, the visit that fills the limit may be this very booking. */}
+        {terms.atVisitLimit && !busy && !failure && (
+          <Notice
+            tone="warning"
+            action={{ label: t('booking.confirm.seeVisits'), onPress: seeVisits }}
+          >
+            {t('errors.visit_limit')}
+          </Notice>
         )}
         <Problem failure={failure} priceChanged={terms.slot.price !== slot.price} />
         {!online && (
@@ -97,17 +114,44 @@ export function BookingSheet({ choice, moving, onChange }: Props): ReactElement 
           label={t(moving ? 'booking.confirm.move' : 'common.confirm')}
           busy={busy}
           disabled={!online}
-          onPress={() => confirm(terms, allowAccess && terms.access?.allowed === false)}
+          onPress={() => confirm(terms, sharing)}
         />
       </>
     );
   }
 
+  if (choosingParts && terms?.access) {
+    const { access, doctor, patient } = terms;
+    // The booking carries a choice only where the patient has changed something.
+    const keep = (chosen: ChosenSharing): void => {
+      setSharing(isSameScope(chosen, access) && !chosen.narrowOthers ? undefined : chosen);
+      setChoosingParts(false);
+    };
+    return (
+      <Sheet
+        key="sharing"
+        open
+        title={t('sharing.title', { name: doctor.name })}
+        subtitle={t('sharing.forVisit', { lastDay: lastSharingDay(terms.slot) })}
+        onClose={() => setChoosingParts(false)}
+      >
+        <SharingEditor
+          personId={patient.id}
+          doctorId={doctor.id}
+          visitId={moving?.id}
+          current={access}
+          initial={sharing ?? offeredScope(access)}
+          onSave={keep}
+        />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       open
       locked={busy}
       title={when.zoned(when.title((terms?.slot ?? slot).start, 'weekdayDateTime'))}
+      subtitle={terms && <TermsSummary terms={terms} />}
       onClose={close}
     >
       {content()}

@@ -1,25 +1,71 @@
 import { dayOf, formatPhone, MINUTE_MS, type BookingTerms } from '@portal/contract';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DetailLine, Panel, Text, useRich, useWhen } from '@/components/ui';
 import { useDirectoryWords } from '@/components/directory/directory-words';
+import { Panel, Text, useRich, useWhen } from '@/components/ui';
+import { TermRow } from './TermRow';
 import { addressOf, joinFilled, useBookingWords } from './use-booking-words';
 
 interface Props {
   terms: BookingTerms;
   isMove: boolean;
+  /** The rows that can be changed. */
+  children?: ReactNode;
 }
 
-/** Who, with whom, for how much, and the deadlines as clock times. */
-export function Terms({ terms, isMove }: Props): ReactElement {
-  const { t } = useTranslation();
+/** With whom and for whom, as the line under the sheet's title. */
+export function TermsSummary({ terms }: Pick<Props, 'terms'>): ReactNode {
   const rich = useRich();
-  const when = useWhen();
-  const words = useBookingWords();
-  const { slot, doctor, facility, callNumber } = terms;
-  const service = useDirectoryWords().service({ ...slot, service: terms.service });
+  const words = useDirectoryWords();
+  const { slot, doctor, service, patient } = terms;
   const minutes = Math.round((Date.parse(slot.end) - Date.parse(slot.start)) / MINUTE_MS);
+  const what = joinFilled([service ? words.service({ ...slot, service }) : '', doctor.name], ', ');
+  return rich('booking.confirm.summary', { what, minutes, patient: patient.name });
+}
+
+/** The price, then one list: how the visit is held, what the doctor sees, and the deadlines. */
+export function Terms({ terms, isMove, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const words = useBookingWords();
+  return (
+    <>
+      {!isMove && (
+        <Panel tone="info">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text color="info-text">{t('booking.confirm.price')}</Text>
+            <Text variant="title" color="price" heading={false}>
+              {words.price(terms.slot.price)}
+            </Text>
+          </View>
+        </Panel>
+      )}
+      <View>
+        <PlaceRow terms={terms} />
+        {children}
+        <DeadlinesRow terms={terms} />
+        {isMove && <TermRow icon="check" title={t('booking.confirm.moveKeeps')} />}
+      </View>
+    </>
+  );
+}
+
+function PlaceRow({ terms: { slot, facility, callNumber } }: Pick<Props, 'terms'>): ReactElement {
+  const { t } = useTranslation();
+  if (slot.serviceType !== 'consultation') {
+    const title = t('booking.confirm.inPerson', { place: facility.name });
+    return <TermRow icon="map-pin" title={title} detail={addressOf(facility)} />;
+  }
+  const detail = callNumber
+    ? t('booking.confirm.orByPhoneOn', { phone: formatPhone(callNumber) })
+    : t('booking.confirm.orByPhone');
+  return <TermRow icon="video" title={t('booking.confirm.byVideo')} detail={detail} />;
+}
+
+function DeadlinesRow({ terms }: Pick<Props, 'terms'>): ReactElement {
+  const { t } = useTranslation();
+  const when = useWhen();
+  const { slot, canCancel, cancelUntil, payBy, mustPayNow } = terms;
   const isPriced = slot.price > 0;
   const deadline = (at: string): { time: string } => ({
     time:
@@ -27,58 +73,22 @@ export function Terms({ terms, isMove }: Props): ReactElement {
         ? when.date(at, 'time')
         : t('booking.confirm.timeOnDay', { at }),
   });
-
+  const payment = [
+    payBy && !mustPayNow ? t('booking.confirm.payBy', deadline(payBy)) : '',
+    isPriced ? t('booking.confirm.noShow') : '',
+  ];
+  const title = canCancel
+    ? t(
+        isPriced ? 'booking.confirm.refundUntil' : 'booking.confirm.cancelUntil',
+        deadline(cancelUntil),
+      )
+    : t(mustPayNow ? 'booking.confirm.payNow' : 'booking.confirm.cannotCancel');
   return (
-    <>
-      <Text color="muted">
-        {rich('booking.confirm.summary', { service, minutes, patient: terms.patient.name })}
-      </Text>
-      {!isMove && (
-        <Panel tone="info">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <Text color="info-text">{t('booking.confirm.price')}</Text>
-            <Text variant="title" color="price" heading={false}>
-              {words.price(slot.price)}
-            </Text>
-          </View>
-        </Panel>
-      )}
-      <Panel tone="neutral">
-        <DetailLine icon="user">{doctor.name}</DetailLine>
-        {slot.serviceType === 'consultation' ? (
-          <DetailLine icon="phone-call">
-            {callNumber
-              ? rich('booking.confirm.callsNumber', { phone: formatPhone(callNumber) })
-              : t('booking.confirm.calls')}
-          </DetailLine>
-        ) : (
-          <DetailLine icon="map-pin">
-            {rich('booking.confirm.inPerson', {
-              address: joinFilled([facility.name, addressOf(facility)], ', '),
-            })}
-          </DetailLine>
-        )}
-        {terms.canCancel && (
-          <DetailLine icon="rotate-ccw">
-            {rich(
-              isPriced ? 'booking.confirm.refundUntil' : 'booking.confirm.cancelUntil',
-              deadline(terms.cancelUntil),
-            )}
-          </DetailLine>
-        )}
-        {terms.payBy && !terms.mustPayNow && (
-          <DetailLine icon="clock">
-            {rich('booking.confirm.payBy', deadline(terms.payBy))}
-          </DetailLine>
-        )}
-        {isPriced && <DetailLine icon="alert-circle">{t('booking.confirm.noShow')}</DetailLine>}
-        {isMove && <DetailLine icon="check">{t('booking.confirm.moveKeeps')}</DetailLine>}
-      </Panel>
-      {!terms.canCancel && (
-        <Panel tone="warning" icon="clock">
-          {t(terms.mustPayNow ? 'booking.confirm.payNow' : 'booking.confirm.cannotCancel')}
-        </Panel>
-      )}
-    </>
+    <TermRow
+      icon={canCancel ? 'rotate-ccw' : 'clock'}
+      warns={!canCancel}
+      title={title}
+      detail={joinFilled(payment, ' ')}
+    />
   );
 }

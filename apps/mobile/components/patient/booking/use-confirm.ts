@@ -1,4 +1,10 @@
-import { IDEMPOTENCY_HEADER, screens, type BookingTerms, type Visit } from '@portal/contract';
+import {
+  IDEMPOTENCY_HEADER,
+  screens,
+  type BookingTerms,
+  type SharingChoice,
+  type Visit,
+} from '@portal/contract';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { router, type Href } from 'expo-router';
@@ -7,7 +13,7 @@ import { failureOf, type Failure } from '@/lib/failure';
 import { useBookVisitMutation, useMoveVisitMutation } from '@/store/visits';
 
 interface Confirmation {
-  confirm(terms: BookingTerms, allowAccess: boolean): void;
+  confirm(terms: BookingTerms, sharing: SharingChoice | undefined): void;
   /** Forgets a refusal, before another slot is tried. */
   reset(): void;
   busy: boolean;
@@ -56,8 +62,8 @@ export function useConfirm(moveVisitId: string | undefined, onDone: () => void):
     if (error) feel(NotificationFeedbackType.Error);
   }, [error]);
 
-  function confirm({ slot, patient }: BookingTerms, allowAccess: boolean): void {
-    const choice = { slotId: slot.id, ...(allowAccess && { allowAccess }) };
+  function confirm({ slot, patient }: BookingTerms, sharing: SharingChoice | undefined): void {
+    const choice = { slotId: slot.id, ...(sharing && { sharing }) };
     if (moveVisitId) {
       void move({ params: { id: moveVisitId }, body: choice });
     } else {

@@ -1,26 +1,30 @@
 import type { Consent, ConsentList } from '@portal/contract';
+import { router } from 'expo-router';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, GroupLabel, Notice } from '@/components/ui';
+import { SharingSheet } from '@/components/patient/sharing/SharingSheet';
+import { EmptyState, GroupLabel, Notice, Panel, Row, Rows } from '@/components/ui';
 import { useProfile } from '@/context/profile';
+import { savedMark } from './consent-words';
 import { ConsentCard } from './ConsentCard';
 import { ConsentSheet, type SheetStep } from './ConsentSheet';
 import { RequestCard } from './RequestCard';
 
 interface AccessListProps {
   list: ConsentList;
-  /** The entry that was just saved. */
-  savedId: string | undefined;
+  /** The `savedMark` of the entry that was just saved. */
+  saved: string | undefined;
   onSaved: (consent: Consent) => void;
 }
 
-export function AccessList({ list, savedId, onSaved }: AccessListProps): ReactElement {
+export function AccessList({ list, saved, onSaved }: AccessListProps): ReactElement {
   const { t } = useTranslation();
   const { relation } = useProfile();
   const [opened, setOpened] = useState<{ consent: Consent; step: SheetStep } | null>(null);
-  const { items, requests } = list;
-  const saved = items.find(({ id }) => id === savedId);
-  const known = [...items, ...requests.map(({ consent }) => consent)];
+  const [sharing, setSharing] = useState<{ consent: Consent; visitId: string } | null>(null);
+  const { items, requests, everybodyRefusedAt } = list;
+  const justSaved = items.find((consent) => savedMark(consent) === saved);
+  const sharedVisit = sharing?.consent.visits.find(({ id }) => id === sharing.visitId);
   const groups = [
     {
       label: relation === 'self' ? 'canSeeYours' : 'canSee',
@@ -31,17 +35,20 @@ export function AccessList({ list, savedId, onSaved }: AccessListProps): ReactEl
 
   return (
     <>
-      {saved && (
+      {justSaved && (
         <Notice tone="good">
-          {t(saved.access ? 'consent.saved.open' : 'consent.saved.closed', saved)}
+          {t(justSaved.access ? 'consent.saved.open' : 'consent.saved.closed', {
+            name: justSaved.name,
+          })}
         </Notice>
       )}
+      {everybodyRefusedAt && (
+        <Panel tone="warning" icon="slash">
+          {t('consent.why.everybodyRefused', { at: everybodyRefusedAt })}
+        </Panel>
+      )}
       {requests.map((request) => (
-        <RequestCard
-          key={request.visitId}
-          request={request}
-          onAllow={() => setOpened({ consent: request.consent, step: 'end' })}
-        />
+        <RequestCard key={request.visitId} request={request} />
       ))}
       {items.length === 0 && (
         <EmptyState
@@ -58,14 +65,35 @@ export function AccessList({ list, savedId, onSaved }: AccessListProps): ReactEl
               key={consent.id}
               consent={consent}
               onOpen={(step) => setOpened({ consent, step })}
-              onSaved={onSaved}
+              onShare={(visitId) => setSharing({ consent, visitId })}
             />
           ))}
         </Fragment>
       ))}
+      {relation === 'self' && (
+        <Rows>
+          <Row
+            icon="eye-off"
+            title={t('sharing.private.title')}
+            subtitle={t('sharing.private.hint')}
+            onPress={() => router.push('/consents/private')}
+          />
+        </Rows>
+      )}
+      {sharing && sharedVisit && (
+        <SharingSheet
+          visit={{
+            ...sharedVisit,
+            personId: sharing.consent.personId,
+            doctorId: sharing.consent.granteeId,
+          }}
+          current={sharedVisit}
+          onClose={() => setSharing(null)}
+        />
+      )}
       {opened && (
         <ConsentSheet
-          consent={known.find(({ id }) => id === opened.consent.id) ?? opened.consent}
+          consent={items.find(({ id }) => id === opened.consent.id) ?? opened.consent}
           opensOn={opened.step}
           onClose={() => setOpened(null)}
           onSaved={(consent) => {

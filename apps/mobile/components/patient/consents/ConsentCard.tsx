@@ -1,10 +1,11 @@
-import { addToDay, type Consent } from '@portal/contract';
+import { isSameScope, USUAL_SCOPE, type Consent } from '@portal/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ButtonRow, Card, ErrorNotice, Item, Panel, Text, TextLink } from '@/components/ui';
-import { useToday } from '@/lib/clock';
-import { useUpdateConsentMutation } from '@/store/consents';
-import { ChangeButton } from './ChangeButton';
+import { View } from 'react-native';
+import { ChangeButton } from '@/components/patient/sharing/ChangeButton';
+import { describeScope } from '@/components/patient/sharing/scope-words';
+import { ButtonRow, Card, DetailLine, Item, Panel, Text, TextLink } from '@/components/ui';
+import { useOnline } from '@/lib/connection';
 import { describeGrantee, explainConsent } from './consent-words';
 import type { SheetStep } from './ConsentSheet';
 import { ConsentChip, GranteeMark } from './Grantee';
@@ -12,14 +13,26 @@ import { ConsentChip, GranteeMark } from './Grantee';
 interface ConsentCardProps {
   consent: Consent;
   onOpen: (step: SheetStep) => void;
-  onSaved: (consent: Consent) => void;
+  /** Opens the sharing for one of the doctor's visits. */
+  onShare: (visitId: string) => void;
 }
 
-export function ConsentCard({ consent, onOpen, onSaved }: ConsentCardProps): ReactElement {
+export function ConsentCard({ consent, onOpen, onShare }: ConsentCardProps): ReactElement {
   const { t } = useTranslation();
-  const { name, access, until, visits } = consent;
+  const isOnline = useOnline();
+  const { name, access, visits, entry, granteeType, reason } = consent;
   const missed = access ? visits.find(({ allowedOnDay }) => !allowedOnDay) : undefined;
-  const preview = t('consent.actions.preview');
+  const openVisits = visits.filter(({ allowed }) => allowed || reason === 'not_shared');
+  const sharedVisit = granteeType === 'doctor' ? openVisits.at(-1) : undefined;
+  // The parts are changed where they were decided: in the entry, or else for the visit.
+  const chooseParts =
+    entry?.live && (reason === 'granted' || !sharedVisit)
+      ? () => onOpen('parts')
+      : sharedVisit && (() => onShare(sharedVisit.id));
+  const link = (label: string): { label: string; accessibilityLabel: string } => ({
+    label,
+    accessibilityLabel: t('consent.actions.named', { action: label, name }),
+  });
 
   return (
     <Card>
@@ -30,72 +43,62 @@ export function ConsentCard({ consent, onOpen, onSaved }: ConsentCardProps): Rea
         trailing={<ConsentChip consent={consent} />}
       />
       <Text>{explainConsent(t, consent)}</Text>
+      {access && !isSameScope(consent, USUAL_SCOPE) && (
+        <DetailLine icon="eye">{describeScope(t, consent)}</DetailLine>
+      )}
       {missed && (
         <Panel tone="warning" icon="alert-triangle">
           {t('consent.why.missesVisit', { start: missed.start })}
         </Panel>
       )}
-      {(access || visits.length > 0) && (
-        <TextLink
-          label={preview}
-          className="-my-3 self-start"
-          accessibilityLabel={t('consent.actions.named', { action: preview, name })}
-          onPress={() => onOpen('preview')}
-        />
+      {(access || visits.length > 0 || chooseParts) && (
+        <View className="-my-3 flex-row flex-wrap gap-x-6">
+          <TextLink {...link(t('consent.actions.preview'))} onPress={() => onOpen('preview')} />
+          {chooseParts && (
+            <TextLink
+              {...link(t('consent.actions.parts'))}
+              disabled={!isOnline}
+              onPress={chooseParts}
+            />
+          )}
+        </View>
       )}
-      {access ? (
-        <ButtonRow>
-          <ChangeButton
-            variant="outline"
-            label={t(until ? 'consent.actions.changeEnd' : 'consent.actions.setEnd')}
-            about={name}
-            onPress={() => onOpen('end')}
-          />
-          <ChangeButton
-            variant="softDanger"
-            label={t('consent.actions.revoke')}
-            about={name}
-            onPress={() => onOpen('revoke')}
-          />
-        </ButtonRow>
-      ) : (
-        <Renewal consent={consent} onOpen={onOpen} onSaved={onSaved} />
-      )}
+      <Actions consent={consent} onOpen={onOpen} />
     </Card>
   );
 }
 
-function Renewal({ consent, onOpen, onSaved }: ConsentCardProps): ReactElement {
+/** Every one of them opens a sheet: no tap on a card changes access by itself. */
+function Actions({ consent, onOpen }: Omit<ConsentCardProps, 'onShare'>): ReactElement | null {
   const { t } = useTranslation();
-  const today = useToday();
-  const [update, { isLoading, error }] = useUpdateConsentMutation();
-  const { id, name, version } = consent;
-
-  async function renew(): Promise<void> {
-    const body = { granted: true, until: addToDay(today, 1, 'month'), version };
-    const { data } = await update({ params: { id }, body });
-    if (data) onSaved(data);
-  }
-
-  return (
-    <>
-      <ErrorNotice error={error} />
+  const { name, access, until, entry, granteeType, reason } = consent;
+  if (access || entry?.live) {
+    const endLabel = until ? 'changeEnd' : 'setEnd';
+    const isRefused = entry?.live === false || consent.refusedElsewhereAt !== null;
+    return (
       <ButtonRow>
         <ChangeButton
           variant="outline"
-          label={t('consent.actions.otherEnd')}
+          label={t(`consent.actions.${isRefused ? 'grantAgain' : endLabel}`)}
           about={name}
-          disabled={isLoading}
           onPress={() => onOpen('end')}
         />
         <ChangeButton
-          variant="outline"
-          label={t('consent.actions.renew')}
+          variant="softDanger"
+          label={t('consent.actions.revoke')}
           about={name}
-          busy={isLoading}
-          onPress={() => void renew()}
+          onPress={() => onOpen('revoke')}
         />
       </ButtonRow>
-    </>
+    );
+  }
+  if (granteeType === 'facility' && reason === 'refused_elsewhere') return null;
+  return (
+    <ChangeButton
+      variant="outline"
+      label={t('consent.actions.grantAgain')}
+      about={name}
+      onPress={() => onOpen('end')}
+    />
   );
 }

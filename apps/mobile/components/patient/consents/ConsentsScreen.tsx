@@ -1,32 +1,54 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Pills, QueryState, Screen } from '@/components/ui';
+import { ActivityList } from '@/components/patient/activity/ActivityList';
+import { useSaveActivity } from '@/components/patient/activity/use-save-activity';
+import { ChangeButton } from '@/components/patient/sharing/ChangeButton';
+import { EmptyState, ErrorNotice, Pills, QueryState, Screen, TextLink } from '@/components/ui';
 import { useProfile } from '@/context/profile';
 import { useConsentsQuery } from '@/store/consents';
 import { AccessList } from './AccessList';
-import { ActivityList } from './ActivityList';
-import { ChangeButton } from './ChangeButton';
+import { savedMark } from './consent-words';
 
 const TABS = ['access', 'activity'] as const;
 
-export function ConsentsScreen(): ReactElement {
+type Tab = (typeof TABS)[number];
+
+export function ConsentsScreen({ opensOn = 'access' }: { opensOn?: Tab }): ReactElement {
   const { t } = useTranslation();
-  const { personId, person, relation, canSeeRecords } = useProfile();
+  const { personId, canSeeRecords } = useProfile();
   const { saved } = useLocalSearchParams<{ saved?: string }>();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('access');
+  const [tab, setTab] = useState(opensOn);
+  const pdf = useSaveActivity();
   const query = useConsentsQuery({ query: { personId } }, { skip: !canSeeRecords });
   if (!canSeeRecords) return <ConsentsClosed />;
 
-  const title =
-    relation === 'self' ? t('consent.title') : t('consent.titleFor', { name: person.firstName });
+  const title = t('consent.title');
   const options = TABS.map((value) => ({ value, label: t(`consent.tabs.${value}`) }));
   const tabs = <Pills label={t('consent.title')} options={options} value={tab} onChange={setTab} />;
 
   if (tab === 'activity') {
     return (
-      <Screen title={title} scroll={false}>
-        <ActivityList header={tabs} />
+      <Screen
+        title={title}
+        scroll={false}
+        actions={
+          <TextLink
+            label={t('consent.activity.savePdf')}
+            className="max-w-[40%]"
+            disabled={pdf.busy}
+            onPress={pdf.save}
+          />
+        }
+      >
+        <ActivityList
+          header={
+            <>
+              {tabs}
+              <ErrorNotice error={pdf.error} />
+            </>
+          }
+        />
       </Screen>
     );
   }
@@ -47,8 +69,8 @@ export function ConsentsScreen(): ReactElement {
         {(list) => (
           <AccessList
             list={list}
-            savedId={saved}
-            onSaved={({ id }) => router.setParams({ saved: id })}
+            saved={saved}
+            onSaved={(consent) => router.setParams({ saved: savedMark(consent) })}
           />
         )}
       </QueryState>

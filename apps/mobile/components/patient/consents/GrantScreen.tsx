@@ -15,7 +15,7 @@ import {
 } from '@/components/ui';
 import { useProfile } from '@/context/profile';
 import { useGranteesQuery } from '@/store/consents';
-import { describeGrantee } from './consent-words';
+import { describeGrantee, savedMark } from './consent-words';
 import { ConsentSheet } from './ConsentSheet';
 import { ConsentsClosed } from './ConsentsScreen';
 import { ConsentChip, GranteeMark } from './Grantee';
@@ -31,9 +31,9 @@ export function GrantScreen(): ReactElement {
   const query = useGranteesQuery({ query: { personId, q } }, { skip: !canSeeRecords });
   if (!canSeeRecords) return <ConsentsClosed />;
 
-  function showInList({ id }: Consent): void {
+  function showInList(consent: Consent): void {
     setPicked(null);
-    router.dismissTo({ pathname: screens.consents, params: { saved: id } });
+    router.dismissTo({ pathname: screens.consents, params: { saved: savedMark(consent) } });
   }
 
   return (

@@ -5,6 +5,9 @@ import { Avatar, Chip, IconDisc } from '@/components/ui';
 
 const chips = {
   visit: { tone: 'info', icon: 'calendar', word: 'visit' },
+  shared: { tone: 'info', icon: 'calendar', word: 'visit' },
+  not_shared: { tone: 'neutral', icon: 'lock', word: 'notShared' },
+  refused_elsewhere: { tone: 'danger', icon: 'slash', word: 'refused' },
   granted: { tone: 'good', icon: 'check', word: 'granted' },
   facility_granted: { tone: 'good', icon: 'home', word: 'viaFacility' },
   revoked: { tone: 'danger', icon: 'slash', word: 'revoked' },

@@ -1,30 +1,61 @@
-import { screens, type VisitAccess } from '@portal/contract';
+import { screens, visitAccessEnd, type Visit, type VisitAccess } from '@portal/contract';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Panel } from '@/components/ui';
+import { describeScope } from '@/components/patient/sharing/scope-words';
+import { offeredScope } from '@/components/patient/sharing/SharingEditor';
+import { SharingSheet } from '@/components/patient/sharing/SharingSheet';
+import { Button, Panel } from '@/components/ui';
+import { useNow } from '@/lib/clock';
 
-/** Whether a visit's doctor sees the record. `access` is null for someone who may not know. */
-export function VisitAccessPanel({ access }: { access: VisitAccess | null }): ReactElement | null {
+interface VisitAccessPanelProps {
+  visit: Visit;
+  access: VisitAccess;
+}
+
+/** What a visit's doctor sees of the record, and the way to change it. */
+export function VisitAccessPanel({ visit, access }: VisitAccessPanelProps): ReactElement {
   const { t } = useTranslation();
-  if (!access || access.reason === 'cancelled') return null;
+  const now = useNow();
+  const [choosing, setChoosing] = useState(false);
   const { allowed, reason, lastDay } = access;
-  const action = {
-    label: t('consent.onVisit.change'),
-    onPress: () => router.push(screens.consents),
-  };
+  // Once a visit is over, only a standing grant can open the record, and those are under Consents.
+  const isOver = visit.status === 'no_show' || now >= visitAccessEnd(visit);
 
-  if (allowed) {
-    return (
-      <Panel tone="good" icon="unlock" action={action}>
-        {lastDay ? t('consent.onVisit.until', { lastDay }) : t('consent.onVisit.endless')}
-      </Panel>
-    );
+  function openConsents(): void {
+    setChoosing(false);
+    router.push(screens.consents);
   }
-  const isOver = reason === 'none';
+
+  function sentence(): string {
+    if (!allowed) return t(reason === 'none' ? 'consent.onVisit.over' : 'consent.onVisit.closed');
+    const span = lastDay ? t('consent.onVisit.until', { lastDay }) : t('consent.onVisit.endless');
+    return t('consent.onVisit.withParts', { span, parts: describeScope(t, access) });
+  }
+
+  const closedTone = reason === 'none' ? 'neutral' : 'warning';
   return (
-    <Panel tone={isOver ? 'neutral' : 'warning'} icon="lock" action={action}>
-      {t(isOver ? 'consent.onVisit.over' : 'consent.onVisit.closed')}
-    </Panel>
+    <>
+      <Panel
+        tone={allowed ? 'good' : closedTone}
+        icon={allowed ? 'unlock' : 'lock'}
+        action={{
+          label: t('consent.onVisit.change'),
+          onPress: isOver ? openConsents : () => setChoosing(true),
+        }}
+      >
+        {sentence()}
+      </Panel>
+      {choosing && (
+        <SharingSheet
+          visit={{ ...visit, doctorName: visit.doctor.name }}
+          current={access}
+          initial={offeredScope(access)}
+          onClose={() => setChoosing(false)}
+        >
+          <Button variant="plain" label={t('sharing.allConsents')} onPress={openConsents} />
+        </SharingSheet>
+      )}
+    </>
   );
 }

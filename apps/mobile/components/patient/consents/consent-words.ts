@@ -20,10 +20,16 @@ function mainSentence(t: TFunction, consent: Consent): string {
       : t(`consent.why.${key}Endless`, { facilityName });
 
   switch (consent.reason) {
-    case 'visit': {
+    case 'visit':
+    case 'shared': {
       const start = visits.filter(({ allowed }) => allowed).at(-1)?.start;
-      return t('consent.why.visit', { start, lastDay });
+      const key = lastDay ? consent.reason : 'sharedEndless';
+      return t(`consent.why.${key}`, { start, lastDay });
     }
+    case 'not_shared':
+      return t('consent.why.notShared');
+    case 'refused_elsewhere':
+      return t('consent.why.refusedElsewhere', { at: consent.refusedElsewhereAt });
     case 'granted':
       return dated(granteeType);
     case 'facility_granted':
@@ -42,11 +48,19 @@ function mainSentence(t: TFunction, consent: Consent): string {
   }
 }
 
+/** Names an entry as it was saved. "Saved." shows only while it matches, and so never changes its words. */
+export function savedMark({ id, version, access }: Consent): string {
+  return [id, version, access].join('~');
+}
+
 export function explainConsent(t: TFunction, consent: Consent): string {
-  const { awaitsVisit, implicit, facilityName, exceptions } = consent;
+  const { granteeType, reason, awaitsVisit, implicit, facilityName, exceptions } = consent;
   const names = exceptions.map(({ name }) => name).join(', ');
   return [
     mainSentence(t, consent),
+    granteeType === 'facility' &&
+      reason === 'refused_elsewhere' &&
+      t('consent.why.refusedFacility'),
     awaitsVisit && t('consent.why.awaitsVisit'),
     !implicit && facilityName && t('consent.why.overrides', { facilityName }),
     names && t('consent.why.exceptions', { names }),

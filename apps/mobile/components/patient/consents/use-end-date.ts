@@ -17,8 +17,8 @@ export interface EndDate {
 }
 
 /** A live grant opens as it stands; anything else on the shortest span, so haste shares least. */
-function firstPreset({ reason, until }: Consent, shortest: Preset): Preset {
-  if (reason !== 'granted') return shortest;
+function firstPreset({ entry, until }: Consent, shortest: Preset): Preset {
+  if (!entry?.live) return shortest;
   return until ? 'picked' : 'never';
 }
 
@@ -30,7 +30,7 @@ export function useEndDate(consent: Consent): EndDate {
   const visitDay = lastVisit ? dayOf(lastVisit.start) : today;
   const [preset, choose] = useState(firstPreset(consent, lastVisit ? 'visit' : 'month'));
   const [typed, type] = useState(
-    consent.access && consent.until ? date(consent.until, 'numericDate') : '',
+    consent.entry?.live && consent.until ? date(consent.until, 'numericDate') : '',
   );
 
   const picked = DayInput.safeParse(typed);
@@ -52,6 +52,9 @@ export function useEndDate(consent: Consent): EndDate {
     typed,
     type,
     until: ends[preset],
-    problem: issue && describeIssue(issue, t),
+    problem:
+      issue?.message === 'date'
+        ? t('consent.end.notADate', { example: ends.month })
+        : issue && describeIssue(issue, t),
   };
 }

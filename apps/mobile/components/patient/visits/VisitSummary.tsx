@@ -67,7 +67,9 @@ export function VisitSummary({ visit }: { visit: VisitDetail }): ReactElement {
         )}
       </Panel>
       <WhoTakesCall visit={visit} />
-      {visit.access && visit.status !== 'cancelled' && <VisitAccessPanel access={visit.access} />}
+      {visit.access && visit.status !== 'cancelled' && (
+        <VisitAccessPanel visit={visit} access={visit.access} />
+      )}
       {visit.confirmationLate && (
         <Notice tone="warning" icon="clock" title={t('visits.page.unconfirmedTitle')}>
           {t('visits.page.unconfirmed')}

@@ -1,16 +1,42 @@
-import { screens, type AccessRequestState } from '@portal/contract';
-import { and, eq } from 'drizzle-orm';
+import { ALL_PARTS, screens, type AccessRequestState } from '@portal/contract';
+import { eq, inArray } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { accessRequests, visits } from '../../db/tables';
 import type { Context, DoctorCaller, PatientCaller } from '../../platform/context';
 import { found, Refusal } from '../../platform/errors';
+import type { Tx } from '../../platform/transaction';
 import { notifyPerson } from '../inbox';
 import { actFor, lockPerson } from '../people';
 import { actorOf } from './actor';
+import { announceToPatient } from './announce';
+import type { Choices } from './choices';
+import { decide, isOver } from './decide';
 import { readDoctorsVisit } from './doctors-visit';
-import { readGrantee } from './standing';
+import { readGrantee } from './grantees';
+import type { Standing, StandingVisit } from './standing';
 import { decideForVisit } from './visit-access';
 import { logEvents } from './write-log';
+
+type RequestStatus = (typeof accessRequests.$inferSelect)['status'];
+
+async function statusOf(db: Db, visitId: string): Promise<RequestStatus | undefined> {
+  const [request] = await db
+    .select()
+    .from(accessRequests)
+    .where(eq(accessRequests.visitId, visitId));
+  return request?.status;
+}
+
+export async function setRequestStatus(
+  tx: Tx,
+  visitIds: string[],
+  status: RequestStatus,
+): Promise<void> {
+  await tx.db
+    .update(accessRequests)
+    .set({ status })
+    .where(inArray(accessRequests.visitId, visitIds));
+}
 
 export async function readRequestState(
   db: Db,
@@ -18,11 +44,13 @@ export async function readRequestState(
   visitId: string,
 ): Promise<AccessRequestState> {
   const { visit } = await readDoctorsVisit(db, doctorId, visitId);
-  if (visit.status === 'cancelled') return { state: 'closed' };
-  const asked = await db.$count(accessRequests, eq(accessRequests.visitId, visitId));
-  return { state: asked > 0 ? 'asked' : 'available' };
+  if (isOver(visit, new Date())) return { state: 'closed' };
+  const status = await statusOf(db, visitId);
+  if (!status) return { state: 'available' };
+  return { state: status === 'allowed' ? 'closed' : 'asked' };
 }
 
+/** Asks for every part that the doctor does not see, since a visit has only one request. */
 export async function requestAccess(
   context: Context,
   { doctorId }: DoctorCaller,
@@ -32,26 +60,39 @@ export async function requestAccess(
   return context.transact(async (tx) => {
     await lockPerson(tx, personId);
     const { visit, doctor } = await readDoctorsVisit(tx.db, doctorId, visitId);
-    if (visit.status === 'cancelled') throw new Refusal('visit_closed');
-    const made = await tx.db
-      .insert(accessRequests)
-      .values({ visitId, personId, status: 'open' })
-      .onConflictDoNothing()
-      .returning();
-    if (made.length === 0) throw new Refusal('already_requested');
     const at = new Date();
-    if ((await decideForVisit(tx.db, visit, at)).allowed) throw new Refusal('has_access');
+    if (isOver(visit, at)) throw new Refusal('visit_closed');
+    if (await statusOf(tx.db, visitId)) throw new Refusal('already_requested');
+    const seen = await decideForVisit(tx.db, visit, at);
+    const parts = ALL_PARTS.filter((part) => !seen.parts.includes(part));
+    if (parts.length === 0) throw new Refusal('has_access');
 
-    await logEvents(tx, personId, [{ kind: 'requested', at, grantee: doctor, visitId }]);
+    await tx.db.insert(accessRequests).values({ visitId, personId, status: 'open', parts });
+    await logEvents(tx, personId, [{ kind: 'requested', at, grantee: doctor, visitId, parts }]);
     await notifyPerson(tx, personId, {
       kind: 'consent',
       key: 'consentNotices.requested',
       params: { doctor: doctor.name, start: visit.start.toISOString() },
       targetRoute: screens.consents,
     });
-    tx.publish([`records:${personId}`], { kind: 'consent', id: personId });
+    announceToPatient(tx, personId);
     return { state: 'asked' };
   });
+}
+
+/** Whether the doctor now sees any part that they asked for. */
+export function isAnswered(visit: StandingVisit, choices: Choices, now: Date): boolean {
+  return visit.requested?.some((part) => decide(visit, choices, now).parts.includes(part)) ?? false;
+}
+
+/** Stores the answer, so that a later revocation does not revive the request. Gives the visits' ids. */
+export async function closeAnsweredRequests(
+  tx: Tx,
+  { visits, choices, now }: Standing,
+): Promise<string[]> {
+  const answered = visits.filter((visit) => isAnswered(visit, choices, now)).map(({ id }) => id);
+  if (answered.length > 0) await setRequestStatus(tx, answered, 'allowed');
+  return answered;
 }
 
 /** Changes no consent. A request that was allowed meanwhile is refused, so nobody is misled. */
@@ -60,25 +101,26 @@ export async function declineRequest(
   caller: PatientCaller,
   visitId: string,
 ): Promise<void> {
-  const ofVisit = eq(accessRequests.visitId, visitId);
   const [request] = await context.db
     .select({ personId: visits.personId, doctorId: visits.doctorId })
     .from(accessRequests)
-    .innerJoin(visits, and(ofVisit, eq(visits.id, accessRequests.visitId)));
+    .innerJoin(visits, eq(visits.id, accessRequests.visitId))
+    .where(eq(accessRequests.visitId, visitId));
   const { personId, doctorId } = found(request);
   await actFor(context, caller, personId, 'records');
 
   await context.transact(async (tx) => {
     await lockPerson(tx, personId);
-    const actor = await actorOf(tx, caller, personId);
-    const [current] = await tx.db.select().from(accessRequests).where(ofVisit);
-    if (current?.status === 'declined') return;
-    if (current?.status === 'allowed') throw new Refusal('consent_stale');
+    const { actorPersonId, guardianName } = await actorOf(tx, caller, personId);
+    const status = await statusOf(tx.db, visitId);
+    if (status === 'declined') return;
+    if (status === 'allowed') throw new Refusal('consent_stale');
 
-    await tx.db.update(accessRequests).set({ status: 'declined' }).where(ofVisit);
-    const key = { personId, granteeType: 'doctor', granteeId: doctorId } as const;
-    const grantee = await readGrantee(tx.db, key);
-    await logEvents(tx, personId, [{ kind: 'declined', at: new Date(), grantee, ...actor }]);
-    tx.publish([`records:${personId}`], { kind: 'consent', id: personId });
+    await setRequestStatus(tx, [visitId], 'declined');
+    const grantee = await readGrantee(tx.db, { granteeType: 'doctor', granteeId: doctorId });
+    await logEvents(tx, personId, [
+      { kind: 'declined', at: new Date(), grantee, actorPersonId, guardianName },
+    ]);
+    announceToPatient(tx, personId);
   });
 }

@@ -1,21 +1,23 @@
-import { fullName } from '@portal/contract';
+import { fullName, screens } from '@portal/contract';
 import { and, eq } from 'drizzle-orm';
 import { guardianSeesRecords, guardianshipHolds } from '../../db/guardianship';
 import { associations, persons } from '../../db/tables';
 import type { PatientCaller } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
+import { notifyPerson } from '../inbox';
 
-/** Who an act is logged under. */
+/** The patient or guardian who makes a change. */
 export interface Actor {
+  userId: string;
   actorPersonId: string;
   guardianName: string | null;
 }
 
 /** A guardian's right is checked again here, in the transaction that uses it. */
 export async function actorOf(tx: Tx, caller: PatientCaller, personId: string): Promise<Actor> {
-  const actorPersonId = caller.personId;
-  if (actorPersonId === personId) return { actorPersonId, guardianName: null };
+  const { userId, personId: actorPersonId } = caller;
+  if (actorPersonId === personId) return { userId, actorPersonId, guardianName: null };
   const [guardian] = await tx.db
     .select({ firstName: persons.firstName, lastName: persons.lastName })
     .from(associations)
@@ -29,5 +31,27 @@ export async function actorOf(tx: Tx, caller: PatientCaller, personId: string): 
       ),
     );
   if (!guardian) throw new Refusal('records_closed');
-  return { actorPersonId, guardianName: fullName(guardian) };
+  return { userId, actorPersonId, guardianName: fullName(guardian) };
+}
+
+/** Tells the patient and the other guardians what a guardian has done. */
+export async function tellOtherGuardians(
+  tx: Tx,
+  personId: string,
+  { userId, guardianName }: Actor,
+  act: 'granted' | 'grantedUntil' | 'revoked' | 'shared',
+  params: Record<string, string>,
+): Promise<void> {
+  if (guardianName === null) return;
+  await notifyPerson(
+    tx,
+    personId,
+    {
+      kind: 'consent',
+      key: `consentNotices.${act}`,
+      params: { ...params, guardian: guardianName },
+      targetRoute: screens.consents,
+    },
+    { exceptUserId: userId },
+  );
 }

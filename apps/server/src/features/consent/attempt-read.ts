@@ -1,50 +1,73 @@
-import type { VisitRow } from '../../db/tables';
+import { EMPTY_SCOPE, screens, type Scope } from '@portal/contract';
 import type { Context } from '../../platform/context';
 import type { JobPayloads } from '../../platform/jobs/catalogue';
 import type { Tx } from '../../platform/transaction';
+import { notifyPerson } from '../inbox';
 import { lockPerson } from '../people';
-import { MAX_SHOWN_MS } from './announce';
-import { readDoctorsVisit } from './doctors-visit';
+import { announceToDoctor, MAX_SHOWN_MS } from './announce';
+import type { Decision } from './decide';
+import { readDoctorsVisit, type DoctorsVisit } from './doctors-visit';
 import { decideForVisit } from './visit-access';
-import { logAttempt, type Logged } from './write-log';
+import { logAttempt } from './write-log';
 
-export function logRefusal(tx: Tx, visit: VisitRow, doctor: Logged, at: Date): Promise<void> {
-  return logAttempt(tx, visit.personId, {
-    kind: 'refused',
-    at,
-    grantee: doctor,
-    visitId: visit.id,
+export async function logRefusal(tx: Tx, opened: DoctorsVisit): Promise<void> {
+  await lockPerson(tx, opened.visit.personId);
+  await logAttempt(tx, opened, { kind: 'refused', at: new Date(), ...EMPTY_SCOPE });
+}
+
+/** What a read gives under a decision, and the scope of it that was really served. */
+type Compose<Reply> = (personId: string, scope: Scope) => Promise<{ reply: Reply; served: Scope }>;
+
+/**
+ * The deciding moment of a read. It is decided, composed and logged under the person's lock, which
+ * every change of consent, sharing or privacy also takes, so none can commit in between.
+ * Gives null for a refusal.
+ */
+export async function attemptRead<Reply>(
+  tx: Tx,
+  seen: DoctorsVisit['visit'],
+  compose: Compose<Reply>,
+): Promise<{ reply: Reply; validForMs: number } | null> {
+  await lockPerson(tx, seen.personId);
+  const opened = await readDoctorsVisit(tx.db, seen.doctorId, seen.id);
+  const { visit } = opened;
+  // A merge has moved the visit since it was read, and the survivor's choices now decide.
+  if (visit.personId !== seen.personId) return attemptRead(tx, visit, compose);
+
+  const at = new Date();
+  const decision = await decideForVisit(tx.db, visit, at);
+  if (!decision.allowed) {
+    await logAttempt(tx, opened, { kind: 'refused', at, ...EMPTY_SCOPE });
+    return null;
+  }
+  const { reply, served } = await compose(visit.personId, decision);
+  const readBefore = await logAttempt(tx, opened, { kind: 'read', at, ...served });
+  if (!readBefore) await tellOfFirstRead(tx, opened);
+  scheduleVisitEnd(tx, visit, decision);
+  const changesAt = decision.narrowsAt ?? decision.endsAt;
+  const validForMs = Math.min(MAX_SHOWN_MS, (changesAt?.getTime() ?? Infinity) - at.getTime());
+  return { reply, validForMs };
+}
+
+function tellOfFirstRead(tx: Tx, { visit, doctor }: DoctorsVisit): Promise<void> {
+  return notifyPerson(tx, visit.personId, {
+    kind: 'consent',
+    key: 'consentNotices.read',
+    params: { doctor: doctor.name, start: visit.start.toISOString() },
+    targetRoute: screens.activity,
   });
 }
 
-/**
- * The deciding moment of a read: it is logged as served or as refused, in one transaction with the
- * decision. Every change of consent takes the same lock, so none can commit in between.
- * Gives how long the record may be shown, or null when it may not.
- */
-export async function attemptRead(tx: Tx, seen: VisitRow): Promise<number | null> {
-  const { id: visitId, personId, doctorId } = seen;
-  await lockPerson(tx, personId);
-  const { visit, doctor } = await readDoctorsVisit(tx.db, doctorId, visitId);
-  const at = new Date();
-  const { allowed, reason, endsAt } = await decideForVisit(tx.db, visit, at);
-  if (!allowed) {
-    await logRefusal(tx, visit, doctor, at);
-    return null;
-  }
-  await logAttempt(tx, personId, { kind: 'read', at, grantee: doctor, visitId });
-  if (reason === 'visit' && endsAt) {
-    // Implicit access has no entry, and so no expiry job, until somebody is looking.
-    tx.enqueue('consent.visitAccessEnds', { visitId, doctorId }, { at: endsAt, key: visitId });
-  }
-  return Math.min(MAX_SHOWN_MS, (endsAt?.getTime() ?? Infinity) - at.getTime());
+/** The access that a visit gives has no entry, and so no expiry job, until somebody is looking. */
+function scheduleVisitEnd(tx: Tx, visit: DoctorsVisit['visit'], decision: Decision): void {
+  const at = decision.reason === 'visit' ? decision.endsAt : decision.narrowsAt;
+  const payload = { visitId: visit.id, doctorId: visit.doctorId };
+  if (at) tx.enqueue('consent.visitAccessEnds', payload, { at, key: visit.id });
 }
 
 export function announceVisitEnd(
   context: Context,
-  visit: JobPayloads['consent.visitAccessEnds'],
+  { visitId, doctorId }: JobPayloads['consent.visitAccessEnds'],
 ): Promise<void> {
-  return context.transact(async (tx) =>
-    tx.publish([`doctor:${visit.doctorId}`], { kind: 'record', id: visit.visitId }),
-  );
+  return context.transact(async (tx) => announceToDoctor(tx, { id: visitId, doctorId }));
 }

@@ -1,130 +1,107 @@
 import {
   dayOf,
-  screens,
+  isSameScope,
   type Consent,
   type ConsentChoice,
   type ConsentKey,
 } from '@portal/contract';
-import { inArray, sql } from 'drizzle-orm';
-import { accessRequests, consents } from '../../db/tables';
+import { and, eq } from 'drizzle-orm';
+import { visitSharings } from '../../db/tables';
 import type { PatientCaller } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
-import { notifyPerson } from '../inbox';
-import { actorOf, type Actor } from './actor';
+import { closeAnsweredRequests } from './access-requests';
+import { actorOf, tellOtherGuardians, type Actor } from './actor';
 import { announceChange } from './announce';
-import { decide } from './decide';
+import type { Choices } from './choices';
+import { decide, refusal, type Decision } from './decide';
 import { logExpiry, scheduleEnd } from './end-dates';
-import { entryOf, planChange, type Plan } from './plan-change';
+import { saveEntries } from './entries';
+import { readGrantee } from './grantees';
+import { decideForGrantee, planChange, type Plan } from './plan-change';
+import { readerOf } from './present-access';
 import { presentConsent } from './present-consent';
-import { loadStanding, readGrantee, type Entry, type Standing } from './standing';
+import { loadStanding, type Entry, type Standing } from './standing';
 import { logEvents } from './write-log';
 
-/** Grants, revokes or changes an end date. The person's row must be locked for update. */
+/** Grants, revokes, or changes the parts or the end date. The person's row must be locked. */
 export async function changeConsent(
   tx: Tx,
   caller: PatientCaller,
   key: ConsentKey,
   choice: ConsentChoice,
 ): Promise<Consent> {
-  const actor = await actorOf(tx, caller, key.personId);
+  const { personId } = key;
+  const actor = await actorOf(tx, caller, personId);
+  const reader = readerOf(caller, personId);
   const grantee = await readGrantee(tx.db, key);
-  const standing = await loadStanding(tx.db, key.personId);
-  const before = entryOf(standing, grantee);
+  const standing = await loadStanding(tx.db, personId);
+  const before = standing.choices.entry(grantee.type, grantee.id);
   if (choice.granted) checkGrant(choice, before, standing.now);
   // A renewal can come before the expiry's own job, which would then find nothing to log.
   if (before) await logExpiry(tx, before, standing.now);
 
-  const plan = planChange(standing, grantee, choice);
-  await save(tx, plan);
-  await closeAnsweredRequests(tx, plan.outcome);
-  await recordChange(tx, plan, actor);
-  await tellOtherGuardians(tx, plan, actor, caller);
-  await announceChange(tx, plan.outcome, grantee);
-  return presentConsent(plan.outcome, grantee);
+  const allowed = reader === 'patient' ? choice : { ...choice, includePrivate: false };
+  const plan = planChange(standing, grantee, allowed);
+  const changed = hasEffect(standing, plan) ? [...plan.withdrawn, plan.entry] : plan.withdrawn;
+  await saveEntries(tx, [plan.entry, ...plan.withdrawn], changed);
+  if (plan.replacesSharing) {
+    await tx.db
+      .delete(visitSharings)
+      .where(and(eq(visitSharings.personId, personId), eq(visitSharings.doctorId, grantee.id)));
+  }
+
+  const outcome = { ...standing, choices: plan.choices };
+  await closeAnsweredRequests(tx, outcome);
+  await recordChange(tx, outcome, changed, actor);
+  if (changed.length > 0) await tellOfEntry(tx, plan.entry, actor);
+  await announceChange(tx, outcome, [grantee]);
+  return presentConsent(await loadStanding(tx.db, personId), grantee, reader);
 }
 
 /** Only a grant can be refused: whoever wants less access gets it, whatever they last saw. */
-function checkGrant({ until, version }: ConsentChoice, before: Entry | undefined, now: Date): void {
+function checkGrant(choice: ConsentChoice, before: Entry | undefined, now: Date): void {
+  const { until, version, parts } = choice;
+  if (parts?.length === 0) throw new Refusal('invalid_input', { field: 'parts' });
   if (version !== undefined && version !== (before?.version ?? 0)) {
     throw new Refusal('consent_stale');
   }
   if (until && until < dayOf(now)) throw new Refusal('end_date_past', { field: 'until' });
 }
 
-async function save(tx: Tx, plan: Plan): Promise<void> {
-  const changed = changedBy(plan);
-  const rows = [plan.entry, ...plan.withdrawn].map((entry) => ({
-    ...entry,
-    reportAt: changed.includes(entry) ? plan.outcome.now : null,
-  }));
-  await tx.db
-    .insert(consents)
-    .values(rows)
-    .onConflictDoUpdate({
-      target: [consents.personId, consents.granteeType, consents.granteeId],
-      set: {
-        state: sql`excluded.state`,
-        until: sql`excluded.until`,
-        expiryLogged: sql`excluded.expiry_logged`,
-        version: sql`excluded.version`,
-        changedAt: sql`excluded.changed_at`,
-        reportAt: sql`least(${consents.reportAt}, excluded.report_at)`,
-      },
-    });
-}
-
-/** Whichever grant opens a visit answers its request, so a later revocation does not revive it. */
-async function closeAnsweredRequests(tx: Tx, { visits, entries, now }: Standing): Promise<void> {
-  const answered = visits
-    .filter((visit) => visit.requested && decide(visit, entries, now).allowed)
-    .map(({ id }) => id);
-  if (answered.length === 0) return;
-  await tx.db
-    .update(accessRequests)
-    .set({ status: 'allowed' })
-    .where(inArray(accessRequests.visitId, answered));
-}
-
-function changedBy({ entry, differs, withdrawn }: Plan): Entry[] {
-  return differs ? [...withdrawn, entry] : withdrawn;
-}
-
-async function recordChange(tx: Tx, plan: Plan, actor: Actor): Promise<void> {
-  const { personId, now } = plan.outcome;
-  const changed = changedBy(plan);
-  await logEvents(
-    tx,
-    personId,
-    changed.map(({ state, grantee, until }) => ({
-      kind: state,
-      at: now,
-      grantee,
-      until,
-      ...actor,
-    })),
+/** Repeating an entry still counts where it overrides a visit's sharing or an outside refusal. */
+function hasEffect(standing: Standing, { entry, rewritten, choices }: Plan): boolean {
+  const { now } = standing;
+  const differs = (decideUnder: (choices: Choices) => Decision): boolean =>
+    !isSameScope(decideUnder(standing.choices), decideUnder(choices));
+  return (
+    rewritten ||
+    differs((under) => decideForGrantee(entry.grantee, under, now) ?? refusal('none')) ||
+    standing.visitsOf(entry.grantee).some((visit) => differs((under) => decide(visit, under, now)))
   );
+}
+
+async function recordChange(
+  tx: Tx,
+  { personId, now }: Standing,
+  changed: Entry[],
+  { actorPersonId, guardianName }: Actor,
+): Promise<void> {
+  const events = changed.map(({ state, grantee, until, parts, includePrivate }) => ({
+    kind: state,
+    at: now,
+    grantee,
+    actorPersonId,
+    guardianName,
+    ...(state === 'granted' && { until, parts, includePrivate }),
+  }));
+  await logEvents(tx, personId, events);
   for (const entry of changed) scheduleEnd(tx, entry, now);
 }
 
-async function tellOtherGuardians(
-  tx: Tx,
-  plan: Plan,
-  { guardianName }: Actor,
-  caller: PatientCaller,
-): Promise<void> {
-  if (guardianName === null || changedBy(plan).length === 0) return;
-  const { personId, state, until, grantee } = plan.entry;
+function tellOfEntry(tx: Tx, entry: Entry, actor: Actor): Promise<void> {
+  const { personId, state, until, grantee } = entry;
   const grant = until === null ? 'granted' : 'grantedUntil';
-  await notifyPerson(
-    tx,
-    personId,
-    {
-      kind: 'consent',
-      key: `consentNotices.${state === 'granted' ? grant : 'revoked'}`,
-      params: { guardian: guardianName, grantee: grantee.name, ...(until && { until }) },
-      targetRoute: screens.consents,
-    },
-    { exceptUserId: caller.userId },
-  );
+  const params = { grantee: grantee.name, ...(until && { until }) };
+  return tellOtherGuardians(tx, personId, actor, state === 'granted' ? grant : 'revoked', params);
 }

@@ -1,5 +1,6 @@
-import { after, api, DAY_MS, dayOf, MINUTE_MS } from '@portal/contract';
+import { after, ALL_PARTS, api, DAY_MS, MINUTE_MS } from '@portal/contract';
 import {
+  activity,
   bookFree,
   choose,
   doctorAtNewFacility,
@@ -10,13 +11,16 @@ import {
   readRecord,
   GRANT,
   kinds,
+  notices,
   REVOKE,
 } from '@portal/sandbox/testing/consenting';
 import { listen } from '@portal/sandbox/testing/live-client';
+import { share } from '@portal/sandbox/testing/sharing';
 import { useWorld } from '@portal/sandbox/testing/world';
 import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { rootCause } from '../../db/root-cause';
+import { listConsents } from './list-consents';
 
 const world = useWorld();
 
@@ -98,7 +102,7 @@ describe('a doctor’s entry', () => {
     expect(await kinds(patient)).toEqual([]);
   });
 
-  test('booking never restores access, and the one tap allows through the day', async () => {
+  test('booking never restores access, and the one tap opens that visit alone', async () => {
     const { patient, doctor, visit } = await patientWithVisit(world);
     await choose(patient, doctor, REVOKE);
     const second = await bookFree(world, patient, doctor, { start: after(visit.start, DAY_MS) });
@@ -109,8 +113,10 @@ describe('a doctor’s entry', () => {
     expect((await entryFor(patient, doctor))?.reason).toBe('revoked');
 
     const start = after(visit.start, 2 * DAY_MS);
-    await bookFree(world, patient, doctor, { start, allowAccess: true });
-    expect(await entryFor(patient, doctor)).toMatchObject({ access: true, until: dayOf(start) });
+    const third = await bookFree(world, patient, doctor, { start, allowAccess: true });
+    expect(await entryFor(patient, doctor)).toMatchObject({ access: true, granted: false });
+    expect((await readRecord(doctor, third)).status).toBe(200);
+    expect((await readRecord(doctor, second)).status).toBe(403);
   });
 });
 
@@ -139,6 +145,21 @@ describe('a facility’s entry', () => {
     expect(exception.body).toMatchObject({ access: true, facilityName: name });
     expect((await entryFor(patient, clinic))?.exceptions).toEqual(named);
     expect((await readRecord(doctor, visit)).status).toBe(200);
+  });
+
+  test('its grant lists a doctor whose visit is three days old, and revoking names them', async () => {
+    const { patient, doctor, visit, clinic } = await patientWithVisit(world);
+    await world.advanceTo(new Date(visit.start));
+    await doctor.call(api.completeVisit, { params: visit });
+    await world.advance(3 * DAY_MS);
+    expect(await entryFor(patient, doctor)).toBeUndefined();
+
+    const { name, onRevoke } = (await choose(patient, clinic, GRANT)).body;
+    expect(onRevoke.visits).toMatchObject([{ id: visit.id, doctorName: doctor.name }]);
+    expect(await entryFor(patient, doctor)).toMatchObject({
+      reason: 'facility_granted',
+      facilityName: name,
+    });
   });
 
   test('a doctor who moves to a revoked facility loses access', async () => {
@@ -234,6 +255,53 @@ describe('the access log', () => {
     expect(rest.next).toBeNull();
   });
 
+  test('a read after any other line about the doctor or their clinic begins a line', async () => {
+    const { patient, doctor, visit, clinic } = await patientWithVisit(world);
+    await readRecord(doctor, visit);
+    await choose(patient, doctor, REVOKE);
+    await choose(patient, doctor, GRANT);
+    await readRecord(doctor, visit);
+    await choose(patient, doctor, REVOKE);
+    const five = ['read', 'revoked', 'granted', 'read', 'revoked'];
+    expect((await kinds(patient)).toReversed()).toEqual(five);
+
+    await choose(patient, doctor, GRANT);
+    await readRecord(doctor, visit);
+    await choose(patient, await doctorAtNewFacility(world), REVOKE);
+    await readRecord(doctor, visit);
+    await choose(patient, clinic, GRANT);
+    await readRecord(doctor, visit);
+    expect((await activity(patient)).slice(0, 4)).toMatchObject([
+      { kind: 'read', count: 1 },
+      { kind: 'granted' },
+      { kind: 'revoked' },
+      { kind: 'read', count: 2 },
+    ]);
+  });
+
+  test('it names the parts read, filters by doctor, and tells of each visit’s first read', async () => {
+    const { patient, doctor, visit } = await patientWithVisit(world);
+    const other = await doctorAtNewFacility(world);
+    const second = await bookFree(world, patient, other, { start: after(visit.start, DAY_MS) });
+    await readRecord(doctor, visit);
+    await share(patient, visit, { parts: ['complaint', 'allergies'] });
+    await readRecord(doctor, visit);
+    await readRecord(other, second);
+
+    const { items } = await patient.call(api.listAccessLog, {
+      query: { doctorId: doctor.doctorId },
+    });
+    expect(items).toMatchObject([
+      { kind: 'read', parts: ['allergies', 'complaint'] },
+      { kind: 'shared', parts: ['allergies', 'complaint'] },
+      { kind: 'read', parts: ALL_PARTS },
+    ]);
+    expect(await notices(patient)).toMatchObject([
+      { body: expect.stringContaining(other.name), targetRoute: '/consents/activity' },
+      { body: expect.stringContaining(doctor.name) },
+    ]);
+  });
+
   test.each([
     `update access_log set kind = 'read'`,
     'delete from access_log',
@@ -257,4 +325,33 @@ test('search puts the patient’s own first, and takes wildcards as text', async
   const own = (await search('')).slice(0, 2).map(({ granteeId }) => granteeId);
   expect(own.sort()).toEqual([physician.doctorId, physician.facilityId].sort());
   expect(await search('%')).toEqual([]);
+});
+
+// Last, because the next sync would have to compare its thousands of invented doctors.
+test('the list’s work grows with its entries, not with their square', async () => {
+  const doctor = await doctorAtNewFacility(world);
+  async function timeWith(count: number) {
+    const { personId } = await world.patient();
+    const ids = sql`(select ${personId} || n as id from generate_series(1, ${count}::int / 2) n) as ids`;
+    await world.db.execute(sql`insert into facilities (id, name, city, address, search_text)
+      select id, id, '', '', '' from ${ids}`);
+    await world.db.execute(sql`insert into doctors
+      select (jsonb_populate_record(doctors, jsonb_build_object('id', ids.id, 'facility_id', ids.id))).*
+      from doctors, ${ids} where doctors.id = ${doctor.doctorId}`);
+    await world.db.execute(sql`insert into posts
+      select (jsonb_populate_record(posts, jsonb_build_object('doctor_id', ids.id, 'facility_id', ids.id))).*
+      from posts, ${ids} where doctor_id = ${doctor.doctorId}`);
+    await world.db
+      .execute(sql`insert into consents (person_id, grantee_type, grantee_id, state, version, changed_at)
+      select ${personId}, type, id, 'granted', 1, now() from ${ids}, unnest('{doctor,facility}'::text[]) type`);
+    const times = [];
+    for (let round = 0; round < 3; round++) {
+      const began = process.cpuUsage();
+      expect((await listConsents(world.db, personId, 'patient')).items).toHaveLength(count);
+      times.push(process.cpuUsage(began).user);
+    }
+    return Math.min(...times);
+  }
+  // Linear is 10 and square is 100. Processor time is used, so that a busy machine changes little.
+  expect((await timeWith(2000)) / (await timeWith(200))).toBeLessThan(40);
 });

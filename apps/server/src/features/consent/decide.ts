@@ -1,88 +1,165 @@
 import {
-  after,
-  DAY_MS,
-  dayOf,
+  EMPTY_SCOPE,
   endOfDay,
+  intersectScopes,
+  USUAL_SCOPE,
+  visitAccessEnd,
   type AccessReason,
-  type VisitAccess,
+  type Scope,
   type VisitStatus,
 } from '@portal/contract';
-import type { ConsentRow } from '../../db/tables';
+import { findEntry, type Choices, type EntryFacts, type SharingFacts } from './choices';
 
-/** How long after a visit's end its doctor keeps implicit access. */
-export const IMPLICIT_ACCESS_MS = DAY_MS;
-
-export type EntryFacts = Pick<ConsentRow, 'granteeType' | 'granteeId' | 'state' | 'until'>;
-
-export interface VisitFacts {
-  status: VisitStatus;
-  end: Date;
-  doctorId: string;
-  /** Where the visit was booked. */
-  facilityId: string;
-  /** Where the doctor works now. */
-  doctorFacilityId: string;
+export interface DoctorFacts {
+  id: string;
+  /** The facilities at which the doctor clearly holds a post. */
+  heldFacilityIds: string[];
+  /** The same, with those at which a post is in doubt. */
+  possibleFacilityIds: string[];
 }
 
-export interface Decision {
+export interface VisitFacts {
+  /** Null for a visit that is not booked yet. */
+  id: string | null;
+  status: VisitStatus;
+  createdAt: Date;
+  end: Date;
+  /** Where the visit was booked. */
+  facilityId: string;
+  doctor: DoctorFacts;
+}
+
+export interface Decision extends Scope {
   allowed: boolean;
   reason: AccessReason;
   /** The first instant without access if nothing changes; null for never, and for a refusal. */
   endsAt: Date | null;
+  /** The first instant at which less may be seen, where that can come before `endsAt`. */
+  narrowsAt?: Date;
   /** The facility whose entry decided. */
   facilityId?: string;
 }
 
-/** Whether a visit's doctor sees the patient's record at a moment. The first rule that fits wins. */
-export function decide(visit: VisitFacts, choices: readonly EntryFacts[], at: Date): Decision {
+/** What a visit's doctor sees of the patient's record at a moment. The first rule that fits wins. */
+export function decide(visit: VisitFacts, choices: Choices, at: Date): Decision {
   if (visit.status === 'cancelled') return refusal('cancelled');
+  if (visit.doctor.heldFacilityIds.length === 0) return refusal('none');
 
-  const own = findEntry(choices, 'doctor', visit.doctorId);
-  if (own) return decideByChoice(own, at);
+  const sharing = sharingOf(visit, choices);
+  if (!sharing) return decideByEntries(visit, choices, at);
+  if (!decidesAlone(sharing, visit, choices, at)) {
+    return limit(decideByEntries(visit, choices, at), sharing);
+  }
+  if (sharing.parts.length === 0) return refusal('not_shared');
+  const narrowsAt = visitAccessEnd(visit);
+  const afterwards = limit(decideByEntries(visit, choices, narrowsAt), sharing);
+  const endsAt = afterwards.allowed ? afterwards.endsAt : narrowsAt;
+  return { ...access('shared', sharing, endsAt), narrowsAt };
+}
 
-  const ofFacilities = [visit.facilityId, visit.doctorFacilityId].flatMap(
-    (id) => findEntry(choices, 'facility', id) ?? [],
+/** The visit's own choice or, failing that, the latest one made with its doctor before it was booked. */
+export function sharingOf(visit: VisitFacts, choices: Choices): SharingFacts | undefined {
+  const sharings = choices.sharingsWith(visit.doctor.id);
+  return (
+    sharings.find(({ visitId }) => visitId === visit.id) ??
+    sharings.find(({ chosenAt }) => chosenAt <= visit.createdAt)
   );
-  const closed = ofFacilities.find((choice) => !isLive(choice, at));
+}
+
+function decidesAlone(
+  sharing: SharingFacts,
+  visit: VisitFacts,
+  choices: Choices,
+  at: Date,
+): boolean {
+  if (sharing.visitId !== visit.id || !sharing.decidesAlone || isOver(visit, at)) return false;
+  const facilityIds = facilitiesOf(visit);
+  const narrowings = [
+    choices.entry('doctor', visit.doctor.id)?.narrowedAt,
+    ...facilityIds.map((id) => choices.entry('facility', id)?.narrowedAt),
+    outsideRefusalOf(visit.doctor.id, facilityIds, choices),
+  ];
+  return narrowings.every((moment) => !moment || moment < sharing.chosenAt);
+}
+
+/** The doctor's entry, then the facilities', then the access that a visit implies. */
+function decideByEntries(visit: VisitFacts, choices: Choices, at: Date): Decision {
+  const facilityIds = facilitiesOf(visit);
+  const personal = decideForDoctor(visit.doctor.id, facilityIds, choices, at);
+  if (personal) return personal;
+
+  const entries = facilityIds.flatMap((id) => findEntry(choices, 'facility', id) ?? []);
+  const closed = entries.find((entry) => !isLive(entry, at));
   if (closed) {
     const reason = closed.state === 'revoked' ? 'facility_revoked' : 'facility_expired';
     return { ...refusal(reason), facilityId: closed.granteeId };
   }
-  const facilityEnds = ofFacilities.map(endOf);
-  if (ofFacilities.length > 0 && visit.facilityId === visit.doctorFacilityId) {
-    const endsAt = earliest(facilityEnds);
-    return { allowed: true, reason: 'facility_granted', endsAt, facilityId: visit.facilityId };
+  const { facilityId } = visit;
+  const ends = entries.map(endOf);
+  const grant = findEntry(choices, 'facility', facilityId);
+  // A doctor who has left the facility must not see more than its grant showed.
+  const scope = intersectScopes(USUAL_SCOPE, grant ?? USUAL_SCOPE);
+  if (grant && visit.doctor.heldFacilityIds.includes(facilityId)) {
+    return { ...access('facility_granted', scope, earliest(ends)), facilityId };
   }
-
-  const implicitEnd = after(visit.end, IMPLICIT_ACCESS_MS);
-  if (visit.status === 'no_show' || at >= implicitEnd) return refusal('none');
-  return { allowed: true, reason: 'visit', endsAt: earliest([implicitEnd, ...facilityEnds]) };
+  if (isOver(visit, at)) return refusal('none');
+  return access('visit', scope, earliest([visitAccessEnd(visit), ...ends]));
 }
 
-/** What one entry says by itself. */
-export function decideByChoice(choice: EntryFacts, at: Date): Decision {
-  if (isLive(choice, at)) return { allowed: true, reason: 'granted', endsAt: endOf(choice) };
-  return refusal(choice.state === 'granted' ? 'expired' : 'revoked');
+/** What the doctor's own entry and any outside refusal say; undefined where there is neither. */
+export function decideForDoctor(
+  doctorId: string,
+  facilityIds: string[],
+  choices: Choices,
+  at: Date,
+): Decision | undefined {
+  const entry = findEntry(choices, 'doctor', doctorId);
+  if (entry && !isLive(entry, at)) return decideByEntry(entry, at);
+  const refusedAt = outsideRefusalOf(doctorId, facilityIds, choices);
+  const lifted = entry?.grantedAt && refusedAt && entry.grantedAt > refusedAt;
+  if (refusedAt && !lifted) return refusal('refused_elsewhere');
+  return entry && decideByEntry(entry, at);
 }
 
-export function findEntry<Found extends EntryFacts>(
-  choices: readonly Found[],
-  type: EntryFacts['granteeType'],
-  id: string,
-): Found | undefined {
-  return choices.find(
-    ({ granteeType, granteeId, state }) =>
-      granteeType === type && granteeId === id && state !== 'withdrawn',
-  );
+/** The same for a facility, whose grant never lifts an outside refusal. */
+export function decideForFacility(id: string, choices: Choices, at: Date): Decision | undefined {
+  if (outsideRefusalOf(null, [id], choices)) return refusal('refused_elsewhere');
+  const entry = findEntry(choices, 'facility', id);
+  return entry && decideByEntry(entry, at);
 }
 
-export function isLive(choice: EntryFacts, at: Date): boolean {
-  const end = endOf(choice);
-  return choice.state === 'granted' && (end === null || at < end);
+/** When the latest outside refusal of this doctor, of one of these facilities or of everybody was made. */
+export function outsideRefusalOf(
+  doctorId: string | null,
+  facilityIds: string[],
+  choices: Choices,
+): Date | undefined {
+  return [
+    choices.refusedAt('everybody', ''),
+    doctorId === null ? undefined : choices.refusedAt('doctor', doctorId),
+    ...facilityIds.map((id) => choices.refusedAt('facility', id)),
+  ]
+    .filter((moment) => moment !== undefined)
+    .sort((one, other) => +other - +one)[0];
+}
+
+/** The facilities whose revocation closes the record for this visit. */
+export function facilitiesOf({ facilityId, doctor }: VisitFacts): string[] {
+  return [...new Set([facilityId, ...doctor.possibleFacilityIds])];
+}
+
+/** Whether the visit no longer gives access by itself. */
+export function isOver(visit: Pick<VisitFacts, 'status' | 'end'>, at: Date): boolean {
+  return visit.status === 'cancelled' || visit.status === 'no_show' || at >= visitAccessEnd(visit);
+}
+
+export function isLive(entry: EntryFacts, at: Date): boolean {
+  const end = endOf(entry);
+  return entry.state === 'granted' && (end === null || at < end);
 }
 
 export function refusal(reason: AccessReason): Decision {
-  return { allowed: false, reason, endsAt: null };
+  return { allowed: false, reason, endsAt: null, ...EMPTY_SCOPE };
 }
 
 /** The moment that "on the day" asks about: the visit's start, or now once that has passed. */
@@ -90,8 +167,20 @@ export function onTheDay(visit: { start: Date }, now: Date): Date {
   return visit.start > now ? visit.start : now;
 }
 
-export function presentAccess({ allowed, reason, endsAt }: Decision): VisitAccess {
-  return { allowed, reason, lastDay: endsAt && dayOf(after(endsAt, -1)) };
+function access(reason: AccessReason, scope: Scope, endsAt: Date | null): Decision {
+  const { parts, includePrivate } = scope;
+  return { allowed: true, reason, endsAt, parts, includePrivate };
+}
+
+function decideByEntry(entry: EntryFacts, at: Date): Decision {
+  if (isLive(entry, at)) return access('granted', entry, endOf(entry));
+  return refusal(entry.state === 'granted' ? 'expired' : 'revoked');
+}
+
+function limit(decision: Decision, scope: Scope): Decision {
+  if (!decision.allowed) return decision;
+  const both = intersectScopes(decision, scope);
+  return both.parts.length > 0 ? { ...decision, ...both } : refusal('not_shared');
 }
 
 function endOf({ until }: EntryFacts): Date | null {

@@ -14,8 +14,9 @@ import type { Tx } from '../../platform/transaction';
 import { notifyPerson } from '../inbox';
 import { lockPerson } from '../people';
 import { announceChange } from './announce';
-import { findEntry, isLive } from './decide';
-import { hasKey, keyOf } from './entry-key';
+import { findEntry } from './choices';
+import { isLive } from './decide';
+import { hasKey, keyOf } from './entries';
 import { loadStanding, type Entry } from './standing';
 import { logEvents } from './write-log';
 
@@ -38,8 +39,8 @@ export async function warnOfEnd(
 ): Promise<void> {
   await context.transact(async (tx) => {
     await lockPerson(tx, key.personId);
-    const { entries, now } = await loadStanding(tx.db, key.personId);
-    const entry = findEntry(entries, key.granteeType, key.granteeId);
+    const { choices, now } = await loadStanding(tx.db, key.personId);
+    const entry = findEntry(choices, key.granteeType, key.granteeId);
     if (entry?.until !== until || !isLive(entry, now)) return;
     await notifyPerson(tx, key.personId, {
       kind: 'consent',
@@ -64,9 +65,9 @@ export async function expireConsent(context: Context, key: ConsentKey): Promise<
   await context.transact(async (tx) => {
     await lockPerson(tx, key.personId);
     const standing = await loadStanding(tx.db, key.personId);
-    const entry = findEntry(standing.entries, key.granteeType, key.granteeId);
+    const entry = findEntry(standing.choices, key.granteeType, key.granteeId);
     if (entry && (await logExpiry(tx, entry, standing.now))) {
-      await announceChange(tx, standing, entry.grantee);
+      await announceChange(tx, standing, [entry.grantee]);
     }
   });
 }

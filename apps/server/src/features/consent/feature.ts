@@ -13,12 +13,17 @@ import { actFor, lockPerson } from '../people';
 import { declineRequest, readRequestState, requestAccess } from './access-requests';
 import { announceVisitEnd } from './attempt-read';
 import { changeConsent } from './change-consent';
+import { checkRecord } from './check-record';
 import { expireConsent, warnOfEnd } from './end-dates';
-import { followMerge } from './follow-merge';
 import { listAccessLog } from './list-access-log';
-import { listConsents } from './list-consents';
+import { listConsents, readConsent } from './list-consents';
+import { followMerge } from './move-consents';
+import { refreshRefusalsIfQuick } from './outside-refusals';
+import { readerOf } from './present-access';
+import { listPrivateEntries, setPrivateEntry } from './private-entries';
 import { consentReports } from './report';
 import { searchGrantees } from './search-grantees';
+import { changeSharing } from './share-visit';
 
 async function setConsent(
   context: Context,
@@ -35,9 +40,16 @@ async function setConsent(
 
 export const consentFeature: Feature = {
   routes: [
-    route(api.listConsents, async (context, { caller, query }) =>
-      listConsents(context.db, await actFor(context, caller, query.personId, 'records')),
-    ),
+    route(api.listConsents, async (context, { caller, query }) => {
+      const personId = await actFor(context, caller, query.personId, 'records');
+      await refreshRefusalsIfQuick(context, personId);
+      return listConsents(context.db, personId, readerOf(caller, personId));
+    }),
+    route(api.readConsent, async (context, { caller, params }) => {
+      const key = found(parseConsentId(params.id));
+      await actFor(context, caller, key.personId, 'records');
+      return readConsent(context.db, key, readerOf(caller, key.personId));
+    }),
     route(api.setConsent, (context, { caller, query, body }) => {
       const { personId = query.personId ?? caller.personId, granteeType, granteeId } = body;
       return setConsent(context, caller, { personId, granteeType, granteeId }, body);
@@ -45,13 +57,26 @@ export const consentFeature: Feature = {
     route(api.updateConsent, (context, { caller, params, body }) =>
       setConsent(context, caller, found(parseConsentId(params.id)), body),
     ),
-    route(api.searchGrantees, async (context, { caller, query }) =>
-      searchGrantees(context.db, await actFor(context, caller, query.personId, 'records'), query.q),
+    route(api.shareVisit, (context, { caller, params, body }) =>
+      changeSharing(context, caller, params.id, body),
+    ),
+    route(api.searchGrantees, async (context, { caller, query }) => {
+      const personId = await actFor(context, caller, query.personId, 'records');
+      return searchGrantees(context.db, personId, query.q, readerOf(caller, personId));
+    }),
+    route(api.listPrivateEntries, (context, { caller, query }) =>
+      listPrivateEntries(context, caller, query.personId),
+    ),
+    route(api.setPrivateEntry, (context, { caller, params, query, body }) =>
+      setPrivateEntry(context, caller, { ...params, ...query, ...body }),
     ),
     route(api.listAccessLog, async (context, { caller, query }) => {
       const personId = await actFor(context, caller, query.personId, 'records');
-      return listAccessLog(context.db, caller.personId, { ...query, personId });
+      return listAccessLog(context.db, caller, { ...query, personId });
     }),
+    route(api.checkRecord, (context, { caller, params }) =>
+      checkRecord(context, caller, params.id),
+    ),
     route(api.getAccessRequest, ({ db }, { caller, params }) =>
       readRequestState(db, caller, params.id),
     ),

@@ -13,6 +13,7 @@ import {
   REVOKE,
 } from '@portal/sandbox/testing/consenting';
 import { listen } from '@portal/sandbox/testing/live-client';
+import { share } from '@portal/sandbox/testing/sharing';
 import { useWorld, type TestPatient } from '@portal/sandbox/testing/world';
 import { describe, expect, test, vi } from 'vitest';
 
@@ -89,6 +90,27 @@ describe('asking for access', () => {
     expect((await patient.send(api.declineAccessRequest, { params })).status).toBe(409);
     await choose(patient, doctor, REVOKE);
     expect((await patient.call(api.listConsents)).requests).toEqual([]);
+    expect(await doctor.call(api.getAccessRequest, { params })).toEqual({ state: 'closed' });
+  });
+
+  test('a part that is not shared can be asked for, and sharing it answers', async () => {
+    const { patient, doctor, visit } = await patientWithVisit(world);
+    await share(patient, visit, { parts: ['allergies', 'complaint'] });
+    await doctor.call(api.requestAccess, { params: visit });
+    const { requests } = await patient.call(api.listConsents);
+    expect(requests).toMatchObject([{ parts: ['diagnoses', 'recentVisits'] }]);
+    await share(patient, visit, { parts: ['allergies', 'complaint', 'diagnoses'] });
+    expect((await patient.call(api.listConsents)).requests).toEqual([]);
+    expect(await doctor.call(api.getAccessRequest, { params: visit })).toEqual({ state: 'closed' });
+  });
+
+  test('it lapses with its visit', async () => {
+    const { patient, doctor, visit, params } = await asked();
+    await world.advanceTo(new Date(visit.start));
+    await doctor.call(api.completeVisit, { params });
+    await world.advanceTo(after(visit.end, DAY_MS));
+    expect((await patient.call(api.listConsents)).requests).toEqual([]);
+    expect(await doctor.call(api.getAccessRequest, { params })).toEqual({ state: 'closed' });
   });
 
   test('declining can be repeated, and the doctor cannot ask again', async () => {
@@ -162,6 +184,19 @@ describe('reports to the national system', () => {
     world.faults.ehealth = null;
     await world.advance(2 * MINUTE_MS);
     expect(await reported(patient)).toEqual(['active deny -']);
+  });
+
+  test('carry a grant’s parts, and nothing of a visit’s sharing', async () => {
+    const { patient, doctor, visit } = await patientWithVisit(world);
+    await choose(patient, doctor, { ...GRANT, parts: ['diagnoses', 'allergies'] });
+    await share(patient, visit, { parts: ['complaint'] });
+    await world.settle();
+    const sent = await world.national.search<FhirConsent>(
+      `Consent?patient=Patient/${patient.personId}`,
+    );
+    expect(sent.map(({ provision }) => provision?.class?.map(({ code }) => code))).toEqual([
+      ['AllergyIntolerance', 'Condition'],
+    ]);
   });
 
   test('a slow report of a grant cannot land after its revocation', async () => {

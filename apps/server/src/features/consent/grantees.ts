@@ -1,20 +1,24 @@
-import type { GranteeType } from '@portal/contract';
-import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { ConsentKey, GranteeType } from '@portal/contract';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
-import { doctors, facilities, visits } from '../../db/tables';
+import { statement, type Db } from '../../db/database';
+import { heldFacilityIds, possibleFacilityIds } from '../../db/posts';
+import { doctors, facilities } from '../../db/tables';
+import { found } from '../../platform/errors';
+import type { DoctorFacts } from './decide';
 
-/** A doctor or facility, as one patient's consents speak of it. */
-export interface Grantee {
+export interface GranteeRef {
   type: GranteeType;
   id: string;
+}
+
+/** A doctor or facility, as consents speak of it. A facility holds no posts. */
+export interface Grantee extends GranteeRef, DoctorFacts {
   name: string;
   specialty: string | null;
   specialtyCode: string | null;
-  /** Where a doctor works now; a facility's own id. */
-  facilityId: string;
+  /** A doctor's main facility, or a facility's city. */
   place: string;
-  /** Whether the patient has a visit with this doctor that was not cancelled. */
-  hasVisit: boolean;
 }
 
 const builder = new QueryBuilder({ casing: 'snake_case' });
@@ -30,7 +34,6 @@ export const grantees = builder
     name: sql<string>`${doctors.name}`.as('title'),
     specialty: sql<string | null>`${doctors.specialty}`.as('field'),
     specialtyCode: sql<string | null>`${doctors.specialtyCode}`.as('field_code'),
-    facilityId: sql<string>`${doctors.facilityId}`.as('facility_ref'),
     place: sql<string>`${facilities.name}`.as('place'),
     listed: sql<boolean>`${doctors.active}`.as('listed'),
     searchText: sql<string>`${doctorWords}`.as('words'),
@@ -45,7 +48,6 @@ export const grantees = builder
         name: sql<string>`${facilities.name}`.as('title'),
         specialty: sql<string | null>`null::text`.as('field'),
         specialtyCode: sql<string | null>`null::text`.as('field_code'),
-        facilityId: sql<string>`${facilities.id}`.as('facility_ref'),
         place: sql<string>`${facilities.city}`.as('place'),
         listed: sql<boolean>`${facilities.name} <> ''`.as('listed'),
         searchText: sql<string>`${facilities.searchText}`.as('words'),
@@ -60,22 +62,36 @@ export function granteeWith(type: SQLWrapper, id: SQLWrapper): SQL {
     where ${grantees.type} = ${type} and ${grantees.id} = ${id} limit 1) as grantees`;
 }
 
-/** Selects a Grantee. The query takes `personId`. */
+const now = sql.placeholder('now');
+const ifDoctor = (facilityIds: SQL): SQL<string[]> =>
+  sql`case when ${grantees.type} = 'doctor' then ${facilityIds} else '{}' end`;
+
+/** Selects a Grantee. The query takes `now`. */
 export const granteeColumns = {
   type: grantees.type,
   id: grantees.id,
   name: grantees.name,
   specialty: grantees.specialty,
   specialtyCode: grantees.specialtyCode,
-  facilityId: grantees.facilityId,
   place: grantees.place,
-  // Not `exists`, which the planner may answer by hashing all of the patient's visits.
-  hasVisit: sql<boolean>`coalesce((
-    select true from ${visits} as held
-    where held.person_id = ${sql.placeholder('personId')} and held.doctor_id = ${grantees.id}
-      and ${grantees.type} = 'doctor' and held.status <> 'cancelled' limit 1), false)`,
+  heldFacilityIds: ifDoctor(heldFacilityIds(grantees.id, now)),
+  possibleFacilityIds: ifDoctor(possibleFacilityIds(grantees.id, now)),
 };
 
-export function sameGrantee(one: Grantee, other: Pick<Grantee, 'type' | 'id'>): boolean {
-  return one.type === other.type && one.id === other.id;
+const granteeByKey = statement((db) =>
+  db
+    .select(granteeColumns)
+    .from(grantees)
+    .where(
+      and(
+        eq(grantees.type, sql.placeholder('granteeType')),
+        eq(grantees.id, sql.placeholder('granteeId')),
+      ),
+    )
+    .prepare('consent_grantee'),
+);
+
+export async function readGrantee(db: Db, key: Omit<ConsentKey, 'personId'>): Promise<Grantee> {
+  const [grantee] = await granteeByKey(db).execute({ ...key, now: new Date() });
+  return found(grantee);
 }

@@ -1,5 +1,9 @@
-export { allowThroughDay } from './allow-through-day';
 export { attemptRead, logRefusal } from './attempt-read';
 export { readDoctorsVisit } from './doctors-visit';
 export { consentFeature } from './feature';
-export { accessForVisit, decideForVisit } from './visit-access';
+export { moveConsents } from './move-consents';
+export { refreshRefusals, refreshRefusalsIfQuick } from './outside-refusals';
+export { readerOf, scopeFor } from './present-access';
+export { followsPrivacy, PRIVACY_KINDS, readMarks, withoutPrivate } from './privacy';
+export { readVisitRow, shareWithBooking } from './share-visit';
+export { accessForVisit, decideForVisit, type VisitLike } from './visit-access';

@@ -1,61 +1,129 @@
-import { USUAL_SCOPE, type ConsentChoice } from '@portal/contract';
-import { isLive } from './decide';
-import { sameGrantee, type Grantee } from './grantees';
+import {
+  grantsMore,
+  isSameScope,
+  onlyNarrows,
+  scopeOf,
+  USUAL_SCOPE,
+  type ConsentChoice,
+  type GrantTerms,
+} from '@portal/contract';
+import { findEntry, withEntries, withSharings, type Choices } from './choices';
+import { decideForDoctor, decideForFacility, isLive, type Decision } from './decide';
+import type { Grantee } from './grantees';
 import type { Entry, Standing } from './standing';
 
 export interface Plan {
   entry: Entry;
   /** False when the entry already said this. */
-  differs: boolean;
+  rewritten: boolean;
   /** The grants of a revoked facility's doctors, as they become. */
   withdrawn: Entry[];
-  outcome: Standing;
+  /** True for a grant to a doctor, unless it only narrows a live one. */
+  replacesSharing: boolean;
+  /** The patient's choices once the change is made. */
+  choices: Choices<Entry>;
 }
 
-/** The stored entry, withdrawn or not. */
-export function entryOf({ entries }: Standing, grantee: Grantee): Entry | undefined {
-  return entries.find((entry) => sameGrantee(entry.grantee, grantee));
+/** What a grantee's own entry and any outside refusal say, apart from any visit. */
+export function decideForGrantee(
+  grantee: Grantee,
+  choices: Choices,
+  at: Date,
+): Decision | undefined {
+  return grantee.type === 'doctor'
+    ? decideForDoctor(grantee.id, grantee.possibleFacilityIds, choices, at)
+    : decideForFacility(grantee.id, choices, at);
 }
 
 /** What a choice does. Both the confirmation and the change itself come from here. */
 export function planChange(standing: Standing, grantee: Grantee, choice: ConsentChoice): Plan {
-  const { personId, now, entries } = standing;
-  const before = entryOf(standing, grantee);
-  const keptUntil = before && isLive(before, now) ? before.until : null;
-  const chosenUntil = choice.until === undefined ? keptUntil : choice.until;
-  const state = choice.granted ? 'granted' : 'revoked';
-  const until = choice.granted ? chosenUntil : null;
-  const differs = before?.state !== state || before.until !== until;
+  const { personId, now } = standing;
+  const before = standing.choices.entry(grantee.type, grantee.id);
+  const { isGrant, ...terms } = choice.granted
+    ? planGrant(standing, grantee, choice)
+    : planRevocation(standing, before);
+  const rewritten =
+    before?.state !== terms.state || before.until !== terms.until || !isSameScope(before, terms);
 
   const entry: Entry = {
+    ...terms,
     personId,
     granteeType: grantee.type,
     granteeId: grantee.id,
     grantee,
-    state,
-    until,
-    ...USUAL_SCOPE,
-    grantedAt: choice.granted ? now : null,
-    narrowedAt: null,
     expiryLogged: false,
     version: (before?.version ?? 0) + 1,
-    changedAt: differs ? now : before.changedAt,
+    changedAt: rewritten ? now : before.changedAt,
   };
   const withdraws = grantee.type === 'facility' && !choice.granted;
-  const withdrawn = (withdraws ? entries : [])
-    .filter((other) => other.granteeType === 'doctor' && other.grantee.facilityId === grantee.id)
-    .filter((other) => isLive(other, now))
-    .map((other): Entry => ({
-      ...other,
+  const withdrawn = withdraws ? planWithdrawals(standing, grantee.id) : [];
+  const replacesSharing = isGrant && grantee.type === 'doctor';
+  const kept = replacesSharing ? withSharings(standing.choices, grantee.id, []) : standing.choices;
+  const choices = withEntries(kept, [entry, ...withdrawn]);
+  return { entry, rewritten, withdrawn, replacesSharing, choices };
+}
+
+type Terms = GrantTerms & Pick<Entry, 'state' | 'grantedAt' | 'narrowedAt'> & { isGrant: boolean };
+
+function planGrant(standing: Standing, grantee: Grantee, choice: ConsentChoice): Terms {
+  const { choices, now, choiceTime } = standing;
+  const stored = choices.entry(grantee.type, grantee.id);
+  const live = stored && isLive(stored, now) ? stored : undefined;
+  const kept = live ?? { ...USUAL_SCOPE, until: null };
+  const includePrivate =
+    grantee.type === 'doctor' && (choice.includePrivate ?? kept.includePrivate);
+  const terms = {
+    ...scopeOf(choice.parts ?? kept.parts, includePrivate),
+    until: choice.until === undefined ? kept.until : choice.until,
+  };
+
+  const opens = decideForGrantee(grantee, choices, now)?.allowed ?? false;
+  const isGrant = !(opens && onlyNarrows(kept, terms));
+  const narrows = grantee.type === 'doctor' ? !isGrant : narrowsFacility(standing, grantee, terms);
+  return {
+    ...terms,
+    state: 'granted',
+    isGrant,
+    grantedAt: isGrant ? choiceTime : (stored?.grantedAt ?? null),
+    narrowedAt: narrows ? choiceTime : (stored?.narrowedAt ?? null),
+  };
+}
+
+/** Without an entry, a facility's doctors had the usual scope for their visits. */
+function narrowsFacility(
+  { choices, now }: Standing,
+  facility: Grantee,
+  terms: GrantTerms,
+): boolean {
+  const entry = findEntry(choices, 'facility', facility.id);
+  if (entry) return isLive(entry, now) && grantsMore(entry, terms);
+  return grantsMore({ ...terms, ...USUAL_SCOPE }, terms);
+}
+
+/** The parts stay, so that a later grant can be offered as it last was. */
+function planRevocation({ choiceTime }: Standing, before: Entry | undefined): Terms {
+  return {
+    ...scopeOf((before ?? USUAL_SCOPE).parts, false),
+    until: null,
+    state: 'revoked',
+    isGrant: false,
+    grantedAt: null,
+    narrowedAt: choiceTime,
+  };
+}
+
+function planWithdrawals(standing: Standing, facilityId: string): Entry[] {
+  const { now, choiceTime } = standing;
+  return standing
+    .doctorEntriesAt(facilityId)
+    .filter((entry) => isLive(entry, now))
+    .map((entry) => ({
+      ...entry,
       state: 'withdrawn',
       until: null,
-      version: other.version + 1,
+      includePrivate: false,
+      narrowedAt: choiceTime,
+      version: entry.version + 1,
       changedAt: now,
     }));
-
-  const written = [entry, ...withdrawn];
-  const kept = entries.filter(
-    (old) => !written.some((own) => sameGrantee(own.grantee, old.grantee)),
-  );
-  return { entry, differs, withdrawn, outcome: { ...standing, entries: [...kept, ...written] } };
 }

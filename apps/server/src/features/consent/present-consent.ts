@@ -1,90 +1,162 @@
-import { consentId, type Consent } from '@portal/contract';
+import {
+  consentId,
+  uniteScopes,
+  type Consent,
+  type VisitWithAccess,
+  visitAccessEnd,
+} from '@portal/contract';
+import { findEntry } from './choices';
 import {
   decide,
-  decideByChoice,
-  findEntry,
   isLive,
   onTheDay,
-  presentAccess,
+  outsideRefusalOf,
   refusal,
+  sharingOf,
   type Decision,
 } from './decide';
 import type { Grantee } from './grantees';
-import { entryOf, planChange } from './plan-change';
-import { touches, type Entry, type Standing, type StandingVisit } from './standing';
+import { decideForGrantee, planChange } from './plan-change';
+import { presentAccess, scopeFor, type Reader } from './present-access';
+import type { Entry, Standing, StandingVisit } from './standing';
+
+interface DecidedVisit {
+  visit: StandingVisit;
+  decision: Decision;
+}
 
 /** Where one doctor or facility stands with a patient, and why. */
-export function presentConsent(standing: Standing, grantee: Grantee): Consent {
-  const { personId, now, entries } = standing;
-  const own = findEntry(entries, grantee.type, grantee.id);
-  const visits = standing.visits.filter((visit) => touches(grantee, visit));
-  const decision = own ? decideByChoice(own, now) : implicitDecision(standing, grantee, visits);
-  const { allowed, reason, lastDay } = presentAccess(decision);
+export function presentConsent(standing: Standing, grantee: Grantee, reader: Reader): Consent {
+  const { personId, now, choices } = standing;
+  const own = findEntry(choices, grantee.type, grantee.id);
+  const byEntry = decideForGrantee(grantee, choices, now);
+  const { current, earlier } = decideVisits(standing, grantee);
+  const visits = [...earlier, ...current];
+  const decision =
+    grantee.type === 'doctor' ? widestAccess(visits, byEntry) : (byEntry ?? refusal('none'));
+  const { allowed, ...access } = presentAccess(decision, reader);
   const key = { personId, granteeType: grantee.type, granteeId: grantee.id };
   const facility = own
     ? overriddenFacility(standing, own)
-    : findEntry(entries, 'facility', decision.facilityId ?? '');
+    : findEntry(choices, 'facility', decision.facilityId ?? '');
+  const present = (decided: DecidedVisit): VisitWithAccess =>
+    presentVisit(standing, decided, reader);
 
   return {
     ...key,
+    ...access,
     id: consentId(key),
     granted: own ? own.state === 'granted' : allowed,
     until: own?.until ?? null,
-    version: entryOf(standing, grantee)?.version ?? 0,
+    version: choices.entry(grantee.type, grantee.id)?.version ?? 0,
     name: grantee.name,
     specialty: grantee.specialty,
     specialtyCode: grantee.specialtyCode,
     place: grantee.place,
     access: allowed,
-    reason,
-    lastDay,
+    entry: own ? { ...scopeFor(reader, own), live: byEntry?.allowed ?? false } : null,
+    refusedElsewhereAt: [decision, byEntry].some((one) => one?.reason === 'refused_elsewhere')
+      ? refusalTime(standing, grantee)
+      : null,
     implicit: !own,
     changedAt: own?.changedAt.toISOString() ?? null,
-    awaitsVisit: grantee.type === 'doctor' && reason === 'granted' && !grantee.hasVisit,
+    awaitsVisit: grantee.type === 'doctor' && allowed && standing.visitsOf(grantee).length === 0,
     facilityName: facility?.grantee.name ?? null,
-    exceptions: entries
-      .filter((entry) => own && overriddenFacility(standing, entry) === own)
-      .map(namedDoctor),
-    visits: visits.map((visit) => ({
-      ...namedVisit(visit),
-      allowed: decide(visit, entries, now).allowed,
-      allowedOnDay: decide(visit, entries, onTheDay(visit, now)).allowed,
-    })),
+    exceptions: own?.granteeType === 'facility' ? exceptionsTo(standing, own).map(namedDoctor) : [],
+    visits: current.map(present),
+    earlierVisits: earlier.map(present),
     onRevoke: revocationEffects(standing, grantee, visits),
   };
 }
 
-/** Without an entry of their own, a doctor has the longest access that any visit gives. */
-function implicitDecision(standing: Standing, grantee: Grantee, visits: StandingVisit[]): Decision {
-  if (grantee.type === 'facility') return refusal('none');
-  const decisions = visits.map((visit) => decide(visit, standing.entries, standing.now));
-  const reach = ({ allowed, endsAt }: Decision): number =>
-    allowed ? (endsAt?.getTime() ?? Number.MAX_SAFE_INTEGER) : 0;
-  return decisions.sort((one, other) => reach(other) - reach(one))[0] ?? refusal('none');
+/** Every coming and just finished visit, and of the older ones the latest that opens each scope. */
+function decideVisits(
+  { visitsOf, choices, now }: Standing,
+  grantee: Grantee,
+): Record<'current' | 'earlier', DecidedVisit[]> {
+  const decided = visitsOf(grantee).map((visit) => ({
+    visit,
+    decision: decide(visit, choices, now),
+  }));
+  const current = decided.filter(({ visit }) => now < visitAccessEnd(visit));
+  const latest = new Map(
+    decided
+      .filter(({ visit, decision }) => decision.allowed && now >= visitAccessEnd(visit))
+      .map((one) => [
+        [one.visit.doctor.id, one.decision.parts, one.decision.includePrivate].join(),
+        one,
+      ]),
+  );
+  return { current, earlier: [...latest.values()] };
+}
+
+/** A doctor can open any of their visits, so they see all that any gives, for as long as any does. */
+function widestAccess(visits: DecidedVisit[], byEntry: Decision | undefined): Decision {
+  const decisions = visits.map(({ decision }) => decision);
+  const reach = ({ endsAt }: Decision): number => endsAt?.getTime() ?? Number.MAX_SAFE_INTEGER;
+  const [longest] = decisions
+    .filter(({ allowed }) => allowed)
+    .sort((one, other) => reach(other) - reach(one));
+  if (longest) return { ...longest, ...uniteScopes(decisions) };
+  return decisions.findLast(({ reason }) => reason !== 'none') ?? byEntry ?? refusal('none');
+}
+
+function refusalTime({ choices, visitsOf }: Standing, grantee: Grantee): string | null {
+  const bookedAt = visitsOf(grantee).map(({ facilityId }) => facilityId);
+  const refusedAt =
+    grantee.type === 'doctor'
+      ? outsideRefusalOf(grantee.id, [...grantee.possibleFacilityIds, ...bookedAt], choices)
+      : outsideRefusalOf(null, [grantee.id], choices);
+  return refusedAt?.toISOString() ?? null;
 }
 
 /** The entry of a doctor's facility, where the doctor's own entry says the opposite. */
-function overriddenFacility({ entries, visits, now }: Standing, own: Entry): Entry | undefined {
-  if (own.granteeType !== 'doctor' || own.state === 'withdrawn') return undefined;
-  const bookedAt = visits.flatMap((visit) => (touches(own.grantee, visit) ? visit.facilityId : []));
-  return [own.grantee.facilityId, ...bookedAt]
-    .map((id) => findEntry(entries, 'facility', id))
+function overriddenFacility({ choices, visitsOf, now }: Standing, own: Entry): Entry | undefined {
+  if (own.granteeType !== 'doctor') return undefined;
+  const bookedAt = visitsOf(own.grantee).map(({ facilityId }) => facilityId);
+  return [...own.grantee.possibleFacilityIds, ...bookedAt]
+    .map((id) => findEntry(choices, 'facility', id))
     .find((facility) => facility && isLive(facility, now) !== isLive(own, now));
+}
+
+/** The entries of a facility's doctors that say the opposite of its own. */
+function exceptionsTo(standing: Standing, facility: Entry): Entry[] {
+  const { choices, now } = standing;
+  const ofVisits = standing
+    .visitsOf(facility.grantee)
+    .flatMap(({ doctor }) => choices.entry('doctor', doctor.id) ?? []);
+  return [...new Set([...standing.doctorEntriesAt(facility.granteeId), ...ofVisits])].filter(
+    (entry) => entry.state !== 'withdrawn' && isLive(entry, now) !== isLive(facility, now),
+  );
 }
 
 function revocationEffects(
   standing: Standing,
   grantee: Grantee,
-  visits: StandingVisit[],
+  visits: DecidedVisit[],
 ): Consent['onRevoke'] {
-  const { outcome, withdrawn } = planChange(standing, grantee, { granted: false });
-  const opens = (visit: StandingVisit, { entries, now }: Standing): boolean =>
-    decide(visit, entries, now).allowed;
+  const { choices, withdrawn } = planChange(standing, grantee, { granted: false });
+  const closing = visits.filter(
+    ({ visit, decision }) => decision.allowed && !decide(visit, choices, standing.now).allowed,
+  );
   return {
-    visits: visits
-      .filter((visit) => opens(visit, standing) && !opens(visit, outcome))
-      .map(namedVisit),
+    visits: closing.map(({ visit }) => namedVisit(visit)),
     doctors: withdrawn.map(namedDoctor),
+  };
+}
+
+function presentVisit(
+  { choices, now }: Standing,
+  { visit, decision }: DecidedVisit,
+  reader: Reader,
+): VisitWithAccess {
+  return {
+    ...namedVisit(visit),
+    end: visit.end.toISOString(),
+    ...scopeFor(reader, decision),
+    allowed: decision.allowed,
+    allowedOnDay: decide(visit, choices, onTheDay(visit, now)).allowed,
+    hasSharing: sharingOf(visit, choices) !== undefined,
   };
 }
 

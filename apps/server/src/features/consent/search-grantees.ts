@@ -4,6 +4,7 @@ import { statement, type Db } from '../../db/database';
 import { consents, doctors, facilities, persons, visits } from '../../db/tables';
 import { searchPatterns } from '../directory';
 import { doctorWords, granteeColumns, grantees, granteeWith } from './grantees';
+import type { Reader } from './present-access';
 import { presentConsent } from './present-consent';
 import { loadStanding } from './standing';
 
@@ -23,7 +24,10 @@ const own = sql`
   union all
   select grantee_type, grantee_id, true from ${consents} where person_id = ${personId}`;
 
-/** Bare, it would make the planner expect no match, and sort the whole directory. */
+/**
+ * `coalesce` hides the pattern from the query planner, which would otherwise expect no match and sort
+ * the whole directory instead of walking the index of names.
+ */
 const matches = (words: SQLWrapper): SQL =>
   sql`coalesce((${words}) like all (${sql.placeholder('patterns')}), false)`;
 
@@ -31,7 +35,7 @@ const most = sql.raw(String(MAX_GRANTEE_MATCHES));
 
 const firstWord = sql`(${sql.placeholder('patterns')}::text[])[1]`;
 
-/** Implied by a match, and saves looking up the facility of each doctor who is passed over. */
+/** Every match meets this cheaper test, which saves looking up the facility of each other doctor. */
 const hasFirstWord = sql`coalesce(${doctors.searchText} like ${firstWord}
   or ${doctors.facilityId} in (select id from ${facilities} where search_text like ${firstWord}), true)`;
 
@@ -64,11 +68,15 @@ export async function searchGrantees(
   db: Db,
   personId: string,
   search: string,
+  reader: Reader,
 ): Promise<Page<GranteeMatch>> {
   const [standing, rows] = await Promise.all([
     loadStanding(db, personId),
-    findMatches(db).execute({ personId, patterns: searchPatterns(search) }),
+    findMatches(db).execute({ personId, now: new Date(), patterns: searchPatterns(search) }),
   ]);
-  const items = rows.map((row) => ({ ...presentConsent(standing, row.grantee), own: row.own }));
+  const items = rows.map((row) => ({
+    ...presentConsent(standing, row.grantee, reader),
+    own: row.own,
+  }));
   return { items, next: null };
 }

@@ -1,10 +1,18 @@
-import { after, DAY_MS, type ConsentKey, LONGEST_VISIT_MS } from '@portal/contract';
-import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { ACCESS_AFTER_VISIT_MS, after, LONGEST_VISIT_MS, type RecordPart } from '@portal/contract';
+import { and, eq, sql } from 'drizzle-orm';
 import { statement, type Db } from '../../db/database';
-import { accessRequests, consents, visits, type ConsentRow } from '../../db/tables';
-import { found } from '../../platform/errors';
-import { IMPLICIT_ACCESS_MS, type VisitFacts } from './decide';
-import { granteeColumns, grantees, granteeWith, type Grantee } from './grantees';
+import {
+  accessRequests,
+  consents,
+  outsideRefusals,
+  visits,
+  visitSharings,
+  type ConsentRow,
+} from '../../db/tables';
+import { granteeKey, indexChoices, type ChoiceRows, type Choices } from './choices';
+import { facilitiesOf, type VisitFacts } from './decide';
+import { groupByKeys } from './group-by-keys';
+import { granteeColumns, granteeWith, type Grantee, type GranteeRef } from './grantees';
 
 export type Entry = ConsentRow & { grantee: Grantee };
 
@@ -12,96 +20,164 @@ export interface StandingVisit extends VisitFacts {
   id: string;
   start: Date;
   doctor: Grantee;
-  /** Its doctor asked for access and has had no answer. */
-  requested: boolean;
+  /** What its doctor has asked for, while that has had no answer. */
+  requested: RecordPart[] | null;
 }
 
 /** All that one patient's consents depend on, at one moment. */
 export interface Standing {
   personId: string;
   now: Date;
+  /**
+   * The time to store with a choice made now. Choices override one another by their times, so it is
+   * later than all stored ones even where another server's clock runs ahead.
+   */
+  choiceTime: Date;
+  choices: Choices<Entry>;
   entries: Entry[];
-  /** Coming and just finished visits, and any with an open request; soonest first. */
+  /** The doctors and facilities that outside refusals name. */
+  refused: Grantee[];
+  /** Coming and just finished visits, and enough older ones to tell what each doctor sees; oldest first. */
   visits: StandingVisit[];
+  /** The visits on which a grantee's entry can bear. */
+  visitsOf(grantee: GranteeRef): StandingVisit[];
+  /** The entries of the doctors who have a post at a facility. */
+  doctorEntriesAt(facilityId: string): Entry[];
 }
 
 const personId = sql.placeholder('personId');
 
+/** Leaves out the report's columns, so that an entry copied to another person takes none along. */
+const entryColumns = {
+  personId: consents.personId,
+  granteeType: consents.granteeType,
+  granteeId: consents.granteeId,
+  state: consents.state,
+  until: consents.until,
+  parts: consents.parts,
+  includePrivate: consents.includePrivate,
+  grantedAt: consents.grantedAt,
+  narrowedAt: consents.narrowedAt,
+  expiryLogged: consents.expiryLogged,
+  version: consents.version,
+  changedAt: consents.changedAt,
+};
+
 const entriesOf = statement((db) =>
   db
-    .select({ ...getTableColumns(consents), grantee: granteeColumns })
+    .select({ ...entryColumns, grantee: granteeColumns })
     .from(consents)
     .crossJoinLateral(granteeWith(consents.granteeType, consents.granteeId))
     .where(eq(consents.personId, personId))
     .prepare('consent_entries'),
 );
 
+const sharingsOf = statement((db) =>
+  db
+    .select()
+    .from(visitSharings)
+    .where(eq(visitSharings.personId, personId))
+    .prepare('consent_sharings'),
+);
+
+const refusalsOf = statement((db) =>
+  db
+    .select({ refusal: outsideRefusals, grantee: granteeColumns })
+    .from(outsideRefusals)
+    .leftJoinLateral(granteeWith(outsideRefusals.granteeType, outsideRefusals.granteeId), sql`true`)
+    .where(eq(outsideRefusals.personId, personId))
+    .prepare('consent_refusals'),
+);
+
+const notCancelled = sql`person_id = ${personId} and status <> 'cancelled'`;
+const latestFirst = sql`order by doctor_id desc, facility_id desc, start desc limit 1`;
+
+/** Steps through the index from one doctor and facility to the next, however long the history. */
+const latestWithEachDoctor = sql`
+  with recursive latest as (
+    (select id, doctor_id, facility_id from ${visits} where ${notCancelled} ${latestFirst})
+    union all
+    select next.* from latest, lateral (
+      select id, doctor_id, facility_id from ${visits}
+      where ${notCancelled} and (doctor_id, facility_id) < (latest.doctor_id, latest.facility_id)
+      ${latestFirst}) as next)
+  select id from latest`;
+
+const recent = sql`
+  select id from ${visits}
+  where person_id = ${personId} and status in ('booked', 'completed', 'no_show')
+    and start > ${sql.placeholder('startsAfter')} and "end" > ${sql.placeholder('endsAfter')}`;
+
+/** Older visits with one doctor at one facility all open the same, unless sharing tells them apart. */
+const withSharingDoctors = sql`
+  select id from ${visits} where ${notCancelled} and doctor_id = any(
+    array(select doctor_id from ${visitSharings} where person_id = ${personId})
+    || ${sql.placeholder('sharingWith')}::text)`;
+
 const visitsInPlay = statement((db) =>
   db
     .select({
       id: visits.id,
       status: visits.status,
+      createdAt: visits.createdAt,
       start: visits.start,
       end: visits.end,
-      doctorId: visits.doctorId,
       facilityId: visits.facilityId,
-      doctorFacilityId: grantees.facilityId,
       doctor: granteeColumns,
-      requested: sql<boolean>`${accessRequests.status} is not distinct from 'open'`,
+      requested: accessRequests.parts,
     })
     .from(visits)
     .crossJoinLateral(granteeWith(sql`'doctor'`, visits.doctorId))
-    .leftJoin(accessRequests, eq(accessRequests.visitId, visits.id))
+    .leftJoin(
+      accessRequests,
+      and(eq(accessRequests.visitId, visits.id), sql`${accessRequests.status} = 'open'`),
+    )
     .where(
-      and(
-        ne(visits.status, 'cancelled'),
-        sql`${visits.id} = any(array(
-          select id from ${visits}
-          where person_id = ${personId} and status in ('booked', 'completed', 'no_show')
-            and start > ${sql.placeholder('startsAfter')} and "end" > ${sql.placeholder('endsAfter')}
-          union all
-          select visit_id from ${accessRequests} where person_id = ${personId} and status = 'open'))`,
-      ),
+      sql`${visits.id} = any(array(
+        (${recent}) union all (${latestWithEachDoctor}) union all (${withSharingDoctors})))`,
     )
     .orderBy(visits.start)
     .prepare('consent_visits'),
 );
 
-const granteeByKey = statement((db) =>
-  db
-    .select(granteeColumns)
-    .from(grantees)
-    .where(
-      and(
-        eq(grantees.type, sql.placeholder('granteeType')),
-        eq(grantees.id, sql.placeholder('granteeId')),
-      ),
-    )
-    .prepare('consent_grantee'),
-);
-
-export async function loadStanding(db: Db, personId: string): Promise<Standing> {
+/** `sharingWith` is a doctor for whom a sharing choice is about to be made. */
+export async function loadStanding(db: Db, personId: string, sharingWith = ''): Promise<Standing> {
   const now = new Date();
-  const endsAfter = after(now, -IMPLICIT_ACCESS_MS);
+  const endsAfter = after(now, -ACCESS_AFTER_VISIT_MS);
   const startsAfter = after(endsAfter, -LONGEST_VISIT_MS);
+  const values = { personId, now, sharingWith, startsAfter, endsAfter };
+  const entries = await entriesOf(db).execute(values);
+  const sharings = await sharingsOf(db).execute(values);
+  const refusals = await refusalsOf(db).execute(values);
+  const visits = await visitsInPlay(db).execute(values);
+
+  const rows = { entries, sharings, refusals: refusals.map(({ refusal }) => refusal) };
+  const visitsByGrantee = groupByKeys(visits, (visit) => [
+    granteeKey('doctor', visit.doctor.id),
+    ...facilitiesOf(visit).map((id) => granteeKey('facility', id)),
+  ]);
+  const entriesByPost = groupByKeys(entries, ({ grantee }) => grantee.possibleFacilityIds);
   return {
     personId,
     now,
-    entries: await entriesOf(db).execute({ personId }),
-    visits: await visitsInPlay(db).execute({ personId, startsAfter, endsAfter }),
+    choiceTime: nextChoiceTime(rows, now),
+    choices: indexChoices(rows),
+    entries,
+    refused: refusals.flatMap(({ grantee }) => (grantee.id ? grantee : [])),
+    visits,
+    visitsOf: ({ type, id }) => visitsByGrantee.get(granteeKey(type, id)) ?? [],
+    doctorEntriesAt: (facilityId) => entriesByPost.get(facilityId) ?? [],
   };
 }
 
-export async function readGrantee(db: Db, key: ConsentKey): Promise<Grantee> {
-  const [grantee] = await granteeByKey(db).execute(key);
-  return found(grantee);
-}
-
-/** Whether an entry for this grantee can bear on a visit. */
-export function touches(
-  grantee: Pick<Grantee, 'type' | 'id'>,
-  visit: Pick<VisitFacts, 'doctorId' | 'facilityId' | 'doctorFacilityId'>,
-): boolean {
-  if (grantee.type === 'doctor') return visit.doctorId === grantee.id;
-  return visit.facilityId === grantee.id || visit.doctorFacilityId === grantee.id;
+function nextChoiceTime({ entries, sharings, refusals }: ChoiceRows, now: Date): Date {
+  const stored = [
+    ...entries.flatMap(({ grantedAt, narrowedAt }) => [grantedAt, narrowedAt]),
+    ...sharings.map(({ chosenAt }) => chosenAt),
+    ...refusals.map(({ refusedAt }) => refusedAt),
+  ];
+  return stored.reduce<Date>(
+    (time, other) => (other && other >= time ? after(other, 1) : time),
+    now,
+  );
 }

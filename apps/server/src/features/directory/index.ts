@@ -1,5 +1,6 @@
 export { directoryFeature } from './feature';
 export { presentDoctor, presentService, presentSlot } from './present';
+export { matcherFor } from './search/matcher';
 export { searchPatterns } from './search/search-text';
 export {
   freeSlot,

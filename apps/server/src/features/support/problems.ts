@@ -5,6 +5,7 @@ import { accessLog, problems, visits, type ProblemRow, type VisitRow } from '../
 import type { Context, PatientCaller } from '../../platform/context';
 import { found, Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
+import { PRIVACY_KINDS } from '../consent';
 import { actFor } from '../people';
 
 const OPEN_FOR_MS = 14 * DAY_MS;
@@ -43,10 +44,12 @@ export async function logLineSubject(
 ): Promise<Subject> {
   const accessLogId = Number(lineId);
   const [line] = await context.db
-    .select({ personId: accessLog.personId })
+    .select({ personId: accessLog.personId, kind: accessLog.kind })
     .from(accessLog)
     .where(eq(accessLog.id, accessLogId));
-  await actFor(context, caller, found(line).personId, 'records');
+  const { personId, kind } = found(line);
+  await actFor(context, caller, personId, 'records');
+  if (personId !== caller.personId && PRIVACY_KINDS.includes(kind)) throw new Refusal('not_found');
   return { key: { accessLogId }, refusal: null };
 }
 

@@ -7,7 +7,7 @@ import type { Context, PatientCaller } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Call } from '../../platform/http/route';
 import { issueInvoice } from '../billing';
-import { allowThroughDay } from '../consent';
+import { shareWithBooking } from '../consent';
 import { freshPerson, lockPerson } from '../people';
 import { chosenTakerUserId } from './call-takers';
 import { claimSlot } from './claim-slot';
@@ -33,7 +33,7 @@ const viewByRequest = viewStatement('view_visit_by_request', (query) =>
 async function bookAnew(
   context: Context,
   caller: PatientCaller,
-  { slotId, personId = caller.personId, priceAmd, allowAccess, callTakerId }: Booking['body'],
+  { slotId, personId = caller.personId, priceAmd, callTakerId, ...consent }: Booking['body'],
   idempotencyKey: string | null,
 ): Promise<Visit> {
   const viewer = await viewerFor(context, caller, personId);
@@ -83,7 +83,7 @@ async function bookAnew(
     };
     await insertVisit(tx, visit);
     const invoice = visit.priceAmd > 0 ? await issueInvoice(tx, visit) : null;
-    if (allowAccess) await allowThroughDay(tx, caller, visit);
+    await shareWithBooking(tx, caller, visit, consent);
     const view = {
       visit,
       invoice,

@@ -1,7 +1,7 @@
 import { after, MAX_FUTURE_VISITS, LONGEST_VISIT_MS } from '@portal/contract';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { statement } from '../../db/database';
-import { visits, type PersonRow } from '../../db/tables';
+import { statement, type Db } from '../../db/database';
+import { visits, type PersonRow, type VisitRow } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 import { Refusal } from '../../platform/errors';
 import { takeSlot, type TakenSlot } from '../directory';
@@ -19,6 +19,32 @@ const findHeld = statement((db) =>
     )
     .prepare('find_held_visits'),
 );
+
+type Held = Pick<VisitRow, 'id' | 'start' | 'end'>;
+
+/** The patient's booked visits that may not have ended, but for the one being moved. */
+async function otherVisits(
+  db: Db,
+  personId: string,
+  movedId: string | undefined,
+  now: Date,
+): Promise<Held[]> {
+  const since = after(now, -LONGEST_VISIT_MS).toISOString();
+  return (await findHeld(db).execute({ personId, since })).filter(({ id }) => id !== movedId);
+}
+
+function fillsLimit(held: Held[], now: Date): boolean {
+  return held.filter(({ start }) => start > now).length >= MAX_FUTURE_VISITS;
+}
+
+export async function isAtVisitLimit(
+  db: Db,
+  personId: string,
+  movedId: string | undefined,
+): Promise<boolean> {
+  const now = new Date();
+  return fillsLimit(await otherVisits(db, personId, movedId, now), now);
+}
 
 interface Claim {
   /** Locked for update, so that no other booking of theirs can slip past the checks. */
@@ -43,12 +69,8 @@ export async function claimSlot(tx: Tx, claim: Claim, now: Date): Promise<TakenS
     throw new Refusal('not_enrolled_physician');
   }
 
-  const since = after(now, -LONGEST_VISIT_MS).toISOString();
-  const held = await findHeld(tx.db).execute({ personId: patient.id, since });
-  const others = held.filter(({ id }) => id !== moved?.id);
-  if (others.filter(({ start }) => start > now).length >= MAX_FUTURE_VISITS) {
-    throw new Refusal('visit_limit');
-  }
+  const others = await otherVisits(tx.db, patient.id, moved?.id, now);
+  if (fillsLimit(others, now)) throw new Refusal('visit_limit');
   if (others.some(({ start, end }) => start < slot.end && slot.start < end)) {
     throw new Refusal('visit_overlap');
   }

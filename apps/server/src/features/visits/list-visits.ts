@@ -15,6 +15,7 @@ import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { InstantAndId, keyset, LOWEST_ID, pageLimit, readPage } from '../../platform/http/paging';
 import type { Call } from '../../platform/http/route';
+import { findPatients } from './find-patients';
 import { presentVisit } from './present';
 import { viewStatement, type ViewStatement } from './view';
 import { viewerAs, viewerFor, type Viewer } from './viewer';
@@ -30,9 +31,9 @@ const statements = new Map<string, (db: Db) => ViewStatement>();
 function pageStatement(
   owner: 'personId' | 'doctorId',
   ascending: boolean,
-  { when, status }: Listing['query'],
+  { when, status, q }: Listing['query'],
 ): (db: Db) => ViewStatement {
-  const name = `list_visits_${owner}_${ascending}_${when}_${Boolean(status)}`;
+  const name = `list_visits_${owner}_${ascending}_${when}_${Boolean(status)}_${Boolean(q)}`;
   const prepared =
     statements.get(name) ??
     viewStatement(name, (query) => {
@@ -42,6 +43,7 @@ function pageStatement(
           and(
             eq(visits[owner], value('ownerId')),
             status && eq(visits.status, value('status')),
+            q ? sql`${visits.personId} = any(${value('patientIds')}::text[])` : undefined,
             // The near bound comes as the cursor: given both, the scan may begin at the wrong one.
             (ascending ? lt : gte)(visits.start, value('farBound')),
             when && (when === 'upcoming' ? isUpcoming : not(isUpcoming)),
@@ -67,6 +69,7 @@ async function ownerOf(
   { caller, query }: Listing,
 ): Promise<{ ownerId: string; viewer: Viewer }> {
   if (caller.role === 'patient') {
+    if (query.q) throw new Refusal('invalid_input', { field: 'q' });
     const ownerId = query.personId ?? caller.personId;
     return { ownerId, viewer: await viewerFor(context, caller, ownerId) };
   }
@@ -75,7 +78,7 @@ async function ownerOf(
 }
 
 export async function listVisits(context: Context, listing: Listing): Promise<Page<Visit>> {
-  const { when, day, status } = listing.query;
+  const { when, day, status, q } = listing.query;
   const { ownerId, viewer } = await ownerOf(context, listing);
   const owner = viewer.side === 'doctor' ? 'doctorId' : 'personId';
   const ascending = when === 'upcoming' || day !== undefined;
@@ -84,10 +87,12 @@ export async function listVisits(context: Context, listing: Listing): Promise<Pa
   const bounds = boundsOf(listing.query, now);
   const [nearBound, farBound] = ascending ? bounds : bounds.toReversed();
   const openSince = after(now, -CLOSING_TIME_MS);
+  const patientIds = q ? await findPatients(context.db, ownerId, q) : [];
   return readPage(listing.query, {
     key: InstantAndId,
     first: [nearBound, LOWEST_ID],
-    read: (page) => statement.execute({ now, openSince, farBound, ownerId, status, ...page }),
+    read: (page) =>
+      statement.execute({ now, openSince, farBound, ownerId, status, patientIds, ...page }),
     keyOf: ({ visit }) => [visit.start, visit.id],
     present: (view) => presentVisit(view, viewer, now),
   });

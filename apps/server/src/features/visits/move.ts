@@ -3,7 +3,7 @@ import type { SlotRow, VisitRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Call } from '../../platform/http/route';
-import { allowThroughDay } from '../consent';
+import { shareWithBooking } from '../consent';
 import { lockPerson } from '../people';
 import { claimSlot } from './claim-slot';
 import { formerSlotsAfterMove } from './former-slots';
@@ -27,7 +27,7 @@ export function requireSameService(visit: VisitRow, slot: SlotRow): void {
 /** The visit keeps its id, and with it its invoice and its complaint. */
 export async function moveVisit(
   context: Context,
-  { caller, params, body: { slotId, allowAccess } }: Call<typeof api.moveVisit>,
+  { caller, params, body: { slotId, ...consent } }: Call<typeof api.moveVisit>,
 ): Promise<Visit> {
   const { view: opened, viewer } = await readVisitAs(context, caller, params.id);
   if (!mayChange(viewer, opened.visit)) throw new Refusal('forbidden');
@@ -62,7 +62,7 @@ export async function moveVisit(
       formerSlots,
     };
     const view = { ...before, facility, visit: await updateVisit(tx, before.visit, time) };
-    if (allowAccess) await allowThroughDay(tx, caller, view.visit);
+    await shareWithBooking(tx, caller, view.visit, consent);
     await tellPatient(tx, view, 'moved', { exceptUserId: caller.userId });
     return view;
   });

@@ -21,7 +21,7 @@ export async function readVisit(
     ...presentVisit(view, viewer),
     ...(hasCall ? await describeTakers(context.db, viewer, visit) : NO_CALL),
     canJoin: isRoomOpen && (await nameInRoom(context, caller, view)) !== null,
-    access: seesRecords ? await accessForVisit(context.db, visit) : null,
+    access: seesRecords ? await accessForVisit(context.db, caller, visit) : null,
     canDescribeComplaint: seesRecords && hasChat && visit.status === 'booked',
   };
 }

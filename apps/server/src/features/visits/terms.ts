@@ -7,10 +7,11 @@ import {
 } from '@portal/contract';
 import type { Context, PatientCaller } from '../../platform/context';
 import type { Call } from '../../platform/http/route';
-import { accessForVisit } from '../consent';
+import { accessForVisit, refreshRefusalsIfQuick, type VisitLike } from '../consent';
 import { presentDoctor, presentService, presentSlot } from '../directory';
 import { freshPerson } from '../people';
 import { describeTakers, NO_CALL, type CallOf } from './call-takers';
+import { isAtVisitLimit } from './claim-slot';
 import { requireSameService } from './move';
 import { readSlotDetails, type SlotDetails } from './slot-details';
 import { awaitsPayment, isOpenToChange } from './schedule';
@@ -19,6 +20,8 @@ import { readVisitAs, viewerFor, type Viewer } from './viewer';
 /** What differs between a new booking and a move. */
 interface Basis extends Pick<BookingTerms, 'patient' | 'facility'> {
   call: CallOf;
+  /** Which visit it is, as far as its sharing goes. */
+  booking: Pick<VisitLike, 'id' | 'createdAt'>;
   viewer: Viewer;
   owesPayment: boolean;
 }
@@ -35,6 +38,7 @@ async function ofBooking(
     patient: { id: personId, name: fullName(await freshPerson(context, personId)) },
     facility,
     call: { personId, bookedByUserId: caller.userId, callTakerUserId: null },
+    booking: { id: null, createdAt: new Date() },
     owesPayment: slot.price > 0,
   };
 }
@@ -52,6 +56,7 @@ async function ofMove(
     patient: { id: view.visit.personId, name: fullName(view.patient) },
     facility: view.facility,
     call: view.visit,
+    booking: { id: view.visit.id, createdAt: view.visit.createdAt },
     owesPayment: awaitsPayment(view),
   };
 }
@@ -62,13 +67,16 @@ export async function readBookingTerms(
   { caller, query }: Call<typeof api.readBookingTerms>,
 ): Promise<BookingTerms> {
   const details = await readSlotDetails(context.db, query.slotId);
-  const { viewer, owesPayment, call, ...basis } = query.moveVisitId
+  const { viewer, owesPayment, call, booking, ...basis } = query.moveVisitId
     ? await ofMove(context, caller, details, query.moveVisitId)
     : await ofBooking(context, caller, details, query.personId);
   const { slot, doctor } = details;
   const { start, end } = slot;
+  const personId = basis.patient.id;
+  const seesRecords = viewer.side === 'patient';
+  if (seesRecords) await refreshRefusalsIfQuick(context, personId);
   const parties = {
-    personId: basis.patient.id,
+    personId,
     doctorId: doctor.id,
     facilityId: basis.facility.id,
   };
@@ -85,9 +93,15 @@ export async function readBookingTerms(
     canCancel: isOpenToChange(start, now),
     payBy: owesPayment ? payDeadline(start).toISOString() : null,
     mustPayNow: owesPayment && now >= payDeadline(start),
-    access:
-      viewer.side === 'patient'
-        ? await accessForVisit(context.db, { ...parties, status: 'booked', start, end })
-        : null,
+    atVisitLimit: await isAtVisitLimit(context.db, personId, query.moveVisitId),
+    access: seesRecords
+      ? await accessForVisit(context.db, caller, {
+          ...parties,
+          ...booking,
+          status: 'booked',
+          start,
+          end,
+        })
+      : null,
   };
 }

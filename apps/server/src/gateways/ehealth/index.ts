@@ -11,6 +11,7 @@ import { createDirectoryGateway, findPractitioner } from './directory';
 import { resolveOwner } from './merges';
 import { findPerson, readAssociations, readPerson } from './people';
 import { readRecord } from './record';
+import { readRefusals } from './refusals';
 import { createReportingGateway } from './reporting';
 import type { EhealthGateway } from './types';
 
@@ -49,6 +50,7 @@ export function createEhealthGateway(
     findPractitioner: lookUp(findPractitioner),
     resolveOwner: lookUp(resolveOwner),
     readRecord: (owner) => readRecord(client, owner),
+    readRefusals: lookUp(readRefusals),
     readCovidTests: lookUp(readCovidTests),
     readCertificate: lookUp(readCertificate),
     ...createDirectoryGateway(client),

@@ -1,9 +1,20 @@
-import type { CodeableConcept, Consent, Invoice } from '@medplum/fhirtypes';
+import type { CodeableConcept, Coding, Consent, Invoice } from '@medplum/fhirtypes';
+import type { RecordPart } from '@portal/contract';
 import { EXTENSION, SYSTEM } from './codes';
 import { reportIdentifier } from './own-reports';
 import type { ConsentReport, InvoiceReport } from './types';
 
 const TERMINOLOGY = 'http://terminology.hl7.org/CodeSystem';
+
+const RESOURCE_TYPES = 'http://hl7.org/fhir/resource-types';
+
+/** The complaint is kept by the portal alone, so no FHIR resource stands for it. */
+const PART_CLASS: Record<RecordPart, Coding> = {
+  allergies: { system: RESOURCE_TYPES, code: 'AllergyIntolerance' },
+  diagnoses: { system: RESOURCE_TYPES, code: 'Condition' },
+  recentVisits: { system: RESOURCE_TYPES, code: 'Encounter' },
+  complaint: { system: 'urn:national-patient-health:record-part', code: 'complaint' },
+};
 
 export function concept(system: string, code: string, display?: string): CodeableConcept {
   return { coding: [{ system, code, display }] };
@@ -11,7 +22,7 @@ export function concept(system: string, code: string, display?: string): Codeabl
 
 /** A revocation is an active denial: an inactive grant would leave other grounds for access open. */
 export function toConsent(consent: ConsentReport): Consent {
-  const { personId, granteeType, granteeId, state, until } = consent;
+  const { personId, granteeType, granteeId, state, until, parts } = consent;
   const grantee = `${granteeType === 'doctor' ? 'Practitioner' : 'Organization'}/${granteeId}`;
   const denied = state === 'revoked';
   return {
@@ -32,6 +43,7 @@ export function toConsent(consent: ConsentReport): Consent {
         },
       ],
       action: [concept(`${TERMINOLOGY}/consentaction`, 'access')],
+      class: denied ? undefined : parts.map((part) => PART_CLASS[part]),
     },
   };
 }

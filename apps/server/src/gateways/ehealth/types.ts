@@ -8,12 +8,16 @@ import type {
   InvoiceStatus,
   PastVisit,
   Person,
+  RecordPart,
   RefundStatus,
   Relation,
   ServiceType,
 } from '@portal/contract';
 import type { DirectoryGateway, NationalDoctor, NationalFacility } from './directory/types';
+import type { NationalRefusal } from './refusals';
 import type { ReportingGateway } from './reporting/types';
+
+export type { NationalRefusal };
 
 export interface NationalPerson extends Person {
   /** Mobile numbers on file, in E.164. */
@@ -86,6 +90,7 @@ export interface ConsentReport {
   /** `withdrawn` is a grant that is gone without a refusal in its place. */
   state: 'granted' | 'revoked' | 'withdrawn';
   until: string | null;
+  parts: RecordPart[];
   changedAt: Date;
 }
 
@@ -116,6 +121,8 @@ export interface EhealthGateway extends DirectoryGateway, ReportingGateway {
   resolveOwner(personId: string): Promise<RecordOwner>;
   /** The one call that never throws: a part that fails is null. */
   readRecord(owner: RecordOwner): Promise<NationalRecord>;
+  /** The privacy Consents that others have recorded, as far as they deny access. */
+  readRefusals(owner: RecordOwner): Promise<NationalRefusal[]>;
   readCovidTests(owner: RecordOwner): Promise<CovidTest[]>;
   readCertificate(owner: RecordOwner): Promise<Certificate>;
   /** Starts from the present when `mark` is null. */

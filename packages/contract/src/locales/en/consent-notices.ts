@@ -3,6 +3,14 @@ export const consentNotices = {
     title: 'A doctor asks for access',
     body: '{{doctor}} asks to see the record of {{patient}} for the visit on {{start, dayMonth}}.',
   },
+  read: {
+    title: 'A doctor opened the record',
+    body: '{{doctor}} opened the record of {{patient}} for the visit on {{start, dayMonth}}.',
+  },
+  shared: {
+    title: 'A guardian chose what to share',
+    body: '{{guardian}} chose what {{grantee}} sees of the record of {{patient}} for the visit on {{start, dayMonth}}.',
+  },
   ending: {
     title: 'A consent ends soon',
     body: '{{grantee}} can see the record of {{patient}} through {{until, date}}. You can extend this, or let it end.',

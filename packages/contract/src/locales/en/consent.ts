@@ -1,6 +1,5 @@
 export const consent = {
   title: 'Consents',
-  titleFor: 'Consents: {{name}}',
   tabs: {
     access: 'Who has access',
     activity: 'Activity',
@@ -28,6 +27,8 @@ export const consent = {
     revoked: 'Revoked',
     expired: 'Ended',
     none: 'No access',
+    notShared: 'Not shared',
+    refused: 'Refused',
   },
   why: {
     visit: 'Because of the visit on {{start, dayMonth}}. Ends on {{lastDay, dayMonth}}.',
@@ -46,6 +47,15 @@ export const consent = {
     overrides: 'This overrides the consent for {{facilityName}}.',
     exceptions: 'Except {{names}}, whose own consent decides.',
     missesVisit: 'No access at the visit on {{start, dayMonth}}.',
+    shared: 'Chosen for the visit on {{start, dayMonth}}. Ends on {{lastDay, dayMonth}}.',
+    sharedEndless:
+      'Chosen for the visit on {{start, dayMonth}}. A consent with no end date continues after it.',
+    notShared: 'Nothing is shared for this doctor’s visits.',
+    refusedElsewhere: 'A refusal was recorded outside this app on {{at, date}}.',
+    refusedFacility:
+      'It stands for the clinic until it is withdrawn where it was made. Its doctors can be allowed one by one.',
+    everybodyRefused:
+      'A refusal of all doctors was recorded outside this app on {{at, date}}. Only doctors allowed since then see the record.',
   },
   actions: {
     grant: 'Grant access',
@@ -54,12 +64,12 @@ export const consent = {
     revoke: 'Revoke',
     revokeAccess: 'Revoke access',
     withhold: 'Withhold access',
-    renew: 'Renew for 1 month',
-    otherEnd: 'Other end date',
     allow: 'Allow',
     decline: 'Decline',
     preview: 'See what they see',
     named: '{{action}}: {{name}}',
+    grantAgain: 'Grant access…',
+    parts: 'Choose parts',
   },
   request: 'Asks to see the record for the visit on {{start, dayMonth}}',
   end: {
@@ -70,13 +80,14 @@ export const consent = {
     picked: 'Pick a date',
     never: 'No end date',
     field: 'Last day of access',
-    doctor: 'This doctor sees diagnoses, allergies, recent visits and the complaint',
-    facility: 'Its doctors with a visit see diagnoses, allergies, recent visits and the complaint',
+    doctor: 'This doctor sees the record ({{parts}})',
+    facility: 'Its doctors with a visit there see the record ({{parts}})',
     through: '{{who}} <b>through the end of {{until, date}}</b>.',
     endless: '{{who}} <b>until you revoke it</b>.',
     undated: '{{who}} through the day you choose.',
     afterwards: 'After that day there is no access, even for a new visit, until you renew it.',
     current: 'Now: {{sentence}}',
+    notADate: 'Enter day, month and year, such as {{example, numericDate}}.',
   },
   revoke: {
     title: 'Revoke access?',
@@ -92,7 +103,8 @@ export const consent = {
   preview: {
     title: 'What they see',
     ofVisit: 'The page of {{doctorName}} for the visit on {{start, dayMonth}}, as it is now.',
-    general: 'With access, a doctor sees this, and the complaint made for their own visit.',
+    general: 'The most that a doctor sees with this access.',
+    ifSaved: 'What the doctor will see once this is saved.',
   },
   search: {
     label: 'Doctor, specialty or clinic',
@@ -115,12 +127,14 @@ export const consent = {
       revoked: 'You revoked access for {{granteeName}}',
       withdrawn: 'You withdrew the consent for {{granteeName}}',
       declined: 'You declined the request of {{granteeName}}',
+      shared: 'You chose what {{granteeName}} sees for a visit',
     },
     byOther: {
       granted: '{{actorName}} allowed {{granteeName}}',
       revoked: '{{actorName}} revoked access for {{granteeName}}',
       withdrawn: '{{actorName}} withdrew the consent for {{granteeName}}',
       declined: '{{actorName}} declined the request of {{granteeName}}',
+      shared: '{{actorName}} chose what {{granteeName}} sees for a visit',
     },
     through: 'through {{until, date}}',
     endless: 'no end date',
@@ -128,6 +142,20 @@ export const consent = {
     endPassed: 'the end date passed',
     withClinic: 'along with their clinic',
     repeats: '{{times}} times, last at {{lastAt, time}}',
+    closedFor: 'Access closed for {{granteeName}}',
+    closedForAll: 'Access closed for all doctors',
+    elsewhere: 'recorded outside this app',
+    made_private: 'An entry was made private',
+    made_visible: 'An entry was made visible again',
+    nothing: 'nothing',
+    filter: 'Doctor',
+    everybody: 'Everybody',
+    savePdf: 'Save as PDF',
+    documentTitle: 'Access to the medical record',
+    documentIntro: 'The whole log for {{name}}, as of {{at}}. Times are in Yerevan time.',
+    revokeAndReport: 'Revoke and report',
+    onlyReport: 'Only report it',
+    alreadyRevoked: 'Access for {{name}} is already revoked.',
   },
   shortcut: {
     unknown: 'Who can see the record',
@@ -146,5 +174,13 @@ export const consent = {
       'No access: the record and complaint are hidden from this doctor. That does not cancel the visit.',
     over: 'This visit no longer gives access to the record.',
     change: 'Change',
+    withParts: '{{span}} {{parts}}.',
+  },
+  requestParts: 'Asks to see more for the visit on {{start, dayMonth}}: {{parts}}',
+  effects: {
+    grants: 'This gives {{name}} access to the record.',
+    widens: 'This gives {{name}} more access than now.',
+    replacesSharing: 'It replaces what was chosen for the visit on {{days}}.',
+    liftsRefusal: 'In this app it lifts the refusal recorded elsewhere.',
   },
 };

@@ -55,4 +55,5 @@ export const errors = {
   already_requested: 'Access has already been asked for this visit.',
   has_access: 'You already have access to this record.',
   ehealth_unavailable: 'The national health system is not answering. Try again in a moment.',
+  never_private: 'An allergy cannot be made private.',
 };

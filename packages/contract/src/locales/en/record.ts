@@ -1,12 +1,15 @@
 export const record = {
   loading: 'Opening the record…',
-  connecting: 'Connecting. The record shows only while the connection is live.',
   shown: 'The record is shown.',
   hiddenTitle: 'Record hidden',
   hiddenMessage: 'It is never kept on this device. It returns when you are back online.',
-  noAccess:
-    'This patient has not given you access to their medical record. The visit can still take place.',
-  cancelled: 'The record is not shown for a cancelled visit.',
+  noAccess: {
+    booked:
+      'This patient has not given you access to their medical record. The visit can still take place.',
+    completed: 'You have no access to this patient’s medical record now.',
+    no_show: 'A missed visit gives no access to the record.',
+    cancelled: 'The record is not shown for a cancelled visit.',
+  },
   ask: 'Ask for access',
   asked: 'You have asked for access. If the patient allows it, the record appears here.',
   complaint: 'Complaint',
@@ -46,4 +49,17 @@ export const record = {
   unreadableHint: 'This does not mean that there are none.',
   recentVisits: 'Recent visits',
   none: 'None recorded',
+  withheld: 'Not shared',
+  askPart: 'Ask',
+  askPartLabel: 'Ask for the parts that are not shared',
+  mayBeIncomplete: 'Patients can leave entries out, so any record may be incomplete.',
+  earlier: {
+    title: 'Earlier visits',
+    search: 'Patient’s name',
+    none: 'No earlier visits',
+    noneHint: 'A visit is listed here once its time has passed.',
+    noMatch: 'No such patient',
+    noMatchHint:
+      'Only your own visits are searched. Check the spelling, or type only part of the name.',
+  },
 };

@@ -1,6 +1,5 @@
 export const consent = {
   title: 'Համաձայնություններ',
-  titleFor: 'Համաձայնություններ՝ {{name}}',
   tabs: {
     access: 'Ում է հասանելի',
     activity: 'Պատմություն',
@@ -28,6 +27,8 @@ export const consent = {
     revoked: 'Հետ է կանչված',
     expired: 'Ավարտված է',
     none: 'Հասանելի չէ',
+    notShared: 'Փակ է',
+    refused: 'Մերժված է',
   },
   why: {
     visit: 'Այցի կապակցությամբ ({{start, dayMonth}})։ Վերջին օրը՝ {{lastDay, dayMonth}}։',
@@ -48,6 +49,15 @@ export const consent = {
     overrides: 'Սա գերակայում է կլինիկայի ({{facilityName}}) համար արված ընտրությանը։',
     exceptions: 'Բացառություն՝ {{names}}․ գործում է առանձին համաձայնությունը։',
     missesVisit: 'Այցի օրը ({{start, dayMonth}}) հասանելիություն չի լինի։',
+    shared: 'Ընտրված է այցի համար ({{start, dayMonth}})։ Վերջին օրը՝ {{lastDay, dayMonth}}։',
+    sharedEndless:
+      'Ընտրված է այցի համար ({{start, dayMonth}})։ Դրանից հետո գործում է անժամկետ համաձայնությունը։',
+    notShared: 'Այս բժշկի այցերի համար ոչինչ բացված չէ։',
+    refusedElsewhere: 'Այս հավելվածից դուրս մերժում է գրանցվել՝ {{at, date}}։',
+    refusedFacility:
+      'Կլինիկայի համար այն գործում է, քանի դեռ չի չեղարկվել այնտեղ, որտեղ գրանցվել է։ Բժիշկներին կարող եք թույլատրել առանձին։',
+    everybodyRefused:
+      'Այս հավելվածից դուրս գրանցվել է մերժում բոլոր բժիշկների համար՝ {{at, date}}։ Քարտը տեսնում են միայն դրանից հետո թույլատրվածները։',
   },
   actions: {
     grant: 'Նոր թույլտվություն',
@@ -56,12 +66,12 @@ export const consent = {
     revoke: 'Հետ կանչել',
     revokeAccess: 'Հետ կանչել հիմա',
     withhold: 'Արգելել',
-    renew: 'Վերսկսել 1 ամսով',
-    otherEnd: 'Այլ ժամկետ',
     allow: 'Թույլատրել',
     decline: 'Մերժել',
     preview: 'Տեսնել՝ ինչ են տեսնում',
     named: '{{action}}՝ {{name}}',
+    grantAgain: 'Թույլատրել…',
+    parts: 'Ընտրել մասերը',
   },
   request: 'Խնդրում է տեսնել քարտը այցի համար ({{start, dayMonth}})',
   end: {
@@ -72,15 +82,15 @@ export const consent = {
     picked: 'Ընտրել օրը',
     never: 'Անժամկետ',
     field: 'Հասանելիության վերջին օրը',
-    doctor: 'Այս բժիշկը տեսնում է ախտորոշումները, ալերգիաները, վերջին այցերն ու գանգատը',
-    facility:
-      'Նրա բժիշկները, որոնց մոտ այց կա, տեսնում են ախտորոշումները, ալերգիաները, վերջին այցերն ու գանգատը',
+    doctor: 'Այս բժիշկը տեսնում է քարտը ({{parts}})',
+    facility: 'Նրա բժիշկները, որոնց մոտ այնտեղ այց կա, տեսնում են քարտը ({{parts}})',
     through: '{{who}} <b>մինչև {{until, date}} ներառյալ</b>։',
     endless: '{{who}}, <b>քանի դեռ հետ չեք կանչել</b>։',
     undated: '{{who}} մինչև Ձեր ընտրած օրը ներառյալ։',
     afterwards:
       'Այդ օրվանից հետո հասանելիություն չի լինի նույնիսկ նոր այցի դեպքում, քանի դեռ չեք վերսկսել։',
     current: 'Այժմ՝ {{sentence}}',
+    notADate: 'Գրեք օրը, ամիսը և տարին, օրինակ՝ {{example, numericDate}}։',
   },
   revoke: {
     title: 'Հետ կանչե՞լ հասանելիությունը',
@@ -96,7 +106,8 @@ export const consent = {
   preview: {
     title: 'Ինչ են տեսնում',
     ofVisit: 'Այսպիսին է հիմա բժշկի ({{doctorName}}) էջը այցի համար ({{start, dayMonth}})։',
-    general: 'Հասանելիություն ունեցող բժիշկը տեսնում է սա և իր այցի համար գրված գանգատը։',
+    general: 'Առավելագույնը, ինչ տեսնում է բժիշկն այս հասանելիությամբ։',
+    ifSaved: 'Ինչ կտեսնի բժիշկը պահպանելուց հետո։',
   },
   search: {
     label: 'Բժիշկ, մասնագիտություն կամ կլինիկա',
@@ -120,12 +131,14 @@ export const consent = {
       revoked: 'Դուք հետ եք կանչել՝ {{granteeName}}',
       withdrawn: 'Դուք չեղարկել եք համաձայնությունը՝ {{granteeName}}',
       declined: 'Դուք մերժել եք հարցումը՝ {{granteeName}}',
+      shared: 'Դուք ընտրել եք՝ ինչ ցույց տալ այցի համար՝ {{granteeName}}',
     },
     byOther: {
       granted: '{{actorName}}՝ թույլատրել է ({{granteeName}})',
       revoked: '{{actorName}}՝ հետ է կանչել ({{granteeName}})',
       withdrawn: '{{actorName}}՝ չեղարկել է համաձայնությունը ({{granteeName}})',
       declined: '{{actorName}}՝ մերժել է հարցումը ({{granteeName}})',
+      shared: '{{actorName}}՝ ընտրել է՝ ինչ ցույց տալ այցի համար ({{granteeName}})',
     },
     through: 'մինչև {{until, date}} ներառյալ',
     endless: 'անժամկետ',
@@ -133,6 +146,21 @@ export const consent = {
     endPassed: 'ժամկետը լրացել է',
     withClinic: 'իր կլինիկայի հետ միասին',
     repeats: '{{times}} անգամ, վերջինը՝ {{lastAt, time}}',
+    closedFor: '{{granteeName}}՝ հասանելիությունը փակվել է',
+    closedForAll: 'Հասանելիությունը փակվել է բոլոր բժիշկների համար',
+    elsewhere: 'գրանցվել է այս հավելվածից դուրս',
+    made_private: 'Գրառումը դարձել է գաղտնի',
+    made_visible: 'Գրառումը կրկին տեսանելի է',
+    nothing: 'ոչինչ',
+    filter: 'Բժիշկ',
+    everybody: 'Բոլորը',
+    savePdf: 'Պահել PDF',
+    documentTitle: 'Բժշկական քարտի հասանելիությունը',
+    documentIntro:
+      'Ամբողջ պատմությունը։ Պացիենտ՝ {{name}}։ Կազմվել է՝ {{at}}։ Ժամերը՝ Երևանի ժամանակով։',
+    revokeAndReport: 'Հետ կանչել և հայտնել',
+    onlyReport: 'Միայն հայտնել',
+    alreadyRevoked: '{{name}}՝ հասանելիությունն արդեն հետ է կանչված։',
   },
   shortcut: {
     unknown: 'Ով է տեսնում քարտը',
@@ -150,5 +178,13 @@ export const consent = {
     closed: 'Հասանելի չէ․ բժիշկը չի տեսնում քարտն ու գանգատը։ Դա այցը չի չեղարկում։',
     over: 'Այս այցն այլևս քարտի հասանելիություն չի տալիս։',
     change: 'Փոխել',
+    withParts: '{{span}} {{parts}}։',
+  },
+  requestParts: 'Այցի համար ({{start, dayMonth}}) խնդրում է տեսնել ավելին՝ {{parts}}',
+  effects: {
+    grants: '{{name}}՝ կստանա քարտի հասանելիություն։',
+    widens: '{{name}}՝ կստանա ավելի լայն հասանելիություն, քան հիմա։',
+    replacesSharing: 'Սա կփոխարինի այցի համար ({{days}}) արված ընտրությանը։',
+    liftsRefusal: 'Այս հավելվածում դրսում գրանցված մերժումն այլևս չի գործի։',
   },
 };

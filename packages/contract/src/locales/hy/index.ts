@@ -21,6 +21,7 @@ import { payments } from './payments';
 import { profile } from './profile';
 import { record } from './record';
 import { resultNotices } from './result-notices';
+import { sharing } from './sharing';
 import { signIn } from './sign-in';
 import { visitNotices } from './visit-notices';
 import { visits } from './visits';
@@ -33,6 +34,7 @@ export const hy = {
   complaint,
   consent,
   consentNotices,
+  sharing,
   covid,
   directory,
   doctor,

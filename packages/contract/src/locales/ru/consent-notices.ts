@@ -3,6 +3,14 @@ export const consentNotices = {
     title: 'Врач просит доступ',
     body: '{{doctor}} просит доступ к медкарте ({{patient}}) для визита {{start, dayMonth}}.',
   },
+  read: {
+    title: 'Врач открыл медкарту',
+    body: '{{doctor}}: медкарта открыта для визита {{start, dayMonth}}. Пациент: {{patient}}.',
+  },
+  shared: {
+    title: 'Опекун выбрал, что показывать',
+    body: '{{guardian}}: выбрано, что видит {{grantee}} для визита {{start, dayMonth}}. Пациент: {{patient}}.',
+  },
   ending: {
     title: 'Согласие скоро закончится',
     body: '{{grantee}} видит медкарту ({{patient}}) по {{until, date}} включительно. Срок можно продлить.',

@@ -1,6 +1,5 @@
 export const consent = {
   title: 'Согласия',
-  titleFor: 'Согласия: {{name}}',
   tabs: {
     access: 'У кого доступ',
     activity: 'История',
@@ -28,6 +27,8 @@ export const consent = {
     revoked: 'Отозван',
     expired: 'Истёк',
     none: 'Нет доступа',
+    notShared: 'Не открыто',
+    refused: 'Отказ',
   },
   why: {
     visit: 'В связи с визитом {{start, dayMonth}}. Закончится {{lastDay, dayMonth}}.',
@@ -47,6 +48,15 @@ export const consent = {
     overrides: 'Это важнее выбора для клиники «{{facilityName}}».',
     exceptions: 'Исключение: {{names}} — действует отдельное согласие.',
     missesVisit: 'На визите {{start, dayMonth}} доступа не будет.',
+    shared: 'Выбрано для визита {{start, dayMonth}}. Закончится {{lastDay, dayMonth}}.',
+    sharedEndless:
+      'Выбрано для визита {{start, dayMonth}}. После него действует бессрочное согласие.',
+    notShared: 'Для визитов к этому врачу ничего не открыто.',
+    refusedElsewhere: 'Вне этого приложения {{at, date}} зарегистрирован отказ.',
+    refusedFacility:
+      'Для клиники он действует, пока его не отменят там, где оформили. Её врачам можно открыть доступ по одному.',
+    everybodyRefused:
+      'Вне этого приложения {{at, date}} зарегистрирован отказ для всех врачей. Медкарту видят только те, кому доступ открыт позже.',
   },
   actions: {
     grant: 'Открыть доступ',
@@ -55,12 +65,12 @@ export const consent = {
     revoke: 'Отозвать',
     revokeAccess: 'Отозвать доступ',
     withhold: 'Запретить доступ',
-    renew: 'Открыть на месяц',
-    otherEnd: 'Другой срок',
     allow: 'Разрешить',
     decline: 'Отклонить',
     preview: 'Что они видят',
     named: '{{action}}: {{name}}',
+    grantAgain: 'Открыть доступ…',
+    parts: 'Выбрать части',
   },
   request: 'Просит доступ к медкарте для визита {{start, dayMonth}}',
   end: {
@@ -71,14 +81,15 @@ export const consent = {
     picked: 'Выбрать дату',
     never: 'Бессрочно',
     field: 'Последний день доступа',
-    doctor: 'Этот врач видит диагнозы, аллергии, недавние визиты и жалобу',
-    facility: 'Её врачи, к которым есть запись, видят диагнозы, аллергии, недавние визиты и жалобу',
+    doctor: 'Этот врач видит медкарту ({{parts}})',
+    facility: 'Её врачи, к которым там есть запись, видят медкарту ({{parts}})',
     through: '{{who}} <b>по {{until, date}} включительно</b>.',
     endless: '{{who}}, <b>пока вы не отзовёте доступ</b>.',
     undated: '{{who}} по выбранный вами день.',
     afterwards:
       'После этого дня доступа не будет даже при новой записи, пока вы его не возобновите.',
     current: 'Сейчас: {{sentence}}',
+    notADate: 'Введите день, месяц и год, например {{example, numericDate}}.',
   },
   revoke: {
     title: 'Отозвать доступ?',
@@ -94,7 +105,8 @@ export const consent = {
   preview: {
     title: 'Что они видят',
     ofVisit: 'Так сейчас выглядит страница врача ({{doctorName}}) для визита {{start, dayMonth}}.',
-    general: 'Врач с доступом видит это и жалобу к своему визиту.',
+    general: 'Всё, что врач может увидеть с этим доступом.',
+    ifSaved: 'Что увидит врач после сохранения.',
   },
   search: {
     label: 'Врач, специальность или клиника',
@@ -117,12 +129,14 @@ export const consent = {
       revoked: 'Вы отозвали доступ: {{granteeName}}',
       withdrawn: 'Вы сняли согласие: {{granteeName}}',
       declined: 'Вы отклонили запрос: {{granteeName}}',
+      shared: 'Вы выбрали, что показать для визита: {{granteeName}}',
     },
     byOther: {
       granted: '{{granteeName}}: доступ открыт ({{actorName}})',
       revoked: '{{granteeName}}: доступ отозван ({{actorName}})',
       withdrawn: '{{granteeName}}: согласие снято ({{actorName}})',
       declined: '{{granteeName}}: запрос отклонён ({{actorName}})',
+      shared: '{{granteeName}}: выбрано, что показать для визита ({{actorName}})',
     },
     through: 'по {{until, date}}',
     endless: 'бессрочно',
@@ -130,6 +144,20 @@ export const consent = {
     endPassed: 'срок вышел',
     withClinic: 'вместе с клиникой',
     repeats: 'всего {{times}}, последний раз в {{lastAt, time}}',
+    closedFor: '{{granteeName}}: доступ закрыт',
+    closedForAll: 'Доступ закрыт для всех врачей',
+    elsewhere: 'зарегистрировано вне приложения',
+    made_private: 'Запись скрыта',
+    made_visible: 'Запись снова видна',
+    nothing: 'ничего',
+    filter: 'Врач',
+    everybody: 'Все',
+    savePdf: 'Сохранить PDF',
+    documentTitle: 'Доступ к медицинской карте',
+    documentIntro: 'Полный журнал. Пациент: {{name}}. Составлен {{at}}. Время ереванское.',
+    revokeAndReport: 'Отозвать и сообщить',
+    onlyReport: 'Только сообщить',
+    alreadyRevoked: '{{name}}: доступ уже отозван.',
   },
   shortcut: {
     unknown: 'Кто видит медкарту',
@@ -151,5 +179,13 @@ export const consent = {
     closed: 'Нет доступа: медкарта и жалоба скрыты от этого врача. Визит это не отменяет.',
     over: 'Этот визит больше не даёт доступа к медкарте.',
     change: 'Изменить',
+    withParts: '{{span}} {{parts}}.',
+  },
+  requestParts: 'Для визита {{start, dayMonth}} просит показать больше: {{parts}}',
+  effects: {
+    grants: '{{name}} получит доступ к медкарте.',
+    widens: '{{name}} получит больше доступа, чем сейчас.',
+    replacesSharing: 'Это заменит выбор, сделанный для визита {{days}}.',
+    liftsRefusal: 'В этом приложении отказ, оформленный в другом месте, перестанет действовать.',
   },
 };

@@ -1,8 +1,10 @@
-import type { Language, MedicalRecord } from '@portal/contract';
+import type { Language, MedicalRecord, Scope } from '@portal/contract';
 import { eq, sql } from 'drizzle-orm';
-import { statement } from '../../../db/database';
+import { statement, type Db } from '../../../db/database';
 import { complaints } from '../../../db/tables';
+import type { NationalRecord } from '../../../gateways/ehealth';
 import type { Context } from '../../../platform/context';
+import { followsPrivacy, readMarks, refreshRefusals, withoutPrivate } from '../../consent';
 import { recordOwner } from '../../people';
 import { presentComplaint } from '../complaints/complaint';
 import { presentRecord } from './present-record';
@@ -15,17 +17,39 @@ const complaintOfVisit = statement((db) =>
     .prepare('record_complaint'),
 );
 
-/** What access shows, for the doctor's page and the patient's preview alike. It decides nothing. */
-export async function composeRecord(
+/** Reads the whole record, and with it the outside refusals, without which nothing is shown. */
+export async function fetchRecord(
   context: Context,
-  { personId, visitId }: { personId: string; visitId?: string },
-  language: Language,
+  personId: string,
+): Promise<{ personId: string; record: NationalRecord }> {
+  const owner = await recordOwner(context, personId);
+  const [record] = await Promise.all([
+    context.ehealth.readRecord(owner),
+    refreshRefusals(context, owner),
+  ]);
+  return { personId: owner.id, record };
+}
+
+interface Showing {
+  personId: string;
+  visitId?: string;
+  record: NationalRecord;
+  scope: Scope;
+  language: Language;
+}
+
+/** What a scope shows, for the doctor's page and the patient's preview alike. It decides nothing. */
+export async function composeRecord(
+  db: Db,
+  { personId, visitId, record, scope, language }: Showing,
 ): Promise<MedicalRecord> {
-  const { db, ehealth } = context;
-  const record = await ehealth.readRecord(await recordOwner(context, personId));
+  const visible = followsPrivacy(scope)
+    ? withoutPrivate(record, await readMarks(db, personId))
+    : record;
   const [complaint] = visitId ? await complaintOfVisit(db).execute({ visitId }) : [];
-  return {
-    ...presentRecord(record),
-    complaint: complaint ? presentComplaint(complaint, language) : null,
-  };
+  return presentRecord(
+    visible,
+    complaint ? presentComplaint(complaint, language) : null,
+    scope.parts,
+  );
 }

@@ -1,18 +1,42 @@
-import type { MedicalRecord } from '@portal/contract';
+import { ALL_PARTS, type Allergy, type MedicalRecord, type RecordPart } from '@portal/contract';
 import type { NationalRecord } from '../../../gateways/ehealth';
 import { Refusal } from '../../../platform/errors';
 
 const RECENT_VISITS = 5;
 const NATIONAL_PARTS = ['allergies', 'diagnoses', 'recentVisits'] as const;
 
-/** The national record as a reply, whose schema leaves out ids and labels. */
-export function presentRecord(record: NationalRecord): Omit<MedicalRecord, 'complaint'> {
+/** Without the diagnoses, an allergy that is recorded among them would read as "None recorded". */
+function allergiesAmongDiagnoses({ diagnoses }: NationalRecord): Allergy[] {
+  return (diagnoses ?? [])
+    .filter(({ current, isAllergy }) => current && isAllergy)
+    .map(({ name, suspected }) => ({ name, suspected, severe: false, reactions: [] }));
+}
+
+/** The shared parts of a record as a reply, whose schema leaves out ids and labels. */
+export function presentRecord(
+  record: NationalRecord,
+  complaint: MedicalRecord['complaint'],
+  shared: RecordPart[],
+): MedicalRecord {
+  const ifShared = <Value>(part: RecordPart, value: Value | undefined): Value | null =>
+    shared.includes(part) ? (value ?? null) : null;
+  const moreAllergies = shared.includes('diagnoses') ? [] : allergiesAmongDiagnoses(record);
   const parts = {
-    allergies: record.allergies,
-    diagnoses: record.diagnoses?.filter(({ current }) => current) ?? null,
-    recentVisits: record.visits?.slice(0, RECENT_VISITS) ?? null,
+    allergies: ifShared('allergies', record.allergies?.concat(moreAllergies)),
+    diagnoses: ifShared(
+      'diagnoses',
+      record.diagnoses?.filter(({ current }) => current),
+    ),
+    recentVisits: ifShared('recentVisits', record.visits?.slice(0, RECENT_VISITS)),
+    complaint: ifShared('complaint', complaint),
   };
-  const unavailable = NATIONAL_PARTS.filter((part) => parts[part] === null);
-  if (unavailable.length === NATIONAL_PARTS.length) throw new Refusal('ehealth_unavailable');
-  return { ...parts, noKnownAllergies: record.noKnownAllergies, unavailable };
+  if (!record.allergies && !record.diagnoses && shared.some((part) => part !== 'complaint')) {
+    throw new Refusal('ehealth_unavailable');
+  }
+  return {
+    ...parts,
+    noKnownAllergies: ifShared('allergies', record.noKnownAllergies) ?? [],
+    withheld: ALL_PARTS.filter((part) => !shared.includes(part)),
+    unavailable: NATIONAL_PARTS.filter((part) => shared.includes(part) && parts[part] === null),
+  };
 }

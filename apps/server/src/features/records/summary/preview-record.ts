@@ -1,26 +1,27 @@
-import type { Language, MedicalRecord } from '@portal/contract';
-import { eq } from 'drizzle-orm';
-import { visits } from '../../../db/tables';
-import type { Context, PatientCaller } from '../../../platform/context';
-import { found, Refusal } from '../../../platform/errors';
-import { decideForVisit } from '../../consent';
+import { ALL_PARTS, type api, type MedicalRecord } from '@portal/contract';
+import type { Context } from '../../../platform/context';
+import { Refusal } from '../../../platform/errors';
+import type { Call } from '../../../platform/http/route';
+import { decideForVisit, readerOf, readVisitRow, scopeFor } from '../../consent';
 import { actFor } from '../../people';
-import { composeRecord } from './compose-record';
+import { composeRecord, fetchRecord } from './compose-record';
 
 /** The patient's own look is not an access by anyone, so it is not logged. */
 export async function previewRecord(
   context: Context,
-  caller: PatientCaller,
-  { personId, visitId }: { personId?: string; visitId?: string },
-  language: Language,
+  { caller, query, language }: Call<typeof api.previewRecord>,
 ): Promise<MedicalRecord> {
-  if (!visitId) {
-    const patientId = await actFor(context, caller, personId, 'records');
-    return composeRecord(context, { personId: patientId }, language);
-  }
-  const visit = found((await context.db.select().from(visits).where(eq(visits.id, visitId)))[0]);
-  await actFor(context, caller, visit.personId, 'records');
-  const { allowed } = await decideForVisit(context.db, visit, new Date());
-  if (!allowed) throw new Refusal('no_access');
-  return composeRecord(context, { personId: visit.personId, visitId }, language);
+  const { db } = context;
+  const { visitId, parts, includePrivate = false } = query;
+  const visit = visitId ? await readVisitRow(db, visitId) : undefined;
+  const patientId = await actFor(context, caller, visit?.personId ?? query.personId, 'records');
+  const { personId, record } = await fetchRecord(context, patientId);
+
+  const wanted =
+    visit && !parts
+      ? await decideForVisit(db, { ...visit, personId }, new Date())
+      : { parts: parts ?? ALL_PARTS, includePrivate };
+  if (wanted.parts.length === 0) throw new Refusal('no_access');
+  const scope = scopeFor(readerOf(caller, patientId), wanted);
+  return composeRecord(db, { personId, visitId, record, scope, language });
 }

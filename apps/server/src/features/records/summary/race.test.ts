@@ -1,5 +1,6 @@
-import { api } from '@portal/contract';
+import { ALL_PARTS, api } from '@portal/contract';
 import { choose, patientWithVisit, readRecord } from '@portal/sandbox/testing/consenting';
+import { setPrivate, share } from '@portal/sandbox/testing/sharing';
 import { onPostgres, useWorld } from '@portal/sandbox/testing/world';
 import { eq, sql } from 'drizzle-orm';
 import { setTimeout } from 'node:timers/promises';
@@ -77,6 +78,43 @@ test.runIf(onPostgres)('of many racing reads, none is served after the revocatio
   expect(story).toMatch(/^(granted (read )+revoked (refused ){12}){8}$/);
   expect(rows.filter(({ kind }) => kind === 'read')).toHaveLength(served);
 });
+
+const HIDDEN = 'Essential hypertension';
+type Scene = Awaited<ReturnType<typeof patientWithVisit>>;
+const narrowings = {
+  sharing: ({ patient, visit }: Scene) => share(patient, visit, { parts: ['allergies'] }),
+  'a grant’s parts': ({ patient, doctor }: Scene) =>
+    choose(patient, doctor, { granted: true, parts: ['allergies'] }),
+  'a private entry': ({ patient }: Scene) => setPrivate(patient, HIDDEN),
+};
+
+test.runIf(onPostgres).each(Object.keys(narrowings))(
+  'of many racing reads, none decided after narrowing by %s is served wider',
+  async (name) => {
+    const scene = await patientWithVisit(world);
+    const { patient, doctor, visit } = scene;
+    let wide = 0;
+    for (let round = 0; round < 3; round++) {
+      await choose(patient, doctor, { granted: true, parts: ALL_PARTS });
+      await setPrivate(patient, HIDDEN, false);
+      const wideBefore = wide;
+      const readers = Array.from({ length: 8 }, async () => {
+        while (JSON.stringify((await readRecord(doctor, visit)).body).includes(HIDDEN)) wide += 1;
+      });
+      await expect.poll(() => wide, { timeout: 20_000 }).toBeGreaterThan(wideBefore + 8);
+      await narrowings[name](scene);
+      await Promise.all(readers);
+
+      // Each reader stops at its first narrow reply, so a wide one after the change would be a ninth row.
+      const rows = await world.db
+        .select()
+        .from(accessLog)
+        .where(eq(accessLog.personId, patient.personId))
+        .orderBy(accessLog.id);
+      expect(rows.length - 1 - rows.findLastIndex(({ kind }) => kind !== 'read')).toBe(8);
+    }
+  },
+);
 
 test.runIf(onPostgres)('of grants that saw the same version, one succeeds', async () => {
   const { patient, doctor } = await patientWithVisit(world);

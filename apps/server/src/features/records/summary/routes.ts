@@ -7,7 +7,5 @@ export const recordRoutes: Route[] = [
   route(api.getRecord, (context, { caller, params, language }) =>
     serveRecord(context, caller, params.id, language),
   ),
-  route(api.previewRecord, (context, { caller, query, language }) =>
-    previewRecord(context, caller, query, language),
-  ),
+  route(api.previewRecord, previewRecord),
 ];

@@ -1,12 +1,12 @@
-import type { Language, ServedRecord } from '@portal/contract';
+import { scopeOf, type Language, type ServedRecord } from '@portal/contract';
 import type { Context, DoctorCaller } from '../../../platform/context';
 import { Refusal } from '../../../platform/errors';
 import { attemptRead, decideForVisit, logRefusal, readDoctorsVisit } from '../../consent';
-import { composeRecord } from './compose-record';
+import { composeRecord, fetchRecord } from './compose-record';
 
 /**
  * Decides, fetches, then decides again and logs. The first decision keeps a refused doctor from
- * causing any call to the national system; the second catches a revocation made during the fetch.
+ * causing any call to the national system; the second catches a narrowing made during the fetch.
  */
 export async function serveRecord(
   context: Context,
@@ -14,14 +14,22 @@ export async function serveRecord(
   visitId: string,
   language: Language,
 ): Promise<ServedRecord> {
-  const { visit, doctor } = await readDoctorsVisit(context.db, doctorId, visitId);
-  const now = new Date();
-  if (!(await decideForVisit(context.db, visit, now)).allowed) {
-    await context.transact((tx) => logRefusal(tx, visit, doctor, now));
+  const opened = await readDoctorsVisit(context.db, doctorId, visitId);
+  const { allowed, reason } = await decideForVisit(context.db, opened.visit, new Date());
+  // Only the national system can say whether an outside refusal still stands.
+  if (!allowed && reason !== 'refused_elsewhere') {
+    await context.transact((tx) => logRefusal(tx, opened));
     throw new Refusal('no_access');
   }
-  const record = await composeRecord(context, { personId: visit.personId, visitId }, language);
-  const validForMs = await context.transact((tx) => attemptRead(tx, visit));
-  if (validForMs === null) throw new Refusal('no_access');
-  return { ...record, validForMs };
+
+  const { record } = await fetchRecord(context, opened.visit.personId);
+  const read = await context.transact((tx) =>
+    attemptRead(tx, opened.visit, async (personId, scope) => {
+      const reply = await composeRecord(tx.db, { personId, visitId, record, scope, language });
+      const parts = scope.parts.filter((part) => !reply.unavailable.includes(part));
+      return { reply, served: scopeOf(parts, scope.includePrivate) };
+    }),
+  );
+  if (!read) throw new Refusal('no_access');
+  return { ...read.reply, validForMs: read.validForMs };
 }

@@ -1,0 +1,1 @@
+export { EarlierVisits as default } from '@/components/doctor/EarlierVisits';

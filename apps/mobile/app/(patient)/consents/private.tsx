@@ -1,0 +1,1 @@
+export { PrivateEntriesScreen as default } from '@/components/patient/sharing/PrivateEntriesScreen';

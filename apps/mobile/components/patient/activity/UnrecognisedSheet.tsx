@@ -1,0 +1,70 @@
+import { consentId, type AccessLogEntry } from '@portal/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RevokeStep } from '@/components/patient/consents/RevokeStep';
+import { AccessProblemSheet } from '@/components/patient/help/AccessProblemSheet';
+import { ChangeButton } from '@/components/patient/sharing/ChangeButton';
+import { Button, ErrorNotice, QueryState, Sheet, Text } from '@/components/ui';
+import { useProfile } from '@/context/profile';
+import { useConsentQuery, useUpdateConsentMutation } from '@/store/consents';
+
+interface UnrecognisedSheetProps {
+  /** A line that names a doctor or facility. */
+  entry: AccessLogEntry;
+  sentence: string;
+  onClose: () => void;
+}
+
+/** Offers to revoke first, since that stops the harm, and then takes the report. */
+export function UnrecognisedSheet({
+  entry,
+  sentence,
+  onClose,
+}: UnrecognisedSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { personId } = useProfile();
+  const [reporting, setReporting] = useState(false);
+  const [update, { isLoading, error, data: revoked }] = useUpdateConsentMutation();
+  const granteeType = entry.granteeType ?? 'doctor';
+  const id = consentId({ personId, granteeType, granteeId: entry.granteeId ?? '' });
+  const query = useConsentQuery({ params: { id } });
+
+  if (reporting || revoked) {
+    const subtitle = revoked ? t('consent.saved.closed', { name: revoked.name }) : sentence;
+    return <AccessProblemSheet open lineId={entry.id} subtitle={subtitle} onClose={onClose} />;
+  }
+  return (
+    <Sheet
+      open
+      title={t('help.problem.accessTitle')}
+      subtitle={sentence}
+      locked={isLoading}
+      onClose={onClose}
+    >
+      <QueryState query={query}>
+        {(consent) =>
+          consent.reason === 'revoked' ? (
+            <Text>{t('consent.activity.alreadyRevoked', { name: consent.name })}</Text>
+          ) : (
+            <>
+              <RevokeStep consent={consent} />
+              <ErrorNotice error={error} />
+              <ChangeButton
+                variant="danger"
+                label={t('consent.activity.revokeAndReport')}
+                busy={isLoading}
+                onPress={() => void update({ params: { id }, body: { granted: false } })}
+              />
+            </>
+          )
+        }
+      </QueryState>
+      <Button
+        variant="outline"
+        label={t('consent.activity.onlyReport')}
+        disabled={isLoading}
+        onPress={() => setReporting(true)}
+      />
+    </Sheet>
+  );
+}

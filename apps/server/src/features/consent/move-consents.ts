@@ -1,0 +1,117 @@
+import { intersectScopes } from '@portal/contract';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import {
+  accessLog,
+  accessRequests,
+  consents,
+  outsideRefusals,
+  privateEntries,
+  visitSharings,
+  type ConsentRow,
+} from '../../db/tables';
+import type { Context } from '../../platform/context';
+import type { JobPayloads } from '../../platform/jobs/catalogue';
+import type { Tx } from '../../platform/transaction';
+import { lockPeople } from '../people';
+import { announceChange } from './announce';
+import { scheduleEnd } from './end-dates';
+import { saveEntries } from './entries';
+import { loadStanding } from './standing';
+
+/** Files a merged record's choices and log under its survivor. Both people must be locked. */
+export async function moveConsents(tx: Tx, formerId: string, survivorId: string): Promise<void> {
+  await moveEntries(tx, formerId, survivorId);
+  await movePrivacyMarks(tx, formerId, survivorId);
+  await moveRefusals(tx, formerId, survivorId);
+  for (const table of [visitSharings, accessRequests, accessLog]) {
+    await tx.db.update(table).set({ personId: survivorId }).where(eq(table.personId, formerId));
+  }
+  tx.enqueue('consent.followMerge', { formerId, survivorId });
+}
+
+function earlier<Value extends string | Date>(
+  one: Value | null,
+  other: Value | null,
+): Value | null {
+  return one === null || (other !== null && other < one) ? other : one;
+}
+
+function later(one: Date | null, other: Date | null): Date | null {
+  return one === null || (other !== null && other > one) ? other : one;
+}
+
+/** Where both records have an entry for one grantee, only what both give remains. */
+function combine(moved: ConsentRow, rival: ConsentRow): ConsentRow {
+  const narrowedAt = later(moved.narrowedAt, rival.narrowedAt);
+  if (moved.state === 'withdrawn') return { ...rival, narrowedAt };
+  if (rival.state === 'withdrawn' || moved.state === 'revoked') return { ...moved, narrowedAt };
+  if (rival.state === 'revoked') return { ...rival, narrowedAt };
+
+  const scope = intersectScopes(moved, rival);
+  if (scope.parts.length === 0) return { ...moved, narrowedAt, state: 'revoked', until: null };
+  const until = earlier(moved.until, rival.until);
+  const ending = until === rival.until ? rival : moved;
+  return { ...ending, ...scope, narrowedAt, grantedAt: earlier(moved.grantedAt, rival.grantedAt) };
+}
+
+async function moveEntries(tx: Tx, formerId: string, survivorId: string): Promise<void> {
+  const former = await loadStanding(tx.db, formerId);
+  if (former.entries.length === 0) return;
+  const { choices } = await loadStanding(tx.db, survivorId);
+  const entries = former.entries.map((entry) => {
+    const rival = choices.entry(entry.granteeType, entry.granteeId);
+    const version = (rival?.version ?? 0) + 1;
+    return { ...(rival ? combine(entry, rival) : entry), personId: survivorId, version };
+  });
+  await saveEntries(tx, entries, []);
+  await tx.db
+    .update(consents)
+    .set({ state: 'withdrawn', until: null })
+    .where(and(eq(consents.personId, formerId), ne(consents.state, 'withdrawn')));
+}
+
+/** An entry that is private under either record stays private. */
+async function movePrivacyMarks(tx: Tx, formerId: string, survivorId: string): Promise<void> {
+  const marks = await tx.db
+    .delete(privateEntries)
+    .where(eq(privateEntries.personId, formerId))
+    .returning();
+  if (marks.length === 0) return;
+  await tx.db
+    .insert(privateEntries)
+    .values(marks.map((mark) => ({ ...mark, personId: survivorId })))
+    .onConflictDoUpdate({
+      target: [privateEntries.personId, privateEntries.entryId],
+      set: { private: sql`${privateEntries.private} or excluded.private` },
+    });
+}
+
+async function moveRefusals(tx: Tx, formerId: string, survivorId: string): Promise<void> {
+  const refusals = await tx.db
+    .delete(outsideRefusals)
+    .where(eq(outsideRefusals.personId, formerId))
+    .returning();
+  if (refusals.length === 0) return;
+  await tx.db
+    .insert(outsideRefusals)
+    .values(refusals.map((refusal) => ({ ...refusal, personId: survivorId })))
+    .onConflictDoNothing();
+}
+
+/** Does for the moved entries what follows any change of one: reports, end dates and live updates. */
+export function followMerge(
+  context: Context,
+  { formerId, survivorId }: JobPayloads['consent.followMerge'],
+): Promise<void> {
+  return context.transact(async (tx) => {
+    await lockPeople(tx, [formerId, survivorId]);
+    await tx.db
+      .update(consents)
+      .set({ reportAt: new Date() })
+      .where(inArray(consents.personId, [formerId, survivorId]));
+    const standing = await loadStanding(tx.db, survivorId);
+    for (const entry of standing.entries) scheduleEnd(tx, entry, standing.now);
+    const doctors = standing.visits.map(({ doctor }) => doctor);
+    await announceChange(tx, standing, doctors);
+  });
+}

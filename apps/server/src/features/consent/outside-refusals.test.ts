@@ -1,0 +1,138 @@
+import type { Consent, ConsentProvision } from '@medplum/fhirtypes';
+import { after, ALL_PARTS, api, DAY_MS } from '@portal/contract';
+import {
+  activity,
+  choose,
+  doctorAtNewFacility,
+  entryFor,
+  GRANT,
+  inDays,
+  patientWithVisit,
+  readRecord,
+  REVOKE,
+} from '@portal/sandbox/testing/consenting';
+import {
+  actor,
+  outsideConsent,
+  partsSeen,
+  putResources,
+  share,
+} from '@portal/sandbox/testing/sharing';
+import { useWorld } from '@portal/sandbox/testing/world';
+import { afterEach, expect, test, vi } from 'vitest';
+import { Outage } from '../../platform/errors';
+
+const world = useWorld();
+afterEach(() => vi.restoreAllMocks());
+
+const deny = (...references: string[]): ConsentProvision => ({
+  type: 'deny',
+  ...(references.length > 0 && { actor: references.map((reference) => actor(reference)) }),
+});
+
+test('a desk’s refusal outranks an earlier grant, shows in the list and at Confirm, and is logged once', async () => {
+  const { patient, doctor, visit } = await patientWithVisit(world);
+  await choose(patient, doctor, GRANT);
+  await world.national.desk.refuseConsent(patient.personId, doctor.doctorId);
+
+  const slotId = await world.slot({ doctorId: doctor.doctorId, start: after(visit.start, DAY_MS) });
+  const { access } = await patient.call(api.readBookingTerms, { query: { slotId } });
+  expect(access).toMatchObject({ allowed: false, reason: 'refused_elsewhere' });
+  expect(await entryFor(patient, doctor)).toMatchObject({
+    access: false,
+    refusedElsewhereAt: expect.any(String),
+  });
+  expect((await readRecord(doctor, visit)).body).toEqual({
+    code: 'no_access',
+    message: 'No access',
+  });
+  expect(await activity(patient)).toMatchObject([
+    { kind: 'refused' },
+    { kind: 'refused_elsewhere', granteeName: doctor.name },
+    { kind: 'granted' },
+  ]);
+});
+
+test('only a later grant to the doctor, a later sharing or its own end lifts it', async () => {
+  const { patient, doctor, visit, clinic } = await patientWithVisit(world);
+  const refusal = outsideConsent(patient.personId, deny());
+  await putResources(world.origin, [refusal]);
+  await choose(patient, clinic, GRANT);
+  expect(await partsSeen(doctor, visit)).toEqual([]);
+  expect((await patient.call(api.listConsents)).everybodyRefusedAt).not.toBeNull();
+
+  await share(patient, visit, { parts: ['allergies'] });
+  expect(await partsSeen(doctor, visit)).toEqual(['allergies']);
+  await choose(patient, doctor, GRANT);
+  expect(await partsSeen(doctor, visit)).toEqual(ALL_PARTS);
+  await putResources(world.origin, [refusal]);
+  expect(await partsSeen(doctor, visit)).toEqual([]);
+  await putResources(world.origin, [{ ...refusal, status: 'inactive' }]);
+  expect(await partsSeen(doctor, visit)).toEqual(ALL_PARTS);
+});
+
+test('our own report of a revocation is no outside refusal', async () => {
+  const { patient, doctor, visit } = await patientWithVisit(world);
+  await choose(patient, doctor, REVOKE);
+  await share(patient, visit, { parts: ['allergies'] });
+  await world.settle();
+  expect(await partsSeen(doctor, visit)).toEqual(['allergies']);
+});
+
+test('without the Consents no record is served, and the list shows them as last read', async () => {
+  const { patient, doctor, visit } = await patientWithVisit(world);
+  const other = await doctorAtNewFacility(world);
+  await world.national.desk.refuseConsent(patient.personId, other.doctorId);
+  await patient.call(api.listConsents);
+  vi.spyOn(world.demo.portal.context.ehealth, 'readRefusals').mockRejectedValue(
+    new Outage('ehealth', 'status 500'),
+  );
+  expect((await readRecord(doctor, visit)).status).toBe(503);
+  expect((await entryFor(patient, other))?.reason).toBe('refused_elsewhere');
+});
+
+test('each form of Consent denies whom it should', async () => {
+  const { patient, doctor } = await patientWithVisit(world);
+  const [role] = await world.national.search(
+    `PractitionerRole?practitioner=Practitioner/${doctor.doctorId}`,
+  );
+  const [named, clinic] = [`Practitioner/${doctor.doctorId}`, `Organization/${doctor.facilityId}`];
+  const purpose = (code: string) => [
+    { system: 'http://terminology.hl7.org/CodeSystem/v3-ActReason', code },
+  ];
+  const policy = (code: string) => ({ policyRule: { coding: [{ code }] } });
+  const data = [{ meaning: 'instance' as const, reference: { reference: 'Condition/any' } }];
+  const cases: [string, ConsentProvision, Partial<Consent>?][] = [
+    ['doctor', deny(named)],
+    ['doctor', deny(named), policy('OPTOUT')],
+    ['doctor', deny(`PractitionerRole/${role!.id}`)],
+    ['doctor facility', deny(named, clinic)],
+    ['doctor', { ...deny(named), data }],
+    ['doctor', { ...deny(named), purpose: [...purpose('HRESCH'), ...purpose('TREAT')] }],
+    ['doctor', { ...deny(named), period: { end: inDays(0) } }],
+    ['doctor', { actor: [actor(named)] }],
+    ['facility', { type: 'permit', provision: [deny(clinic)] }],
+    ['facility', { type: 'permit', actor: [actor(clinic)], provision: [{ type: 'deny', data }] }],
+    ['everybody', { type: 'deny', provision: [{ type: 'permit', actor: [actor(named)] }] }],
+    ['everybody', { type: 'permit', actor: [actor(named)] }, policy('OPTOUT')],
+    ['everybody', { actor: [actor(clinic, 'CST')] }, policy('OPTOUT')],
+    ['everybody', deny('CareTeam/any')],
+    ['', { type: 'permit', actor: [actor(named)] }],
+    ['', deny('RelatedPerson/any')],
+    ['', { ...deny(named), purpose: purpose('HRESCH') }],
+    ['', { ...deny(named), action: [{ coding: [{ code: 'correct' }] }] }],
+    ['', { ...deny(named), period: { end: inDays(-1) } }],
+    ['', { ...deny(named), period: { start: inDays(1) } }],
+    ['', deny(named), { status: 'proposed' }],
+    ['', deny(named), { scope: { coding: [{ code: 'research' }] } }],
+  ];
+  const owner = { id: patient.personId, formerIds: [] };
+  for (const [expected, provision, rest] of cases) {
+    await putResources(world.origin, [
+      outsideConsent(owner.id, provision, { id: owner.id, ...rest }),
+    ]);
+    const refusals = await world.demo.portal.context.ehealth.readRefusals(owner);
+    const denied = refusals.map(({ granteeType }) => granteeType).join(' ');
+    expect(denied, JSON.stringify([provision, rest])).toBe(expected);
+  }
+});

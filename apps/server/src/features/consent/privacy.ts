@@ -1,0 +1,63 @@
+import { canHoldPrivate, type AccessLogKind, type Scope } from '@portal/contract';
+import { eq, sql } from 'drizzle-orm';
+import { statement, type Db } from '../../db/database';
+import { privateEntries } from '../../db/tables';
+import type { NationalDiagnosis, NationalRecord, NationalVisit } from '../../gateways/ehealth';
+
+/** The lines of the log that only the patient sees. */
+export const PRIVACY_KINDS: AccessLogKind[] = ['made_private', 'made_visible'];
+
+/** The patient's own choices, by entry id. They override the national system's labels. */
+export type PrivacyMarks = Map<string, boolean>;
+
+export function entryId(kind: 'diagnosis' | 'visit', nationalId: string): string {
+  return `${kind}~${nationalId}`;
+}
+
+const marksOf = statement((db) =>
+  db
+    .select()
+    .from(privateEntries)
+    .where(eq(privateEntries.personId, sql.placeholder('personId')))
+    .prepare('private_entries_of_person'),
+);
+
+export async function readMarks(db: Db, personId: string): Promise<PrivacyMarks> {
+  const rows = await marksOf(db).execute({ personId });
+  return new Map(rows.map((row) => [row.entryId, row.private]));
+}
+
+/** Whether what a scope shows depends on which entries are private. */
+export function followsPrivacy({ parts, includePrivate }: Scope): boolean {
+  return canHoldPrivate(parts) && !includePrivate;
+}
+
+export interface Privacy {
+  ofDiagnosis(diagnosis: NationalDiagnosis): boolean;
+  ofVisit(visit: NationalVisit): boolean;
+  /** Whether the visit is linked to a private diagnosis, even a resolved one. */
+  throughDiagnosis(visit: NationalVisit): boolean;
+}
+
+/** Tells which of a record's entries are private. */
+export function privacyOf({ diagnoses }: NationalRecord, marks: PrivacyMarks): Privacy {
+  const ofDiagnosis = ({ id, isAllergy, restricted }: NationalDiagnosis): boolean =>
+    !isAllergy && (marks.get(entryId('diagnosis', id)) ?? restricted);
+  const recorded = new Map(diagnoses?.map((diagnosis) => [diagnosis.id, ofDiagnosis(diagnosis)]));
+  // A diagnosis that has left the record still hides its visits, if the patient had made it private.
+  const throughDiagnosis = ({ diagnosisIds }: NationalVisit): boolean =>
+    diagnosisIds.some((id) => recorded.get(id) ?? marks.get(entryId('diagnosis', id)));
+  const ofVisit = (visit: NationalVisit): boolean =>
+    throughDiagnosis(visit) || (marks.get(entryId('visit', visit.id)) ?? visit.restricted);
+  return { ofDiagnosis, ofVisit, throughDiagnosis };
+}
+
+/** The record exactly as it would be if its private entries had never been made. */
+export function withoutPrivate(record: NationalRecord, marks: PrivacyMarks): NationalRecord {
+  const privacy = privacyOf(record, marks);
+  return {
+    ...record,
+    diagnoses: record.diagnoses?.filter((diagnosis) => !privacy.ofDiagnosis(diagnosis)) ?? null,
+    visits: record.visits?.filter((visit) => !privacy.ofVisit(visit)) ?? null,
+  };
+}

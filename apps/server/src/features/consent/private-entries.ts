@@ -1,0 +1,121 @@
+import type { Page, PrivateEntry } from '@portal/contract';
+import { and, eq } from 'drizzle-orm';
+import { privateEntries } from '../../db/tables';
+import type { NationalRecord } from '../../gateways/ehealth';
+import type { Context, PatientCaller } from '../../platform/context';
+import { found, Refusal } from '../../platform/errors';
+import type { Tx } from '../../platform/transaction';
+import { actFor, lockPerson, recordOwner } from '../people';
+import { announceToDoctor, openedVisits } from './announce';
+import { groupByKeys } from './group-by-keys';
+import { entryId, followsPrivacy, privacyOf, readMarks, type PrivacyMarks } from './privacy';
+import { decideForVisit } from './visit-access';
+import { logQuietly } from './write-log';
+
+/** Private entries are the patient's alone, so a guardian is refused. */
+async function readOwnRecord(
+  context: Context,
+  caller: PatientCaller,
+  askedFor: string | undefined,
+): Promise<{ personId: string; record: NationalRecord }> {
+  const personId = await actFor(context, caller, askedFor, 'records');
+  if (personId !== caller.personId) throw new Refusal('records_closed');
+  const owner = await recordOwner(context, personId);
+  const record = await context.ehealth.readRecord(owner);
+  if (!record.diagnoses || !record.visits) throw new Refusal('ehealth_unavailable');
+  return { personId: owner.id, record };
+}
+
+function presentEntries(record: NationalRecord, marks: PrivacyMarks): PrivateEntry[] {
+  const privacy = privacyOf(record, marks);
+  const visits = record.visits ?? [];
+  const links = groupByKeys(visits, ({ diagnosisIds }) => diagnosisIds);
+  const diagnoses = (record.diagnoses ?? []).map((diagnosis): PrivateEntry => ({
+    id: entryId('diagnosis', diagnosis.id),
+    kind: 'diagnosis',
+    name: diagnosis.name,
+    date: diagnosis.since,
+    facility: null,
+    suspected: diagnosis.suspected,
+    resolved: !diagnosis.current,
+    linkedVisits: links.get(diagnosis.id)?.length ?? 0,
+    private: privacy.ofDiagnosis(diagnosis),
+    fixedBy: diagnosis.isAllergy ? 'allergy' : null,
+  }));
+  const past = visits.map((visit): PrivateEntry => ({
+    id: entryId('visit', visit.id),
+    kind: 'visit',
+    name: visit.title,
+    date: visit.date,
+    facility: visit.facility,
+    suspected: false,
+    resolved: false,
+    linkedVisits: 0,
+    private: privacy.ofVisit(visit),
+    fixedBy: privacy.throughDiagnosis(visit) ? 'diagnosis' : null,
+  }));
+  return [...diagnoses.sort((a, b) => Number(a.resolved) - Number(b.resolved)), ...past];
+}
+
+export async function listPrivateEntries(
+  context: Context,
+  caller: PatientCaller,
+  askedFor: string | undefined,
+): Promise<Page<PrivateEntry>> {
+  const { personId, record } = await readOwnRecord(context, caller, askedFor);
+  return { items: presentEntries(record, await readMarks(context.db, personId)), next: null };
+}
+
+export async function setPrivateEntry(
+  context: Context,
+  caller: PatientCaller,
+  change: { personId?: string; id: string; private: boolean },
+): Promise<PrivateEntry> {
+  const { personId, record } = await readOwnRecord(context, caller, change.personId);
+  const entryUnder = (marks: PrivacyMarks): PrivateEntry =>
+    found(presentEntries(record, marks).find(({ id }) => id === change.id));
+  if (entryUnder(new Map()).fixedBy === 'allergy' && change.private) {
+    throw new Refusal('never_private');
+  }
+
+  return context.transact(async (tx) => {
+    await lockPerson(tx, personId);
+    const marks = await readMarks(tx.db, personId);
+    const before = entryUnder(marks);
+    marks.delete(change.id);
+    // "Visible" is stored only against a label, so that a label added later still hides the entry.
+    const unmarked = entryUnder(marks);
+    const mark = change.private || (unmarked.private && !unmarked.fixedBy) ? change.private : null;
+    await saveMark(tx, personId, change.id, mark);
+    if (mark !== null) marks.set(change.id, mark);
+    const entry = entryUnder(marks);
+    if (entry.private !== before.private) await recordChange(tx, caller, personId, entry.private);
+    return entry;
+  });
+}
+
+async function saveMark(tx: Tx, personId: string, id: string, mark: boolean | null): Promise<void> {
+  await tx.db
+    .delete(privateEntries)
+    .where(and(eq(privateEntries.personId, personId), eq(privateEntries.entryId, id)));
+  if (mark !== null) {
+    await tx.db.insert(privateEntries).values({ personId, entryId: id, private: mark });
+  }
+}
+
+/** Guardians hear nothing of it, and of the doctors only those whose open page may change. */
+async function recordChange(
+  tx: Tx,
+  { userId }: PatientCaller,
+  personId: string,
+  isPrivate: boolean,
+): Promise<void> {
+  const at = new Date();
+  const kind = isPrivate ? 'made_private' : 'made_visible';
+  await logQuietly(tx, personId, [{ kind, at, actorPersonId: personId }]);
+  tx.publish([`user:${userId}`], { kind: 'access-log', id: personId });
+  tx.publish([`user:${userId}`], { kind: 'consent', id: personId });
+  for (const visit of await openedVisits(tx, personId)) {
+    if (followsPrivacy(await decideForVisit(tx.db, visit, at))) announceToDoctor(tx, visit);
+  }
+}
