@@ -173,6 +173,9 @@ describe('the patient', () => {
     expect(screen.getByText(/can see that you are here/)).toBeOnTheScreen();
     expect(phone.heldDevices()).toMatchObject([{ kind: other }]);
     phone.refused = [];
+    await appBecomes('background');
+    await appBecomes('active');
+    expect(screen.getByText(advice)).toBeOnTheScreen();
     await press('Retry');
     expect(screen.getByText('Your camera and microphone work.')).toBeOnTheScreen();
   });

@@ -49,6 +49,9 @@ export function openLocalMedia(): LocalMedia {
     microphone: null,
     camera: null,
   };
+  // Android's permission dialog sends the app to the background and back, which reopens the camera.
+  // Asking again at that point would never end.
+  const refused = new Set<keyof Devices>();
   let facing: Facing | null = null;
   // A phone shows one permission dialog at a time.
   let queue = Promise.resolve();
@@ -65,7 +68,8 @@ export function openLocalMedia(): LocalMedia {
     if (!constraints) return;
     queue = queue.then(async () => {
       if (wanted[name] !== constraints) return;
-      const device = await open(constraints);
+      const device: Device = refused.has(name) ? { problem: 'refused' } : await open(constraints);
+      if (device.problem === 'refused') refused.add(name);
       // The user may have left while the permission dialog was up.
       if (wanted[name] !== constraints) return device.track && closeTrack(device.track);
       device.track?.addEventListener('ended', () => replace(name, { problem: 'unavailable' }));
@@ -82,6 +86,7 @@ export function openLocalMedia(): LocalMedia {
       want('camera', facing && { video: PICTURE[facing] });
     },
     retry() {
+      refused.clear();
       for (const name of ['microphone', 'camera'] as const) {
         if (devices.get()[name].problem) want(name, { ...wanted[name] });
       }

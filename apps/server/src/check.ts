@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { openPostgres } from './db/database';
 import { createBankGateway } from './gateways/bank';
 import { checkEhealth } from './gateways/ehealth/check';
+import { checkRelay } from './gateways/relay';
 import { createSmsGateway } from './gateways/sms';
 import { inspectDatabase, whyUnreachable } from './platform/config/database-fitness';
 import type { Environment } from './platform/config/environment';
@@ -54,5 +55,6 @@ export function checkSettings({
     'National system': checkEhealth(settings.ehealth, createLog('silent')),
     Bank: checkBank(settings.bank),
     SMS: checkSms(settings.sms),
+    'Video relay': checkRelay(settings.video),
   };
 }

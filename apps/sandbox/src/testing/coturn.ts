@@ -20,8 +20,7 @@ const SECRET = 'a relay secret for tests, long enough to be accepted';
 function documentedLines() {
   const manual = readFileSync(new URL('../../../../docs/deployment.md', import.meta.url), 'utf8');
   const example = /# turnserver\.conf\n([^`]+)```/.exec(manual)![1]!;
-  const ofHost =
-    /^(static-auth-secret|.*listening-|relay-ip|external-ip|cert|pkey|syslog|denied-peer-ip=127|allowed-peer-ip)/;
+  const ofHost = /^(static-auth-secret|listening-ip|relay-ip|allowed-peer-ip|cert|pkey|syslog)/;
   return example.split('\n').filter((line) => !ofHost.test(line));
 }
 
@@ -44,6 +43,7 @@ export async function startCoturn() {
     `listening-port=${port}`,
     'listening-ip=127.0.0.1',
     'relay-ip=127.0.0.1',
+    'allowed-peer-ip=127.0.0.1',
     'allow-loopback-peers',
     'no-tls',
     'no-dtls',

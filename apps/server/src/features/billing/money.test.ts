@@ -2,10 +2,10 @@ import { after, api, HOUR_MS, MINUTE_MS, type PayWith } from '@portal/contract';
 import { answerChallenge, payOnPage } from '@portal/sandbox/bank/card-holder';
 import { movementsOf, stallJobs } from '@portal/sandbox/testing/paying';
 import { useWorld, type TestPatient } from '@portal/sandbox/testing/world';
-import { not } from 'drizzle-orm';
+import { eq, not } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { bankOrders } from '../../db/tables';
+import { bankOrders, visits } from '../../db/tables';
 import { refundVisit } from './invoices/cancel';
 
 const SEQUENCES = Number(process.env.MONEY_SEQUENCES ?? 200);
@@ -27,6 +27,7 @@ const weights = {
   decline: 2,
   secure: 1,
   cancel: 2,
+  stopWaiting: 2,
   move: 1,
   supportRefund: 1,
   wait: 1,
@@ -88,6 +89,7 @@ async function book(patient: TestPatient, [slotId, otherSlotId]: string[]) {
     decline: () => onPage(pages.at(-1), 'declined'),
     secure: () => onPage(pages.at(-1), 'secure'),
     cancel: () => patient.send(api.cancelVisit, ofVisit).then(allowed),
+    stopWaiting: () => patient.send(api.stopWaiting, ofVisit).then(allowed),
     move: () =>
       patient.send(api.moveVisit, { ...ofVisit, body: { slotId: otherSlotId! } }).then(allowed),
     supportRefund: async () => {
@@ -153,12 +155,14 @@ test(
     const orders = await world.db.select().from(bankOrders);
     const count = (kind: string) => orders.filter(({ chargeKind }) => chargeKind === kind).length;
     const charges = { payment: count('payment'), late: count('late'), surplus: count('surplus') };
+    const stopped = await world.db.$count(visits, eq(visits.cancelReason, 'doctor_late'));
     const ledger = world.bank.ledger();
     const refunds = ledger.filter(({ kind }) => kind === 'refund').length;
-    expect(Math.min(...Object.values(charges), refunds), JSON.stringify(charges)).toBeGreaterThan(
-      0,
-    );
+    expect(
+      Math.min(...Object.values(charges), refunds, stopped),
+      JSON.stringify({ ...charges, stopped }),
+    ).toBeGreaterThan(0);
     expect(ledger.length - refunds).toBe(charges.payment + charges.late + charges.surplus);
-    await annotate(JSON.stringify({ orders: orders.length, ...charges, refunds }));
+    await annotate(JSON.stringify({ orders: orders.length, ...charges, refunds, stopped }));
   },
 );

@@ -1,7 +1,7 @@
 import type { Room } from '@portal/contract';
 import type { SeatRow } from '../../db/tables';
+import { relayLogin } from '../../gateways/relay';
 import type { Settings } from '../../platform/config/settings';
-import { relayLogin } from './relay-login';
 import { openRequest } from './seat-request';
 
 export interface Seating {

@@ -39,9 +39,9 @@ export function noShowFrom(evidence: Evidence): Date {
 
 function noShowRefusal(evidence: Evidence, now: Date): ErrorCode | null {
   const expected = expectedStart(evidence.visit);
+  if (patientAttended(evidence)) return 'patient_attended';
   if (now < expected) return 'too_early';
   if (!isOnline(evidence)) return null;
-  if (patientAttended(evidence)) return 'patient_attended';
   if (attemptsSince(evidence, expected).length === 0) return 'no_attempt';
   return now < noShowFrom(evidence) ? 'too_early' : null;
 }

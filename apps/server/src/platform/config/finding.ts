@@ -23,6 +23,11 @@ const NETWORK_CAUSES: Causes = [
   [/status (404|30\d)|not JSON|not a Bundle/, 'The address seems to have a wrong path'],
 ];
 
+export function explain(reason: string, causes: Causes = []): string {
+  const cause = [...causes, ...NETWORK_CAUSES].find(([pattern]) => pattern.test(reason));
+  return `${cause?.[1] ?? 'The answer cannot be used'}: ${reason}.`;
+}
+
 /** `look` gives a problem, or nothing if all is well. An outage is put into words. */
 export async function probe(
   subject: string,
@@ -33,7 +38,6 @@ export async function probe(
     return { subject, problem: (await look()) ?? null };
   } catch (error) {
     if (!(error instanceof Outage)) throw error;
-    const cause = [...causes, ...NETWORK_CAUSES].find(([reason]) => reason.test(error.reason));
-    return { subject, problem: `${cause?.[1] ?? 'The answer cannot be used'}: ${error.reason}.` };
+    return { subject, problem: explain(error.reason, causes) };
   }
 }

@@ -1,0 +1,2 @@
+export { checkRelay } from './check';
+export { relayLogin } from './login';
