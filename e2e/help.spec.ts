@@ -22,8 +22,8 @@ test('a problem goes from the visit’s page to the sandbox page, and its closin
 
   const page = await device({ as: patient, path: `/visits/${visit.id}` });
   await button(page, 'Report a problem').click();
-  await page.getByLabel('What went wrong?').fill('I was charged and have no visit.');
   await inspect(page, 'help-problem');
+  await page.getByLabel('What went wrong?').fill('I was charged and have no visit.');
   await button(page, 'Send to support').click();
   await button(page, 'Done').click();
   await expect(page.getByText('Your report is with support')).toBeVisible();

@@ -34,10 +34,10 @@ afterEach(() => void vi.restoreAllMocks());
 
 async function bill(
   payer: ApiClient,
-  { personId = undefined as string | undefined, inMs = 0 } = {},
+  { personId = undefined as string | undefined, inMs = 0, doctor = doctorId } = {},
 ) {
   const start = after(Date.now(), inMs || 10 * DAY_MS + booked++ * HOUR_MS);
-  const slotId = await world.slot({ doctorId, start });
+  const slotId = await world.slot({ doctorId: doctor, start });
   const visit = await payer.call(api.bookVisit, { body: { slotId, personId } });
   const id = visit.invoiceId!;
   const params = { id };
@@ -269,7 +269,8 @@ describe('paying', () => {
 
   test('paying lifts a block, and a visit never paid ends with no debt', async () => {
     const paid = await bill(await world.patient(), { inMs: 10 * MINUTE_MS });
-    const neglected = await bill(await world.patient(), { inMs: 10 * MINUTE_MS });
+    const { doctorId: doctor } = await world.national.addDoctor();
+    const neglected = await bill(await world.patient(), { inMs: 10 * MINUTE_MS, doctor });
     expect((await paid.read()).blocked).toBe(true);
     await payOnPage((await paid.pay()).bankPageUrl!);
     expect((await paid.read()).blocked).toBe(false);
