@@ -1,3 +1,4 @@
+import { api } from '@portal/contract';
 import { signInAndIdentify } from '@portal/sandbox/signed-in-client';
 import { expect, inspect, test } from './support/fixtures';
 import { button } from './support/locators';
@@ -22,6 +23,22 @@ test('a new sign-in is announced, and is signed out from the other device', asyn
   await expect(lost).toHaveURL(/sign-in|intro/);
 
   await expect(await device({ as: patient })).toHaveURL('/identification');
+});
+
+test('a doctor sees a new sign-in above the day, and signs it out', async ({ device, world }) => {
+  const doctor = await world.doctor();
+  const page = await device({ as: doctor, path: '/doctor' });
+  await expect(button(page, 'Menu')).toBeVisible();
+  const other = await world.signIn(doctor.phone);
+  await expect(page.getByText('Another device signed in')).toBeVisible();
+  await inspect(page, 'devices-doctor');
+  await button(page, 'Devices').click();
+  await page
+    .getByRole('button', { name: /^Sign out: / })
+    .first()
+    .click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect.poll(async () => (await other.send(api.getMe)).status).toBe(401);
 });
 
 test('Profile follows the open profile', async ({ device, world }) => {

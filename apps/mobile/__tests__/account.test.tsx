@@ -1,8 +1,8 @@
 import { api, type Device } from '@portal/contract';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { DatePicker } from '@/components/ui/DatePicker';
-import { refuse, renderApp, server, settle } from '@/testing/app';
-import { anahit, davit, guardianMe, NOW, unidentifiedMe } from '@/testing/people';
+import { live, refuse, renderApp, server, settle } from '@/testing/app';
+import { anahit, davit, doctorMe, guardianMe, NOW, unidentifiedMe } from '@/testing/people';
 
 async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
@@ -47,6 +47,17 @@ describe('devices', () => {
     await press('Sign out all other devices');
     await press('Sign out');
     expect(screen.getByText(/The service is busy/)).toBeOnTheScreen();
+  });
+
+  test('a doctor hears of a new sign-in at once, and reaches the list', async () => {
+    listDevices(thisOne);
+    await renderApp('/doctor', { me: doctorMe });
+    expect(screen.queryByText(/Another device signed in/)).toBeNull();
+    listDevices(browser, thisOne);
+    await live.emit({ kind: 'me', id: doctorMe.id });
+    expect(screen.getByText(/Another device signed in/)).toBeOnTheScreen();
+    await press('Devices');
+    expect(screen).toHavePathname('/doctor/devices');
   });
 });
 

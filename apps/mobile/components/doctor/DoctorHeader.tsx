@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Help } from '@/components/account/Help';
 import { LanguageRow } from '@/components/account/LanguageRow';
+import { NewSignIn } from '@/components/account/NewSignIn';
 import { SignOutRow } from '@/components/account/SignOutRow';
 import { IconButton, Row, Rows, Sheet, Text, useWhen } from '@/components/ui';
 import { useMe } from '@/context/session';
@@ -13,36 +14,48 @@ export function DoctorHeader(): ReactElement {
   const { greeting } = useWhen();
   const { doctor } = useMe();
   const [menuOpen, setMenuOpen] = useState(false);
+
+  function go(href: '/doctor/devices' | '/doctor/delete-account'): void {
+    setMenuOpen(false);
+    router.push(href);
+  }
+
   return (
-    <View className="flex-row items-center gap-3 border-b border-line bg-card px-4 py-3">
-      <View className="flex-1">
-        <Text variant="caption">{greeting}</Text>
-        <Text variant="title" heading={1}>
-          {doctor?.name}
-        </Text>
+    <>
+      <View className="flex-row items-center gap-3 border-b border-line bg-card px-4 py-3">
+        <View className="flex-1">
+          <Text variant="caption">{greeting}</Text>
+          <Text variant="title" heading={1}>
+            {doctor?.name}
+          </Text>
+        </View>
+        <IconButton
+          icon="search"
+          label={t('record.earlier.title')}
+          onPress={() => router.push('/doctor/earlier')}
+        />
+        <IconButton icon="menu" label={t('doctor.menu')} onPress={() => setMenuOpen(true)} />
+        <Sheet open={menuOpen} onClose={() => setMenuOpen(false)} title={t('doctor.menu')}>
+          <Rows>
+            <LanguageRow />
+            <Row
+              icon="smartphone"
+              tone="neutral"
+              title={t('profile.devices')}
+              onPress={() => go('/doctor/devices')}
+            />
+            <Help as="row" />
+            <SignOutRow />
+            <Row
+              icon="trash-2"
+              tone="danger"
+              title={t('profile.requestDeletion')}
+              onPress={() => go('/doctor/delete-account')}
+            />
+          </Rows>
+        </Sheet>
       </View>
-      <IconButton
-        icon="search"
-        label={t('record.earlier.title')}
-        onPress={() => router.push('/doctor/earlier')}
-      />
-      <IconButton icon="menu" label={t('doctor.menu')} onPress={() => setMenuOpen(true)} />
-      <Sheet open={menuOpen} onClose={() => setMenuOpen(false)} title={t('doctor.menu')}>
-        <Rows>
-          <LanguageRow />
-          <Help as="row" />
-          <SignOutRow />
-          <Row
-            icon="trash-2"
-            tone="danger"
-            title={t('profile.requestDeletion')}
-            onPress={() => {
-              setMenuOpen(false);
-              router.push('/doctor/delete-account');
-            }}
-          />
-        </Rows>
-      </Sheet>
-    </View>
+      <NewSignIn onOpen={() => go('/doctor/devices')} />
+    </>
   );
 }
