@@ -4,7 +4,7 @@ import type { World } from '@portal/sandbox/testing/open-world';
 import { payInvoice } from '@portal/sandbox/testing/paying';
 import { about, book, fromNow } from '@portal/server/features/visits/testing/bookings';
 import { doubleTap } from './support/double-taps';
-import { expect, inspect, test } from './support/fixtures';
+import { enlargeText, expect, inspect, test } from './support/fixtures';
 import { button, shown } from './support/locators';
 
 async function guardianOf(world: World, relation: 'child' | 'other', firstNames = ['Davit']) {
@@ -44,6 +44,10 @@ test('from the parent’s profile, a child’s invoice leads to a booking for th
   await expect(page.getByRole('dialog').getByText(forDavit)).toBeVisible();
   await expect(button(page, 'Confirm')).toBeEnabled();
   await inspect(page, 'confirm-for-child');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await enlargeText(page);
+  await expect(button(page, 'Confirm')).toBeInViewport({ ratio: 1 });
+  await inspect(page, 'confirm-large-text');
   await button(page, 'Confirm').click();
   await expect(button(page, 'Pay later')).toBeVisible();
 
@@ -85,7 +89,10 @@ test('a double tap on a revocation for a child leaves it revoked, and the parent
 
   const page = await device({ as: guardian, path: screens.visit(childs.id) });
   await expect(shown(page, forDavit)).toBeVisible();
-  await page.goto(`${screens.consents}?personId=${childId}`);
+  await button(page, /^Change/)
+    .first()
+    .click();
+  await button(page, 'All consents').click();
   await button(page, `Revoke: ${second.name}`).click();
   await doubleTap(button(page, 'Revoke access'), shown(page, /^Saved/));
   await expect(shown(page, /^Saved/)).toBeVisible();

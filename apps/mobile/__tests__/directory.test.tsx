@@ -9,7 +9,8 @@ import {
   type BookingTerms,
   type Slot,
 } from '@portal/contract';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { live, refuse, renderApp, server, setOnline, settle, TIMEOUT } from '@/testing/app';
 import { anahit, NOW } from '@/testing/people';
 
@@ -124,6 +125,19 @@ test('check 5: the fourth booking is explained, with a way to the three visits',
   expect(screen.getByText(/at most 3 future visits/)).toBeOnTheScreen();
   await press('See booked visits');
   expect(screen).toHavePathname('/bookings');
+});
+
+test('"See booked visits" shows the upcoming ones, whatever Bookings showed last', async () => {
+  terms = { atVisitLimit: true };
+  await renderApp('/bookings');
+  fireEvent.press(screen.getByRole('radio', { name: 'Past' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Cancelled' }));
+  act(() => router.push('/physician'));
+  await settle();
+  await press('15:00');
+  await press('See booked visits');
+  expect(screen.getByRole('radio', { name: 'Upcoming' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
 });
 
 test('a second try after a timeout carries the same key', async () => {

@@ -127,7 +127,7 @@ function pages<Item>(item: Upgrade<Item>): Upgrade<{ pages: Page<Item>[] }> {
   return (stored) => ({ ...stored, pages: stored.pages.map(page(item)) });
 }
 
-/** By the name of the query that is marked `keep`. */
+/** By the name of the query that is marked `keep`. A reply that is not listed stays as it is. */
 const UPGRADES: Record<string, (stored: never) => unknown> = {
   visits: pages(visit),
   upcomingVisits: page(visit),

@@ -37,6 +37,8 @@ interface SheetProps {
   leading?: ReactNode;
   /** Keeps it open while something is being saved. */
   locked?: boolean;
+  /** Stays in view below the content, however long that is. */
+  footer?: ReactNode;
   children?: ReactNode;
 }
 
@@ -48,6 +50,7 @@ export function Sheet({
   subtitle,
   leading,
   locked,
+  footer,
   children,
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
@@ -55,6 +58,7 @@ export function Sheet({
   // A modal would stay above the screen that a tapped reminder or a link opens.
   const isFocused = useIsFocused();
   if (!open) return null;
+  const bottom = insets.bottom + GUTTER;
   const close = (): void => void (locked || onClose());
 
   return (
@@ -82,7 +86,7 @@ export function Sheet({
               onClose={onClose}
             >
               <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View className="gap-3 px-4" style={{ paddingBottom: insets.bottom + GUTTER }}>
+                <View className="gap-3 px-4" style={{ paddingBottom: footer ? 0 : bottom }}>
                   <View className="flex-row items-center gap-3">
                     {leading}
                     <View className="flex-1">
@@ -103,6 +107,14 @@ export function Sheet({
               </BottomSheetScrollView>
             </BottomSheet>
           </View>
+          {footer ? (
+            <View
+              className="w-full max-w-[480px] gap-3 self-center bg-card px-4 pt-3"
+              style={{ paddingBottom: bottom }}
+            >
+              {footer}
+            </View>
+          ) : null}
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>

@@ -1,5 +1,4 @@
-import { isSameScope, lastSharingDay, screens, type Slot, type Visit } from '@portal/contract';
-import { router } from 'expo-router';
+import { isSameScope, lastSharingDay, type Slot, type Visit } from '@portal/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -7,6 +6,7 @@ import {
   SharingEditor,
   type ChosenSharing,
 } from '@/components/patient/sharing/SharingEditor';
+import { useSeeBookedVisits } from '@/components/patient/visits/see-booked-visits';
 import { Button, ErrorNotice, Loading, Notice, Sheet, useWhen } from '@/components/ui';
 import { useProfile } from '@/context/profile';
 import { useOnline } from '@/lib/connection';
@@ -40,6 +40,7 @@ export function BookingSheet({ choice, moving, onChange }: Props): ReactElement 
   const when = useWhen();
   const online = useOnline();
   const { personId } = useProfile();
+  const seeBookedVisits = useSeeBookedVisits();
   const { offer, slot } = choice;
   const close = (): void => onChange(null);
   const [sharing, setSharing] = useState<ChosenSharing>();
@@ -51,6 +52,7 @@ export function BookingSheet({ choice, moving, onChange }: Props): ReactElement 
   const terms = query.currentData;
   // Once the terms show, only Confirm decides: a slot that looks taken may be taken by this booking.
   const problem = terms ? failure : failureOf(query.error);
+  const isSlotRefused = problem !== undefined && SLOT_REFUSALS.includes(problem.code);
 
   function choose(other: Slot): void {
     reset();
@@ -59,11 +61,11 @@ export function BookingSheet({ choice, moving, onChange }: Props): ReactElement 
 
   function seeVisits(): void {
     close();
-    router.dismissTo(screens.bookings);
+    seeBookedVisits();
   }
 
   function content(): ReactElement {
-    if (problem && SLOT_REFUSALS.includes(problem.code)) {
+    if (isSlotRefused) {
       return (
         <>
           <Notice>{problem.message}</Notice>
@@ -104,21 +106,27 @@ export function BookingSheet({ choice, moving, onChange }: Props): ReactElement 
             {t('errors.visit_limit')}
           </Notice>
         )}
-        <Problem failure={failure} priceChanged={terms.slot.price !== slot.price} />
-        {!online && (
-          <Notice tone="warning" icon="wifi-off">
-            {t('booking.confirm.offline')}
-          </Notice>
-        )}
-        <Button
-          label={t(moving ? 'booking.confirm.move' : 'common.confirm')}
-          busy={busy}
-          disabled={!online}
-          onPress={() => confirm(terms, sharing)}
-        />
       </>
     );
   }
+
+  const isRefused = isSlotRefused || problem?.code === 'visit_limit';
+  const footer = terms && !isRefused && (
+    <>
+      <Problem failure={failure} priceChanged={terms.slot.price !== slot.price} />
+      {!online && (
+        <Notice tone="warning" icon="wifi-off">
+          {t('booking.confirm.offline')}
+        </Notice>
+      )}
+      <Button
+        label={t(moving ? 'booking.confirm.move' : 'common.confirm')}
+        busy={busy}
+        disabled={!online}
+        onPress={() => confirm(terms, sharing)}
+      />
+    </>
+  );
 
   if (choosingParts && terms?.access) {
     const { access, doctor, patient } = terms;
@@ -153,6 +161,7 @@ export function BookingSheet({ choice, moving, onChange }: Props): ReactElement 
       title={when.zoned(when.title((terms?.slot ?? slot).start, 'weekdayDateTime'))}
       subtitle={terms && <TermsSummary terms={terms} />}
       onClose={close}
+      footer={footer}
     >
       {content()}
     </Sheet>
