@@ -41,7 +41,7 @@ test('from the parent’s profile, a child’s invoice leads to a booking for th
   await button(page, /the visit$/).click();
   await button(page, 'Book again').click();
   await button(page, aTime).first().click();
-  await expect(page.getByRole('dialog').getByText(forDavit)).toBeVisible();
+  await expect(page.getByRole('dialog').getByText('Davit Sargsyan', { exact: true })).toBeVisible();
   await expect(button(page, 'Confirm')).toBeEnabled();
   await inspect(page, 'confirm-for-child');
   await page.setViewportSize({ width: 320, height: 640 });

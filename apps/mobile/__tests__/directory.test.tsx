@@ -95,7 +95,8 @@ test('check 3: a slot and Confirm book the physician, and lead to the chat', asy
   await openSheet();
   expect(screen.getByText('Anahit Sargsyan')).toBeOnTheScreen();
   expect(screen.getByText('In person at Polyclinic No. 8')).toBeOnTheScreen();
-  expect(screen.getByText('8 Example Street, Yerevan')).toBeOnTheScreen();
+  // On the doctor's page, and in the sheet.
+  expect(screen.getAllByText('8 Example Street, Yerevan')).toHaveLength(2);
   await press('Confirm');
 
   expect(bookings()).toMatchObject([

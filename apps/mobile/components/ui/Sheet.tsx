@@ -34,6 +34,8 @@ interface SheetProps {
   onClose: () => void;
   title: string;
   subtitle?: ReactNode;
+  /** The subtitle names the patient, so the usual line about a dependant is left out. */
+  namesPatient?: boolean;
   leading?: ReactNode;
   /** Keeps it open while something is being saved. */
   locked?: boolean;
@@ -48,6 +50,7 @@ export function Sheet({
   onClose,
   title,
   subtitle,
+  namesPatient,
   leading,
   locked,
   footer,
@@ -92,7 +95,7 @@ export function Sheet({
                     <View className="flex-1">
                       <Text variant="title">{title}</Text>
                       {subtitle ? <Text color="muted">{subtitle}</Text> : null}
-                      <ForWhom />
+                      {!namesPatient && <ForWhom />}
                     </View>
                     <IconButton
                       icon="x"

@@ -161,6 +161,7 @@ export function BookingSheet({ choice, moving, onChange }: Props): ReactElement 
       title={when.zoned(when.title((terms?.slot ?? slot).start, 'weekdayDateTime'))}
       subtitle={terms && <TermsSummary terms={terms} />}
       onClose={close}
+      namesPatient={Boolean(terms)}
       footer={footer}
     >
       {content()}
