@@ -26,6 +26,7 @@ import { JoinButton } from '../consultation/JoinButton';
 import { StopWaiting } from '../consultation/StopWaiting';
 import { VisitSentence } from '../consultation/VisitSentence';
 import { WhoTakesCall } from '../consultation/WhoTakesCall';
+import { NextTimes } from './NextTimes';
 import { providerLink } from './provider-link';
 import { VisitChips } from './VisitRow';
 
@@ -76,6 +77,7 @@ export function VisitSummary({ visit }: { visit: VisitDetail }): ReactElement {
         </Notice>
       )}
       <PaymentWarning visit={visit} />
+      {visit.cancelReason === 'slot_withdrawn' && <NextTimes visit={visit} />}
       {!isLeftOpen && <NextAction visit={visit} />}
     </Card>
   );

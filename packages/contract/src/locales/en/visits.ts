@@ -49,7 +49,8 @@ export const visits = {
     patient: 'This visit was cancelled.',
     doctor: 'The doctor cancelled this visit.',
     unpaid: 'This visit was cancelled because it was not paid. Nothing is owed.',
-    slot_withdrawn: 'The clinic withdrew this time, so the visit was cancelled.',
+    slot_withdrawn:
+      'The clinic withdrew this time or gave it to somebody else, so the visit was cancelled.',
     doctor_inactive: 'The doctor no longer sees patients, so the visit was cancelled.',
     not_held: 'The consultation was not marked as held, so it was cancelled.',
     doctor_late: 'The doctor did not come in time, so the consultation was cancelled.',
