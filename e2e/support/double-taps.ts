@@ -29,7 +29,8 @@ export async function repeatEveryTap(context: BrowserContext, report: (trouble: 
         }, gap),
       );
     }
-    addEventListener('click', watch, { capture: true });
+    // Not on the window, where Playwright stops the clicks that it only tries.
+    document.addEventListener('click', watch, { capture: true });
   }, GAPS_MS);
 }
 
