@@ -163,7 +163,7 @@ export const AccessLogEntry = z.object({
   kind: AccessLogKind,
   at: Instant,
   /** The doctor, patient or guardian who acted. For an expiry or an outside refusal, whose access ended. */
-  actorName: z.string(),
+  actorName: DirectoryText,
   byCaller: z.boolean(),
   /** Null for a line about a private entry, and for an outside refusal of everybody. */
   granteeType: GranteeType.nullable(),

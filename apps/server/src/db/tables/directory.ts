@@ -133,7 +133,10 @@ export const slots = pgTable(
     index('slots_taken')
       .on(table.providerId, table.end, table.start)
       .where(sql`taken`),
-    index('slots_of_provider').on(table.providerId, table.end, table.start),
+    // Only a query that repeats this predicate can use it, which keeps the lists on `slots_free`.
+    index('slots_of_provider')
+      .on(table.providerId, table.end, table.start)
+      .where(sql`provider_id <> ''`),
     index('slots_of_schedule').on(table.scheduleId, table.end),
     index('slots_unclear')
       .on(table.id)

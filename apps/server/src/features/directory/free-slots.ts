@@ -7,6 +7,14 @@ import type { FreeSlot } from './present';
 export const slotIsFree = sql`not ${slots.taken} and ${slots.status} = 'free'
   and ${slots.facilityId} is not null`;
 
+/**
+ * All of the conditions, as one that the query planner cannot see into. Weighing each by itself, it
+ * would expect almost no slots, and sort all of a doctor's in place of reading the first few.
+ */
+function allOf(...conditions: SQL[]): SQL {
+  return sql`coalesce(${sql.join(conditions, sql` and `)}, false)`;
+}
+
 /** A test or scan is done by staff, so its doctor can be in charge of several at once. */
 const allowsOverlap = sql`${slots.serviceType} in ('lab', 'instrumental')`;
 
@@ -29,31 +37,34 @@ export function doctorIsFreeUnderLock(exceptSlotIds: SQLWrapper): SQL {
   return sql`(${allowsOverlap} or (
     select bool_or(taken and id <> all(${exceptSlotIds})) from (
       select id, taken from ${slots} rival
-      where rival.provider_id = ${slots.providerId} and rival.start < ${slots.end}
+      where rival.provider_id = ${slots.providerId} and rival.provider_id <> '' and rival.start < ${slots.end}
         and rival.end > ${slots.start} and rival.end < ${slots.end} + ${longestVisit}
       order by id for no key update) rivals) is not true)`;
 }
 
-/**
- * The free slots of the enclosing query's offering that start after `moment`. Written as equalities,
- * the service code and facility would make the planner expect one row, and sort all of a doctor's slots.
- */
-export function freeInOffering(moment: SQLWrapper | Date): SQL {
+/** The free slots of the enclosing query's offering that start after `moment`, and meet `further`. */
+export function freeInOffering(moment: SQLWrapper | Date, ...further: SQL[]): SQL {
+  const isOfOffering = allOf(
+    sql`coalesce(${slots.serviceCode}, '') = ${offerings.serviceCode}`,
+    sql`${slots.facilityId} = ${offerings.facilityId}`,
+    ...further,
+  );
   return sql`${slots.providerId} = ${offerings.providerId}
     and ${slots.serviceType} = ${offerings.serviceType}
-    and coalesce(${slots.serviceCode} = ${offerings.serviceCode}, ${offerings.serviceCode} = '')
-    and coalesce(${slots.facilityId} = ${offerings.facilityId}, false)
-    and ${slots.start} > ${moment} and ${slotIsFree}`;
+    and ${slots.start} > ${moment} and ${slotIsFree} and ${isOfOffering}`;
 }
 
 /** The free slots from `moment` that a request asks for. `wanted` gives the values of `valueOf`. */
 export function slotIsWanted(valueOf: (name: keyof Wanted) => SQLWrapper, moment: SQLWrapper): SQL {
+  const passesFilter = allOf(
+    sql`coalesce(${slots.serviceCode} = ${valueOf('serviceCode')}, ${valueOf('serviceCode')}::text is null)`,
+    sql`coalesce(${slots.facilityId} = ${valueOf('facilityId')}, true)`,
+    sql`coalesce(${slots.price} = ${valueOf('price')}, true)`,
+    doctorIsFree(valueOf('providerId'), moment),
+  );
   return sql`${slots.providerId} = ${valueOf('providerId')}
     and ${slots.serviceType} = ${valueOf('serviceType')}
-    and coalesce(${slots.serviceCode} = ${valueOf('serviceCode')}, ${valueOf('serviceCode')}::text is null)
-    and coalesce(${slots.facilityId} = ${valueOf('facilityId')}, true)
-    and coalesce(${slots.price} = ${valueOf('price')}, true)
-    and ${slotIsFree} and ${doctorIsFree(valueOf('providerId'), moment)}`;
+    and ${slotIsFree} and ${passesFilter}`;
 }
 
 const isoText = (instant: SQLWrapper): SQL =>

@@ -28,8 +28,10 @@ const Cursor = z.tuple([CursorInstant, NationalRef, textInput(200), NationalRef,
 const START_OF_RANK = { key0: '-infinity', key1: '', key2: '', key3: '' };
 
 const freeAfter = (moment: string): SQL =>
-  sql`${freeInOffering(sql.placeholder(moment))}
-    and ${doctorIsFree(offerings.providerId, sql.placeholder(moment))}`;
+  freeInOffering(
+    sql.placeholder(moment),
+    doctorIsFree(offerings.providerId, sql.placeholder(moment)),
+  );
 
 /** A second lookup is needed only where none of the first slots can still be cancelled. */
 const times = sql<Row['times']>`(select json_build_object('first', first, 'later',

@@ -1,6 +1,14 @@
 import type { PractitionerRole, Resource } from '@medplum/fhirtypes';
-import { after, api, DAY_MS, HOUR_MS, MINUTE_MS, type Visit } from '@portal/contract';
-import { readRecord } from '@portal/sandbox/testing/consenting';
+import {
+  after,
+  api,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  type ServiceType,
+  type Visit,
+} from '@portal/contract';
+import { choose, GRANT, readRecord, REVOKE } from '@portal/sandbox/testing/consenting';
 import { useWorld, type TestPatient } from '@portal/sandbox/testing/world';
 import { describe, expect, test } from 'vitest';
 
@@ -44,14 +52,14 @@ async function expectNotSold({ patient, doctorId, slotId }: Booked) {
 }
 
 describe('a doctor with two posts', () => {
-  async function twoPosts(end?: Date) {
+  async function twoPosts(serviceType?: ServiceType) {
     const [doctor, patient] = [await world.doctor(), await world.patient()];
     const { doctorId } = doctor;
     const second = await world.national.addFacility({ address: '2 Second Street' });
-    const post = { facilityId: second.id, specialty: 'Neurology', start: fromNow(-DAY_MS), end };
+    const post = { facilityId: second.id, specialty: 'Neurology', start: fromNow(-DAY_MS) };
     const scheduleId = await world.national.addPost(doctorId, post);
-    const atFirst = await world.slot({ doctorId, price: 0 });
-    const atSecond = await world.slot({ doctorId, price: 0, scheduleId });
+    const atFirst = await world.slot({ doctorId, serviceType, price: 0 });
+    const atSecond = await world.slot({ doctorId, serviceType, price: 0, scheduleId });
     return { doctor, doctorId, patient, second, scheduleId, atFirst, atSecond };
   }
 
@@ -76,6 +84,27 @@ describe('a doctor with two posts', () => {
     expect(visit.facility).toEqual(second);
     const move = { params: { id: visit.id }, body: { slotId: atFirst } };
     expect((await patient.call(api.moveVisit, move)).facility.id).toBe(doctor.facilityId);
+  });
+
+  test('reads no record, at either, of a patient who revoked the second', async () => {
+    const { doctor, patient, second, atFirst, atSecond } = await twoPosts();
+    await choose(patient, { facility: second.id }, REVOKE);
+
+    for (const slotId of [atSecond, atFirst]) {
+      expect((await readRecord(doctor, await book(patient, slotId))).status).toBe(403);
+    }
+  });
+
+  test('is let in by the second’s grant only for a visit there', async () => {
+    const { doctor, patient, second, atFirst, atSecond } = await twoPosts('lab');
+    await choose(patient, { facility: second.id }, GRANT);
+    const visits = [await book(patient, atFirst), await book(patient, atSecond)];
+
+    // By then the access that a visit gives by itself has ended.
+    await world.advance(4 * DAY_MS);
+    const again = await world.signIn(doctor.phone);
+    const replies = await Promise.all(visits.map((visit) => readRecord(again, visit)));
+    expect(replies.map(({ status }) => status)).toEqual([403, 200]);
   });
 
   test('loses only the visits and slots of the post that ends', async () => {
@@ -154,13 +183,13 @@ describe('what is certain cancels the visit', () => {
     [
       'the role is deleted',
       (it) => remove('PractitionerRole', it.doctorId),
-      DAY_MS,
+      HOUR_MS,
       'doctor_inactive',
     ],
     [
       'the Practitioner is deleted',
       (it) => remove('Practitioner', it.doctorId),
-      DAY_MS,
+      HOUR_MS,
       'doctor_inactive',
     ],
     ['the Schedule is deleted', (it) => remove('Schedule', it.doctorId), DAY_MS, 'slot_withdrawn'],
@@ -216,7 +245,7 @@ describe('doubt closes, destroys nothing, and passes', () => {
 test('5,100 posts that begin on one day all open on it', { timeout: 180_000 }, async () => {
   const patient = await world.patient();
   const { id: facilityId } = await world.national.addFacility();
-  const start = fromNow(HOUR_MS).toISOString();
+  const start = fromNow(10 * MINUTE_MS).toISOString();
   const ids = Array.from({ length: 5100 }, (_, number) => `new-${number}`);
   for (const id of ids) {
     await world.national.put({ resourceType: 'Practitioner', id, name: [{ text: `Dr ${id}` }] });
@@ -237,7 +266,7 @@ test('5,100 posts that begin on one day all open on it', { timeout: 180_000 }, a
     );
   expect(await statuses()).toEqual([404, 404]);
 
-  await world.advance(HOUR_MS);
+  await world.advance(10 * MINUTE_MS);
   const { doctorId } = await world.national.addDoctor();
   const slotId = await world.slot({ doctorId });
 

@@ -87,6 +87,9 @@ test('no reply to an English reader has the doctor’s or the clinic’s Armenia
     visits: await reader.call(api.listVisits, { query: {} }),
     calendar: await reader.call(api.readCalendarFile, ofVisit),
     invoices: await reader.call(api.listInvoices, { query: {} }),
+    consents: await reader.call(api.listConsents),
+    grantees: await reader.call(api.searchGrantees, { query: {} }),
+    log: await reader.call(api.listAccessLog, { query: {} }),
     notices: await reader.call(api.listNotifications, { query: {} }),
     doctor: await (await world.signIn(doctor.phone)).call(api.getMe),
   };

@@ -1,4 +1,4 @@
-import { after, DAY_MS, MINUTE_MS } from '@portal/contract';
+import { after, DAY_MS, HOUR_MS, MINUTE_MS } from '@portal/contract';
 import { and, eq, gt, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import { comparisons, doctors, posts, schedules, slots } from '../../../db/tables';
 import type { Context } from '../../../platform/context';
@@ -12,16 +12,16 @@ import { storeSchedules, storeSlots } from './store-slots';
 /** Small enough for a short job even when each row has to be asked about by itself. */
 const PAGE_SIZE = 120;
 
-const ROUNDS = [
-  { scope: 'all', everyMs: DAY_MS },
-  // What was hidden by mistake comes back with no write, and so in no feed.
-  { scope: 'unclear', everyMs: 10 * MINUTE_MS },
-] as const;
-type Scope = (typeof ROUNDS)[number]['scope'];
+/** What was hidden by mistake comes back with no write, and so in no feed. */
+const UNCLEAR_EVERY_MS = 10 * MINUTE_MS;
+
+const SCOPES = ['all', 'unclear'] as const;
+type Scope = (typeof SCOPES)[number];
 
 interface Subject<Item> {
   name: string;
   table: typeof doctors | typeof schedules | typeof slots;
+  allEveryMs: number;
   rows: Record<Scope, () => SQL | undefined>;
   read(context: Context, ids: string[]): Promise<Item[]>;
   store: Store<Item>;
@@ -36,9 +36,9 @@ interface Comparison {
 
 function comparisonsOf<Item>(subject: Subject<Item>): Comparison[] {
   const { table, rows, read, store } = subject;
-  return ROUNDS.map(({ scope, everyMs }) => ({
+  return SCOPES.map((scope) => ({
     name: `${subject.name}.${scope}`,
-    everyMs,
+    everyMs: scope === 'all' ? subject.allEveryMs : UNCLEAR_EVERY_MS,
     async comparePage(context, afterId) {
       const page = await context.db
         .select({ id: table.id })
@@ -62,6 +62,8 @@ const ALL = [
   ...comparisonsOf({
     name: 'doctors',
     table: doctors,
+    // A doctor whose post was deleted must not read records for the rest of the day.
+    allEveryMs: HOUR_MS,
     rows: { all: () => eq(doctors.active, true), unclear: () => inArray(doctors.id, inDoubt) },
     read: readDoctors,
     store: storeDoctors,
@@ -69,6 +71,7 @@ const ALL = [
   ...comparisonsOf({
     name: 'schedules',
     table: schedules,
+    allEveryMs: DAY_MS,
     rows: {
       all: () => ne(schedules.standing, 'closed'),
       unclear: () => eq(schedules.standing, 'unclear'),
@@ -79,6 +82,7 @@ const ALL = [
   ...comparisonsOf({
     name: 'slots',
     table: slots,
+    allEveryMs: DAY_MS,
     rows: {
       all: () => and(ne(slots.status, 'withdrawn'), gt(slots.end, new Date())),
       unclear: () => and(sql`${slots.status} = 'unclear'`, gt(slots.end, new Date())),

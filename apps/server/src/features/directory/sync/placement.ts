@@ -95,8 +95,6 @@ export async function placeSlotsOfPosts(tx: Tx, all: PostRow[]): Promise<void> {
     .from(schedules)
     .where(or(inArray(schedules.doctorId, doctorIds), inArray(schedules.postId, postIds)));
   const scheduleIds = theirs.map(({ id }) => id);
-  await placeSlots(
-    tx,
-    or(inArray(slots.providerId, doctorIds), inArray(slots.scheduleId, scheduleIds)),
-  );
+  const placedWithThem = and(inArray(slots.providerId, doctorIds), sql`${slots.providerId} <> ''`);
+  await placeSlots(tx, or(placedWithThem, inArray(slots.scheduleId, scheduleIds)));
 }
