@@ -226,6 +226,7 @@ test('a provider’s card offers the first time, and the first that can be cance
     service: null,
     slots: first,
     firstCancellable: slotIn(3, paid),
+    languages: [],
   };
   server.on(api.listProviders, pageOf([provider]));
   await renderApp('/providers?serviceType=consultation');

@@ -61,6 +61,7 @@ test('a child’s list opens on paediatrics, and leaves it for a search that ask
   await renderApp(`${LIST}&personId=${davit.id}`, { me: guardianMe });
   await settle();
   expect(pill('Paediatrics')).toBeChecked();
+  expect(screen.getByText(/Armenian, Russian/)).toBeOnTheScreen();
   expect(screen.queryByText('Dr Petrosyan')).toBeNull();
 
   fireEvent.changeText(screen.getByLabelText('Doctor, specialty or symptom'), 'cardiologist');

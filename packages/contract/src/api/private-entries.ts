@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint, pageOf } from '../endpoint';
-import { personQuery } from '../model';
+import { DirectoryText, personQuery } from '../model';
 
 /** A diagnosis or a past visit in the patient's own record. */
 export const PrivateEntry = z.object({
@@ -9,7 +9,7 @@ export const PrivateEntry = z.object({
   name: z.string(),
   /** A diagnosis's onset or a visit's date, as precisely as it was recorded. */
   date: z.string().nullable(),
-  facility: z.string().nullable(),
+  facility: DirectoryText.nullable(),
   suspected: z.boolean(),
   /** A diagnosis that is over. Doctors are not shown it, but are shown the visits linked to it. */
   resolved: z.boolean(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
-import { idParams, personQuery, PortalId } from '../model';
+import { DirectoryText, idParams, personQuery, PortalId } from '../model';
 import { RecordPart } from '../record-parts';
 import { Complaint } from './complaints';
 
@@ -53,7 +53,7 @@ export type AllergyKind = z.infer<typeof AllergyKind>;
 const PastVisit = z.object({
   date: RecordDate,
   title: z.string(),
-  facility: z.string().nullable(),
+  facility: DirectoryText.nullable(),
 });
 export type PastVisit = z.infer<typeof PastVisit>;
 

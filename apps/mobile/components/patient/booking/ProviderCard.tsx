@@ -44,7 +44,7 @@ export function ProviderCard({ provider, onChoose }: Props): ReactElement {
           trailing={price}
         />
       ) : (
-        <DoctorItem doctor={provider} trailing={price} />
+        <DoctorItem doctor={provider} detail={provider.languages.join(', ')} trailing={price} />
       )}
       <Grid columns={3} stretch>
         {quickTimes(provider).map((slot) => (

@@ -63,17 +63,21 @@ const findMatches = statement((db) =>
     .prepare('search_grantees'),
 );
 
-/** The best matches only: a longer search narrows them. */
+/** The best matches only: a longer search narrows them. Near misses count where nothing else does. */
 export async function searchGrantees(
   db: Db,
   personId: string,
   search: string,
   reader: Reader,
 ): Promise<Page<GranteeMatch>> {
-  const [standing, rows] = await Promise.all([
+  const { exact, near } = searchPatterns(search);
+  const values = { personId, now: new Date() };
+  const [standing, spelledSo] = await Promise.all([
     loadStanding(db, personId),
-    findMatches(db).execute({ personId, now: new Date(), patterns: searchPatterns(search) }),
+    findMatches(db).execute({ ...values, patterns: exact }),
   ]);
+  const rows =
+    spelledSo.length > 0 ? spelledSo : await findMatches(db).execute({ ...values, patterns: near });
   const items = rows.map((row) => ({
     ...presentConsent(standing, row.grantee, reader),
     own: row.own,

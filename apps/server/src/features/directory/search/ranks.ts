@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { statement, type Db } from '../../../db/database';
 import { offerings } from '../../../db/tables';
 import { meaningOf } from './meaning';
-import { exactPattern, nearPattern, searchWords } from './search-text';
+import { exactPattern, nearPattern, searchPatterns, searchWords } from './search-text';
 
 type Query = ParsedRequestOf<typeof api.listProviders>['query'];
 
@@ -48,7 +48,11 @@ async function patternsOfNames(db: Db, serviceType: string, words: string[]): Pr
   return spellings.flatMap((patterns) => patterns.find((it) => matching.has(it)) ?? []);
 }
 
-function ofSpecialties(codes: string[], patterns: string[] = []): Rank[] {
+function anyWith(patterns: string[]): Rank {
+  return { specialty: null, patterns };
+}
+
+function ofSpecialties(codes: string[], patterns: string[]): Rank[] {
   return codes.map((specialty) => ({ specialty, patterns }));
 }
 
@@ -56,21 +60,17 @@ async function ranksOfSearch(db: Db, { q = '', serviceType, forChild }: Query): 
   const words = searchWords(q);
   const isVisit = serviceType === 'consultation' || serviceType === 'primary';
   const forChildren = forChild && isVisit ? [PAEDIATRICS, ...FAMILY_MEDICINE] : [];
-  const anyWith = (toPattern: (word: string) => string): Rank => ({
-    specialty: null,
-    patterns: words.map((word) => toPattern(word)),
-  });
-  const exact = anyWith(exactPattern);
-  const byName = [...ofSpecialties(forChildren, exact.patterns), exact];
+  const { exact, near } = searchPatterns(q);
+  const byName = [...ofSpecialties(forChildren, exact), anyWith(exact)];
   if (words.length === 0) return byName;
-  byName.push(anyWith(nearPattern));
+  byName.push(anyWith(near));
 
   const meaning = isVisit ? meaningOf(words, forChild) : null;
   if (!meaning) return byName;
   const names = await patternsOfNames(db, serviceType, meaning.otherWords);
   const byMeaning = ofSpecialties(meaning.specialtyCodes, names);
   // A word that is understood is whole: "ENT" is not the beginning of «Ընտանեկան».
-  const wholeWords = anyWith((word) => exactPattern(word, true));
+  const wholeWords = anyWith(words.map((word) => exactPattern(word, true)));
   return meaning.isGuess ? [...byName, ...byMeaning] : [...byMeaning, wholeWords];
 }
 

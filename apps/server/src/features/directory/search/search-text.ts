@@ -62,6 +62,11 @@ export function nearPattern(word: string, isWhole = false): string {
   return patternOf(`~${folded}`, isWhole || folded.length < MIN_FOLDED_BEGINNING);
 }
 
-export function searchPatterns(search: string): string[] {
-  return searchWords(search).map((word) => exactPattern(word));
+/** Patterns that must all match: one list for the search as it is spelled, and one for near misses. */
+export function searchPatterns(search: string): Record<'exact' | 'near', string[]> {
+  const words = searchWords(search);
+  return {
+    exact: words.map((word) => exactPattern(word)),
+    near: words.map((word) => nearPattern(word)),
+  };
 }

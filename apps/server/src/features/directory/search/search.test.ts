@@ -137,6 +137,11 @@ describe('a name that the national system has in one script', () => {
     for (const q of typed) expect(await surnames({ q, serviceType }), q).toContain(recorded);
   });
 
+  test('is found by a near miss among those who can be given access too', async () => {
+    const { items } = await patient.call(api.searchGrantees, { query: { q: 'Саркисян' } });
+    expect(items.map(({ name }) => name)).toEqual(['Dr Zzz Sargsyan']);
+  });
+
   test('a near miss stands below an exact one, even with an earlier time', async () => {
     expect(await surnames({ q: 'Zzz Акопян', serviceType })).toEqual(['Акопян', 'Հակոբյան']);
     expect(await surnames({ q: 'Zzz Hakobyan', serviceType })).toEqual(['Հակոբյան', 'Акопян']);
