@@ -130,6 +130,7 @@ test('a first read is told; Activity filters, saves as a PDF, and revokes and re
   const second = await bookFree(world, patient, refused, { start: after(visit.start, DAY_MS) });
   await world.national.desk.refuseConsent(patient.personId, refused.doctorId);
   await readRecord(refused, second);
+  // More lines than the screen loads at first, so that the PDF must fetch the rest.
   for (let round = 0; round < 11; round++) {
     for (const isPrivate of [true, false]) await setPrivate(patient, 'Lab test', isPrivate);
   }
@@ -150,11 +151,11 @@ test('a first read is told; Activity filters, saves as a PDF, and revokes and re
   ]) {
     expect(text.replace(/\s+/g, ' ')).toContain(words);
   }
-  await phone.getByText('An entry was made private').last().scrollIntoViewIfNeeded();
+  await button(phone, /^Show:/).click();
   await phone.getByRole('radio', { name: refused.name }).click();
   await expect(phone.getByText('recorded outside this app')).toBeVisible();
   await expect(phone.getByText('opened your record')).toBeHidden();
-  await phone.getByRole('radio', { name: 'Everybody' }).click();
+  await tap(button(phone, /^Show:/), phone.getByRole('radio', { name: 'All doctors' }));
   await inspect(phone, 'sharing-activity');
 
   await button(phone, /^I don.t recognise this/).click();

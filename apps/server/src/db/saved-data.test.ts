@@ -1,3 +1,4 @@
+import { ALL_PARTS } from '@portal/contract';
 import { postgresProgram } from '@portal/sandbox/testing/postgres';
 import { fillWithSample, repliesFrom } from '@portal/sandbox/testing/sample';
 import { restoreSample, savedSamples } from '@portal/sandbox/testing/saved-data';
@@ -24,7 +25,17 @@ test.each(savedSamples)('data saved as $file opens whole', async (saved) => {
   vi.setSystemTime(saved.savedAt);
   onTestFinished(() => void vi.useRealTimers());
   const settings = { ...world.demo.portal.context.settings, secret: saved.secret };
-  expect(await repliesFrom(database, settings, saved)).toMatchObject(saved.replies);
+  const replies = await repliesFrom(database, settings, saved);
+  expect(replies).toMatchObject(saved.replies);
+
+  // A grant and a read from before records had parts mean all four.
+  const whole = { parts: ALL_PARTS, includePrivate: false };
+  expect(replies['/api/consents'].items).toContainEqual(
+    expect.objectContaining({ granted: true, ...whole }),
+  );
+  expect(replies['/api/access-log'].items).toContainEqual(
+    expect.objectContaining({ kind: 'read', ...whole }),
+  );
 });
 
 test.runIf(onPostgres)('a dump restored into an empty database serves the same data', async () => {

@@ -2,11 +2,12 @@ import { dayOf, type AccessLogEntry, type AccessLogKind, type Page } from '@port
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, PagedList, Pills, Row, Rows, TextLink, useWhen } from '@/components/ui';
+import { EmptyState, PagedList, Row, Rows, TextLink, useWhen } from '@/components/ui';
 import { useProfile } from '@/context/profile';
 import { useAccessLogInfiniteQuery } from '@/store/consents';
 import { itemsOf } from '@/store/endpoints';
 import { detailsOf, titleOf } from './activity-words';
+import { DoctorFilter } from './DoctorFilter';
 import { UnrecognisedSheet } from './UnrecognisedSheet';
 
 const MARKS = {
@@ -39,13 +40,6 @@ function byDay(entries: AccessLogEntry[]): Page<DayOfLines> {
   return { items: [...days].map(([id, lines]) => ({ id, lines })), next: null };
 }
 
-function doctorsIn(entries: AccessLogEntry[]): { value: string; label: string }[] {
-  const named = entries.flatMap(({ granteeType, granteeId, granteeName }) =>
-    granteeType === 'doctor' && granteeId && granteeName ? [[granteeId, granteeName] as const] : [],
-  );
-  return [...new Map(named)].map(([value, label]) => ({ value, label }));
-}
-
 export function ActivityList({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const when = useWhen();
@@ -59,7 +53,6 @@ export function ActivityList({ header }: { header: ReactElement }): ReactElement
     () => currentData && { pages: [byDay(itemsOf(currentData))] },
     [currentData],
   );
-  const doctors = doctorsIn(itemsOf(everything.currentData));
   const title = (entry: AccessLogEntry): string => titleOf(t, entry, relation === 'self');
 
   function renderLine(entry: AccessLogEntry): ReactElement {
@@ -91,14 +84,11 @@ export function ActivityList({ header }: { header: ReactElement }): ReactElement
         header={
           <>
             {header}
-            {doctors.length > 1 && (
-              <Pills
-                label={t('consent.activity.filter')}
-                options={[{ value: undefined, label: t('consent.activity.everybody') }, ...doctors]}
-                value={doctorId}
-                onChange={setDoctorId}
-              />
-            )}
+            <DoctorFilter
+              entries={itemsOf(everything.currentData)}
+              value={doctorId}
+              onChange={setDoctorId}
+            />
           </>
         }
         groupOf={({ id }) => when.day(id)}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RevokeStep } from '@/components/patient/consents/RevokeStep';
 import { AccessProblemSheet } from '@/components/patient/help/AccessProblemSheet';
 import { ChangeButton } from '@/components/patient/sharing/ChangeButton';
-import { Button, ErrorNotice, QueryState, Sheet, Text } from '@/components/ui';
+import { Button, ErrorNotice, GroupLabel, QueryState, Sheet, Text } from '@/components/ui';
 import { useProfile } from '@/context/profile';
 import { useConsentQuery, useUpdateConsentMutation } from '@/store/consents';
 
@@ -47,6 +47,7 @@ export function UnrecognisedSheet({
             <Text>{t('consent.activity.alreadyRevoked', { name: consent.name })}</Text>
           ) : (
             <>
+              <GroupLabel>{t('consent.activity.ifRevoked')}</GroupLabel>
               <RevokeStep consent={consent} />
               <ErrorNotice error={error} />
               <ChangeButton

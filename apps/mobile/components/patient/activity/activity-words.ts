@@ -13,8 +13,6 @@ export function titleOf(t: TFunction, entry: AccessLogEntry, ownRecord: boolean)
     case 'refused':
     case 'requested':
     case 'expired':
-    case 'made_private':
-    case 'made_visible':
       return t(`consent.activity.${kind}`, names);
     default:
       return t(`consent.activity.${byCaller ? 'byYou' : 'byOther'}.${kind}`, names);

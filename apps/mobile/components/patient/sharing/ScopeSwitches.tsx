@@ -73,7 +73,7 @@ export function ScopeSwitches({ scope, onChange, forFacility }: ScopeSwitchesPro
           )}
           <TextLink
             label={t('sharing.choosePrivate')}
-            className={forFacility ? 'self-start' : '-my-1 ml-14 self-start'}
+            className={forFacility ? 'self-start' : '-mb-1 -mt-3 ml-14 self-start'}
             onPress={() => router.push('/consents/private')}
           />
         </>

@@ -56,7 +56,7 @@ export async function changeConsent(
   await recordChange(tx, outcome, changed, actor);
   if (changed.length > 0) await tellOfEntry(tx, plan.entry, actor);
   await announceChange(tx, outcome, [grantee]);
-  return presentConsent(await loadStanding(tx.db, personId), grantee, reader);
+  return presentConsent(outcome, grantee, reader);
 }
 
 /** Only a grant can be refused: whoever wants less access gets it, whatever they last saw. */

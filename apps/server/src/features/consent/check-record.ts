@@ -1,5 +1,5 @@
 import type { api, ReplyOf } from '@portal/contract';
-import { and, eq, gt, inArray, isNull, max, min, sql } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, isNull, min, sql } from 'drizzle-orm';
 import { createHmac } from 'node:crypto';
 import { statement } from '../../db/database';
 import { accessLog, complaints } from '../../db/tables';
@@ -9,13 +9,13 @@ import { followsPrivacy, PRIVACY_KINDS } from './privacy';
 import { decideForVisit } from './visit-access';
 
 /** Changes made before the doctor's first read are left out, so that they cannot be detected. */
-const lastPrivacyChange = statement((db) => {
+const privacyChanges = statement((db) => {
   const firstRead = db
     .select({ id: min(accessLog.id) })
     .from(accessLog)
     .where(and(eq(accessLog.visitId, sql.placeholder('visitId')), sql`kind = 'read'`));
   return db
-    .select({ id: max(accessLog.id) })
+    .select({ count: count() })
     .from(accessLog)
     .where(
       and(
@@ -26,7 +26,7 @@ const lastPrivacyChange = statement((db) => {
         gt(accessLog.id, firstRead),
       ),
     )
-    .prepare('last_privacy_change');
+    .prepare('privacy_changes');
 });
 
 const complaintOf = statement((db) =>
@@ -45,12 +45,12 @@ export async function checkRecord(
 ): Promise<ReplyOf<typeof api.checkRecord>> {
   const { visit } = await readDoctorsVisit(db, doctorId, visitId);
   const decision = await decideForVisit(db, visit, new Date());
-  const [change] = followsPrivacy(decision)
-    ? await lastPrivacyChange(db).execute({ visitId, personId: visit.personId })
+  const [changes] = followsPrivacy(decision)
+    ? await privacyChanges(db).execute({ visitId, personId: visit.personId })
     : [];
   const { parts, includePrivate } = decision;
   const complaint = parts.includes('complaint') ? await complaintOf(db).execute({ visitId }) : [];
-  const state = ['record', visitId, parts, includePrivate, change?.id ?? null, complaint];
+  const state = ['record', visitId, parts, includePrivate, changes?.count, complaint];
   const revision = createHmac('sha256', settings.secret).update(JSON.stringify(state));
   return { open: decision.allowed, revision: revision.digest('base64url') };
 }

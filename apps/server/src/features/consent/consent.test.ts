@@ -162,6 +162,22 @@ describe('a facility’s entry', () => {
     });
   });
 
+  test('with two posts, either clinic’s revocation closes, and a grant opens only visits there', async () => {
+    const { patient, doctor, visit, clinic } = await patientWithVisit(world);
+    const second = { facility: (await world.national.addFacility()).id };
+    await world.national.addPost(doctor.doctorId, { facilityId: second.facility });
+    await world.advanceTo(new Date(visit.start));
+    await doctor.call(api.completeVisit, { params: visit });
+    await choose(patient, second, REVOKE);
+    expect((await readRecord(doctor, visit)).status).toBe(403);
+
+    await choose(patient, second, GRANT);
+    await world.advance(2 * DAY_MS);
+    expect((await readRecord(doctor, visit)).status).toBe(403);
+    await choose(patient, clinic, GRANT);
+    expect((await readRecord(doctor, visit)).status).toBe(200);
+  });
+
   test('a doctor who moves to a revoked facility loses access', async () => {
     const { patient, doctor, visit, clinic } = await patientWithVisit(world);
     const other = await doctorAtNewFacility(world);

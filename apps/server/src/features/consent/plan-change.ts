@@ -113,9 +113,10 @@ function planRevocation({ choiceTime }: Standing, before: Entry | undefined): Te
 }
 
 function planWithdrawals(standing: Standing, facilityId: string): Entry[] {
-  const { now, choiceTime } = standing;
+  const { choices, now, choiceTime } = standing;
   return standing
-    .doctorEntriesAt(facilityId)
+    .doctorsAt(facilityId)
+    .flatMap((id) => choices.entry('doctor', id) ?? [])
     .filter((entry) => isLive(entry, now))
     .map((entry) => ({
       ...entry,

@@ -122,12 +122,10 @@ function overriddenFacility({ choices, visitsOf, now }: Standing, own: Entry): E
 /** The entries of a facility's doctors that say the opposite of its own. */
 function exceptionsTo(standing: Standing, facility: Entry): Entry[] {
   const { choices, now } = standing;
-  const ofVisits = standing
-    .visitsOf(facility.grantee)
-    .flatMap(({ doctor }) => choices.entry('doctor', doctor.id) ?? []);
-  return [...new Set([...standing.doctorEntriesAt(facility.granteeId), ...ofVisits])].filter(
-    (entry) => entry.state !== 'withdrawn' && isLive(entry, now) !== isLive(facility, now),
-  );
+  const ofVisits = standing.visitsOf(facility.grantee).map(({ doctor }) => doctor.id);
+  return [...new Set([...standing.doctorsAt(facility.granteeId), ...ofVisits])]
+    .flatMap((id) => findEntry(choices, 'doctor', id) ?? [])
+    .filter((entry) => isLive(entry, now) !== isLive(facility, now));
 }
 
 function revocationEffects(

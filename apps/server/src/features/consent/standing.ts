@@ -41,8 +41,8 @@ export interface Standing {
   visits: StandingVisit[];
   /** The visits on which a grantee's entry can bear. */
   visitsOf(grantee: GranteeRef): StandingVisit[];
-  /** The entries of the doctors who have a post at a facility. */
-  doctorEntriesAt(facilityId: string): Entry[];
+  /** The ids of the doctors who have both an entry and a post at a facility. */
+  doctorsAt(facilityId: string): string[];
 }
 
 const personId = sql.placeholder('personId');
@@ -166,7 +166,8 @@ export async function loadStanding(db: Db, personId: string, sharingWith = ''): 
     refused: refusals.flatMap(({ grantee }) => (grantee.id ? grantee : [])),
     visits,
     visitsOf: ({ type, id }) => visitsByGrantee.get(granteeKey(type, id)) ?? [],
-    doctorEntriesAt: (facilityId) => entriesByPost.get(facilityId) ?? [],
+    doctorsAt: (facilityId) =>
+      entriesByPost.get(facilityId)?.map(({ granteeId }) => granteeId) ?? [],
   };
 }
 

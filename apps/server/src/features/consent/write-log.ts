@@ -72,7 +72,7 @@ const repeatedLine = sql`(
       when 'doctor' then grantee_id = ${given.granteeId}
       when 'facility' then grantee_id = any(${sql.placeholder('facilityIds')}::text[])
       else kind = 'refused_elsewhere' end
-  order by id desc limit 1)`;
+  order by at desc, id desc limit 1)`;
 
 const insertAttempt = statement((db) =>
   db

@@ -12,7 +12,7 @@ export const sharing = {
     private: 'private entries',
   },
   hints: {
-    allergies: 'Keeps the wrong medicine from being given',
+    allergies: 'Guards against a wrong medicine',
     diagnoses: 'Those that are current',
     recentVisits: 'The last five',
     complaint: 'What is written for the visit',
