@@ -11,6 +11,7 @@ const FEATURES = [
   'records',
   'support',
   'erasure',
+  'merging',
 ];
 
 function forbid(name, from, to) {

@@ -1,7 +1,9 @@
 import type { Bundle, Patient } from '@medplum/fhirtypes';
+import type { APIRequestContext } from '@playwright/test';
 import { api } from '@portal/contract';
 import { certificateDocument } from '@portal/sandbox/national/certificate';
 import { NATIONAL_ID_SYSTEM } from '@portal/sandbox/national/identities';
+import type { World } from '@portal/sandbox/testing/open-world';
 import { complaintTerms } from '@portal/server/features/terms/index';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -13,6 +15,28 @@ const read = (...path: string[]) => readFileSync(join(folder, ...path), 'utf8');
 const filesIn = (name: string, ending: string) =>
   readdirSync(join(folder, name)).filter((file) => file.endsWith(ending));
 
+/** One of the patients is a child, so all are read by a guardian. */
+async function loadAsWard(
+  world: World,
+  request: APIRequestContext,
+  path: string[],
+  nationalId: string,
+) {
+  const bundle: Bundle = JSON.parse(read(...path));
+  const resources = bundle.entry!.map(({ resource }) => resource!);
+  const patient = resources.find(({ resourceType }) => resourceType === 'Patient') as Patient;
+  patient.identifier!.push({ system: NATIONAL_ID_SYSTEM, value: nationalId });
+  await expect(await request.post(`${world.origin}/sandbox/records`, { data: bundle })).toBeOK();
+
+  const [loaded] = await world.national.search(`Patient?identifier=${nationalId}`);
+  const query = { personId: loaded!.id! };
+  const guardian = await world.national.addPatient();
+  await world.national.associate(guardian, query.personId, 'ward');
+  const client = await world.signIn(guardian.phone);
+  await client.call(api.identify, { body: guardian });
+  return { resources, client, query };
+}
+
 const SYNTHEA = [
   { file: 'adult-test-and-vaccines.json', result: 'positive', doses: 2, allergies: 0 },
   { file: 'adult-allergies-positive-test.json', result: 'positive', doses: 0, allergies: 7 },
@@ -21,20 +45,12 @@ const SYNTHEA = [
 
 for (const [index, { file, result, doses, allergies }] of SYNTHEA.entries()) {
   test(`Synthea's ${file} reads through the API`, async ({ world, request }) => {
-    const bundle: Bundle = JSON.parse(read('fhir', file));
-    const resources = bundle.entry!.map(({ resource }) => resource!);
-    const patient = resources.find(({ resourceType }) => resourceType === 'Patient') as Patient;
-    const nationalId = `900000000${index}`;
-    patient.identifier!.push({ system: NATIONAL_ID_SYSTEM, value: nationalId });
-    await expect(await request.post(`${world.origin}/sandbox/records`, { data: bundle })).toBeOK();
-
-    // One of them is a child, so all are read by a guardian.
-    const [loaded] = await world.national.search(`Patient?identifier=${nationalId}`);
-    const query = { personId: loaded!.id! };
-    const guardian = await world.national.addPatient();
-    await world.national.associate(guardian, query.personId, 'ward');
-    const client = await world.signIn(guardian.phone);
-    await client.call(api.identify, { body: guardian });
+    const { resources, client, query } = await loadAsWard(
+      world,
+      request,
+      ['fhir', file],
+      `900000000${index}`,
+    );
 
     const tests = await client.call(api.listCovidTests, { query });
     expect(tests.items).toMatchObject([{ type: 'pcr', result }]);
@@ -47,9 +63,21 @@ for (const [index, { file, result, doses, allergies }] of SYNTHEA.entries()) {
         ? [resource.code!.text]
         : [],
     );
-    expect(record.diagnoses.map(({ name }) => name).sort()).toEqual(current.sort());
+    expect(record.diagnoses?.map(({ name }) => name).sort()).toEqual(current.sort());
     expect(record.allergies).toHaveLength(allergies);
     expect(record.recentVisits).toHaveLength(5);
+  });
+}
+
+for (const [index, file] of filesIn('ips', '.json').entries()) {
+  test(`the patient summary ${file} keeps its meaning`, async ({ world, request }) => {
+    const { client, query } = await loadAsWard(world, request, ['ips', file], `910000000${index}`);
+    expect(await client.call(api.previewRecord, { query })).toMatchObject({
+      allergies: [{ name: expect.stringMatching(/penicillin/i), severe: true, suspected: false }],
+      noKnownAllergies: ['food'],
+      diagnoses: [{ code: 'N95.1', since: '2015', recordedOn: '2016-10', suspected: false }],
+      unavailable: [],
+    });
   });
 }
 

@@ -7,6 +7,7 @@ import { consultationFeature } from './features/consultation';
 import { directoryFeature } from './features/directory';
 import { erasureFeature } from './features/erasure';
 import { createInboxFeature } from './features/inbox';
+import { mergingFeature } from './features/merging';
 import { areAssociationsFresh, peopleFeature } from './features/people';
 import { recordsFeature } from './features/records';
 import { supportFeature } from './features/support';
@@ -34,6 +35,7 @@ export const features: Feature[] = [
   recordsFeature,
   supportFeature,
   erasureFeature,
+  mergingFeature,
 ];
 
 export interface PortalOptions extends ContextOptions {

@@ -1,6 +1,6 @@
 import { Relation, seesRecords } from '@portal/contract';
 import { inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { associations } from './tables';
+import { associations, users } from './tables';
 
 /** The `associations` row in scope has not ended at that moment. */
 export function guardianshipHolds(at: SQLWrapper | Date): SQL {
@@ -18,4 +18,10 @@ export function personAndGuardians(personId: SQL, guardianFilter: SQL): SQL {
   return sql`any(${personId} || array(
     select ${associations.guardianPersonId} from ${associations}
     where ${associations.personId} = ${personId} and ${guardianFilter}))`;
+}
+
+/** Whether an account is that of this person or of one of their guardians. */
+export function isAccountActingFor(userId: SQLWrapper, personId: string): SQL {
+  const people = personAndGuardians(sql`${personId}::text`, sql`true`);
+  return sql`${userId} in (select ${users.id} from ${users} where ${users.personId} = ${people})`;
 }

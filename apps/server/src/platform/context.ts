@@ -5,7 +5,7 @@ import type { BankGateway } from '../gateways/bank';
 import type { EhealthGateway } from '../gateways/ehealth';
 import type { SmsGateway } from '../gateways/sms';
 import type { Settings } from './config/settings';
-import type { Transact } from './transaction';
+import type { Transact, Tx } from './transaction';
 
 /** All that an operation may reach. Inside `transact`, use neither `db` nor a gateway. */
 export interface Context {
@@ -16,6 +16,8 @@ export interface Context {
   sms: SmsGateway;
   settings: Settings;
   log: Logger;
+  /** The merging feature comes last, yet must run inside whichever transaction first sees a merge. */
+  moveToSurvivor(tx: Tx, formerId: string, survivorId: string): Promise<void>;
 }
 
 /** Whose access token came with a request. */

@@ -18,6 +18,13 @@ export class Refusal extends Error {
   }
 }
 
+/** A merge gave the person another id while a call was under way. The call is then made anew. */
+export class PersonMerged extends Refusal {
+  constructor() {
+    super('busy');
+  }
+}
+
 /** An outside system gave no usable answer. What was asked of it may or may not have happened. */
 export class Outage extends Error {
   /** `reason` is logged, so it is a fixed phrase or a status, never part of a request or reply. */

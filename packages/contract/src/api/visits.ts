@@ -30,6 +30,7 @@ export const CancelReason = z.enum([
   'unpaid',
   'slot_withdrawn',
   'doctor_inactive',
+  'record_closed',
   'not_held',
   'no_contact',
   'doctor_late',

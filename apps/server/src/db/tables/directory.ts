@@ -199,6 +199,7 @@ export const FEEDS = [
   'slots',
   'appointments',
   'covid-results',
+  'people',
 ] as const;
 export type FeedName = (typeof FEEDS)[number];
 

@@ -2,7 +2,7 @@ import { DAY_MS } from '@portal/contract';
 import { and, eq, lte, ne } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { accessTokens, devices, users, type UserRow } from '../../db/tables';
-import type { Settings } from '../../platform/config/settings';
+import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
 import { storeDoctors, storeFacilities } from '../directory';
@@ -28,8 +28,8 @@ export async function lockHolder(tx: Tx, match: Match): Promise<string | undefin
   return holder?.id;
 }
 
-async function storeMatch(tx: Tx, match: Match): Promise<void> {
-  if (match.role === 'patient') return saveCopy(tx, match, 'identification');
+async function storeMatch(context: Context, tx: Tx, match: Match): Promise<void> {
+  if (match.role === 'patient') return saveCopy(context, tx, match, 'identification');
   // The doctor may be newer than the last directory sync.
   await storeFacilities(tx, [match.facility]);
   await storeDoctors(tx, [match.doctor]);
@@ -79,13 +79,13 @@ async function markIdentified(tx: Tx, device: DeviceKey): Promise<void> {
  * whether the account had no link before. A refusal is returned, so that its writes are kept.
  */
 export async function claimPerson(
+  context: Context,
   tx: Tx,
-  settings: Settings,
   caller: DeviceKey,
   match: Match,
 ): Promise<Refusal | { isFirstLink: boolean }> {
   const { deviceId } = caller;
-  await storeMatch(tx, match);
+  await storeMatch(context, tx, match);
   const user = await lockUser(tx, caller.userId);
   const isCallers = and(eq(devices.id, deviceId), eq(devices.userId, caller.userId));
   const [device] = await tx.db.select().from(devices).where(isCallers);
@@ -106,7 +106,7 @@ export async function claimPerson(
   }
 
   if (holderId) {
-    if (!hasLapsed(settings, await readAccount(tx.db, holderId))) {
+    if (!hasLapsed(context.settings, await readAccount(tx.db, holderId))) {
       await announceRefusedClaim(tx, holderId);
       return new Refusal('already_linked');
     }

@@ -17,7 +17,7 @@ import { lockHash } from './secrets';
 /** A parent knows their child's ID, and their number often stays on the grown child's record. */
 async function isGuardiansNumber(context: Context, userId: string, match: Match): Promise<boolean> {
   const account = await reviewedAccount(context, userId, refreshCopyForSignIn);
-  const { id, nationalId, formerIds = [] } = match.person;
+  const { id, nationalId, formerIds } = match.person;
   if (!account || account.person?.nationalId === nationalId) return false;
   const guardianId = account.person?.nationalId;
   const recorded = guardianId ? await context.ehealth.readDependantIds(guardianId) : [];
@@ -51,7 +51,7 @@ export async function identify(
       if (holderId) await announceRefusedClaim(tx, holderId);
       return new Refusal('already_linked');
     }
-    const claim = await claimPerson(tx, context.settings, caller, match);
+    const claim = await claimPerson(context, tx, caller, match);
     if (claim instanceof Refusal) return claim;
     if (claim.isFirstLink) await clearFailures(tx, counters[0]);
     return match.person;

@@ -92,9 +92,10 @@ export async function reviewedAccount(
 ): Promise<Account | undefined> {
   const known = await findAccount(context.db, userId);
   const person = known?.person;
-  const refreshed =
-    person && isStale(person.refreshedAt) && (await refreshCopy(context, person.id));
-  const account = refreshed ? await findAccount(context.db, userId) : known;
+  const needsRefresh = person && isStale(person.refreshedAt);
+  // Even a refresh that fails may have stored the person's own record.
+  if (needsRefresh) await refreshCopy(context, person.id);
+  const account = needsRefresh ? await findAccount(context.db, userId) : known;
   if (!account || !hasLapsed(context.settings, account)) return account;
   await unlinkIfLapsed(context, userId);
   return findAccount(context.db, userId);

@@ -47,7 +47,7 @@ export async function matchClaim(
     const dependantIds = await ehealth.readDependantIds(claim.nationalId);
     return {
       role: 'doctor',
-      person: person ?? doctorAsPerson(doctor, claim),
+      person: person ?? { ...doctorAsPerson(doctor, claim), formerIds: [] },
       doctor,
       facility,
       dependantIds,

@@ -3,7 +3,7 @@ import type { Context } from '../../platform/context';
 import type { JobPayloads } from '../../platform/jobs/catalogue';
 import type { Tx } from '../../platform/transaction';
 import { notifyPerson } from '../inbox';
-import { lockPerson } from '../people';
+import { lockOwner } from '../people';
 import { announceToDoctor, MAX_SHOWN_MS } from './announce';
 import type { Decision } from './decide';
 import { readDoctorsVisit, type DoctorsVisit } from './doctors-visit';
@@ -11,8 +11,12 @@ import { decideForVisit } from './visit-access';
 import { logAttempt } from './write-log';
 
 export async function logRefusal(tx: Tx, opened: DoctorsVisit): Promise<void> {
-  await lockPerson(tx, opened.visit.personId);
-  await logAttempt(tx, opened, { kind: 'refused', at: new Date(), ...EMPTY_SCOPE });
+  const { id: personId } = await lockOwner(tx, opened.visit.personId);
+  await logAttempt(
+    tx,
+    { ...opened, visit: { ...opened.visit, personId } },
+    { kind: 'refused', at: new Date(), ...EMPTY_SCOPE },
+  );
 }
 
 /** What a read gives under a decision, and the scope of it that was really served. */
@@ -28,11 +32,9 @@ export async function attemptRead<Reply>(
   seen: DoctorsVisit['visit'],
   compose: Compose<Reply>,
 ): Promise<{ reply: Reply; validForMs: number } | null> {
-  await lockPerson(tx, seen.personId);
+  await lockOwner(tx, seen.personId);
   const opened = await readDoctorsVisit(tx.db, seen.doctorId, seen.id);
   const { visit } = opened;
-  // A merge has moved the visit since it was read, and the survivor's choices now decide.
-  if (visit.personId !== seen.personId) return attemptRead(tx, visit, compose);
 
   const at = new Date();
   const decision = await decideForVisit(tx.db, visit, at);

@@ -12,7 +12,7 @@ import { consents } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/transaction';
 import { notifyPerson } from '../inbox';
-import { lockPerson } from '../people';
+import { lockPeople } from '../people';
 import { announceChange } from './announce';
 import { findEntry } from './choices';
 import { isLive } from './decide';
@@ -38,7 +38,7 @@ export async function warnOfEnd(
   { until, ...key }: ConsentKey & { until: string },
 ): Promise<void> {
   await context.transact(async (tx) => {
-    await lockPerson(tx, key.personId);
+    await lockPeople(tx, [key.personId]);
     const { choices, now } = await loadStanding(tx.db, key.personId);
     const entry = findEntry(choices, key.granteeType, key.granteeId);
     if (entry?.until !== until || !isLive(entry, now)) return;
@@ -63,7 +63,7 @@ export async function logExpiry(tx: Tx, entry: Entry, now: Date): Promise<boolea
 
 export async function expireConsent(context: Context, key: ConsentKey): Promise<void> {
   await context.transact(async (tx) => {
-    await lockPerson(tx, key.personId);
+    await lockPeople(tx, [key.personId]);
     const standing = await loadStanding(tx.db, key.personId);
     const entry = findEntry(standing.choices, key.granteeType, key.granteeId);
     if (entry && (await logExpiry(tx, entry, standing.now))) {

@@ -31,10 +31,10 @@ async function setConsent(
   key: ConsentKey,
   choice: ConsentChoice,
 ): Promise<Consent> {
-  await actFor(context, caller, key.personId, 'records');
+  const personId = await actFor(context, caller, key.personId, 'records');
   return context.transact(async (tx) => {
-    await lockPerson(tx, key.personId);
-    return changeConsent(tx, caller, key, choice);
+    await lockPerson(tx, personId);
+    return changeConsent(tx, caller, { ...key, personId }, choice);
   });
 }
 
@@ -47,8 +47,8 @@ export const consentFeature: Feature = {
     }),
     route(api.readConsent, async (context, { caller, params }) => {
       const key = found(parseConsentId(params.id));
-      await actFor(context, caller, key.personId, 'records');
-      return readConsent(context.db, key, readerOf(caller, key.personId));
+      const personId = await actFor(context, caller, key.personId, 'records');
+      return readConsent(context.db, { ...key, personId }, readerOf(caller, personId));
     }),
     route(api.setConsent, (context, { caller, query, body }) => {
       const { personId = query.personId ?? caller.personId, granteeType, granteeId } = body;

@@ -4,6 +4,7 @@ import { statement } from '../../db/database';
 import { outsideRefusals, type OutsideRefusalRow } from '../../db/tables';
 import type { NationalRefusal, RecordOwner } from '../../gateways/ehealth';
 import type { Context } from '../../platform/context';
+import { PersonMerged } from '../../platform/errors';
 import { logFailure } from '../../platform/log';
 import type { Tx } from '../../platform/transaction';
 import { waitAtMost } from '../../platform/wait';
@@ -61,7 +62,10 @@ export async function refreshRefusals(context: Context, owner: RecordOwner): Pro
 export async function refreshRefusalsIfQuick(context: Context, personId: string): Promise<void> {
   const refresh = recordOwner(context, personId)
     .then((owner) => refreshRefusals(context, owner))
-    .catch((err: unknown) => logFailure(context.log, err, 'reading outside refusals failed'));
+    .catch((err: unknown) => {
+      if (err instanceof PersonMerged) throw err;
+      logFailure(context.log, err, 'reading outside refusals failed');
+    });
   await waitAtMost(PATIENCE_MS, refresh);
 }
 

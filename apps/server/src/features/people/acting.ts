@@ -4,7 +4,7 @@ import { statement } from '../../db/database';
 import { guardianshipHolds } from '../../db/guardianship';
 import { associations, persons, type PersonRow } from '../../db/tables';
 import type { Caller, Context } from '../../platform/context';
-import { found, Refusal } from '../../platform/errors';
+import { found, PersonMerged, Refusal } from '../../platform/errors';
 import { isStale } from './copy';
 import { refreshCopy, refreshCopyIfQuick } from './refresh';
 
@@ -28,6 +28,7 @@ const findAssociates = statement((db) =>
       and(
         eq(associations.guardianPersonId, sql.placeholder('guardianId')),
         guardianshipHolds(sql.placeholder('now')),
+        eq(persons.active, true),
       ),
     )
     .orderBy(persons.birthDate, persons.id)
@@ -43,7 +44,10 @@ async function readAssociates(
   const read = (): Promise<Associate[]> =>
     findAssociates(context.db).execute({ guardianId, now: new Date().toISOString() });
 
-  const fresh = !isStale(personRefreshedAt) || (await refreshCopyIfQuick(context, guardianId));
+  const stale = isStale(personRefreshedAt);
+  const reading = stale ? await refreshCopyIfQuick(context, guardianId) : null;
+  if (reading && reading.id !== guardianId) throw new PersonMerged();
+  const fresh = !stale || reading !== null;
   const associates = await read();
   const recent = Date.now() - (personRefreshedAt?.getTime() ?? 0) <= TRUSTED_FOR_MS;
   if (fresh || recent || associates.length === 0) return { associates, freshEnough: true };
@@ -74,28 +78,44 @@ export async function areAssociationsFresh(context: Context, caller: Guardian): 
   return stored.length === 0 || (await readAssociates(context, caller)).freshEnough;
 }
 
+async function findAuthority(
+  context: Context,
+  caller: Guardian,
+  personId: string,
+): Promise<{ id: string; authority: Need }> {
+  if (personId === caller.personId) return { id: personId, authority: 'records' };
+  const { associates, freshEnough } = await readAssociates(context, caller);
+  const associate = associates.find(({ person }) => person.id === personId);
+  if (!associate) {
+    // A screen that was open during a merge still asks by the former id.
+    const [row] = await context.db.select().from(persons).where(eq(persons.id, personId));
+    return findAuthority(context, caller, found(row?.mergedInto));
+  }
+  if (!freshEnough) throw new Refusal('ehealth_unavailable');
+  return { id: personId, authority: allows(associate.relation, 'records') ? 'records' : 'visits' };
+}
+
 /** The most that the caller may do for a person. A stranger is not found. */
 export async function authorityOver(
   context: Context,
   caller: Guardian,
   personId: string,
 ): Promise<Need> {
-  if (personId === caller.personId) return 'records';
-  const { associates, freshEnough } = await readAssociates(context, caller);
-  const { relation } = found(associates.find(({ person }) => person.id === personId));
-  if (!freshEnough) throw new Refusal('ehealth_unavailable');
-  return allows(relation, 'records') ? 'records' : 'visits';
+  return (await findAuthority(context, caller, personId)).authority;
 }
 
-/** The id of the person that a call is about, once it is known that the caller may act for them. */
+/** The current id of the person that a call is about, once it is known that the caller may act for them. */
 export async function actFor(
   context: Context,
   caller: Guardian,
   personId: string | undefined,
   need: Need,
 ): Promise<string> {
-  const id = personId ?? found(caller.personId);
-  const authority = await authorityOver(context, caller, id);
+  const { id, authority } = await findAuthority(
+    context,
+    caller,
+    personId ?? found(caller.personId),
+  );
   if (need === 'records' && authority !== 'records') throw new Refusal('records_closed');
   return id;
 }

@@ -1,11 +1,12 @@
 import { addToDay, ageOn, seesRecords, startOfDay, type Relation } from '@portal/contract';
-import { and, eq, lte } from 'drizzle-orm';
-import { associations, users } from '../../db/tables';
-import type { NationalAssociation } from '../../gateways/ehealth';
+import { and, eq, inArray, lte } from 'drizzle-orm';
+import { associations, persons, users } from '../../db/tables';
+import type { NationalAssociation, NationalPerson } from '../../gateways/ehealth';
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/transaction';
 import { eraseInbox } from '../inbox';
-import { lockPerson } from './lock';
+import { lockPeople } from './lock';
+import { requestRefresh } from './request-refresh';
 
 export const ADULT_AGE = 18;
 const SWEEP_BATCH = 500;
@@ -16,26 +17,53 @@ function comingOfAge(birthDate: string): Date {
   return startOfDay(ageOn(birthDate, day) < ADULT_AGE ? addToDay(day, 1, 'day') : day);
 }
 
-function endOf({ relation, person, endsAt }: NationalAssociation, now: Date): Date | null {
-  if (relation !== 'child') return endsAt;
-  // Without a birth date nothing shows that the child is still a minor.
-  const adultAt = person.birthDate ? comingOfAge(person.birthDate) : now;
-  return endsAt && endsAt < adultAt ? endsAt : adultAt;
+type Association = Omit<typeof associations.$inferSelect, 'guardianPersonId'>;
+type ReadAssociation = Association & { person: NationalPerson };
+
+function earlierEnd(one: Date | null, other: Date | null): Date | null {
+  return !one || (other && other < one) ? other : one;
 }
 
-/** Of what is recorded, the associations that hold now: for each person, the widest. */
-export function currentOf(
-  guardianId: string,
-  recorded: NationalAssociation[],
-): NationalAssociation[] {
+function endOf({ relation, person, endsAt }: ReadAssociation, now: Date): Date | null {
+  if (relation !== 'child') return endsAt;
+  // Without a birth date nothing shows that the child is still a minor.
+  return earlierEnd(endsAt, person.earliestBirthDate ? comingOfAge(person.earliestBirthDate) : now);
+}
+
+/** Of the associations whose person could be read, those that hold now: for each person, the widest. */
+export function currentOf(guardianId: string, recorded: NationalAssociation[]): ReadAssociation[] {
   const now = new Date();
   const holding = recorded
+    .flatMap(({ person, ...rest }) => (person ? { ...rest, person, personId: person.id } : []))
     .map((association) => ({ ...association, endsAt: endOf(association, now) }))
     .filter(({ person, endsAt }) => {
       return person.active && person.id !== guardianId && (!endsAt || endsAt > now);
     })
     .sort((a, b) => WIDEST_FIRST.indexOf(b.relation) - WIDEST_FIRST.indexOf(a.relation));
-  return [...new Map(holding.map((association) => [association.person.id, association])).values()];
+  return [...new Map(holding.map((association) => [association.personId, association])).values()];
+}
+
+/** A stored association outlasts a failed read of its person, as long as it is still recorded. */
+export async function keptUnread(
+  tx: Tx,
+  guardianId: string,
+  recorded: NationalAssociation[],
+): Promise<Association[]> {
+  const unread = recorded.filter(({ person }) => !person);
+  if (unread.length === 0) return [];
+  const unreadIds = unread.map(({ personId }) => personId);
+  const copies = await tx.db.select().from(persons).where(inArray(persons.id, unreadIds));
+  const stored = await tx.db
+    .select()
+    .from(associations)
+    .where(eq(associations.guardianPersonId, guardianId));
+  return stored.flatMap((row) => {
+    const claim = unread.find(({ personId, relation }) => {
+      const survivorId = copies.find(({ id }) => id === personId)?.mergedInto ?? personId;
+      return survivorId === row.personId && relation === row.relation;
+    });
+    return claim ? { ...row, endsAt: earlierEnd(row.endsAt, claim.endsAt) } : [];
+  });
 }
 
 /** Deletes the guardian's notices about those it lost, and moves its sockets to their new rooms. */
@@ -54,15 +82,15 @@ async function tellGuardian(tx: Tx, guardianId: string, lostIds: string[]): Prom
 export async function replaceAssociations(
   tx: Tx,
   guardianId: string,
-  current: NationalAssociation[],
+  current: Association[],
 ): Promise<void> {
   const before = await tx.db
     .delete(associations)
     .where(eq(associations.guardianPersonId, guardianId))
     .returning();
-  const rows = current.map(({ person, relation, endsAt }) => ({
+  const rows = current.map(({ personId, relation, endsAt }) => ({
     guardianPersonId: guardianId,
-    personId: person.id,
+    personId,
     relation,
     endsAt,
   }));
@@ -83,13 +111,49 @@ export async function replaceAssociations(
   );
 }
 
+/**
+ * A merged person's guardians act for the survivor, and those whom the person acted for follow
+ * their account. The national system is asked at once whether all that still holds.
+ */
+export async function moveAssociations(
+  tx: Tx,
+  formerId: string,
+  survivorId: string,
+  { withAccount }: { withAccount: boolean },
+): Promise<void> {
+  const [survivor] = await tx.db.select().from(persons).where(eq(persons.id, survivorId));
+  const adultAt = survivor?.birthDate ? comingOfAge(survivor.birthDate) : null;
+  const guardians = await tx.db
+    .delete(associations)
+    .where(eq(associations.personId, formerId))
+    .returning();
+  const dependants = await tx.db
+    .delete(associations)
+    .where(eq(associations.guardianPersonId, formerId))
+    .returning();
+  const rows = [
+    ...guardians.map((row) => ({
+      ...row,
+      personId: survivorId,
+      endsAt: earlierEnd(row.endsAt, row.relation === 'child' ? adultAt : null),
+    })),
+    ...(withAccount ? dependants.map((row) => ({ ...row, guardianPersonId: survivorId })) : []),
+  ].filter((row) => row.guardianPersonId !== row.personId);
+  if (rows.length === 0) return;
+  await tx.db.insert(associations).values(rows).onConflictDoNothing();
+  await requestRefresh(
+    tx,
+    rows.map((row) => row.guardianPersonId),
+  );
+}
+
 /** Access stops at `endsAt` by itself. This clears what is left: the row, notices and sockets. */
 export async function sweepEndedAssociations({ db, transact }: Context): Promise<void> {
   const ended = lte(associations.endsAt, new Date());
   const due = await db.select().from(associations).where(ended).limit(SWEEP_BATCH);
   for (const { guardianPersonId, personId } of due) {
     await transact(async (tx) => {
-      await lockPerson(tx, guardianPersonId);
+      await lockPeople(tx, [guardianPersonId]);
       const pair = and(
         eq(associations.guardianPersonId, guardianPersonId),
         eq(associations.personId, personId),

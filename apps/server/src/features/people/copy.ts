@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
 import { persons, type PersonRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
-import { found } from '../../platform/errors';
+import { found, PersonMerged } from '../../platform/errors';
 import { refreshCopyIfQuick } from './refresh';
 
 const FRESH_FOR_MS = 5 * MINUTE_MS;
@@ -29,5 +29,6 @@ export async function freshPerson(context: Context, personId: string): Promise<P
   const copy = found(row);
   if (!copy.erasedAt && !isStale(copy.refreshedAt)) return copy;
   const person = await refreshCopyIfQuick(context, personId);
+  if (person && person.id !== personId) throw new PersonMerged();
   return person ? { ...copy, ...person, refreshedAt: new Date() } : copy;
 }

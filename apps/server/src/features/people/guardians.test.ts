@@ -90,8 +90,10 @@ test('a child’s association ends at midnight on the 18th birthday, with its no
 });
 
 test('a child born on 29 February comes of age on 1 March', () => {
-  const person = { id: 'leap', active: true, birthDate: '2096-02-29' } as never;
-  const [association] = currentOf('parent', [{ relation: 'child', person, endsAt: null }]);
+  const person = { id: 'leap', active: true, earliestBirthDate: '2096-02-29' } as never;
+  const [association] = currentOf('parent', [
+    { relation: 'child', personId: 'leap', person, endsAt: null },
+  ]);
   expect(association!.endsAt).toEqual(startOfDay('2114-03-01'));
 });
 

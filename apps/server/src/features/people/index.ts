@@ -6,10 +6,12 @@ export {
   associatesOf,
   authorityOver,
 } from './acting';
-export { ADULT_AGE } from './associations';
+export { ADULT_AGE, moveAssociations } from './associations';
 export { freshPerson, isStale } from './copy';
+export { eraseCopy } from './copy-row';
 export { peopleFeature } from './feature';
-export { lockPeople, lockPerson } from './lock';
+export { lockOwner, lockPeople, lockPerson } from './lock';
 export { recordOwner } from './record-owner';
 export { refreshCopyForSignIn, refreshCopyIfQuick } from './refresh';
-export { eraseCopy, saveCopy, type NationalReading } from './save-copy';
+export { requestRefresh } from './request-refresh';
+export { saveCopy, type NationalReading } from './save-copy';

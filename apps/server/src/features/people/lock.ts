@@ -1,7 +1,7 @@
 import { eq, inArray, sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
 import { persons, type PersonRow } from '../../db/tables';
-import { found } from '../../platform/errors';
+import { found, PersonMerged } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
 
 // It lets other rows refer to the person meanwhile. Readers take it too: PostgreSQL lets share locks
@@ -17,10 +17,25 @@ const lock = statement((db) =>
     .prepare('lock_person'),
 );
 
-/** The first lock of any transaction about a person's visits, invoices, orders or consents. */
-export async function lockPerson(tx: Tx, personId: string): Promise<PersonRow> {
+async function lockRow(tx: Tx, personId: string): Promise<PersonRow> {
   const [person] = await lock(tx.db).execute({ personId });
   return found(person);
+}
+
+/**
+ * The first lock of any transaction about a person's visits, invoices, orders or consents. A call
+ * that a merge overtook starts again, since what it wrote would be filed under the former id.
+ */
+export async function lockPerson(tx: Tx, personId: string): Promise<PersonRow> {
+  const person = await lockRow(tx, personId);
+  if (person.mergedInto) throw new PersonMerged();
+  return person;
+}
+
+/** The same lock for an object that was read earlier: after a merge, it is the survivor's. */
+export async function lockOwner(tx: Tx, personId: string): Promise<PersonRow> {
+  const person = await lockRow(tx, personId);
+  return person.mergedInto ? lockOwner(tx, person.mergedInto) : person;
 }
 
 /** Locks several, in the order of their ids, since two people can act for each other. */

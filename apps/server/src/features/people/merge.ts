@@ -1,71 +1,72 @@
-import { and, eq, ne } from 'drizzle-orm';
-import {
-  accessRequests,
-  associations,
-  consents,
-  invoices,
-  visits,
-  type ConsentRow,
-} from '../../db/tables';
+import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { persons, type PersonRow } from '../../db/tables';
+import type { NationalPerson } from '../../gateways/ehealth';
+import type { Context } from '../../platform/context';
+import { PersonMerged } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
+import { eraseCopy, saveRow } from './copy-row';
+import { lockPeople } from './lock';
 
-/** A revocation before any grant, and a grant before one that ends later. */
-function givesLess(one: ConsentRow, other: ConsentRow): boolean {
-  if (other.state !== 'granted') return other.state === 'withdrawn';
-  if (one.state === 'revoked') return true;
-  return one.until !== null && (other.until === null || one.until < other.until);
+/** Those of these replaced records under which the portal still files anything. */
+export async function notYetMerged(db: Db, formerIds: string[]): Promise<string[]> {
+  if (formerIds.length === 0) return [];
+  const rows = await db
+    .select({ id: persons.id })
+    .from(persons)
+    .where(and(inArray(persons.id, formerIds), isNull(persons.mergedInto)));
+  return rows.map(({ id }) => id);
 }
 
-/** Where both records have an entry for one grantee, the one that gives less access stands. */
-async function moveConsents(tx: Tx, formerId: string, survivorId: string): Promise<boolean> {
-  const formerEntries = and(eq(consents.personId, formerId), ne(consents.state, 'withdrawn'));
-  const moving = await tx.db.select().from(consents).where(formerEntries);
-  if (moving.length === 0) return false;
-  const kept = await tx.db.select().from(consents).where(eq(consents.personId, survivorId));
-
-  for (const entry of moving) {
-    const rival = kept.find(
-      ({ granteeType, granteeId }) =>
-        granteeType === entry.granteeType && granteeId === entry.granteeId,
-    );
-    if (rival && !givesLess(entry, rival)) continue;
-    const { granteeType, granteeId, state, until, expiryLogged, changedAt } = entry;
-    const moved = {
-      personId: survivorId,
-      granteeType,
-      granteeId,
-      state,
-      until,
-      expiryLogged,
-      changedAt,
-      version: (rival?.version ?? 0) + 1,
-    };
+async function merge(
+  context: Context,
+  tx: Tx,
+  survivor: NationalPerson,
+  formers: PersonRow[],
+  own: PersonRow | undefined,
+): Promise<void> {
+  const rows = own ? [own, ...formers] : formers;
+  // Only an account needs phones, and only its own refresh vouches for its associations.
+  const phones = rows.some((row) => row.phones.length > 0) ? survivor.phones : [];
+  const oldest = new Date(Math.min(...rows.map(({ refreshedAt }) => refreshedAt.getTime())));
+  await saveRow(tx, survivor, oldest, { phones, refreshedAt: oldest });
+  for (const { id } of formers) {
     await tx.db
-      .insert(consents)
-      .values(moved)
-      .onConflictDoUpdate({
-        target: [consents.personId, consents.granteeType, consents.granteeId],
-        set: moved,
-      });
+      .update(persons)
+      .set({ mergedInto: survivor.id, active: false })
+      .where(or(eq(persons.id, id), eq(persons.mergedInto, id)));
+    await context.moveToSurvivor(tx, id, survivor.id);
+    await eraseCopy(tx, id);
   }
-  await tx.db.update(consents).set({ state: 'withdrawn', until: null }).where(formerEntries);
-  return true;
+  if (rows.every(({ erasedAt }) => erasedAt)) await eraseCopy(tx, survivor.id);
 }
 
 /**
- * Files what the portal holds of a merged record under its survivor; both must be locked. It writes
- * other features' tables so that no moment has the survivor's id in use without the revocations.
+ * Locks the copies of people who were just read, and carries out the merges that their records
+ * show. Every save of a copy starts here, so a survivor is never in use without its revocations.
  */
-export async function moveToSurvivor(tx: Tx, formerId: string, survivorId: string): Promise<void> {
-  await tx.db.update(visits).set({ personId: survivorId }).where(eq(visits.personId, formerId));
-  await tx.db.update(invoices).set({ personId: survivorId }).where(eq(invoices.personId, formerId));
-  await tx.db
-    .update(accessRequests)
-    .set({ personId: survivorId })
-    .where(and(eq(accessRequests.personId, formerId), eq(accessRequests.status, 'open')));
-  // Each guardian's next refresh finds the survivor.
-  await tx.db.delete(associations).where(eq(associations.personId, formerId));
-  if (await moveConsents(tx, formerId, survivorId)) {
-    tx.enqueue('consent.followMerge', { formerId, survivorId });
+export async function lockAndMerge(
+  context: Context,
+  tx: Tx,
+  people: NationalPerson[],
+  askedAt: Date,
+): Promise<PersonRow[]> {
+  const ids = people.map(({ id }) => id);
+  const formerIds = await notYetMerged(
+    tx.db,
+    people.flatMap((person) => person.formerIds),
+  );
+  const held = await lockPeople(tx, [...ids, ...formerIds]);
+  // Merging erases the former copy, and a reading from before that would bring it back.
+  const isOutdated = ({ id, mergedInto, erasedAt }: PersonRow): boolean =>
+    ids.includes(id) && mergedInto !== null && erasedAt !== null && erasedAt >= askedAt;
+  if (held.some(isOutdated)) throw new PersonMerged();
+  if (formerIds.length === 0) return held;
+
+  for (const survivor of people) {
+    const formers = held.filter((row) => survivor.formerIds.includes(row.id) && !row.mergedInto);
+    const own = held.find(({ id }) => id === survivor.id);
+    if (formers.length > 0) await merge(context, tx, survivor, formers, own);
   }
+  return lockPeople(tx, ids);
 }

@@ -1,10 +1,12 @@
-import { SECOND_MS } from '@portal/contract';
-import { eq } from 'drizzle-orm';
-import { persons, users } from '../../db/tables';
+import { MINUTE_MS, SECOND_MS } from '@portal/contract';
+import { eq, inArray } from 'drizzle-orm';
+import { isDeepStrictEqual } from 'node:util';
+import { personRefreshes, persons, users, type PersonRow } from '../../db/tables';
 import type { NationalPerson } from '../../gateways/ehealth';
 import type { Context } from '../../platform/context';
-import { found } from '../../platform/errors';
+import type { OwedWork } from '../../platform/jobs/owed-work';
 import { logFailure } from '../../platform/log';
+import { detailsOf } from './copy-row';
 import { saveCopy, saveDetails } from './save-copy';
 
 /** How long a call that the copy can serve waits for a fresher one. */
@@ -13,7 +15,7 @@ const PATIENCE_MS = 1.5 * SECOND_MS;
 /** How long a sign-in waits: most of the time that the app gives a call. */
 const SIGN_IN_PATIENCE_MS = 8 * SECOND_MS;
 
-/** What the national system said, or null when it gave no answer. */
+/** What the national system said, which after a merge is the survivor; null if any read failed. */
 type Refresh = Promise<NationalPerson | null>;
 
 interface Traffic {
@@ -30,28 +32,46 @@ function trafficOf(context: Context): Traffic {
   return traffic;
 }
 
-async function readAndSave({ db, ehealth, transact }: Context, personId: string): Refresh {
+function matches(copy: PersonRow, person: NationalPerson): boolean {
+  return isDeepStrictEqual(
+    [copy.id, copy.phones, detailsOf(copy)],
+    [person.id, person.phones, detailsOf(person)],
+  );
+}
+
+async function readAndSave(context: Context, personId: string): Promise<NationalPerson> {
+  const { db, ehealth, transact } = context;
   const askedAt = new Date();
-  const [recorded, [row]] = await Promise.all([
-    ehealth.readPerson(personId),
-    db
-      .select({ copy: persons, userId: users.id })
-      .from(persons)
-      .leftJoin(users, eq(users.personId, persons.id))
-      .where(eq(persons.id, personId)),
-  ]);
-  const { copy, userId } = found(row);
-  const person = { ...(recorded ?? { ...copy, active: false }), id: personId };
-  if (!userId) {
-    // Only an account needs phones and relatives, so nobody else's are copied.
-    await saveDetails(db, copy, person, askedAt);
-    return person;
+  const person = await ehealth.readPerson(personId);
+  const [holder] = await db
+    .select({ copy: persons })
+    .from(persons)
+    .innerJoin(users, eq(users.personId, persons.id))
+    .where(inArray(persons.id, [person.id, ...person.formerIds]));
+  // Saved first, so that no trouble with the relatives keeps a removed phone or a closed record open.
+  if (!holder || person.formerIds.length > 0 || !matches(holder.copy, person)) {
+    await transact((tx) => saveDetails(context, tx, { person, askedAt }, { hasAccount: !!holder }));
   }
+  if (!holder) return person;
   const { active, nationalId } = person;
   const associations = active && nationalId ? await ehealth.readAssociations(nationalId) : [];
-  await transact((tx) => saveCopy(tx, { person, associations, askedAt }, 'refresh'));
+  await transact((tx) => saveCopy(context, tx, { person, associations, askedAt }, 'refresh'));
   return person;
 }
+
+export const owedRefreshes: OwedWork<typeof personRefreshes> = {
+  name: 'people.refresh',
+  lane: 'ehealth',
+  table: personRefreshes,
+  columns: {
+    key: personRefreshes.id,
+    dueAt: personRefreshes.dueAt,
+    lease: personRefreshes.dueLease,
+    failures: personRefreshes.dueFailures,
+  },
+  leaseMs: 2 * MINUTE_MS,
+  run: async (context, { personId }) => void (await readAndSave(context, personId)),
+};
 
 /** Refreshes a person's copy. Calls about one person share a refresh. */
 export function refreshCopy(context: Context, personId: string): Refresh {

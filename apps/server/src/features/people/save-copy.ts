@@ -1,11 +1,12 @@
-import { and, eq, isNull } from 'drizzle-orm';
-import type { Db } from '../../db/database';
+import { and, eq, inArray } from 'drizzle-orm';
 import { persons, type PersonRow } from '../../db/tables';
 import type { NationalAssociation, NationalPerson } from '../../gateways/ehealth';
+import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/transaction';
-import { currentOf, replaceAssociations } from './associations';
-import { lockPeople } from './lock';
-import { moveToSurvivor } from './merge';
+import { currentOf, keptUnread, replaceAssociations } from './associations';
+import { saveRow } from './copy-row';
+import { lockAndMerge } from './merge';
+import { requestRefresh } from './request-refresh';
 
 /** What the national system said of a person. */
 export interface NationalReading {
@@ -14,24 +15,25 @@ export interface NationalReading {
   askedAt: Date;
 }
 
-type Details = Omit<NationalPerson, 'id' | 'phones' | 'active' | 'formerIds'>;
-type NewRow = Omit<typeof persons.$inferInsert, 'id'>;
-
-function detailsOf(person: Details): Details {
-  const { nationalId, firstName, lastName, birthDate, sex, address, enrolledPhysicianId } = person;
-  return { nationalId, firstName, lastName, birthDate, sex, address, enrolledPhysicianId };
+function passOnChanges(tx: Tx, before: PersonRow, { id, active, phones }: NationalPerson): void {
+  if (!active) tx.enqueue('people.recordClosed', { personId: id }, { key: id });
+  if (!active || String(before.phones) !== String(phones)) {
+    tx.enqueue('accounts.reviewLink', { personId: id }, { key: id });
+  }
 }
 
-async function saveRow(
-  tx: Tx,
-  id: string,
-  row: NewRow,
-  changes: Partial<PersonRow>,
-): Promise<void> {
-  await tx.db
-    .insert(persons)
-    .values({ id, ...row })
-    .onConflictDoUpdate({ target: persons.id, set: changes });
+/** Their own refresh acts on the closing, whether or not they have an account. */
+async function refreshClosedRelatives(tx: Tx, recorded: NationalAssociation[]): Promise<void> {
+  const closedIds = recorded.flatMap(({ person }) => (person && !person.active ? person.id : []));
+  if (closedIds.length === 0) return;
+  const stillOpen = await tx.db
+    .select({ id: persons.id })
+    .from(persons)
+    .where(and(inArray(persons.id, closedIds), eq(persons.active, true)));
+  await requestRefresh(
+    tx,
+    stillOpen.map(({ id }) => id),
+  );
 }
 
 /**
@@ -39,75 +41,45 @@ async function saveRow(
  * when an account needs it: the person identifies again, or a guardian acts for them.
  */
 export async function saveCopy(
+  context: Context,
   tx: Tx,
   { person, associations, askedAt }: NationalReading,
   cause: 'refresh' | 'identification',
 ): Promise<void> {
   const current = currentOf(person.id, associations);
-  const people = [person, ...current.map((other) => other.person)];
-  const held = await lockPeople(
-    tx,
-    people.flatMap(({ id, formerIds = [] }) => [id, ...formerIds]),
-  );
+  const relatives = current.map((one) => one.person).sort((a, b) => a.id.localeCompare(b.id));
+  const held = await lockAndMerge(context, tx, [person, ...relatives], askedAt);
   const before = held.find(({ id }) => id === person.id);
   if (cause === 'refresh' && before && (before.erasedAt || before.refreshedAt > askedAt)) return;
 
-  const { phones, active } = person;
-  const own = { ...detailsOf(person), phones, active, refreshedAt: askedAt, erasedAt: null };
-  await saveRow(tx, person.id, own, own);
+  await saveRow(tx, person, askedAt, { phones: person.phones, refreshedAt: askedAt });
   // Their phones and `refreshedAt` belong to their own refresh, which keeps their account linked.
-  for (const other of current.toSorted((a, b) => a.person.id.localeCompare(b.person.id))) {
-    const details = { ...detailsOf(other.person), erasedAt: null };
-    await saveRow(tx, other.person.id, { ...details, phones: [], refreshedAt: askedAt }, details);
-  }
-  await replaceAssociations(tx, person.id, current);
-  for (const survivor of people.filter(({ active }) => active)) {
-    const merged = held.filter(({ id }) => survivor.formerIds?.includes(id));
-    for (const former of merged) await closeMerged(tx, former, survivor.id);
-  }
-
-  if (before && (!active || String(before.phones) !== String(phones))) {
-    tx.enqueue('accounts.reviewLink', { personId: person.id }, { key: person.id });
-  }
+  for (const relative of relatives) await saveRow(tx, relative, askedAt);
+  const kept = await keptUnread(tx, person.id, associations);
+  const unread = kept.filter(({ personId }) => !relatives.some(({ id }) => id === personId));
+  await replaceAssociations(tx, person.id, [...current, ...unread]);
+  await refreshClosedRelatives(tx, associations);
+  if (before) passOnChanges(tx, before, person);
 }
 
-async function closeMerged(tx: Tx, former: PersonRow, survivorId: string): Promise<void> {
-  await moveToSurvivor(tx, former.id, survivorId);
-  if (former.erasedAt && !former.active) return;
-  await eraseCopy(tx, former.id);
-  await tx.db.update(persons).set({ active: false }).where(eq(persons.id, former.id));
-  tx.enqueue('accounts.reviewLink', { personId: former.id }, { key: former.id });
-}
-
-/** Stores the details of someone with no account, unless `copy` was changed or erased meanwhile. */
+/**
+ * Stores a known person's own record, without their relatives. Only an account needs phones, and its
+ * copy counts as fresh only once the relatives are read as well.
+ */
 export async function saveDetails(
-  db: Db,
-  copy: PersonRow,
-  person: NationalPerson,
-  askedAt: Date,
+  context: Context,
+  tx: Tx,
+  { person, askedAt }: Omit<NationalReading, 'associations'>,
+  { hasAccount }: { hasAccount: boolean },
 ): Promise<void> {
-  const unchanged = and(eq(persons.refreshedAt, copy.refreshedAt), isNull(persons.erasedAt));
-  await db
-    .update(persons)
-    .set({ ...detailsOf(person), refreshedAt: askedAt })
-    .where(and(eq(persons.id, copy.id), unchanged));
-}
-
-/** Blanks a person's details and forgets whom they act for. Their row must be locked. */
-export async function eraseCopy(tx: Tx, personId: string): Promise<void> {
-  await replaceAssociations(tx, personId, []);
-  await tx.db
-    .update(persons)
-    .set({
-      nationalId: null,
-      firstName: '',
-      lastName: '',
-      birthDate: null,
-      sex: 'unknown',
-      address: '',
-      phones: [],
-      enrolledPhysicianId: null,
-      erasedAt: new Date(),
-    })
-    .where(eq(persons.id, personId));
+  const held = await lockAndMerge(context, tx, [person], askedAt);
+  const before = held.find(({ id }) => id === person.id);
+  if (!before || before.refreshedAt > askedAt) return;
+  const phones = hasAccount ? person.phones : before.phones;
+  if (!before.erasedAt) {
+    await saveRow(tx, person, askedAt, hasAccount ? { phones } : { refreshedAt: askedAt });
+  } else if (!before.mergedInto) {
+    await tx.db.update(persons).set({ active: person.active }).where(eq(persons.id, person.id));
+  }
+  passOnChanges(tx, before, { ...person, phones });
 }

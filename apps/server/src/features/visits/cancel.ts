@@ -17,6 +17,7 @@ const noticeOf: Record<CancelReason, VisitNotice> = {
   unpaid: 'cancelledUnpaid',
   slot_withdrawn: 'cancelledByClinic',
   doctor_inactive: 'cancelledByClinic',
+  record_closed: 'cancelledRecordClosed',
   not_held: 'cancelledNotHeld',
   no_contact: 'cancelled',
   doctor_late: 'cancelled',

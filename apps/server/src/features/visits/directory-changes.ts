@@ -9,7 +9,7 @@ import { loseSlot } from './former-slots';
 import { lockView } from './view';
 
 /** A visit that has ended may well have taken place, so it is left for its doctor to mark. */
-async function cancelAffected(
+export async function cancelAffected(
   context: Context,
   candidates: SQL | undefined,
   reason: CancelReason,

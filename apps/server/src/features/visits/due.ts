@@ -3,11 +3,19 @@ import { visits, type VisitRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import type { OwedWork } from '../../platform/jobs/owed-work';
 import type { Tx } from '../../platform/transaction';
+import { requestRefresh } from '../people';
 import { cancelVisit } from './cancel';
 import { tellPatient, type VisitNotice } from './notices';
 import { callRefusal } from './room';
 import { publishVisit, updateVisit } from './save';
-import { awaitsPayment, isBlocked, lapseOf, nextDueOf, reminderMoments } from './schedule';
+import {
+  awaitsPayment,
+  isBlocked,
+  isReminderNear,
+  lapseOf,
+  nextDueOf,
+  reminderMoments,
+} from './schedule';
 import { lockView, type VisitView } from './view';
 
 function reminderAt(moment: Date, view: VisitView): VisitNotice {
@@ -45,6 +53,8 @@ export function runDue(
       return cancelVisit(tx, view, 'doctor_inactive');
     }
 
+    // The national system's lane reads the record, so that no reminder ever waits for it.
+    if (isReminderNear(view.visit, now)) await requestRefresh(tx, [view.visit.personId]);
     await remind(tx, view, now);
     // Open screens must show that the visit is now blocked, or that its room has opened.
     if (isBlocked(view, now) || !callRefusal(view, now)) publishVisit(tx, view.visit);

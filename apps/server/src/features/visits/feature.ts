@@ -6,6 +6,7 @@ import { bookVisit } from './book';
 import { readCalendarFile } from './calendar-file';
 import { cancelOnRequest } from './cancel';
 import { chooseCallTaker } from './choose-taker';
+import { followClosedRecord } from './closed-record';
 import { concludeVisit } from './conclude';
 import { followDoctor, followSlot } from './directory-changes';
 import { readDoctorDays } from './doctor-days';
@@ -46,6 +47,7 @@ export const visitsFeature: Feature = {
   owed: [dueVisits, visitSms.delivery, visitReports],
   schedules: [appointmentFeed],
   jobs: {
+    'people.recordClosed': followClosedRecord,
     'directory.slotChanged': followSlot,
     'directory.doctorChanged': followDoctor,
   },

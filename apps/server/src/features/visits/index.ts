@@ -1,5 +1,6 @@
 export { currentTaker } from './call-takers';
 export { visitsFeature } from './feature';
+export { moveVisits } from './merged-visits';
 export { tellPatient } from './notices';
 export { isPresent } from './presence';
 export { overruleConflict } from './reporting/conflicts';

@@ -4,7 +4,7 @@ import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Call } from '../../platform/http/route';
 import { shareWithBooking } from '../consent';
-import { lockPerson } from '../people';
+import { lockOwner } from '../people';
 import { claimSlot } from './claim-slot';
 import { formerSlotsAfterMove } from './former-slots';
 import { tellPatient } from './notices';
@@ -34,7 +34,7 @@ export async function moveVisit(
   const details = await readSlotDetails(context.db, slotId);
 
   const result = await context.transact(async (tx) => {
-    const patient = await lockPerson(tx, opened.visit.personId);
+    const patient = await lockOwner(tx, opened.visit.personId);
     const before = await readView(tx.db, params.id);
     const { id, doctorId, status, start } = before.visit;
     const now = new Date();

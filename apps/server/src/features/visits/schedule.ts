@@ -14,6 +14,8 @@ import {
 import type { ConsultationRow, InvoiceRow, VisitRow } from '../../db/tables';
 
 const REMINDER_LEADS_MS = [DAY_MS, HOUR_MS];
+/** Long enough for the record to be read, and a dead patient's visit cancelled, before a reminder. */
+const RECHECK_LEAD_MS = MINUTE_MS;
 const COMPLETE_EARLY_MS = 15 * MINUTE_MS;
 
 /** A visit with as much of its invoice and its call as its timing depends on. */
@@ -57,6 +59,10 @@ export function reminderMoments(visit: VisitRow): Date[] {
   return REMINDER_LEADS_MS.map((lead) => after(visit.start, -lead)).filter((at) => at >= chosenAt);
 }
 
+export function isReminderNear(visit: VisitRow, now: Date): boolean {
+  return reminderMoments(visit).some((at) => now < at && after(at, -RECHECK_LEAD_MS) <= now);
+}
+
 /** When and how a booked visit ends if nobody does anything. */
 export function lapseOf(
   billed: BilledVisit,
@@ -68,10 +74,11 @@ export function lapseOf(
   return { at: after(visit.end, CLOSING_TIME_MS), ending };
 }
 
-/** The first reminder, opening of the room or lapse after `since`. */
+/** The first check of the record, reminder, opening of the room or lapse after `since`. */
 export function nextDueOf(billed: BilledVisit, since: Date): Date | null {
   const { visit } = billed;
   const opening = visit.serviceType === 'consultation' ? roomOpensAt(visit.start) : undefined;
-  const moments = [...reminderMoments(visit), opening, lapseOf(billed)?.at];
+  const reminders = reminderMoments(visit).flatMap((at) => [after(at, -RECHECK_LEAD_MS), at]);
+  const moments = [...reminders, opening, lapseOf(billed)?.at];
   return moments.find((moment) => moment && moment > since) ?? null;
 }

@@ -17,7 +17,7 @@ import type { Doctor, Facility } from '@portal/contract';
 import type { PgSelect } from 'drizzle-orm/pg-core';
 import { found } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
-import { lockPerson } from '../people';
+import { lockOwner } from '../people';
 
 /** A visit with all that is shown beside it. */
 export interface VisitView {
@@ -106,6 +106,6 @@ export async function lockView(
   tx: Tx,
   { id, personId }: Pick<VisitRow, 'id' | 'personId'>,
 ): Promise<VisitView> {
-  await lockPerson(tx, personId);
+  await lockOwner(tx, personId);
   return readView(tx.db, id);
 }

@@ -66,6 +66,18 @@ export class FhirClient {
     return typeof resource === 'string' ? null : resource;
   }
 
+  /** The version before the current one. Null if there is none, or the server keeps no history. */
+  async previousVersion<Type extends ResourceType>(
+    type: Type,
+    id: string,
+  ): Promise<Stored<Type> | null> {
+    const address = `${type}/${id}/_history?_count=2`;
+    const { status, text } = await this.transport.send({ method: 'GET', address });
+    if (status !== 200) return null;
+    const previous: unknown = Object(parseReply('ehealth', text)).entry?.[1]?.resource;
+    return isStored(type, previous) && previous.id === id ? previous : null;
+  }
+
   async *pages<Type extends ResourceType>(
     type: Type,
     query: Query,

@@ -65,6 +65,14 @@ function toNews(observation: Stored<'Observation'>): CovidResultNews | null {
   return { testId: id, personId, issuedAt, result, revised: REVISED.includes(status) };
 }
 
+export async function readPreviousResult(
+  client: FhirClient,
+  testId: string,
+): Promise<CovidResultNews['result'] | null> {
+  const previous = await client.previousVersion('Observation', testId);
+  return client.readEach(previous ? [previous] : [], toNews)[0]?.result ?? null;
+}
+
 export function changedCovidResults(
   client: FhirClient,
   mark: string | null,

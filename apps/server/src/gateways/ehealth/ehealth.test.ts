@@ -132,7 +132,7 @@ test('an ID finds a merged record, but not one of two people, nor a list of IDs'
   const other = { reference: `Patient/${survivor.personId}` };
   await put({ ...record, link: [{ type: 'replaced-by', other }] });
   expect(await gateway.findPerson(old.nationalId)).toMatchObject({ id: survivor.personId });
-  expect(await gateway.readPerson(old.personId)).toMatchObject({ active: false });
+  expect(await gateway.readPerson(old.personId)).toMatchObject({ id: survivor.personId });
   await put({ ...record, id: 'twin' });
   expect(await gateway.findPerson(old.nationalId)).toBeNull();
 });

@@ -67,7 +67,8 @@ export function instantOf(value: unknown): Date | null {
   return time?.includes('T') ? new Date(time) : null;
 }
 
-function firstDay(date: string): string {
+/** The first day of a date that may be only a year or a month. */
+export function firstDay(date: string): string {
   return `${date}-01-01`.slice(0, 10);
 }
 

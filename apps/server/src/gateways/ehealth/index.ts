@@ -5,11 +5,11 @@ import { Outage } from '../../platform/errors';
 import type { Settings } from '../../platform/config/settings';
 import { readCertificate } from './certificate';
 import { FhirClient } from './client';
-import { changedCovidResults, readCovidTests } from './covid';
+import { changedCovidResults, readCovidTests, readPreviousResult } from './covid';
 import { readDependantIds } from './dependants';
 import { createDirectoryGateway, findPractitioner } from './directory';
 import { resolveOwner } from './merges';
-import { findPerson, readAssociations, readPerson } from './people';
+import { changedPeople, findPerson, readAssociations, readPerson } from './people';
 import { readRecord } from './record';
 import { readRefusals } from './refusals';
 import { createReportingGateway } from './reporting';
@@ -52,8 +52,10 @@ export function createEhealthGateway(
     readRecord: (owner) => readRecord(client, owner),
     readRefusals: lookUp(readRefusals),
     readCovidTests: lookUp(readCovidTests),
+    readPreviousResult: lookUp(readPreviousResult),
     readCertificate: lookUp(readCertificate),
     ...createDirectoryGateway(client),
+    changedPeople: (mark) => changedPeople(client, mark),
     changedCovidResults: (mark) => changedCovidResults(client, mark),
     ...createReportingGateway(client),
   };

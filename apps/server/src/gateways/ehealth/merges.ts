@@ -17,6 +17,10 @@ function linkedIds(patient: Patient, type: PatientLink['type']): string[] {
   return links.flatMap(({ other }) => idIn(other, 'Patient') ?? []);
 }
 
+export function mergedWith(patient: Patient): string[] {
+  return [...linkedIds(patient, 'replaced-by'), ...linkedIds(patient, 'replaces')];
+}
+
 /**
  * Every record that merges join to this one; null where it is gone. FHIR asks for a link on only one
  * of the two records, so those that point here are searched for as well.
@@ -28,10 +32,6 @@ async function joinedRecords(
 ): Promise<Map<string, Stored<'Patient'> | null>> {
   const records = new Map<string, Stored<'Patient'> | null>();
   const atHand = new Map(known.map((patient) => [patient.id, patient]));
-  const mergedWith = (patient: Patient): string[] => [
-    ...linkedIds(patient, 'replaced-by'),
-    ...linkedIds(patient, 'replaces'),
-  ];
   const ids = new Set([id]);
   for (const next of ids) {
     if (ids.size > MAX_RECORDS) throw new Outage('ehealth', 'a person has too many records');

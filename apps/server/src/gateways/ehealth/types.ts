@@ -19,20 +19,32 @@ import type { ReportingGateway } from './reporting/types';
 
 export type { NationalRefusal };
 
-export interface NationalPerson extends Person {
+/** Always the surviving record, whichever id was asked for. */
+export interface NationalPerson extends Person, RecordOwner {
+  /** The birth date, or the first day of its year or month where no more is known. */
+  earliestBirthDate: string | null;
   /** Mobile numbers on file, in E.164. */
   phones: string[];
   /** False for a record that is inactive or whose holder has died. */
   active: boolean;
-  /** The ids of records that were merged into this one. */
-  formerIds?: string[];
 }
 
 export interface NationalAssociation {
   relation: Relation;
-  person: NationalPerson;
+  /** The record that the entry names, which may since have been merged. */
+  personId: string;
+  /** Null when that record could not be read. */
+  person: NationalPerson | null;
   /** The end of the recorded period, if it has one. */
   endsAt: Date | null;
+}
+
+/** A person's record was written to. */
+export interface PersonNews {
+  personId: string;
+  active: boolean;
+  /** The records that it replaces, or is replaced by. */
+  mergedWith: string[];
 }
 
 /** One page of what changed. Passing the last `mark` seen resumes after it. */
@@ -107,7 +119,8 @@ export interface InvoiceReport {
 /** The national system. Every call throws an Outage when it gets no usable answer. */
 export interface EhealthGateway extends DirectoryGateway, ReportingGateway {
   findPerson(nationalId: string): Promise<NationalPerson | null>;
-  readPerson(personId: string): Promise<NationalPerson | null>;
+  /** For someone whom the portal knows, so that not finding them is an Outage. */
+  readPerson(personId: string): Promise<NationalPerson>;
   /** The people whom the holder of this ID is recorded as acting for. */
   readAssociations(guardianNationalId: string): Promise<NationalAssociation[]>;
   /** The ids of all whom the holder of this ID is, or ever was, recorded as acting for. */
@@ -118,12 +131,17 @@ export interface EhealthGateway extends DirectoryGateway, ReportingGateway {
     birthDate: string | null;
   } | null>;
 
+  /** Starts from the present when `mark` is null. */
+  changedPeople(mark: string | null): AsyncIterable<Changes<PersonNews>>;
+
   resolveOwner(personId: string): Promise<RecordOwner>;
   /** The one call that never throws: a part that fails is null. */
   readRecord(owner: RecordOwner): Promise<NationalRecord>;
   /** The privacy Consents that others have recorded, as far as they deny access. */
   readRefusals(owner: RecordOwner): Promise<NationalRefusal[]>;
   readCovidTests(owner: RecordOwner): Promise<CovidTest[]>;
+  /** A test's result before its last write, where the national system keeps that. */
+  readPreviousResult(testId: string): Promise<CovidResultNews['result'] | null>;
   readCertificate(owner: RecordOwner): Promise<Certificate>;
   /** Starts from the present when `mark` is null. */
   changedCovidResults(mark: string | null): AsyncIterable<Changes<CovidResultNews>>;

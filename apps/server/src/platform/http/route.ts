@@ -10,7 +10,7 @@ import {
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Caller, Context, DoctorCaller, PatientCaller } from '../context';
-import { Refusal } from '../errors';
+import { PersonMerged, Refusal } from '../errors';
 import { languageOf } from '../language';
 import { limitCall, type Arrival } from './limits';
 import { readersScript } from '../readers-script';
@@ -87,6 +87,10 @@ export function mountRoutes(
   for (const { endpoint, handle, limitsItself } of routes) {
     const { method, path, audience, summary, params, query, body, reply: replySchema } = endpoint;
     const respeller = respellerOf(replySchema);
+    const admitCaller = async (request: FastifyRequest): Promise<void> => {
+      const caller = await authenticate(context, request, bearerToken(request));
+      request.setDecorator('caller', admit(audience, caller));
+    };
     app.route({
       method,
       url: API_PREFIX + path,
@@ -108,20 +112,25 @@ export function mountRoutes(
       async onRequest(request) {
         if (limitsItself) return;
         if (audience === 'public') return limitCall(request);
-        const caller = await authenticate(context, request, bearerToken(request));
-        request.setDecorator('caller', admit(audience, caller));
+        await admitCaller(request);
       },
       async handler(request, reply) {
         const language = languageOf(request);
-        const result = await handle(context, {
-          caller: request.getDecorator('caller'),
-          params: request.params,
-          query: request.query,
-          body: request.body,
-          language,
-          request,
-          reply,
-        } as never);
+        const run = async (): Promise<unknown> =>
+          handle(context, {
+            caller: request.getDecorator('caller'),
+            params: request.params,
+            query: request.query,
+            body: request.body,
+            language,
+            request,
+            reply,
+          } as never);
+        const result = await run().catch(async (error: unknown) => {
+          if (!(error instanceof PersonMerged) || audience === 'public') throw error;
+          await admitCaller(request);
+          return run();
+        });
         return reply
           .code(replySchema ? 200 : 204)
           .header('cache-control', 'no-store')

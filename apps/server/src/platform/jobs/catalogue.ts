@@ -6,6 +6,9 @@ import type { Context } from '../context';
  * one to reach a later feature, which it may not import. Payloads hold ids only.
  */
 export interface JobPayloads {
+  /** A person has died, or their record was made inactive. */
+  'people.recordClosed': { personId: string };
+
   /** A taken slot may have been withdrawn, retimed or given to another doctor. */
   'directory.slotChanged': { slotId: string };
   /** One of a doctor's posts changed. */

@@ -35,6 +35,10 @@ export const visitNotices = {
     title: 'The clinic cancelled a visit',
     body: '{{doctor}} can no longer see {{patient}} on {{start, dayMonthTime}}. Please book another time. Anything paid is refunded in full.',
   },
+  cancelledRecordClosed: {
+    title: 'A visit was cancelled',
+    body: 'The national record of {{patient}} is closed, so the visit on {{start, dayMonthTime}} was cancelled. Anything paid is refunded in full.',
+  },
   cancelledUnpaid: {
     title: 'Unpaid visit cancelled',
     body: 'The visit of {{patient}} with {{doctor}} on {{start, dayMonthTime}} was not paid, so it was cancelled. You owe nothing.',

@@ -51,6 +51,7 @@ export const visits = {
     unpaid: 'This visit was cancelled because it was not paid. Nothing is owed.',
     slot_withdrawn:
       'The clinic withdrew this time or gave it to somebody else, so the visit was cancelled.',
+    record_closed: 'The patient’s national record is closed, so the visit was cancelled.',
     doctor_inactive: 'The doctor no longer sees patients, so the visit was cancelled.',
     not_held: 'The consultation was not marked as held, so it was cancelled.',
     doctor_late: 'The doctor did not come in time, so the consultation was cancelled.',

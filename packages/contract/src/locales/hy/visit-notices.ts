@@ -35,6 +35,10 @@ export const visitNotices = {
     title: 'Կլինիկան չեղարկել է այցը',
     body: '{{patient}}․ {{start, dayMonthTime}}-ի ընդունելությունն այլևս հնարավոր չէ, բժիշկ՝ {{doctor}}։ Ամրագրեք այլ ժամ։ Վճարված գումարն ամբողջությամբ կվերադարձվի։',
   },
+  cancelledRecordClosed: {
+    title: 'Այցը չեղարկվել է',
+    body: '{{patient}}․ քարտը պետական համակարգում փակված է, ուստի {{start, dayMonthTime}}-ի այցը չեղարկվել է։ Վճարված գումարն ամբողջությամբ կվերադարձվի։',
+  },
   cancelledUnpaid: {
     title: 'Չվճարված այցը չեղարկվել է',
     body: '{{patient}}․ {{start, dayMonthTime}}-ի այցը չի վճարվել և չեղարկվել է, բժիշկ՝ {{doctor}}։ Պարտք չունեք։',

@@ -35,6 +35,10 @@ export const visitNotices = {
     title: 'Клиника отменила визит',
     body: '{{patient}}: приём {{start, dayMonthTime}} больше невозможен, врач — {{doctor}}. Запишитесь на другое время. Всё оплаченное вернётся полностью.',
   },
+  cancelledRecordClosed: {
+    title: 'Визит отменён',
+    body: '{{patient}}: карта в национальной системе закрыта, поэтому визит {{start, dayMonthTime}} отменён. Всё оплаченное вернётся полностью.',
+  },
   cancelledUnpaid: {
     title: 'Неоплаченный визит отменён',
     body: '{{patient}}: визит {{start, dayMonthTime}} не был оплачен и отменён, врач — {{doctor}}. Задолженности нет.',

@@ -6,7 +6,7 @@ import { bankOrders, invoices, visits } from '../../../db/tables';
 import type { InvoiceRow, OrderRow, VisitRow } from '../../../db/tables';
 import { found } from '../../../platform/errors';
 import type { Tx } from '../../../platform/transaction';
-import { lockPerson } from '../../people';
+import { lockOwner } from '../../people';
 import { isOpen } from '../orders/order';
 
 /** An invoice with its visit and all its orders. Whatever saves a part of it also updates this. */
@@ -52,7 +52,7 @@ export async function lockBill(
   tx: Tx,
   { id, personId }: Pick<InvoiceRow, 'id' | 'personId'>,
 ): Promise<Bill> {
-  await lockPerson(tx, personId);
+  await lockOwner(tx, personId);
   return readBill(tx.db, id);
 }
 

@@ -100,6 +100,18 @@ test('every change of a finished result gives a notice, whatever its status and 
   }
 });
 
+test('a change to an old result that the feed never saw is found in its history', async () => {
+  const patient = await world.patient();
+  const takenAt = '2021-03-01T10:00:00.000Z';
+  const [same, turned] = [
+    await world.national.addCovidTest(patient.personId, { takenAt }),
+    await world.national.addCovidTest(patient.personId, { takenAt }),
+  ];
+  await world.national.addCovidTest(patient.personId, { id: same, takenAt });
+  await world.national.addCovidTest(patient.personId, { id: turned, takenAt, result: 'positive' });
+  expect(await resultNotices(patient)).toMatchObject([{ key: 'resultNotices.corrected' }]);
+});
+
 test('one 429 is a pause, which calls made meanwhile do not prolong', async () => {
   const patient = await world.patient();
   world.faults.ehealth = 'throttle';

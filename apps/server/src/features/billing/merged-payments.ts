@@ -1,0 +1,30 @@
+import { and, eq, isNotNull, not, or } from 'drizzle-orm';
+import { bankOrders, cards, invoices } from '../../db/tables';
+import type { Tx } from '../../platform/transaction';
+
+/** Files a merged person's invoices under the survivor, and has them reported again. */
+export async function moveInvoices(tx: Tx, formerId: string, survivorId: string): Promise<void> {
+  await tx.db
+    .update(invoices)
+    .set({ personId: survivorId, reportAt: new Date() })
+    .where(eq(invoices.personId, formerId));
+}
+
+/** An account that follows its person to the survivor keeps its cards, and its orders stay its own. */
+export async function movePayer(
+  tx: Tx,
+  userId: string,
+  formerId: string,
+  survivorId: string,
+): Promise<void> {
+  // The payer matters only to these orders, and each kind has an index.
+  const matters = or(not(bankOrders.settled), isNotNull(bankOrders.card));
+  await tx.db
+    .update(bankOrders)
+    .set({ payerPersonId: survivorId })
+    .where(and(eq(bankOrders.userId, userId), eq(bankOrders.payerPersonId, formerId), matters));
+  await tx.db
+    .update(cards)
+    .set({ personId: survivorId })
+    .where(and(eq(cards.userId, userId), eq(cards.personId, formerId)));
+}

@@ -1,0 +1,2 @@
+export { mergingFeature } from './feature';
+export { moveToSurvivor } from './move-to-survivor';

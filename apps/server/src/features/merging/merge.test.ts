@@ -1,0 +1,251 @@
+import { after, api, DAY_MS, HOUR_MS, MINUTE_MS } from '@portal/contract';
+import { signInAndIdentify } from '@portal/sandbox/signed-in-client';
+import {
+  activity,
+  bookFree,
+  choose,
+  entryFor,
+  GRANT,
+  inDays,
+  patientWithVisit,
+  readRecord,
+  REVOKE,
+} from '@portal/sandbox/testing/consenting';
+import { movementsOf, payInvoice } from '@portal/sandbox/testing/paying';
+import { onPostgres, useWorld, type TestPatient } from '@portal/sandbox/testing/world';
+import { eq, sql } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+import { accessLog, persons } from '../../db/tables';
+import { lockOwner, lockPerson } from '../people';
+
+const world = useWorld();
+
+async function link(personId: string, type: 'replaced-by' | 'replaces', otherId: string) {
+  const [record] = await world.national.search(`Patient?_id=${personId}`);
+  const other = { reference: `Patient/${otherId}` };
+  await world.national.put({ ...record, link: [{ type, other }] } as never);
+}
+
+/** Merges a patient into a new record that lists the same phone, and gives that record's id. */
+async function mergeAway(patient: TestPatient) {
+  const [firstName, lastName] = patient.name.split(' ');
+  const { personId } = await world.national.addPatient({ firstName, lastName });
+  await world.national.setPhone(personId, patient.phone);
+  await link(patient.personId, 'replaced-by', personId);
+  return personId;
+}
+
+async function paidVisit(patient: TestPatient, doctorId: string, days: number) {
+  const slotId = await world.slot({ doctorId, start: after(Date.now(), days * DAY_MS) });
+  const visit = await patient.call(api.bookVisit, { body: { slotId } });
+  await payInvoice(world, patient, visit.invoice!.id);
+  return visit;
+}
+
+/** The columns in which any table, present or future, still files something under this id. */
+async function filedUnder(personId: string) {
+  const { rows } = await world.db.execute<{ table: string; column: string }>(sql`
+    select table_name as table, column_name as column from information_schema.columns
+    where table_schema = 'public' and column_name like '%person_id' order by 1, 2`);
+  const holding = [];
+  for (const { table, column } of rows) {
+    const where = sql`${sql.identifier(column)} = ${personId}`;
+    const { rowCount } = await world.db.execute(
+      sql`select from ${sql.identifier(table)} where ${where}`,
+    );
+    if (rowCount) holding.push(`${table}.${column}`);
+  }
+  return holding;
+}
+
+test.each(['moves', 'stays'])(
+  'a doctor sees an allergy that %s in a merge, at once',
+  async (fate) => {
+    const { patient, doctor, visit } = await patientWithVisit(world);
+    const survivorId = await mergeAway(patient);
+    const [allergy] = await world.national.search(
+      `AllergyIntolerance?patient=Patient/${patient.personId}`,
+    );
+    const moved = { ...allergy, patient: { reference: `Patient/${survivorId}` } };
+    if (fate === 'moves') await world.national.put(moved as never);
+
+    const { body } = await readRecord(doctor, visit);
+    expect(body.allergies).toMatchObject([{ name: expect.stringMatching(/penicillin/i) }]);
+    expect(await activity(patient)).toMatchObject([{ kind: 'read' }]);
+    expect((await patient.call(api.listCovidTests)).items).toHaveLength(3);
+    expect((await patient.call(api.getCertificate)).doses).toHaveLength(2);
+  },
+);
+
+test('the call that finds a merge is answered for the survivor', async () => {
+  const { patient, doctor } = await patientWithVisit(world);
+  await choose(patient, doctor, REVOKE);
+  const personId = await mergeAway(patient);
+  expect((await patient.call(api.listConsents)).items).toMatchObject([
+    { personId, granted: false },
+  ]);
+});
+
+test('the read that finds a merge obeys the survivor’s revocation', async () => {
+  const { patient, doctor, visit } = await patientWithVisit(world);
+  const survivor = await world.patient();
+  await choose(survivor, doctor, REVOKE);
+  await link(patient.personId, 'replaced-by', survivor.personId);
+  expect((await readRecord(doctor, visit)).body.code).toBe('no_access');
+  expect(await activity(survivor)).toMatchObject([{ kind: 'refused' }, { kind: 'revoked' }]);
+  expect((await patient.call(api.getMe)).identified).toBe(false);
+});
+
+test('everything follows a person who does not open the app, and is reported again', async () => {
+  const { patient, doctor, visit, clinic } = await patientWithVisit(world);
+  const child = await world.national.addPatient({ birthDate: inDays(-900) });
+  const paid = await paidVisit(patient, doctor.doctorId, 3);
+  const { items: entries } = await patient.call(api.listPrivateEntries);
+  await patient.call(api.setPrivateEntry, {
+    params: { id: entries[0]!.id },
+    body: { private: true },
+  });
+  await readRecord(doctor, visit);
+  await choose(patient, clinic, REVOKE);
+  const log = await activity(patient);
+  const survivorId = await mergeAway(patient);
+  const [record] = await world.national.search(`Patient?_id=${patient.personId}`);
+  const [survivor] = await world.national.search(`Patient?_id=${survivorId}`);
+  await world.national.put({ ...survivor, identifier: Object(record).identifier } as never);
+  await world.national.associate(patient, child.personId, 'child');
+  await world.sync();
+
+  // What stays: who acted at the time, the withdrawn entry that was reported, and a finished refresh.
+  expect(await filedUnder(patient.personId)).toEqual([
+    'access_log.actor_person_id',
+    'consents.person_id',
+    'person_refreshes.person_id',
+  ]);
+  const reported = (query: string) => world.national.search(`${query}=Patient/${survivorId}`);
+  expect(await reported('Appointment?patient')).toHaveLength(2);
+  expect(await reported('Invoice?subject')).toHaveLength(1);
+  expect(await reported('Consent?patient')).toMatchObject([{ provision: { type: 'deny' } }]);
+
+  expect(await patient.call(api.getMe)).toMatchObject({
+    personId: survivorId,
+    associations: [{ person: { id: child.personId } }],
+  });
+  expect(await activity(patient)).toEqual(log);
+  expect(await activity(patient, patient.personId)).toEqual(log);
+  expect((await patient.call(api.listPrivateEntries)).items[0]).toMatchObject({ private: true });
+  expect((await patient.call(api.listCards)).items).toHaveLength(1);
+  await patient.call(api.cancelVisit, { params: { id: paid.id } });
+  await world.settle();
+  expect(await movementsOf(world, paid.invoice!.id)).toEqual([5000, -5000]);
+});
+
+test('after two merges, work in hand locks the survivor and nothing is written under a former id', async () => {
+  const { patient, visit } = await patientWithVisit(world);
+  const middleId = await mergeAway(patient);
+  await world.sync();
+  const survivorId = await mergeAway({ ...patient, personId: middleId } as TestPatient);
+  await world.sync();
+
+  const { transact } = world.demo.portal.context;
+  expect((await transact((tx) => lockOwner(tx, patient.personId))).id).toBe(survivorId);
+  await expect(transact((tx) => lockPerson(tx, patient.personId))).rejects.toThrow('busy');
+  await world.advanceTo(after(visit.start, -HOUR_MS));
+  const { items } = await patient.call(api.listNotifications);
+  expect(items.filter(({ kind }) => kind === 'reminder')[0]?.personId).toBe(survivorId);
+});
+
+test('a line of the access log can change only by following a merge', async () => {
+  const { patient, doctor, visit } = await patientWithVisit(world);
+  const other = await world.patient();
+  await readRecord(doctor, visit);
+  const change = (values: object) =>
+    world.db.update(accessLog).set(values).where(eq(accessLog.personId, patient.personId));
+  const refusal = { cause: { code: '23001' } };
+  await expect(change({ personId: other.personId })).rejects.toMatchObject(refusal);
+  await world.db
+    .update(persons)
+    .set({ mergedInto: other.personId })
+    .where(eq(persons.id, patient.personId));
+  await expect(change({ personId: other.personId, kind: 'refused' })).rejects.toMatchObject(
+    refusal,
+  );
+});
+
+test.runIf(onPostgres)('no revocation that races a merge is lost', async () => {
+  const doctors = [await world.doctor(), await world.doctor(), await world.doctor()];
+  for (let round = 0; round < 4; round++) {
+    const patient = await world.patient();
+    const survivorId = await mergeAway(patient);
+    const merging = [patient.send(api.getCertificate), patient.send(api.listCovidTests)];
+    const answers = [];
+    for (const doctor of doctors) answers.push(await choose(patient, doctor, REVOKE));
+    await Promise.all(merging);
+
+    const { items } = await patient.call(api.listConsents, { query: { personId: survivorId } });
+    expect(answers.map(({ status }) => status)).toEqual([200, 200, 200]);
+    expect(items).toHaveLength(doctors.length);
+  }
+});
+
+test('revocations and visits follow, but no account whose phone the survivor lacks', async () => {
+  const { patient, doctor, visit } = await patientWithVisit(world);
+  await choose(patient, doctor, REVOKE);
+  const record = await world.national.addPatient();
+  await link(patient.personId, 'replaced-by', record.personId);
+
+  const claim = { ...record, nationalId: patient.nationalId };
+  const survivor = Object.assign(await signInAndIdentify(world.origin, world.sms, claim), record);
+  const later = await bookFree(world, survivor, doctor, { start: new Date(inDays(5)) });
+  expect((await readRecord(doctor, later)).body.code).toBe('no_access');
+  expect((await patient.send(api.listVisits)).body.code).toBe('not_identified');
+  const { items } = await survivor.call(api.listVisits);
+  expect(items.map(({ id }) => id)).toContain(visit.id);
+
+  await world.settle();
+  expect(await world.national.search(`Consent?patient=Patient/${record.personId}`)).toMatchObject([
+    { status: 'active', provision: { type: 'deny' } },
+  ]);
+  await choose(survivor, doctor, GRANT);
+  await world.sync();
+  expect((await readRecord(doctor, visit)).status).toBe(200);
+});
+
+test('where both records have an entry, the one that gives less access stands', async () => {
+  const [former, survivor] = [await world.patient(), await world.patient()];
+  const pairs = [
+    [REVOKE, GRANT, { granted: false }],
+    [GRANT, REVOKE, { granted: false }],
+    [{ ...GRANT, until: inDays(3) }, GRANT, { granted: true, until: inDays(3) }],
+    [GRANT, { ...GRANT, until: inDays(9) }, { granted: true, until: inDays(9) }],
+  ] as const;
+  const cases = [];
+  for (const [old, own, expected] of pairs) {
+    const doctor = await world.doctor();
+    await choose(former, doctor, old);
+    await choose(survivor, doctor, own);
+    cases.push({ doctor, expected });
+  }
+  await link(survivor.personId, 'replaces', former.personId);
+  await world.sync();
+  for (const { doctor, expected } of cases) {
+    expect(await entryFor(survivor, doctor)).toMatchObject(expected);
+  }
+});
+
+test('a guardian’s revocation follows a child’s merged record', async () => {
+  const parent = await world.patient();
+  const birthDate = inDays(-3000);
+  const [child, record] = [
+    await world.national.addPatient({ birthDate }),
+    await world.national.addPatient({ birthDate }),
+  ];
+  await world.national.associate(parent, child.personId, 'child');
+  await world.advance(6 * MINUTE_MS);
+  const doctor = await world.doctor();
+  expect((await choose(parent, doctor, REVOKE, child.personId)).status).toBe(200);
+
+  await link(child.personId, 'replaced-by', record.personId);
+  await world.advance(6 * MINUTE_MS);
+  const visit = await bookFree(world, parent, doctor, { personId: record.personId });
+  expect((await readRecord(doctor, visit)).body.code).toBe('no_access');
+});
