@@ -204,6 +204,37 @@ test('a doctor finds an earlier visit, and reads under a clinic’s grant with W
   ]);
 });
 
+test('a doctor refused at a desk is allowed at Confirm, and refused again once it is cancelled', async ({
+  world,
+  device,
+}) => {
+  const { patient, doctor, visit: first } = await patientWithVisit(world);
+  await world.national.desk.refuseConsent(patient.personId, doctor.doctorId);
+  const start = after(first.start, DAY_MS);
+  await world.slot({ doctorId: doctor.doctorId, start, price: 0 });
+  const desk = await device({ as: doctor, path: visitPage(first) });
+  const phone = await device({
+    as: patient,
+    path: `/providers/${doctor.doctorId}?serviceType=consultation`,
+  });
+  await button(phone, new RegExp(`^${formatDate(start, 'time', 'en')}$`)).click();
+  await expect(sheet(phone).getByText('A refusal was recorded outside this app.')).toBeVisible();
+  await tap(
+    button(phone, /^Change: The record/),
+    button(phone, 'Allow'),
+    button(phone, /^Confirm$/),
+  );
+  await expect(phone).toHaveURL(/complaint$/);
+
+  const visit = (await patient.call(api.listVisits)).items.find(({ id }) => id !== first.id)!;
+  await expect(noAccess(desk)).toBeVisible();
+  await desk.goto(visitPage(visit));
+  await expect(allergy(desk)).toBeVisible();
+  await patient.call(api.cancelVisit, { params: visit });
+  await expect(noAccess(desk)).toBeVisible();
+  expect(await partsSeen(doctor, first)).toEqual([]);
+});
+
 test('a no-show closes the open page and leaves no refusal in the log', async ({
   world,
   device,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityList } from '@/components/patient/activity/ActivityList';
 import { useSaveActivity } from '@/components/patient/activity/use-save-activity';
 import { ChangeButton } from '@/components/patient/sharing/ChangeButton';
-import { EmptyState, ErrorNotice, Pills, QueryState, Screen, TextLink } from '@/components/ui';
+import { EmptyState, ErrorNotice, QueryState, Screen, Segments, TextLink } from '@/components/ui';
 import { useProfile } from '@/context/profile';
 import { useConsentsQuery } from '@/store/consents';
 import { AccessList } from './AccessList';
@@ -25,7 +25,9 @@ export function ConsentsScreen({ opensOn = 'access' }: { opensOn?: Tab }): React
 
   const title = t('consent.title');
   const options = TABS.map((value) => ({ value, label: t(`consent.tabs.${value}`) }));
-  const tabs = <Pills label={t('consent.title')} options={options} value={tab} onChange={setTab} />;
+  const tabs = (
+    <Segments label={t('consent.title')} options={options} value={tab} onChange={setTab} />
+  );
 
   if (tab === 'activity') {
     return (

@@ -8,7 +8,7 @@ import {
 import { and, eq, isNull, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { statement, type Db } from '../../db/database';
-import { accessLog, persons } from '../../db/tables';
+import { accessLog, persons, type PersonRow } from '../../db/tables';
 import { CursorInstant, keyset, pageLimit, readPage } from '../../platform/http/paging';
 import { readerOf, scopeFor } from './present-access';
 import { PRIVACY_KINDS } from './privacy';
@@ -19,7 +19,15 @@ const newestFirst = keyset('desc', accessLog.at, accessLog.id);
 /** The kinds of line that meant the whole record before it had parts. */
 const ONCE_WHOLE: AccessLogKind[] = ['read', 'granted', 'requested'];
 
-function linesStatement(name: string, filter?: SQL) {
+interface Line {
+  line: typeof accessLog.$inferSelect;
+  patient: Pick<PersonRow, 'firstName' | 'lastName'>;
+  repeats: number;
+  lastAt: Date;
+}
+type Lines = (db: Db) => { execute(values: Record<string, unknown>): Promise<Line[]> };
+
+function linesStatement(name: string, filter?: SQL): Lines {
   return statement((db) =>
     db
       .select({
