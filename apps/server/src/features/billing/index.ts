@@ -1,4 +1,4 @@
-export { closeInvoiceOfCancelledVisit, refundVisit } from './invoices/cancel';
+export { voidOrRefundInvoice, refundVisit } from './invoices/refund';
 export { eraseCards } from './cards/forget-cards';
 export { billingFeature } from './feature';
 export { invoiceStatusAt } from './invoices/invoice-state';

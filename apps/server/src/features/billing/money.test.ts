@@ -6,7 +6,7 @@ import { eq, not } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { bankOrders, visits } from '../../db/tables';
-import { refundVisit } from './invoices/cancel';
+import { refundVisit } from './invoices/refund';
 
 const SEQUENCES = Number(process.env.MONEY_SEQUENCES ?? 200);
 const SEED = Number(process.env.MONEY_SEED ?? 1);

@@ -2,7 +2,7 @@ import type { CancelReason, Visit } from '@portal/contract';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
-import { closeInvoiceOfCancelledVisit } from '../billing';
+import { voidOrRefundInvoice } from '../billing';
 import { freeSlot } from '../directory';
 import { tellPatient, type VisitNotice } from './notices';
 import { presentVisit } from './present';
@@ -34,7 +34,7 @@ export async function cancelVisit(
   await updateVisit(tx, visit, { status: 'cancelled', cancelReason: reason });
   // A doctor who cancels cannot see anybody else at that time either.
   if (reason !== 'doctor') await freeSlot(tx, visit.slotId);
-  if (view.invoice) await closeInvoiceOfCancelledVisit(tx, visit.id);
+  if (view.invoice) await voidOrRefundInvoice(tx, visit.id);
   await tellPatient(tx, view, noticeOf[reason], { exceptUserId: byUserId });
 }
 

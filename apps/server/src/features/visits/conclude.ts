@@ -2,7 +2,7 @@ import type { Visit } from '@portal/contract';
 import type { Context, DoctorCaller } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
-import { closeInvoiceOfCancelledVisit } from '../billing';
+import { voidOrRefundInvoice } from '../billing';
 import { tellPatient } from './notices';
 import { outcomeRefusal, refundsNoShow, type Outcome } from './outcome';
 import { presentVisit } from './present';
@@ -20,7 +20,7 @@ export async function recordOutcome(tx: Tx, view: VisitView, outcome: Marked): P
   if (refusal) throw new Refusal(refusal);
 
   const missed = outcome === 'no_show';
-  if (missed && refundsNoShow(view)) await closeInvoiceOfCancelledVisit(tx, visit.id);
+  if (missed && refundsNoShow(view)) await voidOrRefundInvoice(tx, visit.id);
   await tellPatient(tx, view, missed ? 'noShow' : 'completed');
   return { ...view, visit: await updateVisit(tx, visit, { status: outcome }) };
 }

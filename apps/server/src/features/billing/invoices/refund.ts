@@ -15,7 +15,7 @@ async function refundPayment(tx: Tx, bill: Bill): Promise<boolean> {
  * Voids the visit's invoice, or owes its payment back in full. The caller holds the person's lock.
  * A repeat, or a free visit, changes nothing.
  */
-export async function closeInvoiceOfCancelledVisit(tx: Tx, visitId: string): Promise<void> {
+export async function voidOrRefundInvoice(tx: Tx, visitId: string): Promise<void> {
   const bill = await findBillOfVisit(tx.db, visitId);
   if (!bill) return;
   if (isDue(bill.invoice)) {
