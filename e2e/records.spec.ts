@@ -1,4 +1,5 @@
 import { api } from '@portal/contract';
+import { bookFree } from '@portal/sandbox/testing/consenting';
 import { readSharedPdf, scanScreen } from './support/documents';
 import { expect, inspect, test } from './support/fixtures';
 
@@ -73,4 +74,50 @@ test('the code scans on a narrow phone in Armenian', async ({ world, device }) =
   const page = await device({ as: patient, path, locale: 'hy-AM', viewport, deviceScaleFactor: 3 });
   expect(await scanScreen(page)).toBe((await patient.call(api.getCertificate)).qrPayload);
   await inspect(page, 'records-armenian');
+});
+
+test('a doctor tells a denial, a suspicion and an unreadable part from fact', async ({
+  world,
+  device,
+}) => {
+  const [patient, doctor] = [await world.patient(), await world.doctor()];
+  const visit = await bookFree(world, patient, doctor);
+  const subject = { reference: `Patient/${patient.personId}` };
+  const status = (code: string) => ({ coding: [{ code }] });
+  const noFoodAllergy = { coding: [{ system: 'http://snomed.info/sct', code: '429625007' }] };
+  const entries = {
+    AllergyIntolerance: [
+      { code: noFoodAllergy, criticality: 'high' },
+      {
+        code: { text: 'Penicillin' },
+        category: ['medication'],
+        verificationStatus: status('unconfirmed'),
+      },
+    ],
+    Condition: [
+      { code: { text: 'Atrial fibrillation' }, verificationStatus: status('differential') },
+      { code: { text: 'Asthma' }, onsetAge: { value: 7, code: 'a' }, recordedDate: '2019' },
+      { code: { text: 'Essential hypertension' }, recordedDate: '2021-03-04' },
+    ],
+    Encounter: [{ status: 'finished', type: 'misshapen' }],
+  };
+  for (const [resourceType, all] of Object.entries(entries)) {
+    for (const entry of all) {
+      await world.national.put({ resourceType, subject, patient: subject, ...entry } as never);
+    }
+  }
+
+  const page = await device({ as: doctor, path: `/doctor/visits/${visit.id}` });
+  for (const words of [
+    'No known food allergies',
+    'Asthma, since age 7',
+    'Essential hypertension, entered in 2021',
+    'Could not be read',
+  ]) {
+    await expect(page.getByText(words, { exact: true })).toBeVisible();
+  }
+  await expect(page.getByText('Suspected')).toHaveCount(2);
+  await expect(page.getByText(/severe|None recorded/)).toHaveCount(0);
+  await page.getByText('Could not be read').scrollIntoViewIfNeeded();
+  await inspect(page, 'record-meanings');
 });
