@@ -40,6 +40,8 @@ test('a patient books, pays, waits and is called, and a revocation leaves the ca
   await button(theirs, /\d\d:\d\d/)
     .first()
     .click();
+  await expect(shown(theirs, 'By video in the app')).toBeVisible();
+  await inspect(theirs, 'call-confirm');
   await button(theirs, 'Confirm').click();
   await button(theirs, /^Pay 5,000/).click();
   await theirs.frameLocator('iframe').getByRole('button', { name: 'Approved' }).click();
@@ -51,7 +53,9 @@ test('a patient books, pays, waits and is called, and a revocation leaves the ca
   await expect(shown(theirs, 'Your camera and microphone work.')).toBeVisible();
 
   const doctors = await open(doctor, '/doctor');
-  await doctor.call(api.announceDelay, { body: { minutes: 15 } });
+  await button(doctors, 'Running late').click();
+  await button(doctors, '15 minutes late').click();
+  await button(doctors, 'Done').click();
   await expect(shown(theirs, '15 minutes late')).toBeVisible();
   await inspect(theirs, 'call-waiting-room');
   const start = button(doctors, `Start with ${patient.name}`);

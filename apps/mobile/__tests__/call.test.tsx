@@ -228,6 +228,21 @@ describe('the patient', () => {
     expect(server.calls(api.answerSeatRequest)).toMatchObject([{ body: { agree: false } }]);
   });
 
+  test('changes what is shared without leaving the call', async () => {
+    await beCalled();
+    await press('Sharing');
+    expect(screen.getByRole('switch', { name: /Diagnoses/ })).toBeOnTheScreen();
+    expect(connection().connectionState).toBe('connected');
+  });
+
+  test('can still read their complaint after the visit', async () => {
+    const complaint = { text: 'An itchy rash', durationDays: 2, severity: 4, terms: [] };
+    server.on(api.readVisit, visitIn(-60, {}, { status: 'completed', complaintId: 'complaint-1' }));
+    server.on(api.readComplaint, { complaint });
+    await renderApp('/visits/visit-1');
+    expect(screen.getByText('An itchy rash')).toBeOnTheScreen();
+  });
+
   const atClinic = { serviceType: 'lab', consultation: null, canJoin: false } as const;
   const phoned = { attempts: [{ kind: 'phone' as const, at: minutesFromNow(-4) }] };
 

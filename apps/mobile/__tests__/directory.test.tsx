@@ -70,7 +70,10 @@ beforeEach(() => {
       canCancel: true,
       payBy: slot.price ? after(slot.start, -HOUR_MS).toISOString() : null,
       mustPayNow: false,
+      video: true,
       callNumber: '+37491234567',
+      callTaker: { personId: anahit.id, name: 'Anahit Sargsyan', isPatient: true },
+      callTakerOptions: [],
       access: { allowed: true, reason: 'visit', lastDay: '2027-01-08', ...USUAL_SCOPE },
       ...terms,
     };
@@ -185,6 +188,19 @@ test('looking at the parts and changing nothing sends no sharing', async () => {
   await press('Save');
   await press('Confirm');
   expect(bookings()[0]?.body).not.toHaveProperty('sharing');
+});
+
+test('the call can be given to a guardian at Confirm, and without a relay it is by phone', async () => {
+  const own = { personId: anahit.id, name: 'Anahit Sargsyan', isPatient: true };
+  const guardian = { personId: 'person-armen', name: 'Armen Sargsyan', isPatient: false };
+  slots = [slotIn(29, paid)];
+  terms = { video: false, callTakerOptions: [own, guardian] };
+  await openSheet('/providers/doctor-lilit?serviceType=consultation');
+  expect(screen.getByText('By phone')).toBeOnTheScreen();
+  await press('Change: Anahit Sargsyan takes the call');
+  fireEvent.press(screen.getByRole('radio', { name: guardian.name }));
+  await press('Confirm');
+  expect(bookings()).toMatchObject([{ body: { callTakerId: guardian.personId } }]);
 });
 
 test('the limit of three is told before Confirm', async () => {

@@ -166,6 +166,8 @@ export const BookingTerms = z.object({
   /** Null when there is nothing to pay: a free slot, or the move of a paid visit. */
   payBy: Instant.nullable(),
   mustPayNow: z.boolean(),
+  /** Whether a consultation would be by video, rather than only by phone. */
+  video: z.boolean(),
   /** The patient already has the most future visits allowed, so confirming would be refused. */
   atVisitLimit: z.boolean(),
   ...forPatient,

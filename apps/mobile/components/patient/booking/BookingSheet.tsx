@@ -1,4 +1,10 @@
-import { isSameScope, lastSharingDay, type Slot, type Visit } from '@portal/contract';
+import {
+  isSameScope,
+  lastSharingDay,
+  type CallTaker,
+  type Slot,
+  type Visit,
+} from '@portal/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -13,6 +19,7 @@ import { useOnline } from '@/lib/connection';
 import { failureOf, type Failure } from '@/lib/failure';
 import { useBookingTermsQuery } from '@/store/visits';
 import { AccessRow } from './AccessRow';
+import { CallRows } from './CallRows';
 import type { ChosenSlot } from './chosen-slot';
 import { OtherTimes } from './OtherTimes';
 import { Terms, TermsSummary } from './Terms';
@@ -44,6 +51,7 @@ export function BookingSheet({ choice, moving, onChange }: Props): ReactElement 
   const { offer, slot } = choice;
   const close = (): void => onChange(null);
   const [sharing, setSharing] = useState<ChosenSharing>();
+  const [callTaker, setCallTaker] = useState<CallTaker>();
   const [choosingParts, setChoosingParts] = useState(false);
   const { confirm, reset, busy, failure } = useConfirm(moving?.id, close);
   const query = useBookingTermsQuery({
@@ -88,6 +96,13 @@ export function BookingSheet({ choice, moving, onChange }: Props): ReactElement 
     return (
       <>
         <Terms terms={terms} isMove={Boolean(moving)}>
+          {terms.slot.serviceType === 'consultation' && (
+            <CallRows
+              terms={terms}
+              chosen={callTaker}
+              onChoose={moving ? undefined : setCallTaker}
+            />
+          )}
           {terms.access && (
             <AccessRow
               access={terms.access}
@@ -123,7 +138,7 @@ export function BookingSheet({ choice, moving, onChange }: Props): ReactElement 
         label={t(moving ? 'booking.confirm.move' : 'common.confirm')}
         busy={busy}
         disabled={!online}
-        onPress={() => confirm(terms, sharing)}
+        onPress={() => confirm(terms, sharing, callTaker?.personId)}
       />
     </>
   );

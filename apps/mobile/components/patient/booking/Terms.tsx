@@ -1,9 +1,10 @@
-import { dayOf, formatPhone, MINUTE_MS, type BookingTerms } from '@portal/contract';
+import { dayOf, MINUTE_MS, type BookingTerms } from '@portal/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDirectoryWords } from '@/components/directory/directory-words';
 import { Panel, Text, useRich, useWhen } from '@/components/ui';
+import { LocalTime } from '@/components/visits/LocalTime';
 import { TermRow } from './TermRow';
 import { addressOf, joinFilled, useBookingWords } from './use-booking-words';
 
@@ -30,6 +31,7 @@ export function Terms({ terms, isMove, children }: Props): ReactElement {
   const words = useBookingWords();
   return (
     <>
+      <LocalTime at={terms.slot.start} />
       {!isMove && (
         <Panel tone="info">
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -41,7 +43,7 @@ export function Terms({ terms, isMove, children }: Props): ReactElement {
         </Panel>
       )}
       <View>
-        <PlaceRow terms={terms} />
+        {terms.slot.serviceType !== 'consultation' && <PlaceRow terms={terms} />}
         {children}
         <DeadlinesRow terms={terms} />
         {isMove && <TermRow icon="check" title={t('booking.confirm.moveKeeps')} />}
@@ -50,16 +52,10 @@ export function Terms({ terms, isMove, children }: Props): ReactElement {
   );
 }
 
-function PlaceRow({ terms: { slot, facility, callNumber } }: Pick<Props, 'terms'>): ReactElement {
+function PlaceRow({ terms: { facility } }: Pick<Props, 'terms'>): ReactElement {
   const { t } = useTranslation();
-  if (slot.serviceType !== 'consultation') {
-    const title = t('booking.confirm.inPerson', { place: facility.name });
-    return <TermRow icon="map-pin" title={title} detail={addressOf(facility)} />;
-  }
-  const detail = callNumber
-    ? t('booking.confirm.orByPhoneOn', { phone: formatPhone(callNumber) })
-    : t('booking.confirm.orByPhone');
-  return <TermRow icon="video" title={t('booking.confirm.byVideo')} detail={detail} />;
+  const title = t('booking.confirm.inPerson', { place: facility.name });
+  return <TermRow icon="map-pin" title={title} detail={addressOf(facility)} />;
 }
 
 function DeadlinesRow({ terms }: Pick<Props, 'terms'>): ReactElement {

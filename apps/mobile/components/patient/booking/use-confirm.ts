@@ -13,7 +13,7 @@ import { failureOf, type Failure } from '@/lib/failure';
 import { useBookVisitMutation, useMoveVisitMutation } from '@/store/visits';
 
 interface Confirmation {
-  confirm(terms: BookingTerms, sharing: SharingChoice | undefined): void;
+  confirm(terms: BookingTerms, sharing: SharingChoice | undefined, callTakerId?: string): void;
   /** Forgets a refusal, before another slot is tried. */
   reset(): void;
   busy: boolean;
@@ -62,13 +62,17 @@ export function useConfirm(moveVisitId: string | undefined, onDone: () => void):
     if (error) feel(NotificationFeedbackType.Error);
   }, [error]);
 
-  function confirm({ slot, patient }: BookingTerms, sharing: SharingChoice | undefined): void {
+  function confirm(
+    { slot, patient }: BookingTerms,
+    sharing: SharingChoice | undefined,
+    callTakerId?: string,
+  ): void {
     const choice = { slotId: slot.id, ...(sharing && { sharing }) };
     if (moveVisitId) {
       void move({ params: { id: moveVisitId }, body: choice });
     } else {
       void book({
-        body: { ...choice, personId: patient.id, priceAmd: slot.price },
+        body: { ...choice, personId: patient.id, priceAmd: slot.price, callTakerId },
         headers: { [IDEMPOTENCY_HEADER]: idempotencyKey },
       });
     }

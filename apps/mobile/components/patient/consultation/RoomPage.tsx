@@ -17,6 +17,7 @@ import {
 import { useActFor } from '@/context/profile';
 import { followClock, useVisitQuery } from '@/store/visits';
 import { SeatRequestSheet } from './SeatRequestSheet';
+import { SharingButton } from './SharingButton';
 import { VisitSentence } from './VisitSentence';
 import { WaitingRoom } from './WaitingRoom';
 
@@ -52,6 +53,7 @@ function OpenRoom({
 }): ReactElement {
   const { t } = useTranslation();
   const call = useCall(visitId, 'patient');
+  const visit = shownData(query);
   const { room, link, failure } = call.state;
   const leave = (): void =>
     router.canGoBack() ? router.back() : router.replace(screens.visit(visitId));
@@ -71,7 +73,11 @@ function OpenRoom({
   return (
     <>
       {link && room?.peer ? (
-        <CallScreen call={call} name={query.currentData?.doctor.name ?? room.peer.name}>
+        <CallScreen
+          call={call}
+          name={visit?.doctor.name ?? room.peer.name}
+          action={visit && <SharingButton visit={visit} />}
+        >
           <Control
             icon="phone-off"
             look="danger"
@@ -85,7 +91,7 @@ function OpenRoom({
           footer={<Button variant="outline" label={t('call.room.leave')} onPress={leave} />}
         >
           <QueryState query={query}>
-            {(visit) => <WaitingRoom visit={visit} call={call} />}
+            {(shown) => <WaitingRoom visit={shown} call={call} />}
           </QueryState>
         </Frame>
       )}

@@ -10,6 +10,7 @@ import { useNow } from '@/lib/clock';
 import { useOnline } from '@/lib/connection';
 import { followClock, useListedVisit, useVisitQuery } from '@/store/visits';
 import { ChangeVisit } from './ChangeVisit';
+import { OwnComplaint } from './OwnComplaint';
 import { VisitSummary } from './VisitSummary';
 
 const NO_DETAIL = {
@@ -42,6 +43,7 @@ export function VisitPage({ visitId }: { visitId: string }): ReactElement {
           <>
             <VisitSummary visit={visit} />
             <CallTimeline visit={visit} />
+            <OwnComplaint visit={visit} />
             {visit.invoiceId &&
               (online ? (
                 <InvoiceTimeline invoiceId={visit.invoiceId} />

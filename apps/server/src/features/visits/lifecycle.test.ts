@@ -18,7 +18,6 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { runDue } from './due';
 import {
   about,
-  book,
   bookedVisit,
   freeSlotIds,
   fromNow,

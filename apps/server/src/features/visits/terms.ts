@@ -86,6 +86,7 @@ export async function readBookingTerms(
     ...(slot.serviceType === 'consultation'
       ? await describeTakers(context.db, viewer, call)
       : NO_CALL),
+    video: viewer.hasVideo,
     slot: presentSlot(slot),
     service: presentService(slot.serviceCode, slot.serviceName),
     doctor: presentDoctor(doctor),

@@ -65,8 +65,11 @@ export const booking = {
     nextFree: 'Still free',
     seeVisits: 'See booked visits',
     byVideo: 'By video in the app',
+    byPhone: 'By phone',
+    callsNumber: 'The doctor calls {{phone}}',
+    takesCall: '{{name}} takes the call',
     orByPhoneOn: 'Or by phone, on {{phone}}',
-    orByPhone: 'Or by phone, to the patient or a guardian',
+    orByPhone: 'Or by phone',
     change: 'Change',
   },
   access: {

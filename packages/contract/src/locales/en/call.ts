@@ -79,6 +79,7 @@ export const call = {
     paused: 'Video paused',
     muted: 'Their microphone is off',
   },
+  sharing: 'Sharing',
   weak: 'Weak connection.',
   soundOnly: 'Sound only',
   picturesOff: 'Both pictures are off, to keep the sound clear.',

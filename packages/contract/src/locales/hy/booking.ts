@@ -67,8 +67,11 @@ export const booking = {
     nextFree: 'Դեռ ազատ է',
     seeVisits: 'Տեսնել գրանցված այցերը',
     byVideo: 'Տեսազանգով՝ հավելվածում',
+    byPhone: 'Հեռախոսով',
+    callsNumber: 'Բժիշկը կզանգի {{phone}} համարով',
+    takesCall: 'Զանգն ընդունում է՝ {{name}}',
     orByPhoneOn: 'Կամ հեռախոսով՝ {{phone}}',
-    orByPhone: 'Կամ հեռախոսով՝ պացիենտին կամ խնամակալին',
+    orByPhone: 'Կամ հեռախոսով',
     change: 'Փոխել',
   },
   access: {

@@ -66,8 +66,11 @@ export const booking = {
     nextFree: 'Ещё свободно',
     seeVisits: 'Открыть мои записи',
     byVideo: 'По видео в приложении',
+    byPhone: 'По телефону',
+    callsNumber: 'Врач позвонит на {{phone}}',
+    takesCall: 'На звонок ответит {{name}}',
     orByPhoneOn: 'Или по телефону {{phone}}',
-    orByPhone: 'Или по телефону пациента либо опекуна',
+    orByPhone: 'Или по телефону',
     change: 'Изменить',
   },
   access: {
