@@ -84,7 +84,7 @@ test('the search and the specialty survive a look at a provider', async ({ world
   }
   const page = await device({ as: await world.patient(), path: '/providers' });
   const cards = button(page, /^More times/);
-  const search = page.getByLabel('Doctor, specialty or clinic');
+  const search = page.getByLabel('Doctor, specialty or symptom');
   await expect(cards.first()).toBeVisible();
   await inspect(page, 'directory-providers');
 
