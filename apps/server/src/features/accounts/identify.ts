@@ -1,7 +1,7 @@
-import { ageOn, dayOf, type Person } from '@portal/contract';
+import { ADULT_AGE, ageOn, dayOf, type Person } from '@portal/contract';
 import type { Caller, Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import { ADULT_AGE, refreshCopyForSignIn } from '../people';
+import { refreshCopyForSignIn } from '../people';
 import { announceRefusedClaim } from './announce';
 import { claimPerson, lockHolder } from './claim-person';
 import {

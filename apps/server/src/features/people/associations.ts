@@ -1,4 +1,11 @@
-import { addToDay, ageOn, seesRecords, startOfDay, type Relation } from '@portal/contract';
+import {
+  addToDay,
+  ADULT_AGE,
+  ageOn,
+  seesRecords,
+  startOfDay,
+  type Relation,
+} from '@portal/contract';
 import { and, eq, inArray, lte } from 'drizzle-orm';
 import { associations, persons, users } from '../../db/tables';
 import type { NationalAssociation, NationalPerson } from '../../gateways/ehealth';
@@ -8,7 +15,6 @@ import { eraseInbox } from '../inbox';
 import { lockPeople } from './lock';
 import { requestRefresh } from './request-refresh';
 
-export const ADULT_AGE = 18;
 const SWEEP_BATCH = 500;
 const WIDEST_FIRST: Relation[] = ['ward', 'child', 'other'];
 

@@ -6,7 +6,7 @@ export {
   associatesOf,
   authorityOver,
 } from './acting';
-export { ADULT_AGE, moveAssociations } from './associations';
+export { moveAssociations } from './associations';
 export { freshPerson, isStale } from './copy';
 export { eraseCopy } from './copy-row';
 export { peopleFeature } from './feature';
