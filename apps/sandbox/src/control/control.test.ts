@@ -173,3 +173,11 @@ test('the clinic desk books, refuses consent and cancels', async () => {
   expect(status).toBe('cancelled');
   expect((await call('/desk/book', { slotId })).status).toBe(200);
 });
+
+test('a code alone signs a demo doctor in, however far the clock has moved', async () => {
+  const { phone } = world.national.demoPeople().doctors[0]!;
+  for (const days of [40, 200]) {
+    expect((await call('/clock', { to: after(Date.now(), days * 24 * HOUR_MS) })).status).toBe(200);
+    expect((await world.signIn(phone)).user).toMatchObject({ role: 'doctor', identified: true });
+  }
+});

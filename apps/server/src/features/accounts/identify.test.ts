@@ -83,7 +83,8 @@ describe('the lock', () => {
     for (let turn = 0; turn < 4; turn++) expect((await fail(user, user)).status).toBe(422);
     const fifth = await fail(user, user);
     expect([fifth.status, fifth.body.mismatch]).toEqual([429, true]);
-    const { lockedUntil } = fifth.body;
+    const { lockedUntil, message } = fifth.body;
+    expect(message).toMatch(/locked until \d\d:\d\d \(Yerevan time\)/);
     expect((Date.parse(lockedUntil!) - Date.now()) / MINUTE_MS).toBeCloseTo(30, 0);
 
     await user.call(api.signOut);
