@@ -3,7 +3,7 @@ import type { Context } from '../../platform/context';
 import type { JobPayloads } from '../../platform/jobs/catalogue';
 import type { Tx } from '../../platform/transaction';
 import { notifyPerson } from '../inbox';
-import { lockOwner } from '../people';
+import { lockOwner, lockPerson } from '../people';
 import { announceToDoctor, MAX_SHOWN_MS } from './announce';
 import type { Decision } from './decide';
 import { readDoctorsVisit, type DoctorsVisit } from './doctors-visit';
@@ -32,7 +32,8 @@ export async function attemptRead<Reply>(
   seen: DoctorsVisit['visit'],
   compose: Compose<Reply>,
 ): Promise<{ reply: Reply; validForMs: number } | null> {
-  await lockOwner(tx, seen.personId);
+  // If a merge overtook the fetch, this starts the call again, on the survivor's whole record.
+  await lockPerson(tx, seen.personId);
   const opened = await readDoctorsVisit(tx.db, seen.doctorId, seen.id);
   const { visit } = opened;
 

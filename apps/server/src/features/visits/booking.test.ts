@@ -131,7 +131,7 @@ describe('booking', () => {
     });
   });
 
-  test('booking restores a revoked doctor’s access only when asked, and only if it succeeds', async () => {
+  test('a booking opens its own visit to a revoked doctor only when asked, and only if it succeeds', async () => {
     const [doctor, patient] = [await world.doctor(), await world.patient()];
     const [first, slotId] = await dailySlots(world, doctor.doctorId, 2);
     const grantee = { granteeType: 'doctor', granteeId: doctor.doctorId } as const;
@@ -142,8 +142,9 @@ describe('booking', () => {
     await book(patient, first);
     await patient.send(api.bookVisit, { body: { slotId, allowAccess: true, priceAmd: 1 } });
     expect(await allowed()).toBe(false);
-    await patient.call(api.bookVisit, { body: { slotId, allowAccess: true } });
-    expect(await allowed()).toBe(true);
+    const visit = await patient.call(api.bookVisit, { body: { slotId, allowAccess: true } });
+    expect((await patient.call(api.readVisit, { params: visit })).access?.allowed).toBe(true);
+    expect(await allowed()).toBe(false);
   });
 });
 

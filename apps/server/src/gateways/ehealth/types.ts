@@ -11,7 +11,6 @@ import type {
   RecordPart,
   RefundStatus,
   Relation,
-  ServiceType,
 } from '@portal/contract';
 import type { DirectoryGateway, NationalDoctor, NationalFacility } from './directory/types';
 import type { NationalRefusal } from './refusals';
