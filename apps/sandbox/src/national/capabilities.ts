@@ -2,7 +2,7 @@ import { getSearchParameters } from '@medplum/core';
 import type { CapabilityStatement, CapabilityStatementRestResource } from '@medplum/fhirtypes';
 import { STORED_TYPES } from './definitions';
 
-const INTERACTIONS = ['read', 'update', 'create', 'search-type'] as const;
+const INTERACTIONS = ['read', 'update', 'create', 'delete', 'search-type'] as const;
 
 function describe(type: (typeof STORED_TYPES)[number]): CapabilityStatementRestResource {
   return {

@@ -55,6 +55,10 @@ export async function fhirApi(app: FastifyInstance, store: Store, hooks: ApiHook
       );
     }
 
+    fhir.delete(`${FHIR_PATH}:type/:id`, async ({ url }, reply) =>
+      sendFhir(reply, await callFhir(store, 'DELETE', url.slice(FHIR_PATH.length))),
+    );
+
     for (const method of ['PUT', 'POST'] as const) {
       fhir.route<{ Body?: Resource }>({
         method,
