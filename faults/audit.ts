@@ -9,7 +9,7 @@ import {
   slots,
   visits,
 } from '@portal/server/db/tables/index';
-import { reportIdOf } from '@portal/server/gateways/ehealth/own-reports';
+import { reportIdOf } from '@portal/server/gateways/ehealth/reporting/own-reports';
 import { eq } from 'drizzle-orm';
 import type { RestlessPatient } from './patient';
 

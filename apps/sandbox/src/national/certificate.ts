@@ -5,7 +5,7 @@ import {
   SYSTEM,
   TEST_DATA_LABEL,
 } from '@portal/server/gateways/ehealth/codes';
-import { concept } from '@portal/server/gateways/ehealth/reports';
+import { concept } from '@portal/server/gateways/ehealth/reporting/resources';
 import base45 from 'base45';
 import { encode } from 'cborg';
 import { createHash, generateKeyPairSync, sign } from 'node:crypto';

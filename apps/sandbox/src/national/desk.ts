@@ -1,6 +1,6 @@
 import type { Appointment, Bundle, BundleEntry, Consent, Resource, Slot } from '@medplum/fhirtypes';
 import { SYSTEM } from '@portal/server/gateways/ehealth/codes';
-import { concept } from '@portal/server/gateways/ehealth/reports';
+import { concept } from '@portal/server/gateways/ehealth/reporting/resources';
 import { updateEntry } from '@portal/server/gateways/ehealth/reporting/writes';
 
 type Stored<Type> = Type & { id: string };

@@ -1,7 +1,7 @@
 import type { Observation, Resource } from '@medplum/fhirtypes';
 import { addToDay, dayOf } from '@portal/contract';
 import { COVID_RESULTS, COVID_TESTS, SYSTEM } from '@portal/server/gateways/ehealth/codes';
-import { concept } from '@portal/server/gateways/ehealth/reports';
+import { concept } from '@portal/server/gateways/ehealth/reporting/resources';
 import { demoCertificate } from './certificate';
 import type { Identity } from './identities';
 import type { NewCovidTest } from './types';

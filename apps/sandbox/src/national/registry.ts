@@ -9,7 +9,7 @@ import type {
 } from '@medplum/fhirtypes';
 import { after, fullName, MINUTE_MS, type Facility } from '@portal/contract';
 import { EXTENSION, GUARDIAN_ROLES, SYSTEM } from '@portal/server/gateways/ehealth/codes';
-import { concept } from '@portal/server/gateways/ehealth/reports';
+import { concept } from '@portal/server/gateways/ehealth/reporting/resources';
 import { randomInt, randomUUID } from 'node:crypto';
 import { SERVICES, SPECIALTY_CODES } from './catalogue';
 import { covidTest, medicalHistory } from './history';

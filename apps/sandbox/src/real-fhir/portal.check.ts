@@ -3,7 +3,7 @@ import type { Appointment, Consent, Invoice, Slot } from '@medplum/fhirtypes';
 import { addToDay, after, api, consentId, DAY_MS, dayOf, type Visit } from '@portal/contract';
 import { consents } from '@portal/server/db/tables/index';
 import { updateEntry } from '@portal/server/gateways/ehealth/reporting/writes';
-import { REPORT_SYSTEM } from '@portal/server/gateways/ehealth/own-reports';
+import { REPORT_SYSTEM } from '@portal/server/gateways/ehealth/reporting/own-reports';
 import { eq } from 'drizzle-orm';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';

@@ -1,7 +1,7 @@
 import type { Condition, Consent, ConsentProvision, Encounter, Resource } from '@medplum/fhirtypes';
 import { addToDay, ALL_PARTS, api, dayOf, type SharingChoice } from '@portal/contract';
 import { SYSTEM } from '@portal/server/gateways/ehealth/codes';
-import { concept } from '@portal/server/gateways/ehealth/reports';
+import { concept } from '@portal/server/gateways/ehealth/reporting/resources';
 import { randomUUID } from 'node:crypto';
 import type { SignedInClient } from '../signed-in-client';
 import { readRecord } from './consenting';

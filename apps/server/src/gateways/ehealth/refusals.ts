@@ -2,7 +2,7 @@ import type { Consent, ConsentProvision, ConsentProvisionActor } from '@medplum/
 import type { GranteeType } from '@portal/contract';
 import type { FhirClient } from './client';
 import { codesOf, idIn, instantOf, periodEnd, recordedTime, startOf } from './elements';
-import { isOwnConsent } from './own-reports';
+import { isOwnConsent } from './reporting/own-reports';
 import { searchRecord } from './search-record';
 import type { RecordOwner } from './types';
 

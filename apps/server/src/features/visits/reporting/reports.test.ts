@@ -7,7 +7,7 @@ import { eq } from 'drizzle-orm';
 import { createHash } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { consents, invoices, visits } from '../../../db/tables';
-import { isOwnConsent } from '../../../gateways/ehealth/own-reports';
+import { isOwnConsent } from '../../../gateways/ehealth/reporting/own-reports';
 import { about, bookedVisit, read } from '../testing/bookings';
 import { appointmentsOf, rejectionOf, slotStatus } from '../testing/clinic';
 

@@ -5,8 +5,8 @@ import { changedSince, mapChanges, settledMark } from '../changes';
 import type { FhirClient, Stored } from '../client';
 import { SYSTEM } from '../codes';
 import { idIn, instantOf } from '../elements';
-import { reportIdentifier, reportIdOf } from '../own-reports';
-import { concept } from '../reports';
+import { reportIdentifier, reportIdOf } from './own-reports';
+import { concept } from './resources';
 import type { Changes } from '../types';
 
 const FHIR_STATUS: Record<VisitStatus, Appointment['status']> = {

@@ -11,7 +11,7 @@ import type {
 } from './types';
 import { token, type FhirClient, type Stored } from '../client';
 import { instantOf } from '../elements';
-import { REPORT_SYSTEM, reportIdOf } from '../own-reports';
+import { REPORT_SYSTEM, reportIdOf } from './own-reports';
 import { firstReportEntry, updateEntry, writeTogether } from './writes';
 
 type FoundSlot = Stored<'Slot'> | 'deleted' | 'unknown';

@@ -1,5 +1,5 @@
 import type { FhirClient } from '../client';
-import { toConsent, toInvoice } from '../reports';
+import { toConsent, toInvoice } from './resources';
 import { changedAppointments } from './appointments';
 import { readBooking } from './bookings';
 import type { ReportingGateway } from './types';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { Outage, Rejection } from '../../../platform/errors';
 import { parseReply, type OutsideReply } from '../../http';
 import { token, type FhirClient } from '../client';
-import { REPORT_SYSTEM, reportIdentifier, type Report } from '../own-reports';
+import { REPORT_SYSTEM, reportIdentifier, type Report } from './own-reports';
 import type { ReportKey } from './types';
 
 /** The resource is malformed, or breaks the server's rules. */
