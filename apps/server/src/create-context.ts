@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 import { dbOn, type Database } from './db/database';
-import { moveToSurvivor } from './features/merging';
+import { merging } from './features/merging';
 import { createBankGateway } from './gateways/bank';
 import { createEhealthGateway } from './gateways/ehealth';
 import { createSmsGateway } from './gateways/sms';
@@ -32,7 +32,7 @@ export function createContext({ settings, database, log }: ContextOptions): {
     sms: createSmsGateway(settings.sms),
     settings,
     log,
-    moveToSurvivor,
+    merging,
   };
   return { context, relay };
 }

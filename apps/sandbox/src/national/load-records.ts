@@ -38,11 +38,27 @@ const Records = z.object({
   entry: z.array(z.union([Write, Deletion])).default([]),
 });
 
+type Entries = z.output<typeof Records>['entry'];
+
+/** A document refers to its own entries by their addresses on the server that it came from. */
+function withLocalReferences(entries: Entries): Entries {
+  const local = new Map(
+    entries.flatMap((entry) =>
+      'fullUrl' in entry && entry.request.method === 'PUT'
+        ? [[entry.fullUrl, entry.request.url] as const]
+        : [],
+    ),
+  );
+  return JSON.parse(JSON.stringify(entries), (key, value) =>
+    key === 'reference' ? (local.get(value) ?? value) : value,
+  );
+}
+
 /** A POST entry gets a new id, a DELETE entry deletes, and any other keeps its own id. */
 export async function loadRecords(store: Store, body: unknown): Promise<FhirResponse> {
   const { data, error } = Records.safeParse(body);
   if (!data) return [badRequest(z.prettifyError(error))];
-  const batch = { resourceType: 'Bundle', type: 'batch', entry: data.entry };
+  const batch = { resourceType: 'Bundle', type: 'batch', entry: withLocalReferences(data.entry) };
   const [outcome, results] = await callFhir(store, 'POST', '', batch);
   if (!results) return [outcome];
   const failure = (results as Bundle).entry

@@ -7,6 +7,13 @@ import type { SmsGateway } from '../gateways/sms';
 import type { Settings } from './config/settings';
 import type { Transact, Tx } from './transaction';
 
+/** The merging feature comes last, yet must run inside whichever transaction first sees a merge. */
+export interface Merging {
+  moveToSurvivor(tx: Tx, formerId: string, survivorId: string): Promise<void>;
+  /** For a merged record that stands by itself again. */
+  restore(tx: Tx, restoredId: string, survivorId: string): Promise<void>;
+}
+
 /** All that an operation may reach. Inside `transact`, use neither `db` nor a gateway. */
 export interface Context {
   db: Db;
@@ -16,8 +23,7 @@ export interface Context {
   sms: SmsGateway;
   settings: Settings;
   log: Logger;
-  /** The merging feature comes last, yet must run inside whichever transaction first sees a merge. */
-  moveToSurvivor(tx: Tx, formerId: string, survivorId: string): Promise<void>;
+  merging: Merging;
 }
 
 /** Whose access token came with a request. */

@@ -5,5 +5,6 @@ export { moveConsents } from './move-consents';
 export { refreshRefusals, refreshRefusalsIfQuick } from './outside-refusals';
 export { readerOf, scopeFor } from './present-access';
 export { followsPrivacy, PRIVACY_KINDS, readMarks, withoutPrivate } from './privacy';
+export { restoreRefusals } from './restore-refusals';
 export { readVisitRow, shareWithBooking } from './share-visit';
 export { accessForVisit, decideForVisit, type VisitLike } from './visit-access';

@@ -64,9 +64,11 @@ async function moveEntries(tx: Tx, formerId: string, survivorId: string): Promis
     return { ...(rival ? combine(entry, rival) : entry), personId: survivorId, version };
   });
   await saveEntries(tx, entries, []);
+  // `narrowedAt` then tells what was revoked, should the merge be undone. 0.1.0 left it empty.
+  const narrowedAt = sql`case when state = 'revoked' then changed_at else narrowed_at end`;
   await tx.db
     .update(consents)
-    .set({ state: 'withdrawn', until: null })
+    .set({ state: 'withdrawn', until: null, narrowedAt })
     .where(and(eq(consents.personId, formerId), ne(consents.state, 'withdrawn')));
 }
 

@@ -1,2 +1,1 @@
-export { mergingFeature } from './feature';
-export { moveToSurvivor } from './move-to-survivor';
+export { merging, mergingFeature } from './feature';

@@ -154,6 +154,21 @@ test('after two merges, work in hand locks the survivor and nothing is written u
   expect(items.filter(({ kind }) => kind === 'reminder')[0]?.personId).toBe(survivorId);
 });
 
+test('a record whose merge is undone keeps its revocations and private entries', async () => {
+  const [patient, doctor] = [await world.patient({ withHistory: true }), await world.doctor()];
+  const [entry] = (await patient.call(api.listPrivateEntries)).items;
+  await patient.call(api.setPrivateEntry, { params: { id: entry!.id }, body: { private: true } });
+  await choose(patient, doctor, REVOKE);
+  await link(patient.personId, 'replaced-by', (await world.national.addPatient()).personId);
+  await world.sync();
+  const [record] = await world.national.search(`Patient?_id=${patient.personId}`);
+  await world.national.put({ ...record, link: undefined } as never);
+
+  await patient.call(api.identify, { body: patient });
+  expect(await entryFor(patient, doctor)).toMatchObject({ granted: false });
+  expect((await patient.call(api.listPrivateEntries)).items[0]).toMatchObject({ private: true });
+});
+
 test('a line of the access log can change only by following a merge', async () => {
   const { patient, doctor, visit } = await patientWithVisit(world);
   const other = await world.patient();

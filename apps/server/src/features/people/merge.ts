@@ -35,7 +35,7 @@ async function merge(
       .update(persons)
       .set({ mergedInto: survivor.id, active: false })
       .where(or(eq(persons.id, id), eq(persons.mergedInto, id)));
-    await context.moveToSurvivor(tx, id, survivor.id);
+    await context.merging.moveToSurvivor(tx, id, survivor.id);
     await eraseCopy(tx, id);
   }
   if (rows.every(({ erasedAt }) => erasedAt)) await eraseCopy(tx, survivor.id);
@@ -61,6 +61,9 @@ export async function lockAndMerge(
   const isOutdated = ({ id, mergedInto, erasedAt }: PersonRow): boolean =>
     ids.includes(id) && mergedInto !== null && erasedAt !== null && erasedAt >= askedAt;
   if (held.some(isOutdated)) throw new PersonMerged();
+  for (const { id, mergedInto } of held) {
+    if (mergedInto && ids.includes(id)) await context.merging.restore(tx, id, mergedInto);
+  }
   if (formerIds.length === 0) return held;
 
   for (const survivor of people) {

@@ -1,6 +1,5 @@
 import type { Identifier, Patient } from '@medplum/fhirtypes';
 import { NationalIdInput, Sex } from '@portal/contract';
-import { logFailure } from '../../platform/log';
 import { changedSince, mapChanges, settledMark } from './changes';
 import { token, type FhirClient, type Stored } from './client';
 import { GUARDIAN_ROLES, SYSTEM } from './codes';
@@ -114,7 +113,7 @@ export async function readAssociations(
   const associations = await Promise.all(
     claims.map(async (claim) => {
       const person = await readPerson(client, claim.personId).catch((err: unknown) => {
-        logFailure(client.log, err, 'a relative could not be read');
+        client.log.warn({ err }, 'a relative could not be read');
         return null;
       });
       return { ...claim, person };

@@ -1,4 +1,3 @@
-import { logFailure } from '../../platform/log';
 import { toAllergies } from './allergies';
 import type { FhirClient, Query, Stored } from './client';
 import { toDiagnoses } from './diagnoses';
@@ -23,7 +22,7 @@ export async function readRecord(client: FhirClient, owner: RecordOwner): Promis
 
   function orNull<Part>(part: string, reading: Promise<Part>): Promise<Part | null> {
     return reading.catch((err: unknown) => {
-      logFailure(client.log, err, 'a part of a record could not be read', { part });
+      client.log.warn({ err, part }, 'a part of a record could not be read');
       return null;
     });
   }
