@@ -1,4 +1,4 @@
-import { targetAt } from '@portal/sandbox/real-fhir/target';
+import { targetAt } from '@portal/sandbox/testing/real-fhir/target';
 import { spawnSync } from 'node:child_process';
 
 const [url] = process.argv.slice(2);
@@ -9,7 +9,7 @@ try {
   process.exit(2);
 }
 
-const config = 'apps/sandbox/src/real-fhir/vitest.config.ts';
+const config = 'apps/sandbox/src/testing/real-fhir/vitest.config.ts';
 const { status } = spawnSync(
   process.execPath,
   ['node_modules/vitest/vitest.mjs', 'run', '--config', config],

@@ -7,11 +7,11 @@ import { REPORT_SYSTEM } from '@portal/server/gateways/ehealth/reporting/own-rep
 import { eq } from 'drizzle-orm';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import type { NewPatient } from '../national';
-import { signInAndIdentify } from '../signed-in-client';
-import { startStandIns } from '../stand-ins';
-import { movementsOf, payInvoice } from '../testing/paying';
-import { useWorld } from '../testing/world';
+import type { NewPatient } from '../../national';
+import { signInAndIdentify } from '../../signed-in-client';
+import { startStandIns } from '../../stand-ins';
+import { movementsOf, payInvoice } from '../paying';
+import { useWorld } from '../world';
 import { connectTo } from './remote';
 import { targetAt } from './target';
 

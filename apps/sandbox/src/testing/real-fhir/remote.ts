@@ -1,8 +1,8 @@
 import type { Bundle, Resource, ResourceType } from '@medplum/fhirtypes';
 import { createTransport, type FhirRequest } from '@portal/server/gateways/ehealth/transport';
 import type { Settings } from '@portal/server/platform/config/settings';
-import type { NationalSystem } from '../national';
-import { createDesk, type FhirConnection } from '../national/desk';
+import type { NationalSystem } from '../../national';
+import { createDesk, type FhirConnection } from '../../national/desk';
 
 // prettier-ignore
 const IN_ORDER_OF_REFERENCE = [

@@ -1,5 +1,5 @@
 import type { Settings } from '@portal/server/platform/config/settings';
-import { NATIONAL_ID_SYSTEM } from '../national/identities';
+import { NATIONAL_ID_SYSTEM } from '../../national/identities';
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
