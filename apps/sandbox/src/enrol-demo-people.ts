@@ -1,4 +1,4 @@
-import { doctors, users } from '@portal/server/db/tables/index';
+import { devices, doctors, users } from '@portal/server/db/tables/index';
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Demo } from './demo';
@@ -32,5 +32,12 @@ export async function enrolDemoPeople({ portal, standIns }: Demo): Promise<void>
       });
   }
   const doctorIds = demoDoctors.map(({ doctorId }) => doctorId);
-  await db.update(users).set({ provedAt: new Date() }).where(inArray(users.doctorId, doctorIds));
+  const proved = await db
+    .update(users)
+    .set({ provedAt: new Date() })
+    .where(inArray(users.doctorId, doctorIds))
+    .returning({ id: users.id });
+  // Their open devices count as having given the ID, so that moving the clock signs none out.
+  const userIds = proved.map(({ id }) => id);
+  await db.update(devices).set({ trustedUntil: null }).where(inArray(devices.userId, userIds));
 }

@@ -52,6 +52,8 @@ export const devices = pgTable(
     kind: text().$type<DeviceKind>().notNull().default('unknown'),
     /** Whether it may act as the person to whom the account is linked. */
     identified: boolean().notNull().default(false),
+    /** For one that a code alone identified: when it is signed out, unless a new proof comes first. */
+    trustedUntil: instant(),
     signedInAt: instant().notNull(),
     /** That of its newest refresh token. */
     expiresAt: instant().notNull(),

@@ -1,9 +1,9 @@
 import { after, DAY_MS, dayOf, screens } from '@portal/contract';
-import { and, eq, gt, ne } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { devices } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 import { causedBy, notifyUser } from '../inbox';
-import type { DeviceKey } from './devices';
+import { isSignedIn, type DeviceKey } from './devices';
 import { createSmsOutbox } from './sms-outbox';
 
 export const accountSms = createSmsOutbox('accounts', {
@@ -33,7 +33,7 @@ export async function announceSignIn(tx: Tx, { userId, deviceId }: DeviceKey): P
     eq(devices.userId, userId),
     ne(devices.id, deviceId),
     eq(devices.identified, true),
-    gt(devices.expiresAt, new Date()),
+    isSignedIn(new Date()),
   );
   if ((await tx.db.$count(devices, others)) === 0) return;
   await notifyUser(tx, userId, {

@@ -15,7 +15,9 @@ const findHolder = lookUp(
     const query = db
       .select({
         hash: accessTokens.hash,
-        expiresAt: accessTokens.expiresAt,
+        expiresAt: sql`least(${accessTokens.expiresAt}, ${devices.trustedUntil})`.mapWith(
+          accessTokens.expiresAt,
+        ),
         device: { id: devices.id, identified: devices.identified },
         user: {
           id: users.id,

@@ -12,7 +12,7 @@ import { announceRefusedClaim } from './announce';
 import { endDevices, recordUse, type DeviceKey } from './devices';
 import { hasLapsed, lockUser, setLink, unlink } from './link';
 import type { Match } from './match';
-import { isRecentProof } from './proof';
+import { isRecentProof, recordProof } from './proof';
 
 /** Locks the account that is linked to the matched person, if there is one, and gives its id. */
 export async function lockHolder(tx: Tx, match: Match): Promise<string | undefined> {
@@ -67,8 +67,11 @@ async function vacate(tx: Tx, user: UserRow, deviceId: string): Promise<string> 
 
 async function markIdentified(tx: Tx, device: DeviceKey): Promise<void> {
   const { userId, deviceId } = device;
-  await tx.db.update(devices).set({ identified: true }).where(eq(devices.id, deviceId));
-  await tx.db.update(users).set({ provedAt: new Date() }).where(eq(users.id, userId));
+  await tx.db
+    .update(devices)
+    .set({ identified: true, trustedUntil: null })
+    .where(eq(devices.id, deviceId));
+  await recordProof(tx, userId);
   await recordUse(tx, device);
   tx.publish([`user:${userId}`, `device:${deviceId}`], { kind: 'me', id: userId });
   tx.disconnect([`device:${deviceId}`]);

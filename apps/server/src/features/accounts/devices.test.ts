@@ -84,6 +84,27 @@ describe('a code proves a number, not a person', () => {
     expect((await world.signIn(owner.phone)).user.identified).toBe(true);
   });
 
+  test('a device that gave no ID is signed out 30 days after the last proof, for good', async () => {
+    const owner = await world.patient();
+    const [byCode, withId] = [await world.signIn(owner.phone), await world.signIn(owner.phone)];
+    await claim(withId, owner);
+    await use(20, owner, byCode, withId);
+    await (await world.signIn(owner.phone)).call(api.signOut);
+    await use(29, owner, byCode, withId);
+    await world.advance(DAY_MS - MINUTE_MS);
+    expect((await byCode.call(api.getMe)).identified).toBe(true);
+
+    // Its access token is only two minutes old.
+    await world.advance(2 * MINUTE_MS);
+    expect((await byCode.send(api.getMe)).status).toBe(401);
+    expect((await withId.call(api.getMe)).identified).toBe(true);
+    expect((await owner.call(api.listDevices)).items).toHaveLength(2);
+
+    const back = await world.signIn(owner.phone);
+    expect([back.user.identified, (await claim(back, owner)).status]).toEqual([false, 200]);
+    expect((await byCode.send(api.getMe)).status).toBe(401);
+  });
+
   test('an unidentified device does not keep the account from going dormant', async () => {
     const owner = await world.patient();
     await world.advance(170 * DAY_MS);

@@ -1,5 +1,5 @@
 import { after } from '@portal/contract';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { associations, devices, users } from '../../db/tables';
 import type { Settings } from '../../platform/config/settings';
 import type { Tx } from '../../platform/transaction';
@@ -11,10 +11,18 @@ export interface DeviceKey {
   userId: string;
 }
 
+/** The device in scope has neither gone unused nor outlasted the proof that let it in. */
+export function isSignedIn(at: Date | Placeholder): SQL {
+  return sql`least(${devices.expiresAt}, ${devices.trustedUntil}) > ${at}`;
+}
+
 export async function startDevice(
   tx: Tx,
   settings: Settings,
-  device: Pick<typeof devices.$inferSelect, 'id' | 'userId' | 'kind' | 'identified'>,
+  device: Pick<
+    typeof devices.$inferSelect,
+    'id' | 'userId' | 'kind' | 'identified' | 'trustedUntil'
+  >,
 ): Promise<Tokens> {
   const signedInAt = new Date();
   const expiresAt = after(signedInAt, REFRESH_LIFE_MS);

@@ -1,10 +1,10 @@
 import type { Device, Page } from '@portal/contract';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
 import { devices } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import { InstantAndId, keyset, LOWEST_ID, pageLimit, readPage } from '../../platform/http/paging';
-import type { DeviceKey } from './devices';
+import { isSignedIn, type DeviceKey } from './devices';
 
 const newestFirst = keyset('desc', devices.signedInAt, devices.id);
 
@@ -15,7 +15,7 @@ const findPage = statement((db) =>
     .where(
       and(
         eq(devices.userId, sql.placeholder('userId')),
-        gt(devices.expiresAt, sql.placeholder('now')),
+        isSignedIn(sql.placeholder('now')),
         newestFirst.beyondCursor,
       ),
     )

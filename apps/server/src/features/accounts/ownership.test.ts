@@ -32,14 +32,29 @@ const steps = fc.oneof(
 );
 type Step = typeof steps extends fc.Arbitrary<infer Value> ? Value : never;
 
+/** Chance seldom keeps such a device for long enough. */
+const STRANGER_WHO_STAYS: Step[] = [
+  { kind: 'reissue', phone: 0, to: 2, recorded: false },
+  { kind: 'signIn', phone: 0, identifies: false },
+  { kind: 'wait', days: 29 },
+  { kind: 'wait', days: 13 },
+];
+
 interface Device {
   client: SignedInClient;
   holder: SandboxPatient;
   /** Whom it has a right to see: by their ID, or by a code within 30 days of their last proof. */
   entitledTo: string | null;
+  gaveId: boolean;
 }
 
-const seen = { strangersTurnedAway: 0, codesThatLedHome: 0, deletions: 0, numbersTakenOver: 0 };
+const seen = {
+  strangersTurnedAway: 0,
+  codesThatLedHome: 0,
+  deletions: 0,
+  numbersTakenOver: 0,
+  codesThatLapsed: 0,
+};
 
 /** Three people, the first a parent of the second, whose numbers change hands among them. */
 async function openStory() {
@@ -47,9 +62,11 @@ async function openStory() {
   while (people.length < PEOPLE) people.push(await world.national.addPatient());
   await world.national.associate(people[0]!, people[1]!.personId, 'child');
   const holders = [...people];
-  /** For each number: who last proved to hold it, and when. */
+  /** For each number: its last identification, or sign-in that needed none, and as whom. */
   const proofs = new Map<string, { personId: string; at: number }>();
   let devices: Device[] = [];
+  /** Each check uses every device, so until 30 days later none has lapsed for lack of use. */
+  let checkedAt = Date.now();
   const pick = (position: number) => devices[position % devices.length];
 
   async function identify(device: Device) {
@@ -60,14 +77,20 @@ async function openStory() {
     const { phone } = client.user;
     if (proofs.has(phone) && proofs.get(phone)!.personId !== personId) seen.numbersTakenOver++;
     device.entitledTo = personId;
+    device.gaveId = true;
     proofs.set(phone, { personId, at: Date.now() });
+  }
+
+  function recentlyProvedAs(phone: string) {
+    const proof = proofs.get(phone);
+    return proof && Date.now() - proof.at <= 30 * DAY_MS ? proof.personId : null;
   }
 
   async function signIn(position: number) {
     const [{ phone }, holder] = [people[position]!, holders[position]!];
     const proof = proofs.get(phone);
-    const entitledTo = proof && Date.now() - proof.at <= 30 * DAY_MS ? proof.personId : null;
-    const device = { client: await world.signIn(phone), holder, entitledTo };
+    const entitledTo = recentlyProvedAs(phone);
+    const device = { client: await world.signIn(phone), holder, entitledTo, gaveId: false };
     if (device.client.user.identified) {
       seen.codesThatLedHome++;
       proofs.set(phone, { personId: device.client.user.personId!, at: Date.now() });
@@ -103,6 +126,10 @@ async function openStory() {
 
   async function expectNoTrespass() {
     for (const device of [...devices]) {
+      if (device.entitledTo && !device.gaveId && !recentlyProvedAs(device.client.user.phone)) {
+        device.entitledTo = null;
+        if (Date.now() - checkedAt < 30 * DAY_MS) seen.codesThatLapsed++;
+      }
       const { status, body } = await device.client.send(api.getMe);
       if (status === 401) devices = devices.filter((other) => other !== device);
       else if (body.identified) expect(body.personId).toBe(device.entitledTo);
@@ -111,6 +138,7 @@ async function openStory() {
         expect((await device.client.send(api.listConsents)).body.code).toBe('not_identified');
       }
     }
+    checkedAt = Date.now();
   }
 
   /** A clinic records for each person one number that they hold, a new one if they have none. */
@@ -146,7 +174,7 @@ test('whatever happens to numbers, an account opens only by right, and its owner
       }
       await expectAWayIn();
     }),
-    { seed: SEED, numRuns: STORIES, endOnFailure: true },
+    { seed: SEED, numRuns: STORIES + 1, examples: [[STRANGER_WHO_STAYS]], endOnFailure: true },
   );
   for (const [what, count] of Object.entries(seen)) expect(count, what).toBeGreaterThan(0);
 }, 180_000);

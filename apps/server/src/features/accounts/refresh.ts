@@ -4,7 +4,7 @@ import { devices, refreshTokens } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { presentUser, readAccount } from './account';
-import { endDevices, recordUse, type DeviceKey } from './devices';
+import { endDevices, isSignedIn, recordUse, type DeviceKey } from './devices';
 import { reviewedAccount } from './link';
 import { keyedHash } from './secrets';
 import { issueTokens, REFRESH_LIFE_MS } from './tokens';
@@ -26,6 +26,7 @@ export async function deviceOf(
       and(
         eq(refreshTokens.hash, keyedHash(settings, 'refresh', refreshToken)),
         gt(refreshTokens.expiresAt, new Date()),
+        isSignedIn(new Date()),
       ),
     );
   return device;

@@ -11,7 +11,7 @@ import { isLinked, linkStands, NO_LINK, presentUser, readAccount } from './accou
 import { announceSignIn } from './announce';
 import { recordUse, startDevice } from './devices';
 import { reviewedAccount } from './link';
-import { isRecentProof } from './proof';
+import { isRecentProof, recordProof } from './proof';
 import { keyedHash } from './secrets';
 import { CODE_LIFE_MS } from './send-code';
 import type { Tokens } from './tokens';
@@ -53,10 +53,9 @@ async function signInDevice(
 ): Promise<SignIn> {
   const account = await readAccount(tx.db, userId);
   const identified = linkStands(settings, account) && isRecentProof(account.user.provedAt);
-  const device = { id: randomUUID(), userId, kind, identified };
+  const trustedUntil = identified ? await recordProof(tx, userId) : null;
+  const device = { id: randomUUID(), userId, kind, identified, trustedUntil };
   const tokens = await startDevice(tx, settings, device);
-  if (identified)
-    await tx.db.update(users).set({ provedAt: new Date() }).where(eq(users.id, userId));
   await recordUse(tx, { userId, deviceId: device.id });
   if (isLinked(account.user)) await announceSignIn(tx, { userId, deviceId: device.id });
   return { ...tokens, user: presentUser(settings, account, device) };

@@ -1,0 +1,1 @@
+ALTER TABLE "devices" ADD COLUMN "trusted_until" timestamp (3) with time zone;
