@@ -1,7 +1,5 @@
-import { validateResource } from '@medplum/core';
 import { after, DAY_MS, HOUR_MS, MINUTE_MS } from '@portal/contract';
 import { startStandIns, type StandIns } from '@portal/sandbox/stand-ins';
-import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
