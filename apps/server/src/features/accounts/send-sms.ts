@@ -5,7 +5,7 @@ import { smsOutbox, type SmsRow } from '../../db/tables';
 import { SmsRefused } from '../../gateways/sms';
 import type { Context } from '../../platform/context';
 import { translatorFor } from '../../platform/language';
-import { actedForIds } from '../people';
+import { storedAssociates } from '../people';
 import type { Account } from './account';
 import { reachableAccount } from './link';
 
@@ -14,14 +14,17 @@ export type IsStillTrue = (
   sms: Pick<SmsRow, 'userId' | 'personId' | 'params'>,
 ) => Promise<boolean>;
 
+/**
+ * `reachableAccount` has just tried to refresh the copy. Waiting for the national system again would
+ * let it stall the SMS lane, and a text names nobody, so in an outage the copy serves at any age.
+ */
 async function mayHearOf(
-  context: Context,
-  { user, person }: Account,
+  { db }: Context,
+  { user }: Account,
   personId: string | null,
 ): Promise<boolean> {
   if (!personId || personId === user.personId) return true;
-  const guardian = { personId: user.personId, personRefreshedAt: person?.refreshedAt ?? null };
-  return (await actedForIds(context, guardian, 'visits')).includes(personId);
+  return (await storedAssociates(db, user.personId)).some(({ person }) => person.id === personId);
 }
 
 /**

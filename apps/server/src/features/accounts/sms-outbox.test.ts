@@ -1,10 +1,11 @@
-import { after, api, HOUR_MS, MINUTE_MS, texts } from '@portal/contract';
+import { after, api, DAY_MS, HOUR_MS, MINUTE_MS, texts } from '@portal/contract';
 import { everyRow } from '@portal/sandbox/testing/every-row';
 import { useWorld, type TestPatient } from '@portal/sandbox/testing/world';
 import { eq } from 'drizzle-orm';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { smsOutbox } from '../../db/tables';
 import { SmsRefused } from '../../gateways/sms';
+import { Outage } from '../../platform/errors';
 import { accountSms } from './announce';
 import { sendQueuedSms } from './send-sms';
 
@@ -108,6 +109,24 @@ test('a message about a person reaches them and those who are still their guardi
   await world.settle();
 
   expect([ward, guardian, former].map(received)).toEqual([[TEXT], [TEXT], []]);
+});
+
+test('a guardian with an old copy is texted while the national system hangs', async () => {
+  const [ward, guardian] = [await world.patient(), await world.patient()];
+  await world.national.associate(guardian, ward.personId, 'ward');
+  await world.advance(6 * MINUTE_MS);
+  await guardian.call(api.getMe);
+  await world.advance(2 * DAY_MS);
+  let giveUp;
+  const hanging = new Promise<never>((_resolve, reject) => (giveUp = reject));
+  const readPerson = vi.spyOn(context().ehealth, 'readPerson').mockReturnValue(hanging);
+  onTestFinished(() => {
+    readPerson.mockRestore();
+    giveUp(new Outage('ehealth', 'no answer'));
+  });
+  await context().transact((tx) => accountSms.toPerson(tx, ward.personId, message()));
+
+  await expect.poll(() => received(guardian), { timeout: 15_000 }).toEqual([TEXT]);
 });
 
 test('a deletion request stops messages, and the erasure removes them', async () => {

@@ -1,6 +1,6 @@
 import { DAY_MS, seesRecords, type Relation } from '@portal/contract';
 import { and, eq, sql } from 'drizzle-orm';
-import { statement } from '../../db/database';
+import { statement, type Db } from '../../db/database';
 import { guardianshipHolds } from '../../db/guardianship';
 import { associations, persons, type PersonRow } from '../../db/tables';
 import type { Caller, Context } from '../../platform/context';
@@ -35,14 +35,18 @@ const findAssociates = statement((db) =>
     .prepare('find_associates'),
 );
 
+/** The people whom the stored copy says a guardian acts for, however old it is. */
+export function storedAssociates(db: Db, guardianId: string | null): Promise<Associate[]> {
+  return findAssociates(db).execute({ guardianId, now: new Date().toISOString() });
+}
+
 /** `freshEnough` is false when the copy is too old to act on and could not be refreshed. */
 async function readAssociates(
   context: Context,
   { personId: guardianId, personRefreshedAt }: Guardian,
 ): Promise<{ associates: Associate[]; freshEnough: boolean }> {
   if (!guardianId) return { associates: [], freshEnough: true };
-  const read = (): Promise<Associate[]> =>
-    findAssociates(context.db).execute({ guardianId, now: new Date().toISOString() });
+  const read = (): Promise<Associate[]> => storedAssociates(context.db, guardianId);
 
   const stale = isStale(personRefreshedAt);
   const reading = stale ? await refreshCopyIfQuick(context, guardianId) : null;
@@ -73,8 +77,7 @@ export async function associatesOf(
 /** Whether the caller's stored associations can be acted on, after a refresh if they need one. */
 export async function areAssociationsFresh(context: Context, caller: Guardian): Promise<boolean> {
   if (!isStale(caller.personRefreshedAt)) return true;
-  const now = new Date().toISOString();
-  const stored = await findAssociates(context.db).execute({ guardianId: caller.personId, now });
+  const stored = await storedAssociates(context.db, caller.personId);
   return stored.length === 0 || (await readAssociates(context, caller)).freshEnough;
 }
 

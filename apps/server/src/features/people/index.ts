@@ -5,6 +5,7 @@ export {
   areAssociationsFresh,
   associatesOf,
   authorityOver,
+  storedAssociates,
 } from './acting';
 export { moveAssociations } from './associations';
 export { freshPerson, isStale } from './copy';
