@@ -2,9 +2,11 @@ import { api, HOUR_MS } from '@portal/contract';
 import { useWorld } from '@portal/sandbox/testing/world';
 import { sql } from 'drizzle-orm';
 import Fastify from 'fastify';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { callOutside } from '../gateways/http';
+import { createLocalRelay } from './live/effects';
 import { createLog } from './log';
+import { createTransact } from './transaction';
 
 const world = useWorld();
 
@@ -80,6 +82,25 @@ test('a job is kept only if its transaction commits', async () => {
     sql`select key from graphile_worker.jobs where key like 'directory.slot%'`,
   );
   expect(rows).toEqual([{ key: 'directory.slotChanged:kept' }]);
+});
+
+test('live updates go out when a commit gets no answer, but not after a rollback', async () => {
+  const relay = createLocalRelay();
+  const send = vi.spyOn(relay, 'send');
+  const query = async (text) => text === 'commit' && Promise.reject(new Error('no answer'));
+  const transact = createTransact(
+    { connect: async () => ({ query, release() {} }) } as never,
+    relay,
+  );
+  const publish = (tx, id) => tx.publish(['doctor:1'], { kind: 'record', id });
+
+  await expect(transact(async (tx) => publish(tx, 'in doubt'))).rejects.toThrow('no answer');
+  const refused = transact(async (tx) => {
+    publish(tx, 'rolled back');
+    throw new Error('refused');
+  });
+  await expect(refused).rejects.toThrow('refused');
+  expect(send.mock.calls.map(([{ update }]) => update?.id)).toEqual(['in doubt']);
 });
 
 test('a logged database error has its code but not the query’s values', async () => {

@@ -30,9 +30,12 @@ export function createTransact(pool: pg.Pool, relay: Relay): Transact {
         disconnect: (rooms) => effects.push({ rooms }),
       });
       for (const job of jobs) await addJob(client, ...job);
-      await client.query('commit');
-      // An empty list of rooms would mean everybody.
-      for (const effect of effects) if (effect.rooms.length > 0) relay.send(effect);
+      // A commit that gets no answer may still have happened. A needless update costs only a refetch,
+      // while a missing one would leave a revoked record on a doctor's screen.
+      await client.query('commit').finally(() => {
+        // socket.io would take an empty list of rooms to mean everybody.
+        for (const effect of effects) if (effect.rooms.length > 0) relay.send(effect);
+      });
       return result;
     } catch (error) {
       // Where the connection is lost the database has rolled back, and the first error says why.
