@@ -1,4 +1,4 @@
-import { after, MINUTE_MS } from '@portal/contract';
+import { after, DAY_MS, MINUTE_MS } from '@portal/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import type { Charge, ChargeAnswer, OrderStatus } from '../../../gateways/bank';
@@ -77,7 +77,7 @@ const events = {
   inProgress: status({ state: 'in_progress' }),
   verifying: status({ state: 'verifying' }),
   undecided: status({ state: 'undecided' }),
-  unknown: status({ state: 'unknown' }),
+  unknown: status({ state: 'unknown', bankOrderId: null }),
   declined: status({ state: 'declined', reason: 'over_limit' }),
   closed: status({ state: 'closed', reason: 'timed_out' }),
   charged: status({ state: 'charged', charge: taken }),
@@ -104,6 +104,7 @@ const circumstances = {
   otherCharging: { ...usual, otherIsCharging: true },
   after20Minutes: { ...usual, now: after(createdAt, 20 * MINUTE_MS) },
   after25Minutes: { ...usual, now: after(createdAt, 25 * MINUTE_MS) },
+  after3Days: { ...usual, now: after(createdAt, 3 * DAY_MS) },
 } satisfies Record<string, Circumstances>;
 
 /** The new state, what else changed of note, the effects and the call, in that order. */
@@ -170,7 +171,10 @@ test.each<[keyof typeof orders, keyof typeof events, keyof typeof circumstances,
   ['onPage', 'closed', 'usual', 'failed timed_out settled fail_invoice'],
   ['onPage', 'returned', 'usual', 'failed reversed settled fail_invoice'],
   ['onPage', 'unknown', 'after20Minutes', ''],
-  ['onPage', 'unknown', 'after25Minutes', 'interrupted settled'],
+  ['onPage', 'unknown', 'after25Minutes', 'interrupted'],
+  ['failed', 'unknown', 'after25Minutes', ''],
+  ['failed', 'unknown', 'after3Days', 'settled'],
+  ['dropped', 'unknown', 'after25Minutes', 'settled'],
   ['onPage', 'charged', 'usual', PAYS],
   ['onPage', 'chargedLess', 'usual', `charged surplus wrong_amount owed fail_invoice ${RETURNED}`],
   [
@@ -200,7 +204,7 @@ test.each<[keyof typeof orders, keyof typeof events, keyof typeof circumstances,
   ['owing', 'charged', 'paid', '→ refund'],
   ['owing', 'refundSent', 'paid', '→ read_status'],
   ['owing', 'chargedOnceRefunded', 'paid', ''],
-  ['owing', 'unknown', 'after25Minutes', ''],
+  ['owing', 'unknown', 'after3Days', ''],
   ['owing', 'returned', 'paid', 'settled notify:refunded'],
   ['refunded', 'charged', 'paid', ''],
   ['refunded', 'returned', 'paid', ''],

@@ -1,11 +1,13 @@
-import { after, MINUTE_MS, type FailureReason } from '@portal/contract';
+import { after, DAY_MS, MINUTE_MS, type FailureReason } from '@portal/contract';
 import type { ChargeKind, OrderRow } from '../../../db/tables';
 import type { Charge, ChargeAnswer, IssuerForm, OrderStatus } from '../../../gateways/bank';
 import type { InvoiceStanding } from '../invoices/invoice-state';
 import { hasLapsed, isBeingSent, isOpen, orderPageUrl } from './order';
 
-/** Long enough for a registration that was held up on its way to have lapsed as well. */
+/** How long the bank may call an order unknown. By then even a delayed registration has expired. */
 const UNKNOWN_FOR_MS = 25 * MINUTE_MS;
+/** An order that the bank did register may have been paid, so "unknown" is doubted for much longer. */
+const MISLAID_FOR_MS = 3 * DAY_MS;
 
 /** An order without its timer, which decides nothing. */
 export type Order = Omit<OrderRow, 'nextCheckAt' | 'checkLease' | 'checkFailures'>;
@@ -182,6 +184,7 @@ function onStatusRead(
       return fail(order, status.reason, now);
     case 'unknown':
       if (now < after(order.createdAt, UNKNOWN_FOR_MS)) return NOTHING;
+      if (bankOrderId && now < after(order.createdAt, MISLAID_FOR_MS)) return interrupt(order, now);
       return settleUncharged(order, interrupt(order, now));
     case 'untried':
       if (!isBeingSent(order) || preceding === 'charge_processed') return NOTHING;
