@@ -1,5 +1,6 @@
 export { presentUser, readAccount } from './account';
 export { callerOf } from './authenticate';
+export { deleteUser, markForDeletion, unmarkForDeletion } from './deletion';
 export { endDevices } from './devices';
 export { accountsFeature } from './feature';
 export { lockCallersAccount, reachableAccount, unlinkAccount } from './link';

@@ -5,7 +5,7 @@ import { erasures, users, visits, type ErasureRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import type { OwedWork } from '../../platform/jobs/owed-work';
 import type { Tx } from '../../platform/transaction';
-import { endDevices } from '../accounts';
+import { deleteUser, endDevices } from '../accounts';
 import { eraseCards } from '../billing';
 import { eraseInbox } from '../inbox';
 import { eraseCopy } from '../people';
@@ -23,7 +23,7 @@ async function deleteAccount(tx: Tx, userId: string): Promise<void> {
   await eraseInbox(tx, userId);
   await eraseCards(tx, userId);
   await eraseProblemTexts(tx, userId);
-  await tx.db.delete(users).where(eq(users.id, userId));
+  await deleteUser(tx, userId);
 }
 
 async function hasAccount(tx: Tx, personId: string): Promise<boolean> {

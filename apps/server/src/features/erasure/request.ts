@@ -1,10 +1,17 @@
 import { erasureDeadline, type User } from '@portal/contract';
 import { eq } from 'drizzle-orm';
-import { erasures, users } from '../../db/tables';
+import { erasures } from '../../db/tables';
 import type { Caller, Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
-import { endDevices, lockCallersAccount, presentUser, readAccount } from '../accounts';
+import {
+  endDevices,
+  lockCallersAccount,
+  markForDeletion,
+  presentUser,
+  readAccount,
+  unmarkForDeletion,
+} from '../accounts';
 import { cancelUnreachableConsultations } from '../visits';
 import { lockHousehold } from './household';
 
@@ -15,10 +22,7 @@ export function requestDeletion(context: Context, caller: Caller): Promise<User>
     const user = await lockCallersAccount(tx, caller);
     if (user.deletionRequestedAt) throw new Refusal('deletion_pending');
     const requestedAt = new Date();
-    await tx.db
-      .update(users)
-      .set({ deletionRequestedAt: requestedAt, pushToken: null })
-      .where(eq(users.id, userId));
+    await markForDeletion(tx, userId, requestedAt);
 
     await endDevices(tx, userId);
     for (const id of household) await cancelUnreachableConsultations(tx, id);
@@ -34,7 +38,7 @@ export function withdrawDeletion(context: Context, caller: Caller): Promise<void
   return context.transact(async (tx) => {
     const user = await lockCallersAccount(tx, caller);
     if (!user.deletionRequestedAt) return;
-    await tx.db.update(users).set({ deletionRequestedAt: null }).where(eq(users.id, userId));
+    await unmarkForDeletion(tx, userId);
     await tx.db.delete(erasures).where(eq(erasures.userId, userId));
     tx.publish([`user:${userId}`], { kind: 'me', id: userId });
     tx.disconnect([`user:${userId}`]);
