@@ -41,7 +41,8 @@ export default {
     forbid('contract-stands-alone', '^packages/contract/', '^(apps|cli)/'),
     forbid('app-uses-only-the-contract', '^apps/mobile/', '^(apps/(server|sandbox)|cli)/'),
     forbid('server-never-uses-the-sandbox', '^apps/server/', '^(apps/(sandbox|mobile)|cli)/'),
-    forbid('serve-never-uses-the-sandbox', '^cli/(serve|migrate|process)', '^apps/sandbox/'),
+    forbid('only-the-demo-uses-the-sandbox', '^cli/(?!demo\\.ts$)', '^apps/sandbox/'),
+    forbid('only-main-starts-the-demo', '^cli/(?!main\\.ts$)', '^cli/demo\\.ts$'),
     forbid(
       'features-stand-on-top',
       '^apps/server/src/(db|gateways|platform)/',
@@ -50,7 +51,7 @@ export default {
     forbid(
       'wire-formats-stay-in-gateways',
       '^apps/server/src/features/',
-      '^apps/server/src/gateways/\\w+/(?!index)',
+      '^apps/server/src/gateways/(?!\\w+/index\\.ts$)',
     ),
     forbid('db-stands-at-the-bottom', '^apps/server/src/db/', '^apps/server/src/(?!db/)'),
     {
@@ -90,7 +91,9 @@ export default {
     },
   ],
   options: {
-    exclude: { path: '\\.test\\.tsx?$|/testing/|/dist/|node_modules' },
+    exclude: { path: '\\.test\\.tsx?$|/dist/|node_modules' },
+    // Test helpers may import anything, but an import of one is checked like any other.
+    doNotFollow: { path: '/testing/' },
     tsPreCompilationDeps: true,
     webpackConfig: { fileName: 'scripts/import-alias.cjs' },
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'default'] },
