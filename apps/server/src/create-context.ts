@@ -6,7 +6,7 @@ import { createEhealthGateway } from './gateways/ehealth';
 import { createSmsGateway } from './gateways/sms';
 import type { Settings } from './platform/config/settings';
 import type { Context } from './platform/context';
-import { createLocalRelay, type Relay } from './platform/live/effects';
+import { createLocalRelay, type Relay } from './platform/live/relay';
 import { createPostgresRelay } from './platform/live/postgres-relay';
 import { createTransact } from './platform/transaction';
 

@@ -6,8 +6,9 @@ import { statement, type Db } from './database';
 const MAX_BATCH = 16;
 
 /**
- * Calls made in one tick of the event loop share one call of `run`, which answers in their order.
- * Nothing is remembered and no call joins a query already sent, so no answer is older than its call.
+ * Calls made in one tick of the event loop share one call of `run`, which returns its answers in
+ * the same order. Nothing is cached and no call joins a query already sent, so an answer is never
+ * stale.
  */
 export function batched<Asked, Answer>(
   run: (all: readonly Asked[]) => Promise<Answer[]>,
@@ -28,13 +29,16 @@ export function hiddenFromPlanner(placeholder: string, type: string): SQL {
   return sql`(select ${sql.placeholder(placeholder)}::${sql.raw(type)})`;
 }
 
-/** The condition of a statement that is given to `lookUp`. */
+/** The WHERE condition for a query that `lookUp` runs: the column is one of the batch's keys. */
 export function isAskedFor(column: Column): SQL {
   const list = `${column.getSQLType()}[]`;
   return sql`${column} = any(${hiddenFromPlanner('keys', list)}::${sql.raw(list)})`;
 }
 
-/** Finds a row by its key, spelled as the database spells it, in batches. */
+/**
+ * Finds a row by its key, batching the lookups. The key must match the stored text exactly,
+ * including its case.
+ */
 export function lookUp<Row>(
   build: (db: Db) => { execute(values: Record<string, unknown>): Promise<Row[]> },
   keyOf: (row: Row) => string,

@@ -6,7 +6,10 @@ export type Db = NodePgDatabase;
 
 export interface Database {
   pool: pg.Pool;
-  /** Null for the embedded database, which has one connection that nothing may hold. */
+  /**
+   * Null for the embedded database. That has a single connection, so nothing may keep it for a
+   * LISTEN or a lock.
+   */
   url: string | null;
   close(): Promise<void>;
 }
@@ -42,7 +45,10 @@ function closeOverdueConnections(pool: pg.Pool, limitMs: number): void {
   pool.on('release', (_error, client) => clearTimeout(deadlines.get(client)));
 }
 
-/** A lost connection fails its own query and the pool opens another; unheard, it ends the process. */
+/**
+ * A lost connection emits an error that would end the process without a listener. It can be
+ * ignored, since its query fails too and the pool opens another connection.
+ */
 export function surviveLostConnections(pool: pg.Pool): void {
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));

@@ -2,18 +2,21 @@ import { Relation, seesRecords } from '@portal/contract';
 import { inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { associations, users } from './tables';
 
-/** The `associations` row in scope has not ended at that moment. */
+/** A condition on the query's `associations` row: the guardianship has not ended at that moment. */
 export function guardianshipHolds(at: SQLWrapper | Date): SQL {
   return sql`(${associations.endsAt} is null or ${associations.endsAt} > ${at})`;
 }
 
-/** The `associations` row in scope lets its guardian see records and consents. */
+/** A condition on the query's `associations` row: this guardian may see records and consents. */
 export const guardianSeesRecords: SQL = inArray(
   associations.relation,
   Relation.options.filter(seesRecords),
 );
 
-/** The right side of `id = …`, matching a person and each of their guardians who passes the filter. */
+/**
+ * SQL for `any(…)` over the ids of a person and of each guardian who passes the filter. Use it as
+ * `column = …`.
+ */
 export function personAndGuardians(personId: SQL, guardianFilter: SQL): SQL {
   return sql`any(${personId} || array(
     select ${associations.guardianPersonId} from ${associations}

@@ -1,4 +1,4 @@
-/** Remembers what was made for each key, for as long as the key itself lives. */
+/** Memoizes `make` for each key object, until that object is garbage-collected. */
 export function oncePer<Key extends object, Value>(make: (key: Key) => Value): (key: Key) => Value {
   const made = new WeakMap<Key, Value>();
   return (key) => {

@@ -1,4 +1,7 @@
-/** The driver's own errors have no code, so they are given the SQLSTATE of a failed connection. */
+/**
+ * The `pg` driver's errors for a lost connection have no code, so they are recognised by their
+ * message.
+ */
 const LOST_CONNECTION =
   /^(Connection terminated|Client has encountered a connection error|Client was closed|timeout exceeded when trying to connect)/;
 

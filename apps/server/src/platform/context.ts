@@ -14,7 +14,10 @@ export interface Merging {
   restore(tx: Tx, restoredId: string, survivorId: string): Promise<void>;
 }
 
-/** All that an operation may reach. Inside `transact`, use neither `db` nor a gateway. */
+/**
+ * Everything that an operation can use. Inside `transact`, use `tx.db` instead of `db`, and call no
+ * gateway.
+ */
 export interface Context {
   db: Db;
   transact: Transact;
@@ -26,7 +29,7 @@ export interface Context {
   merging: Merging;
 }
 
-/** Whose access token came with a request. */
+/** The signed-in device and account that made a request. */
 export interface Caller {
   deviceId: string;
   userId: string;

@@ -8,7 +8,10 @@ export interface RefusalDetails {
   mismatch?: boolean;
 }
 
-/** The one error that reaches a client as itself. Thrown in a transaction, it rolls it back. */
+/**
+ * The only error whose code reaches the client. Throwing it in a transaction rolls the transaction
+ * back.
+ */
 export class Refusal extends Error {
   constructor(
     readonly code: ErrorCode,
@@ -18,7 +21,10 @@ export class Refusal extends Error {
   }
 }
 
-/** A merge gave the person another id while a call was under way. The call is then made anew. */
+/**
+ * A merge gave the person another id while a request was being handled. The route then runs the
+ * request again.
+ */
 export class PersonMerged extends Refusal {
   constructor() {
     super('busy');

@@ -2,7 +2,10 @@ import { destination as openDestination, pino, type DestinationStream, type Logg
 import { rootCause } from '../db/root-cause';
 import { Outage, Refusal, Rejection } from './errors';
 
-/** An error's message can quote a query's values or a reply, so only its kind and place are kept. */
+/**
+ * An error's message can quote a query's values or a reply, so only its type, code and stack are
+ * logged.
+ */
 function describeError(error: unknown): object {
   if (error instanceof Outage)
     return { type: 'Outage', system: error.system, reason: error.reason };
@@ -22,7 +25,7 @@ export function createLog(level: string, destination?: DestinationStream): Logge
       level,
       serializers: { err: describeError, req: () => undefined, res: () => undefined },
       hooks: {
-        // Fastify passes an error's own message as the line's text.
+        // Fastify also uses an error's message as the line's text, so that is replaced.
         logMethod([details, ...rest], write) {
           const error: unknown = details instanceof Error ? details : Object(details).err;
           const quotesError =

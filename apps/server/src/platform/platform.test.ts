@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import Fastify from 'fastify';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { callOutside } from '../gateways/http';
-import { createLocalRelay } from './live/effects';
+import { createLocalRelay } from './live/relay';
 import { createLog } from './log';
 import { createTransact } from './transaction';
 

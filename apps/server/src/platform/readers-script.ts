@@ -8,14 +8,15 @@ export type Respell = (text: string) => string;
 
 type Dictionary = Record<Language, Map<string, string>>;
 
-/** Another server's sync shows after this long. */
+/** How long the dictionary is cached, and so how late a name that another server synced can appear. */
 const KEEP_FOR_MS = MINUTE_MS;
 
 const kept = new WeakMap<Db, { until: number; dictionary: Promise<Dictionary> }>();
 
 /**
- * It goes by the text and not by an id, so that it also serves the copies in notices and the access
- * log. A text for which two records differ is left as it is.
+ * Maps each name to its spelling in each language. The key is the text and not an id, so that names
+ * copied into notices and the access log are respelled too. If two records spell one text
+ * differently, it is left as it is.
  */
 async function readDictionary(db: Db): Promise<Dictionary> {
   const dictionary: Dictionary = { en: new Map(), hy: new Map(), ru: new Map() };
@@ -32,7 +33,7 @@ async function readDictionary(db: Db): Promise<Dictionary> {
   return dictionary;
 }
 
-/** The next reply reads the names afresh. */
+/** Drops the cached dictionary, so that the next reply reads the names again. */
 export function forgetScripts(db: Db): void {
   kept.delete(db);
 }
@@ -44,7 +45,8 @@ export async function readersScript(db: Db, language: Language): Promise<Respell
     kept.set(db, entry);
     entry.dictionary.catch(() => forgetScripts(db));
   }
-  // A booking that has been made must not fail for the sake of a spelling.
+  // If the dictionary cannot be read, names stay as they are: the request may already have
+  // committed.
   const dictionary = await entry.dictionary.catch(() => null);
   return (text) => dictionary?.[language].get(text) ?? text;
 }

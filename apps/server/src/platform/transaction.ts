@@ -3,7 +3,7 @@ import type pg from 'pg';
 import { dbOn, type Db } from '../db/database';
 import type { JobName, JobPayloads } from './jobs/catalogue';
 import { addJob, type JobOptions } from './jobs/enqueue';
-import type { Effect, Relay, Room } from './live/effects';
+import type { Broadcast, Relay, Room } from './live/relay';
 
 /** One database transaction. Its jobs commit with it; its live updates go out after the commit. */
 export interface Tx {
@@ -19,22 +19,22 @@ export type Transact = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Re
 export function createTransact(pool: pg.Pool, relay: Relay): Transact {
   return async (work) => {
     const jobs: [JobName, object, JobOptions?][] = [];
-    const effects: Effect[] = [];
+    const broadcasts: Broadcast[] = [];
     const client = await pool.connect();
     try {
       await client.query('begin');
       const result = await work({
         db: dbOn(client),
         enqueue: (...job) => jobs.push(job),
-        publish: (rooms, update) => effects.push({ rooms, update }),
-        disconnect: (rooms) => effects.push({ rooms }),
+        publish: (rooms, update) => broadcasts.push({ rooms, update }),
+        disconnect: (rooms) => broadcasts.push({ rooms }),
       });
       for (const job of jobs) await addJob(client, ...job);
       // A commit that gets no answer may still have happened. A needless update costs only a refetch,
       // while a missing one would leave a revoked record on a doctor's screen.
       await client.query('commit').finally(() => {
         // socket.io would take an empty list of rooms to mean everybody.
-        for (const effect of effects) if (effect.rooms.length > 0) relay.send(effect);
+        for (const broadcast of broadcasts) if (broadcast.rooms.length > 0) relay.send(broadcast);
       });
       return result;
     } catch (error) {

@@ -73,7 +73,10 @@ export type AttemptState =
   | 'dropped'
   | 'charged';
 
-/** What a charge turned out to be: the invoice's payment, too late for it, or one too many. */
+/**
+ * `payment` paid the invoice, `late` came after it was voided, and `surplus` is a second charge or
+ * a wrong amount.
+ */
 export type ChargeKind = 'payment' | 'late' | 'surplus';
 
 export interface PayerDevice {
@@ -97,7 +100,7 @@ export const bankOrders = pgTable(
       .references(() => invoices.id),
     /** Not a foreign key: a refund outlives an erased account. */
     userId: uuid().notNull(),
-    /** Whom the account was linked to. */
+    /** The person to whom the paying account was linked at the time. */
     payerPersonId: text().notNull(),
     /** Null for a new card. It also tells which of the bank's two logins owns the order. */
     cardId: uuid(),
@@ -110,7 +113,10 @@ export const bankOrders = pgTable(
     device: jsonb().$type<PayerDevice>(),
     bankOrderId: text(),
     pageUrl: text(),
-    /** The form that `pageUrl` posts to a saved card's issuer: its check of the device, then its challenge. */
+    /**
+     * The 3-D Secure form that `pageUrl` posts to a saved card's issuer: first the device check,
+     * then the challenge.
+     */
     issuerForm: jsonb('challenge').$type<{ url: string; fields: Record<string, string> }>(),
     failure: text().$type<FailureReason>(),
     /** When it failed or was interrupted. */
@@ -126,7 +132,7 @@ export const bankOrders = pgTable(
 
     /** Nothing more can happen to it at the bank, and no refund is owed. */
     settled: boolean().notNull().default(false),
-    /** The order's timer. Only the server that holds its lease sends a charge or a refund. */
+    /** When to ask the bank next. Only the server that holds the lease sends a charge or a refund. */
     nextCheckAt: instant(),
     checkLease: instant(),
     checkFailures: integer().notNull().default(0),
@@ -170,7 +176,10 @@ export const cards = pgTable(
     mask: text().notNull(),
     brand: text().notNull(),
     expiry: text().notNull(),
-    /** The bank's binding, and the client id that it was made under. Neither leaves the server. */
+    /**
+     * The bank's token for the card (its "binding"), and the client id it was saved under. Neither
+     * leaves the server.
+     */
     token: text().notNull(),
     clientId: text().notNull(),
     isDefault: boolean().notNull(),

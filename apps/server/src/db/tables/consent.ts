@@ -32,9 +32,15 @@ export const consents = pgTable(
     until: date(),
     parts: partList().notNull().default(ALL_PARTS),
     includePrivate: boolean().notNull().default(false),
-    /** The last grant that was not merely a narrowing. It lifts earlier outside refusals. */
+    /**
+     * When access was last granted or widened. Refusals recorded elsewhere before then no longer
+     * apply.
+     */
     grantedAt: instant(),
-    /** The last revocation or narrowing. Sharing chosen before it no longer decides alone. */
+    /**
+     * When access was last revoked or narrowed. A visit's sharing chosen before then is limited by
+     * this entry.
+     */
     narrowedAt: instant(),
     expiryLogged: boolean().notNull().default(false),
     version: integer().notNull(),
@@ -68,7 +74,10 @@ export const visitSharings = pgTable(
       .references(() => visits.id),
     parts: partList().notNull(),
     includePrivate: boolean().notNull(),
-    /** False for a visit that was narrowed along with another: it limits access and gives none. */
+    /**
+     * Whether this choice overrides the standing entries. False for a visit that was narrowed along
+     * with another: such a choice can only limit access.
+     */
     decidesAlone: boolean().notNull(),
     chosenAt: instant().notNull(),
   },
@@ -115,7 +124,7 @@ export const accessLog = pgTable(
   'access_log',
   {
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
-    /** Not a foreign key, like every reference here: the log outlives what it speaks of. */
+    /** The log has no foreign keys, since it outlives the rows that it refers to. */
     personId: text().notNull(),
     kind: text().$type<AccessLogKind>().notNull(),
     at: instant().notNull(),
@@ -132,7 +141,7 @@ export const accessLog = pgTable(
     /** What was read, granted or shared. Lines older than this column mean all four parts. */
     parts: partList(),
     includePrivate: boolean().notNull().default(false),
-    /** The earlier read or refusal on whose line this one is shown. */
+    /** For a repeated read or refusal: the earlier line into which it is folded when shown. */
     repeatOf: bigint({ mode: 'number' }),
   },
   (table) => [

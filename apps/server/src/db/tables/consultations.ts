@@ -8,7 +8,7 @@ export const consultations = pgTable('consultations', {
   visitId: uuid()
     .primaryKey()
     .references(() => visits.id),
-  /** The doctor's, earliest first. */
+  /** The doctor's attempts to reach the patient, earliest first. */
   attempts: jsonb().$type<Attempt[]>().notNull(),
   /** When the patient's latest stay in the room began. */
   patientEnteredAt: instant(),
@@ -27,7 +27,10 @@ export interface SeatRequest {
   declined: boolean;
 }
 
-/** Who sits on each side of a room. A row lasts minutes beyond its last use, so it has no foreign keys. */
+/**
+ * Who occupies the patient's and the doctor's seat in a room. A row is deleted minutes after its
+ * last use, so it has no foreign keys.
+ */
 export const roomSeats = pgTable(
   'room_seats',
   {
@@ -44,7 +47,7 @@ export const roomSeats = pgTable(
     signal: jsonb().$type<CallSignal>(),
     request: jsonb().$type<SeatRequest>(),
     seenAt: instant().notNull(),
-    /** Calls made in the minute of `seenAt`. */
+    /** How many API calls this seat made in the minute of `seenAt`, for its rate limit. */
     calls: integer().notNull(),
   },
   (table) => [primaryKey({ columns: [table.visitId, table.side] })],

@@ -3,14 +3,17 @@ import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
-/** `unclear`: the national system no longer shows it plainly, but has not said that it is over. */
+/** `unclear`: the national system no longer shows it as active, but has not said that it has ended. */
 type Standing = 'active' | 'unclear' | 'closed';
 
-/** By each text of the row, the same text in the other scripts that the national record has. */
+/** Maps each of the row's texts, such as its name, to that text's spelling in other languages. */
 type Translations = Record<string, Partial<Record<Language, string>>>;
 
 const copyColumns = {
-  /** When we asked for what the row holds. An answer to an earlier question never replaces it. */
+  /**
+   * When this data was requested from the national system. A reply to an earlier request never
+   * overwrites it.
+   */
   readAt: instant(),
 };
 
@@ -32,11 +35,14 @@ export const doctors = pgTable(
     name: text().notNull(),
     specialty: text().notNull(),
     specialtyCode: text(),
-    /** That of the main post, like the specialty. It is for display: rights follow `posts`. */
+    /**
+     * The main post's facility. Like the specialty it is only for display: access is decided from
+     * `posts`.
+     */
     facilityId: text()
       .notNull()
       .references(() => facilities.id),
-    /** False once the doctor has certainly left every post. Doubt leaves it true. */
+    /** False once the doctor has certainly left every post. It stays true while that is in doubt. */
     active: boolean().notNull(),
     /** E.164 work numbers, on which the doctor can sign in. */
     phones: text().array().notNull(),
@@ -88,7 +94,10 @@ export const posts = pgTable(
 );
 export type PostRow = typeof posts.$inferSelect;
 
-/** Whose time a group of slots is. It may arrive before the post or the doctor that it names. */
+/**
+ * A FHIR Schedule, which names the doctor of its slots. It may be synced before the post or doctor that
+ * it names.
+ */
 export const schedules = pgTable(
   'schedules',
   {
@@ -108,7 +117,7 @@ export const slots = pgTable(
     id: text().primaryKey(),
     /** Null for a slot from release 0.1.0, until it has been read again. */
     scheduleId: text(),
-    /** The schedule's doctor; empty for a slot that has arrived before them. */
+    /** The schedule's doctor. Empty for a slot that was synced before its doctor was known. */
     providerId: text().notNull(),
     /** The schedule's facility. Null, and so not offered, without an active schedule and post. */
     facilityId: text(),
@@ -122,7 +131,7 @@ export const slots = pgTable(
     status: text().$type<'free' | 'busy' | 'unclear' | 'withdrawn'>().notNull().default('free'),
     /** Held by a visit, or by a doctor's cancellation. The sync never changes it. */
     taken: boolean().notNull().default(false),
-    /** A visit may still name it, so it is never swept. */
+    /** A visit may still refer to the slot, so the sweep never deletes it. */
     everTaken: boolean().notNull().default(false),
     ...copyColumns,
   },
@@ -133,7 +142,8 @@ export const slots = pgTable(
     index('slots_taken')
       .on(table.providerId, table.end, table.start)
       .where(sql`taken`),
-    // Only a query that repeats this predicate can use it, which keeps the lists on `slots_free`.
+    // Only a query that repeats this predicate can use this index, so the planner keeps using
+    // `slots_free` for the lists.
     index('slots_of_provider')
       .on(table.providerId, table.end, table.start)
       .where(sql`provider_id <> ''`),
@@ -162,14 +172,17 @@ export const offerings = pgTable(
     facilityId: text().notNull().default(''),
     serviceName: text(),
     serviceSearchText: text().notNull(),
-    /** That of the doctor's post at this facility. */
+    /** The specialty of the doctor's post at this facility. */
     specialty: text().notNull().default(''),
     specialtyCode: text(),
     /** The specialty's code, or its name where it has none. */
     specialtyKey: text().notNull().default(''),
-    /** The service's words with those of the doctor and the facility. */
+    /** The searchable words of the service, the doctor and the facility. */
     searchText: text().notNull().default(''),
-    /** No slot is free before it; null when none is. A booking leaves it to the next refresh. */
+    /**
+     * The earliest free slot at the last refresh, which may have been booked since. Null when none
+     * is free.
+     */
     firstFreeAt: instant(),
   },
   (table) => {
@@ -212,7 +225,7 @@ export const syncMarks = pgTable('sync_marks', {
 /** How far each comparison of our rows with the national system has come. */
 export const comparisons = pgTable('comparisons', {
   name: text().primaryKey(),
-  /** The last id compared; null between two comparisons. */
+  /** The last id compared so far. Null while no comparison is under way. */
   reachedId: text(),
   finishedAt: instant().notNull(),
 });

@@ -4,7 +4,10 @@ import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle
 import { users } from './accounts';
 import { instant } from './columns';
 
-/** A notice is stored as the key of its wording and its parameters, and is worded when read. */
+/**
+ * A notice is stored as a translation key with its parameters, and is put into the reader's
+ * language when read.
+ */
 export const notifications = pgTable(
   'notifications',
   {

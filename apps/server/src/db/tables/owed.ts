@@ -6,7 +6,10 @@ import { instant } from './columns';
 export interface OwedColumns {
   /** A unique uuid, which also names the row in the log. */
   key: PgColumn;
-  /** When the work falls due. Whoever changes the row sets it, and a server that claims it clears it. */
+  /**
+   * When the work falls due. It is set by whatever changes the row, and cleared when a server
+   * claims the row.
+   */
   dueAt: PgColumn;
   /** While a server does the work: the moment from which another may take it over. */
   lease: PgColumn;
@@ -34,7 +37,10 @@ export const reportColumns = {
   reportLease: instant(),
   reportFailures: integer().notNull().default(0),
   reportRejection: text(),
-  /** The id that the national system may hold the report under. Release 0.1.0 chose it. */
+  /**
+   * The id of the report's resource in the national system, where known. Release 0.1.0 chose these
+   * ids itself.
+   */
   reportedId: text(),
 };
 export type ReportColumnName = keyof typeof reportColumns;

@@ -70,7 +70,10 @@ export const associations = pgTable(
   ],
 );
 
-/** A person's national record must be read again, though they may never open the app. */
+/**
+ * A row here says that a person's national record must be read again, even if they never open the
+ * app.
+ */
 export const personRefreshes = pgTable(
   'person_refreshes',
   {

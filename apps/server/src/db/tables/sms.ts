@@ -4,7 +4,10 @@ import { users } from './accounts';
 import { instant } from './columns';
 import { owedIndex } from './owed';
 
-/** A text message for an account. Its number, language and wording are settled when it is sent. */
+/**
+ * A text message for an account. The phone number, language and wording are looked up when it is
+ * sent.
+ */
 export const smsOutbox = pgTable(
   'sms_outbox',
   {

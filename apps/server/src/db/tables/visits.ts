@@ -69,9 +69,12 @@ export const visits = pgTable(
     ...reportColumns,
     /** The status that the national system is known to have been given. */
     reportedStatus: text().$type<VisitStatus>(),
-    /** Our report overwrites what the clinic entered on its Appointment up to this moment. */
+    /**
+     * Set by the operator: our next report may overwrite what the clinic entered on the Appointment
+     * before this moment.
+     */
     overruledAt: instant(),
-    /** When a reminder, the block or the lapse may next fall due. */
+    /** The next moment at which to send a reminder, block an unpaid visit or end an overdue one. */
     dueAt: instant(),
     dueLease: instant(),
     dueFailures: integer().notNull().default(0),

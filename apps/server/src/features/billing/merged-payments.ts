@@ -10,14 +10,15 @@ export async function moveInvoices(tx: Tx, formerId: string, survivorId: string)
     .where(eq(invoices.personId, formerId));
 }
 
-/** An account that follows its person to the survivor keeps its cards, and its orders stay its own. */
+/** When a merge moves an account to the surviving person, its cards and orders move with it. */
 export async function movePayer(
   tx: Tx,
   userId: string,
   formerId: string,
   survivorId: string,
 ): Promise<void> {
-  // The payer matters only to these orders, and each kind has an index.
+  // Only unsettled orders and those that show a card still need their payer. Each kind has an
+  // index.
   const matters = or(not(bankOrders.settled), isNotNull(bankOrders.card));
   await tx.db
     .update(bankOrders)

@@ -3,8 +3,9 @@ import { notifications } from '../../db/tables';
 import { guardianSeesRecords, guardianshipHolds } from '../../db/guardianship';
 
 /**
- * Whether the `associations` row in scope lets its guardian hear of a notice: it has not ended, and
- * an `other` guardian hears nothing of records or consents. Asked on sending and again on reading.
+ * A condition on the query's `associations` row: the guardianship has not ended, and a guardian who
+ * may not see records gets no notice about results or consents. It is checked on sending and again
+ * on reading.
  */
 export function guardianMayHear(kind: SQLWrapper, at: SQLWrapper): SQL {
   return sql`${guardianshipHolds(at)}
@@ -13,11 +14,14 @@ export function guardianMayHear(kind: SQLWrapper, at: SQLWrapper): SQL {
 
 const DEVICE_PREFIX = 'device:';
 
-/** As a notice's `once`, it keeps the notice from the device that caused it. */
+/** A value for a notice's `once` that hides the notice from the device that caused it. */
 export function causedBy(deviceId: string): string {
   return DEVICE_PREFIX + deviceId;
 }
 
-/** The notice in scope is not kept from the device that the `deviceId` placeholder names. */
+/**
+ * A condition on the query's notice: it is not hidden from the device in the `deviceId`
+ * placeholder.
+ */
 export const isForDevice: SQL = sql`${notifications.once} is distinct from
   ${sql.raw(`'${DEVICE_PREFIX}'`)} || ${sql.placeholder('deviceId')}::text`;

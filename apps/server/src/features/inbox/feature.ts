@@ -4,7 +4,7 @@ import { route } from '../../platform/http/route';
 import { markRead } from './mark-read';
 import { countUnread, listNotifications, readerOf, type FreshnessCheck } from './read-inbox';
 
-/** `areAssociationsFresh` is handed in, since the feature that keeps associations itself writes to the inbox. */
+/** `areAssociationsFresh` is passed in because it belongs to `people`, which imports this feature. */
 export function createInboxFeature(areAssociationsFresh: FreshnessCheck): Feature {
   return {
     routes: [

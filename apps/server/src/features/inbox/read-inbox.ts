@@ -28,7 +28,7 @@ export async function readerOf(
   };
 }
 
-/** An association can end between two sweeps, so each reading asks again. */
+/** A guardianship can end before the sweep deletes its notices, so every read checks it again. */
 const isForCaller = and(
   eq(notifications.userId, sql.placeholder('userId')),
   isForDevice,

@@ -65,7 +65,10 @@ export function allows(relation: Relation, need: Need): boolean {
   return need === 'visits' || seesRecords(relation);
 }
 
-/** The people whom the caller may act for now, besides themselves: nobody, unless `freshEnough`. */
+/**
+ * The people whom the caller may act for now, besides themselves. The list is empty unless
+ * `freshEnough`.
+ */
 export async function associatesOf(
   context: Context,
   caller: Guardian,
@@ -107,7 +110,10 @@ export async function authorityOver(
   return (await findAuthority(context, caller, personId)).authority;
 }
 
-/** The current id of the person that a call is about, once it is known that the caller may act for them. */
+/**
+ * Checks that the caller may act for a person, by default themselves, and returns that person's id
+ * after any merge.
+ */
 export async function actFor(
   context: Context,
   caller: Guardian,

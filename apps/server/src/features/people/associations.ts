@@ -36,8 +36,14 @@ function endOf({ relation, person, endsAt }: ReadAssociation, now: Date): Date |
   return earlierEnd(endsAt, person.earliestBirthDate ? comingOfAge(person.earliestBirthDate) : now);
 }
 
-/** Of the associations whose person could be read, those that hold now: for each person, the widest. */
-export function currentOf(guardianId: string, recorded: NationalAssociation[]): ReadAssociation[] {
+/**
+ * The recorded associations that hold now and whose person could be read. Of several with one
+ * person, the widest is kept.
+ */
+export function currentAssociations(
+  guardianId: string,
+  recorded: NationalAssociation[],
+): ReadAssociation[] {
   const now = new Date();
   const holding = recorded
     .flatMap(({ person, ...rest }) => (person ? { ...rest, person, personId: person.id } : []))
@@ -49,8 +55,11 @@ export function currentOf(guardianId: string, recorded: NationalAssociation[]): 
   return [...new Map(holding.map((association) => [association.personId, association])).values()];
 }
 
-/** A stored association outlasts a failed read of its person, as long as it is still recorded. */
-export async function keptUnread(
+/**
+ * The stored associations to keep although their person could not be read, because the national
+ * system still lists them.
+ */
+export async function unreadAssociationsToKeep(
   tx: Tx,
   guardianId: string,
   recorded: NationalAssociation[],
@@ -72,7 +81,10 @@ export async function keptUnread(
   });
 }
 
-/** Deletes the guardian's notices about those it lost, and moves its sockets to their new rooms. */
+/**
+ * Deletes the guardian's notices about `lostIds`, and closes the guardian's sockets so that they
+ * rejoin the right rooms.
+ */
 async function tellGuardian(tx: Tx, guardianId: string, lostIds: string[]): Promise<void> {
   const [user] = await tx.db
     .select({ id: users.id })
@@ -118,8 +130,8 @@ export async function replaceAssociations(
 }
 
 /**
- * A merged person's guardians act for the survivor, and those whom the person acted for follow
- * their account. The national system is asked at once whether all that still holds.
+ * After a merge, the former person's guardians act for the survivor. Their dependants move to the
+ * survivor only if their account does. A refresh then checks all this against the national system.
  */
 export async function moveAssociations(
   tx: Tx,
@@ -153,7 +165,10 @@ export async function moveAssociations(
   );
 }
 
-/** Access stops at `endsAt` by itself. This clears what is left: the row, notices and sockets. */
+/**
+ * Every query already ignores an association after its `endsAt`. This removes what is left: the
+ * row, notices and sockets.
+ */
 export async function sweepEndedAssociations({ db, transact }: Context): Promise<void> {
   const ended = lte(associations.endsAt, new Date());
   const due = await db.select().from(associations).where(ended).limit(SWEEP_BATCH);

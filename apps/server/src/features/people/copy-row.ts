@@ -6,7 +6,7 @@ import { replaceAssociations } from './associations';
 
 type Copied = Omit<Person, 'id'> & { active: boolean };
 
-/** What is copied of anybody, with or without an account. */
+/** The details that are stored for every person, whether or not they have an account. */
 export function detailsOf(person: Copied): Copied {
   const { nationalId, firstName, lastName, birthDate, sex, address } = person;
   const { enrolledPhysicianId, active } = person;
@@ -14,8 +14,8 @@ export function detailsOf(person: Copied): Copied {
 }
 
 /**
- * Stores the details of a record that stands by itself, even over an erased copy. Its phones and the
- * time of its refresh change only if `own` gives them; a new row is dated `askedAt`.
+ * Stores a person's details, and clears any mark of erasure or merging. The phones and
+ * `refreshedAt` change only if `own` gives them; a new row's `refreshedAt` is otherwise `askedAt`.
  */
 export async function saveRow(
   tx: Tx,

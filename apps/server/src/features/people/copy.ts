@@ -21,8 +21,8 @@ export function isStale(refreshedAt: Date | null): boolean {
 }
 
 /**
- * A person's details, at most 5 minutes old unless the national system is down or slow. Those of an
- * erased person are read through and not stored. Not for use inside a transaction.
+ * A person's details, at most 5 minutes old unless the national system is down or slow. An erased
+ * person's are fetched each time and not stored. Not for use inside a transaction.
  */
 export async function freshPerson(context: Context, personId: string): Promise<PersonRow> {
   const [row] = await findCopy(context.db).execute({ personId });

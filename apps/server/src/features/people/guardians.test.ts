@@ -8,7 +8,7 @@ import { onPostgres, useWorld } from '@portal/sandbox/testing/world';
 import { setTimeout } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { notifyPerson } from '../inbox/notify';
-import { currentOf } from './associations';
+import { currentAssociations } from './associations';
 
 const world = useWorld();
 
@@ -91,7 +91,7 @@ test('a child’s association ends at midnight on the 18th birthday, with its no
 
 test('a child born on 29 February comes of age on 1 March', () => {
   const person = { id: 'leap', active: true, earliestBirthDate: '2096-02-29' } as never;
-  const [association] = currentOf('parent', [
+  const [association] = currentAssociations('parent', [
     { relation: 'child', personId: 'leap', person, endsAt: null },
   ]);
   expect(association!.endsAt).toEqual(startOfDay('2114-03-01'));

@@ -4,8 +4,9 @@ import { persons, type PersonRow } from '../../db/tables';
 import { found, PersonMerged } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
 
-// It lets other rows refer to the person meanwhile. Readers take it too: PostgreSQL lets share locks
-// pass a waiting writer, so a doctor's overlapping reads could hold off a revocation for ever.
+// This lock still lets other rows be inserted with a foreign key to the person. Readers take it
+// too, rather than a share lock: PostgreSQL lets new share locks pass a waiting writer, so a
+// doctor's overlapping reads could hold off a revocation for ever.
 const STRENGTH = 'no key update';
 
 const lock = statement((db) =>
@@ -23,8 +24,9 @@ async function lockRow(tx: Tx, personId: string): Promise<PersonRow> {
 }
 
 /**
- * The first lock of any transaction about a person's visits, invoices, orders or consents. A call
- * that a merge overtook starts again, since what it wrote would be filed under the former id.
+ * The first lock of any transaction about a person's visits, invoices, orders or consents. If the
+ * person has just been merged, the request starts again, so that nothing is written under the
+ * former id.
  */
 export async function lockPerson(tx: Tx, personId: string): Promise<PersonRow> {
   const person = await lockRow(tx, personId);
@@ -32,13 +34,19 @@ export async function lockPerson(tx: Tx, personId: string): Promise<PersonRow> {
   return person;
 }
 
-/** The same lock for an object that was read earlier: after a merge, it is the survivor's. */
+/**
+ * The same lock, for the owner of a visit or invoice that was read earlier. After a merge it locks
+ * the survivor.
+ */
 export async function lockOwner(tx: Tx, personId: string): Promise<PersonRow> {
   const person = await lockRow(tx, personId);
   return person.mergedInto ? lockOwner(tx, person.mergedInto) : person;
 }
 
-/** Locks several, in the order of their ids, since two people can act for each other. */
+/**
+ * Locks several people in the order of their ids, so that two who act for each other cannot
+ * deadlock.
+ */
 export function lockPeople(tx: Tx, personIds: string[]): Promise<PersonRow[]> {
   return tx.db
     .select()

@@ -9,7 +9,7 @@ import { logFailure } from '../../platform/log';
 import { detailsOf } from './copy-row';
 import { saveCopy, saveDetails } from './save-copy';
 
-/** How long a call that the copy can serve waits for a fresher one. */
+/** How long a request waits for a refresh before it uses the stored copy. */
 const PATIENCE_MS = 1.5 * SECOND_MS;
 
 /** How long a sign-in waits: most of the time that the app gives a call. */
@@ -18,18 +18,21 @@ const SIGN_IN_PATIENCE_MS = 8 * SECOND_MS;
 /** What the national system said, which after a merge is the survivor; null if any read failed. */
 type Refresh = Promise<NationalPerson | null>;
 
-interface Traffic {
+interface Refreshes {
   running: Map<string, Refresh>;
-  /** Refreshes that have outlasted the patience. While there is one, nobody waits for another. */
+  /**
+   * Refreshes that somebody gave up waiting for. While there is one the system is slow, so requests
+   * do not wait at all.
+   */
   overdue: Set<Refresh>;
 }
 
-const trafficByPortal = new WeakMap<Context, Traffic>();
+const refreshesByContext = new WeakMap<Context, Refreshes>();
 
-function trafficOf(context: Context): Traffic {
-  const traffic = trafficByPortal.get(context) ?? { running: new Map(), overdue: new Set() };
-  trafficByPortal.set(context, traffic);
-  return traffic;
+function refreshesOf(context: Context): Refreshes {
+  const refreshes = refreshesByContext.get(context) ?? { running: new Map(), overdue: new Set() };
+  refreshesByContext.set(context, refreshes);
+  return refreshes;
 }
 
 function matches(copy: PersonRow, person: NationalPerson): boolean {
@@ -73,9 +76,9 @@ export const owedRefreshes: OwedWork<typeof personRefreshes> = {
   run: async (context, { personId }) => void (await readAndSave(context, personId)),
 };
 
-/** Refreshes a person's copy. Calls about one person share a refresh. */
+/** Refreshes a person's copy. Concurrent calls for one person share a single refresh. */
 export function refreshCopy(context: Context, personId: string): Refresh {
-  const { running, overdue } = trafficOf(context);
+  const { running, overdue } = refreshesOf(context);
   const joined = running.get(personId);
   if (joined) return joined;
   const refresh: Refresh = readAndSave(context, personId)
@@ -94,7 +97,7 @@ export function refreshCopy(context: Context, personId: string): Refresh {
 /** Like `refreshCopy`, but leaves a slow refresh to finish in the background. */
 export async function refreshCopyIfQuick(context: Context, personId: string): Refresh {
   const refresh = refreshCopy(context, personId);
-  return trafficOf(context).overdue.size > 0 ? null : waitFor(context, refresh, PATIENCE_MS);
+  return refreshesOf(context).overdue.size > 0 ? null : waitFor(context, refresh, PATIENCE_MS);
 }
 
 /** A new device may be a new holder of the number, so a system that is merely slow is waited for. */
@@ -103,7 +106,7 @@ export function refreshCopyForSignIn(context: Context, personId: string): Refres
 }
 
 function waitFor(context: Context, refresh: Refresh, patienceMs: number): Refresh {
-  const { overdue } = trafficOf(context);
+  const { overdue } = refreshesOf(context);
   return new Promise((resolve) => {
     const timer = setTimeout(() => {
       overdue.add(refresh);

@@ -3,7 +3,7 @@ import { persons, type PersonRow } from '../../db/tables';
 import type { NationalAssociation, NationalPerson } from '../../gateways/ehealth';
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/transaction';
-import { currentOf, keptUnread, replaceAssociations } from './associations';
+import { currentAssociations, unreadAssociationsToKeep, replaceAssociations } from './associations';
 import { saveRow } from './copy-row';
 import { lockAndMerge } from './merge';
 import { requestRefresh } from './request-refresh';
@@ -15,14 +15,17 @@ export interface NationalReading {
   askedAt: Date;
 }
 
-function passOnChanges(tx: Tx, before: PersonRow, { id, active, phones }: NationalPerson): void {
+function enqueueFollowUps(tx: Tx, before: PersonRow, { id, active, phones }: NationalPerson): void {
   if (!active) tx.enqueue('people.recordClosed', { personId: id }, { key: id });
   if (!active || String(before.phones) !== String(phones)) {
     tx.enqueue('accounts.reviewLink', { personId: id }, { key: id });
   }
 }
 
-/** Their own refresh acts on the closing, whether or not they have an account. */
+/**
+ * Requests a refresh of each relative whose record has closed. That refresh cancels their visits
+ * and ends their link.
+ */
 async function refreshClosedRelatives(tx: Tx, recorded: NationalAssociation[]): Promise<void> {
   const closedIds = recorded.flatMap(({ person }) => (person && !person.active ? person.id : []));
   if (closedIds.length === 0) return;
@@ -37,8 +40,8 @@ async function refreshClosedRelatives(tx: Tx, recorded: NationalAssociation[]): 
 }
 
 /**
- * Stores an account holder's reading, unless a later one is stored. An erased copy comes back only
- * when an account needs it: the person identifies again, or a guardian acts for them.
+ * Stores an account holder's details and relatives, unless newer ones are stored. An erased copy is
+ * restored only when an account needs it: the person identifies again, or a guardian acts for them.
  */
 export async function saveCopy(
   context: Context,
@@ -46,20 +49,21 @@ export async function saveCopy(
   { person, associations, askedAt }: NationalReading,
   cause: 'refresh' | 'identification',
 ): Promise<void> {
-  const current = currentOf(person.id, associations);
+  const current = currentAssociations(person.id, associations);
   const relatives = current.map((one) => one.person).sort((a, b) => a.id.localeCompare(b.id));
   const held = await lockAndMerge(context, tx, [person, ...relatives], askedAt);
   const before = held.find(({ id }) => id === person.id);
   if (cause === 'refresh' && before && (before.erasedAt || before.refreshedAt > askedAt)) return;
 
   await saveRow(tx, person, askedAt, { phones: person.phones, refreshedAt: askedAt });
-  // Their phones and `refreshedAt` belong to their own refresh, which keeps their account linked.
+  // A relative's phones and `refreshedAt` are left to their own refresh, which decides whether
+  // their account stays linked.
   for (const relative of relatives) await saveRow(tx, relative, askedAt);
-  const kept = await keptUnread(tx, person.id, associations);
+  const kept = await unreadAssociationsToKeep(tx, person.id, associations);
   const unread = kept.filter(({ personId }) => !relatives.some(({ id }) => id === personId));
   await replaceAssociations(tx, person.id, [...current, ...unread]);
   await refreshClosedRelatives(tx, associations);
-  if (before) passOnChanges(tx, before, person);
+  if (before) enqueueFollowUps(tx, before, person);
 }
 
 /**
@@ -81,5 +85,5 @@ export async function saveDetails(
   } else if (!before.mergedInto) {
     await tx.db.update(persons).set({ active: person.active }).where(eq(persons.id, person.id));
   }
-  passOnChanges(tx, before, { ...person, phones });
+  enqueueFollowUps(tx, before, { ...person, phones });
 }

@@ -18,7 +18,7 @@ const NOT_FOUND = 2;
 const ACCESS_DENIED = 5;
 const SYSTEM_ERROR = 7;
 
-/** The bank allows 32 characters. */
+/** The order's id without its dashes, since the bank allows only 32 characters. */
 export const orderNumberOf = (order: Pick<OrderRef, 'id'>): string => order.id.replaceAll('-', '');
 const lumaOf = (amountAmd: number): string => String(Math.round(amountAmd * LUMA_PER_AMD));
 
@@ -43,7 +43,7 @@ export function createBankGateway(settings: Settings['bank']): BankGateway {
           currency: AMD,
           returnUrl: order.returnUrl,
           failUrl: order.returnUrl,
-          // It reaches card statements, so it names no service, doctor or patient.
+          // The description appears on card statements, so it names no service, doctor or patient.
           description: 'eHealth portal',
           language: order.language,
           pageView: 'MOBILE',
@@ -68,7 +68,8 @@ export function createBankGateway(settings: Settings['bank']): BankGateway {
         fields,
         CHARGE_TIMEOUT_MS,
       ).finally(() => answered.abort());
-      // A charge that is on its way is waited for, whatever becomes of its side calls.
+      // Wait for the charge's answer even if the 3-D Secure side calls fail, since money may be
+      // moving.
       const [, described] = await Promise.allSettled([
         charging,
         describeDevice(baseUrl, charge, answered.signal),
@@ -85,7 +86,7 @@ export function createBankGateway(settings: Settings['bank']): BankGateway {
     },
 
     async readStatus(order) {
-      // By our number, which is known even when the reply to `register` was lost.
+      // We ask by our own order number, which is known even when the reply to `register` was lost.
       const orderNumber = orderNumberOf(order);
       const fields = { ...loginFor(order), orderNumber, language: 'en' };
       const reply = await callGateway(baseUrl, 'getOrderStatusExtended.do', StatusReply, fields);

@@ -14,7 +14,10 @@ const NO_TRY_YET = -100;
 const JUST_STARTED = [0, 1001, -9000];
 const PROCESSING_TIMEOUTS = [-1, 151018, 151019];
 
-/** A lost card and suspected fraud are left out on purpose: whoever holds the card hears "declined". */
+/**
+ * The bank's action codes for each reason. Those for a lost card and suspected fraud are left out
+ * on purpose, so that whoever holds the card is told only "declined".
+ */
 const declines: [FailureReason, number[]][] = [
   ['not_enough_funds', [116]],
   ['card_expired', [101]],
@@ -60,7 +63,10 @@ function chargeOf(reply: StatusReply, heldLuma: number): Charge {
   };
 }
 
-/** Null when the reply does not say. Each listed refund has its own action code. */
+/**
+ * How much was refunded, in luma (1/100 dram); null when the reply does not say. A listed refund
+ * counts only if approved.
+ */
 function refundedLumaOf({ paymentAmountInfo, refunds = [] }: StatusReply): number | null {
   if (paymentAmountInfo?.refundedAmount) return paymentAmountInfo.refundedAmount;
   if (refunds.length === 0) return null;
@@ -68,7 +74,10 @@ function refundedLumaOf({ paymentAmountInfo, refunds = [] }: StatusReply): numbe
   return made.reduce((sum, { amount }) => sum + amount, 0);
 }
 
-/** Reads a status reply. `errorCode` says nothing about money, and a status of 0 is a status. */
+/**
+ * Reads a status reply. Only `orderStatus` tells whether money moved, not `errorCode`; 0 is a valid
+ * status, not a missing one.
+ */
 export function toOrderStatus(reply: StatusReply, orderNumber: string): OrderStatus {
   const { orderStatus, errorCode, amount } = reply;
   if (orderStatus === null || orderStatus === undefined) {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** The bank sends a number as a number or as text. An empty one must not pass for zero. */
+/** The bank sends integers as JSON numbers or as strings. An empty string must not be read as zero. */
 const Whole = z.union([
   z.int(),
   z
@@ -12,7 +12,10 @@ const Code = Whole.nullish().transform((code) => code ?? 0);
 const Token = z.string().regex(/^[\x21-\x7e]{1,255}$/);
 const WebAddress = z.url({ protocol: /^https?$/ }).max(2048);
 
-/** An oddity in a detail must not keep a payment from being seen. */
+/**
+ * An optional field that is ignored when malformed, so that it cannot keep a payment from being
+ * seen.
+ */
 function detail<Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> {
   return schema.optional().catch(undefined);
 }
@@ -24,7 +27,10 @@ export const RegisterReply = PlainReply.extend({
   formUrl: WebAddress.nullish(),
 });
 
-/** Its `redirect` can hold the merchant's password, so it is never read. */
+/**
+ * The reply to a saved card's charge. Its `redirect` field can hold the merchant's password, so it
+ * is never read.
+ */
 export const BindingReply = PlainReply.extend({
   success: Code,
   acsUrl: WebAddress.nullish(),
@@ -34,7 +40,7 @@ export const BindingReply = PlainReply.extend({
 });
 export type BindingReply = z.infer<typeof BindingReply>;
 
-/** The manual's own example allows for the text "null" in place of the issuer's address. */
+/** `threeDSMethodURL` can be the string "null", as in the merchant manual's example. */
 export const ThreeDSecureReply = z.object({
   completed: z.boolean(),
   threeDSServerTransID: detail(Token),

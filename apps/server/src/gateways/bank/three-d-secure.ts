@@ -5,9 +5,12 @@ import { ThreeDSecureReply, type BindingReply } from './replies';
 import type { IssuerForm, SavedCardCharge } from './types';
 
 const POLL_MS = 250;
-/** The bank waits 10 seconds for all of this, so a call that hangs is given up in time for another. */
+/**
+ * The bank waits only 10 seconds for all the side calls, so one that hangs is given up early enough
+ * to retry.
+ */
 const SIDE_CALL_TIMEOUT_MS = 3000;
-/** `/api/v1/client` on the gateway's host, from its `/payment/rest/`. */
+/** Resolves to `/api/v1/client` from the gateway's base address, which ends in `/payment/rest/`. */
 const CLIENT_INFO_ADDRESS = '../../api/v1/client';
 
 export function challengeOf(reply: BindingReply, bankOrderId: string): IssuerForm | null {
@@ -34,7 +37,10 @@ function clientInfoOf({ device, language }: SavedCardCharge): string {
   });
 }
 
-/** False while the bank is not ready for it. */
+/**
+ * Sends the bank a description of the payer's device. Returns false while the bank is not ready for
+ * it.
+ */
 async function tryToDescribe(baseUrl: string, charge: SavedCardCharge): Promise<boolean> {
   const asked = await callGateway(
     baseUrl,
@@ -52,8 +58,9 @@ async function tryToDescribe(baseUrl: string, charge: SavedCardCharge): Promise<
 }
 
 /**
- * The side calls of 3-D Secure 2, which the bank expects while it holds the charge's own call open.
- * They end when that call is `answered`. Their outages are retried, since only the charge decides.
+ * Makes the side calls of 3-D Secure 2, which the bank expects while the charge's request is still
+ * open. It stops once that request is `answered`. A side call that fails is retried, and never
+ * fails the charge.
  */
 export async function describeDevice(
   baseUrl: string,

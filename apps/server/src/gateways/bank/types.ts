@@ -47,7 +47,10 @@ export interface SavedCardCharge {
   token: string;
   language: Language;
   device: PayerDevice | null;
-  /** The issuer wants to see the device itself, in the few seconds before it answers the charge. */
+  /**
+   * Called when the issuer wants to check the device itself. The payer's browser has a few seconds
+   * to post the form.
+   */
   onDeviceCheck(form: IssuerForm): Promise<unknown>;
 }
 

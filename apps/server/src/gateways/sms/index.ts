@@ -23,7 +23,7 @@ export interface SmsGateway {
   checkLogin(): Promise<void>;
 }
 
-/** Kannel's HTTP interface. */
+/** Sends through the HTTP interface of Kannel, an open-source SMS gateway. */
 export function createSmsGateway(settings: Settings['sms']): SmsGateway {
   async function call(fields: Record<string, string>, expected: number): Promise<void> {
     const url = new URL(settings.url);

@@ -4,7 +4,7 @@ import type { Finding } from './finding';
 
 const MIN_VERSION = 15;
 
-/** Read from the catalogue, so that nothing is written. */
+/** These come from PostgreSQL's system catalogues, so that checking writes nothing. */
 interface Facts {
   version: number;
   encoding: string;
@@ -20,7 +20,10 @@ export function whyUnreachable(error: Error): string {
   return `The database at DATABASE_URL cannot be opened: ${error.message || rootCause(error).code}`;
 }
 
-/** What the portal needs of PostgreSQL. `rights` stands apart, since a migration finds out for itself. */
+/**
+ * Checks that PostgreSQL has what the portal needs. `rights` is returned separately, since
+ * `migrate` learns that by trying.
+ */
 export async function inspectDatabase(
   pool: pg.Pool,
 ): Promise<{ server: Finding[]; rights: Finding }> {

@@ -29,7 +29,7 @@ function isLoopback(host: string): boolean {
   );
 }
 
-/** Asks the driver, since it is the driver's reading of the address that counts. */
+/** The `pg` driver parses the URL here, so that this check cannot disagree with the real connection. */
 function isPrivateConnection(url: string): boolean {
   try {
     const { host, ssl } = new pg.Client(url) as { host: string; ssl: unknown };
@@ -171,7 +171,7 @@ function certificateIn(given: Variables, prefix: 'TLS' | 'EHEALTH'): Environment
   return certificate ? { ...files, certificate } : undefined;
 }
 
-/** What is wrong between settings, which the schema checks only one by one. */
+/** Problems that involve several settings. The schema checks each setting only by itself. */
 function jointProblems(given: Variables): string[] {
   const needed = NEEDED_FOR_LOGIN[given.EHEALTH_LOGIN ?? LOGINS[0]] ?? [];
   const problems = needed.filter((name) => !given[name]).map((name) => `${name} is missing`);
@@ -249,7 +249,7 @@ export function readEnvironment(variables: Variables): Environment {
         env.TURN_URLS && env.TURN_SECRET ? { urls: env.TURN_URLS, secret: env.TURN_SECRET } : 'off',
       limits: {
         requestsPerAddressPerMinute: env.REQUESTS_PER_ADDRESS_PER_MINUTE,
-        // An operator who has raised the address's limit for a busy client means this one too.
+        // Unless it is set, the limit per account rises with the limit per address.
         requestsPerAccountPerMinute:
           env.REQUESTS_PER_ACCOUNT_PER_MINUTE ??
           Math.max(1200, Math.ceil(env.REQUESTS_PER_ADDRESS_PER_MINUTE / 5)),

@@ -7,7 +7,10 @@ export interface Finding {
   problem: string | null;
 }
 
-/** What an outage's reason most likely means. The first that matches is given. */
+/**
+ * Patterns in an outage's reason, each with its likely cause in the operator's words. The first
+ * match wins.
+ */
 export type Causes = [reason: RegExp, sentence: string][];
 
 const NETWORK_CAUSES: Causes = [
@@ -28,7 +31,10 @@ export function explain(reason: string, causes: Causes = []): string {
   return `${cause?.[1] ?? 'The answer cannot be used'}: ${reason}.`;
 }
 
-/** `look` gives a problem, or nothing if all is well. An outage is put into words. */
+/**
+ * Runs one check. `look` returns a problem, or nothing if all is well; an Outage that it throws is
+ * explained.
+ */
 export async function probe(
   subject: string,
   look: () => Promise<string | void>,

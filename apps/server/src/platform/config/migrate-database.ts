@@ -19,7 +19,10 @@ async function migrateIfFit(database: Database): Promise<void> {
   });
 }
 
-/** It opens connections of its own, since a migration may take longer than a server's may be held. */
+/**
+ * Migrates on connections of its own, since a migration can outlast the time limit of a server's
+ * connections.
+ */
 export function migrateDatabase(url: string): Promise<void> {
   const database = openPostgres(url);
   return migrateIfFit(database).finally(database.close);

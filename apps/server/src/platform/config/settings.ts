@@ -18,9 +18,12 @@ export type EhealthLogin =
 
 /** What the portal needs to know, once it has been read from the environment or set by the demo. */
 export interface Settings {
-  /** Keys the hashes of codes and tokens. Changing it signs everyone out. */
+  /** The key with which codes and tokens are hashed. Changing it signs everyone out. */
   secret: string;
-  /** Where users reach the portal. The first is used for a caller that came by none of them. */
+  /**
+   * The addresses at which users reach the portal. The first is the fallback for a request that
+   * came to another.
+   */
   origins: string[];
   /** Whether users reach the portal over TLS: everywhere but in the demo. */
   secure: boolean;
@@ -42,7 +45,7 @@ export interface Settings {
     tokenUrl: string;
     clientId: string;
     scope?: string;
-    /** Shown at each call, whatever the login. */
+    /** A TLS client certificate, presented on every call whichever login is used. */
     clientCertificate?: Certificate;
     nationalIdSystem: string;
   };

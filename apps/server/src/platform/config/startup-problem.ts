@@ -1,7 +1,7 @@
 /** A reason not to start that the operator can mend. Its message is printed as it is. */
 export class StartupProblem extends Error {}
 
-/** Words a failure to listen, where the operator can mend it by choosing another address. */
+/** Explains a failure to listen, if the operator can mend it by choosing another host or port. */
 export function explainListenFailure(
   error: NodeJS.ErrnoException & { port?: number },
   hint: string,

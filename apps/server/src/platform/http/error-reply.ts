@@ -5,8 +5,11 @@ import { rootCause } from '../../db/root-cause';
 import { Outage, Refusal } from '../errors';
 import { languageOf, translatorFor } from '../language';
 
-/** The database is unreachable, restarting or out of connections, or chose this call to give way. */
-const PASSING_TROUBLE = /^(ECONN|EPIPE|08|53|57|40)/;
+/**
+ * Error codes worth a retry: the database is unreachable, restarting or out of connections, or
+ * ended a deadlock.
+ */
+const TRANSIENT_ERROR = /^(ECONN|EPIPE|08|53|57|40)/;
 
 function toRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
@@ -18,7 +21,7 @@ function toRefusal(error: FastifyError): Refusal {
   if (error.statusCode === 413) return new Refusal('too_large');
   if (error.statusCode === 429) return new Refusal('rate_limited');
   if (error.statusCode && error.statusCode < 500) return new Refusal('invalid_input');
-  return new Refusal(PASSING_TROUBLE.test(rootCause(error).code ?? '') ? 'busy' : 'internal');
+  return new Refusal(TRANSIENT_ERROR.test(rootCause(error).code ?? '') ? 'busy' : 'internal');
 }
 
 /** The one place where an error becomes a reply. */

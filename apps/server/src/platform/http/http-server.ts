@@ -38,7 +38,8 @@ export async function createHttpServer(
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  // Like the zod provider's, it checks a reply and drops undeclared fields, in a third of the time.
+  // Like the zod type provider's serializer, this checks a reply and drops undeclared fields, but
+  // three times as fast.
   app.setSerializerCompiler<z.ZodType>(({ schema }) => {
     const compiled = compiledReply(schema);
     return (reply) => JSON.stringify(compiled.parse(reply));
@@ -58,7 +59,7 @@ export async function createHttpServer(
     void reply.headers(headers).header('x-request-id', request.id);
     done();
   });
-  // The route's pattern is logged, never the address, which holds ids and search text.
+  // The route's pattern is logged, never the URL, which holds ids and search text.
   app.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions } = request;
     const ms = Math.round(reply.elapsedTime);

@@ -27,9 +27,10 @@ export function addLimits(app: FastifyInstance, db: Db, { secret, limits }: Sett
 }
 
 /**
- * Counts a call against `holder`: the account, device or order whose credential came with it. Only a
- * call without one counts against its address, which a carrier shares among many, so no neighbour
- * can block someone who is signed in. Over the limit, it gives the moment at which that ends.
+ * Counts a call against `holder`: the account, device or order whose credential came with it. Only
+ * a call without one counts against its IP address. A carrier shares that among many users, who
+ * must not be able to block someone signed in. Returns when to retry if over the limit, and
+ * otherwise null.
  */
 export function countCall(arrival: Arrival, holder?: string): Date | null {
   return arrival.server.getDecorator<CountCall>('countCall')(arrival, holder);

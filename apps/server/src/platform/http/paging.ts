@@ -13,10 +13,13 @@ export const CursorInstant = z.iso
 export const InstantAndId = z.tuple([CursorInstant, PortalId]);
 export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 
-/** The limit of a statement that is given to `readPage`. Drizzle's types allow no SQL there. */
+/**
+ * The LIMIT for a query that `readPage` runs. It is cast because Drizzle's types allow no SQL
+ * there.
+ */
 export const pageLimit = hiddenFromPlanner('limit', 'int') as SQL & number;
 
-/** The condition and order of a statement that is given to `readPage`. */
+/** The WHERE condition and ORDER BY for a query that `readPage` runs, sorted by these columns. */
 export function keyset(
   direction: 'asc' | 'desc',
   ...columns: Column[]

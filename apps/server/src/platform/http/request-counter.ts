@@ -4,10 +4,13 @@ import { createHmac } from 'node:crypto';
 import type { Db } from '../../db/database';
 import { requestCounts } from '../../db/tables';
 
-/** A server tells the others about a caller each time that caller has used this much of the limit. */
+/**
+ * A server adds its count to the shared table each time a caller has used this fraction of the
+ * limit.
+ */
 const SHARE_EVERY = 0.02;
 
-/** Counts one request. If its caller is over the limit, it gives the moment at which that ends. */
+/** Counts one request. Returns when to retry if its caller is over the limit, and otherwise null. */
 type CountRequest = (caller: string) => Date | null;
 
 /**

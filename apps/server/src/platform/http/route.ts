@@ -52,7 +52,10 @@ export function route<E extends Endpoint>(
   return { endpoint, handle };
 }
 
-/** A public route that finds a token for itself. Its handler calls `limitCall` once it knows whose. */
+/**
+ * A public route whose handler checks a token itself. The handler must call `limitCall` once it
+ * knows whose the token is.
+ */
 export const routeWithToken: typeof route = (endpoint, handle) => ({
   ...route(endpoint, handle),
   limitsItself: true,
@@ -62,7 +65,7 @@ export function bearerToken(request: FastifyRequest): string | null {
   return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? null;
 }
 
-/** The allowed origin that the caller came by, for addresses that must lead back to it. */
+/** Which of the portal's origins the request came to, for links that must lead back there. */
 export function originOf({ settings }: Context, request: FastifyRequest): string {
   const origin = settings.origins.find((allowed) => new URL(allowed).host === request.host);
   return origin ?? String(settings.origins[0]);
@@ -108,7 +111,8 @@ export function mountRoutes(
           default: ApiError,
         },
       },
-      // Before parsing, so that a stranger learns nothing from validation.
+      // The caller is checked before the input, so that a stranger learns nothing from validation
+      // errors.
       async onRequest(request) {
         if (limitsItself) return;
         if (audience === 'public') return limitCall(request);

@@ -5,7 +5,10 @@ import type { Settings } from '../config/settings';
 import { Refusal } from '../errors';
 import { addressOf, countCall, type Arrival } from './limits';
 
-/** A client signs in within a round trip, so one that has this many behind it is not going to. */
+/**
+ * The most connections from one address that may be waiting to sign in. A real client waits one
+ * round trip.
+ */
 const MAX_WAITING_PER_ADDRESS = 200;
 
 type Connection = Socket['conn'];
@@ -14,8 +17,9 @@ type Connection = Socket['conn'];
 type CheckSocket = (socket: Socket, arrival: Arrival) => Promise<void>;
 
 /**
- * Lets in the sockets that pass `check`, and limits the connections that do not. When too many of an
- * address are waiting, the oldest is closed, so that a flood cannot keep a neighbour out.
+ * Admits the sockets that pass `check`. When too many connections from one address have not signed
+ * in, the oldest is closed rather than the newest, so that a flood cannot keep out others who share
+ * the address.
  */
 export function admitSockets(
   app: FastifyInstance,

@@ -3,11 +3,11 @@ import type { FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
 import type { Settings } from '../config/settings';
 import { Refusal } from '../errors';
-import type { Relay, Room } from '../live/effects';
+import type { Relay, Room } from '../live/relay';
 import type { Arrival } from './limits';
 import { admitSockets } from './socket-admission';
 
-/** The rooms that a token's holder may hear, and until when. */
+/** The rooms that a token's holder may join, and when the token expires. */
 interface Pass {
   rooms: Room[];
   until: Date;
@@ -23,7 +23,7 @@ const SIGN_IN_WITHIN_MS = 15_000;
 /** The doctor's page blanks when its socket is lost, so a silent loss must be noticed soon. */
 const HEARTBEAT = { pingInterval: 10_000, pingTimeout: 8000 };
 
-/** Serves live updates. A socket is open only while no update can have passed it by. */
+/** Serves live updates. A socket that may have missed an update is closed. */
 export async function serveSockets(
   app: FastifyInstance,
   settings: Settings,
@@ -49,7 +49,8 @@ export async function serveSockets(
   io.on('connection', (socket) => {
     const { rooms, until, recheck }: Admitted = socket.data;
     void socket.join(rooms);
-    // A sign-out or a lost association during admission found no socket to close.
+    // The token is checked again: a sign-out or an ended guardianship just before `join` could not
+    // close this socket.
     void recheck()
       .catch(() => null)
       .then((pass) => rooms.every((room) => pass?.rooms.includes(room)) || socket.disconnect(true));

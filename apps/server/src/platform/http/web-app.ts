@@ -4,7 +4,10 @@ import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../errors';
 import { limitCall } from './limits';
 
-/** Serves the web build, if there is one. Every page address is the app's; the app routes it. */
+/**
+ * Serves the web build, if there is one. Every page URL gets the same HTML, and the app does the
+ * routing.
+ */
 export async function serveWebApp(app: FastifyInstance, folder?: string): Promise<void> {
   if (folder) {
     await app.register(staticFiles, {

@@ -8,7 +8,10 @@ function unionOf(works: OwedWork[], select: (work: OwedWork) => SQL): SQL {
   return sql.join(works.map(select), sql` union all `);
 }
 
-/** A subquery with the `name` of each owed row and job, when it is due `at`, and whether it is `running`. */
+/**
+ * A subquery with a row for each piece of waiting work: its `name`, the time `at` which it is due,
+ * and whether it is `running`.
+ */
 export function backlogOf(features: Feature[]): SQL {
   const rows = unionOf(
     features.flatMap(({ owed = [] }) => owed),

@@ -21,7 +21,7 @@ export interface JobPayloads {
   'consent.followMerge': { formerId: string; survivorId: string };
   'consent.warnOfEnd': ConsentKey & { until: string };
   'consent.expire': ConsentKey;
-  /** The access that a visit gives has ended, and its doctor's page may be open. */
+  /** A doctor's access through a visit has ended or narrowed, so their open page must be told. */
   'consent.visitAccessEnds': { visitId: string; doctorId: string };
 
   /** An account was unlinked from the person for whom it saved cards. */

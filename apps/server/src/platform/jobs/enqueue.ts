@@ -1,10 +1,10 @@
 import type pg from 'pg';
 
-/** The library's default of 25 would give up after four days. */
+/** graphile-worker's default of 25 attempts would give up after four days. */
 const MAX_ATTEMPTS = 10_000;
 
 export interface JobOptions {
-  /** At once when left out. */
+  /** When to run it. The default is now. */
   at?: Date;
   /** Replaces the waiting job of the same name and key. */
   key?: string;
@@ -17,7 +17,7 @@ export async function addJob(
   { at = new Date(), key }: JobOptions = {},
 ): Promise<void> {
   let id;
-  // The library adds nothing if a worker takes the job that this one replaces at the same moment.
+  // graphile-worker adds no job if a worker takes the one with the same key at that very moment.
   while (!id) {
     const { rows } = await connection.query<{ id: string | null }>({
       name: 'add_job',

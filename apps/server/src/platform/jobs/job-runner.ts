@@ -8,21 +8,25 @@ import { waitAtMost } from '../wait';
 
 /** Jobs are short, so one that has been locked for this long was left by a server that died. */
 export const ABANDONED_AFTER_MS = 2 * MINUTE_MS;
-/** A round runs one job at a time until none is due, so a slow job holds up only its own round. */
+/**
+ * A round is one call of `runOnce`: it runs due jobs one after another until none is left. Several
+ * rounds may overlap, so that one slow job does not hold up the others.
+ */
 const MAX_ROUNDS = 3;
 
 export type Tasks = Record<string, (payload: never) => Promise<void>>;
 
-/** Starts work, and knows what it has started. */
+/** Runs one lane's owed work or jobs. `inProgress` gives what it has started and not finished. */
 export interface Runner {
   /** Starts what is due now, without waiting for it to end. It never throws. */
   startDue(): Promise<void>;
-  inHand(): Promise<unknown>[];
+  inProgress(): Promise<unknown>[];
 }
 
 /**
- * Runs one lane's jobs in rounds of the library's `runOnce`. Its `run` would hold a connection, of
- * which the embedded database has only one, and stops for good when PostgreSQL restarts.
+ * Runs one lane's jobs with graphile-worker's `runOnce`. Its long-lived `run` is not used: that
+ * keeps a connection, of which the embedded database has only one, and stops for good when
+ * PostgreSQL restarts.
  */
 export function createJobRunner(pool: pg.Pool, log: Log, tasks: Tasks): Runner {
   const taskList = Object.entries(tasks).map(([job, task]) => [
@@ -30,7 +34,7 @@ export function createJobRunner(pool: pg.Pool, log: Log, tasks: Tasks): Runner {
     (payload: never) =>
       task(payload).catch((err: unknown) => {
         logFailure(log, err, 'job will be retried', { job });
-        // The library stores the message, and the original can quote personal data.
+        // graphile-worker stores the error's message, and the real one can quote personal data.
         throw new Error('The job failed; see the log.');
       }),
   ]);
@@ -42,28 +46,34 @@ export function createJobRunner(pool: pg.Pool, log: Log, tasks: Tasks): Runner {
     noHandleSignals: true,
     events,
     logger: new Logger(() => () => undefined),
-    // Without batching, a failure to mark a job done is an unhandled rejection in the library.
+    // These delays switch on batching, without which graphile-worker turns a failure to mark a job
+    // done into an unhandled rejection.
     preset: { worker: { useNodeTime: true, completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
-  // The library caches its first lookup of the tasks for each options object, even a failed one.
+  // graphile-worker looks up its tasks once for each options object, and caches even a failed
+  // lookup. A new object makes it look again.
   events.on('worker:getJob:error', () => (options = { ...options }));
 
   const running = new Set<Promise<unknown>>();
   return {
-    inHand: () => [...running],
+    inProgress: () => [...running],
     async startDue() {
       if (running.size >= MAX_ROUNDS) return;
       const jobs = runOnce(options).catch((err: unknown) =>
         log.warn({ err }, 'running jobs failed'),
       );
-      // After losing the database, a round can fail to end.
+      // A round that loses its connection may never end, and would then count against the limit for
+      // ever.
       const round = waitAtMost(ABANDONED_AFTER_MS, jobs).finally(() => running.delete(round));
       running.add(round);
     },
   };
 }
 
-/** Frees the jobs that were locked before `moment`. Each round locks under a name of its own. */
+/**
+ * Unlocks the jobs that were locked before `moment`. Each round locks under its own worker id, so
+ * newer jobs keep their locks.
+ */
 export async function unlockJobs(pool: pg.Pool, moment: Date): Promise<void> {
   await pool.query(
     `select graphile_worker.force_unlock_workers(array_agg(locked_by))

@@ -12,7 +12,7 @@ export interface Claimed {
   failures: number;
 }
 
-/** What is stored when a server gives a row back. */
+/** How a run ended. It is stored in the row when the lease is released. */
 export interface Outcome {
   nextAt: Date | null;
   failures: number;
@@ -27,7 +27,7 @@ export interface Leases {
 
 type Released = Outcome & Pick<Claimed, 'key' | 'lease'>;
 
-/** Reads the lease off a row that holds one. */
+/** Describes a row on which this server already holds the lease. */
 export function claimedOf({ columns }: OwedWork, row: Claimed['row']): Claimed {
   return {
     row,
@@ -60,7 +60,7 @@ export function createLeases(db: Db, work: OwedWork): Leases {
     const update = db
       .update(table)
       .set({
-        // A due time that was set meanwhile stands, so no change goes unheeded.
+        // If the row changed during the run, it has a new due time, which must not be lost.
         [dueAt.name]: sql`least(${dueAt}, outcome."nextAt")`,
         [lease.name]: null,
         [failures.name]: sql`outcome.failures`,
@@ -81,7 +81,8 @@ export function createLeases(db: Db, work: OwedWork): Leases {
       return rows.map((row) => row.key);
     };
   }
-  // A batch that waited for one row while holding others could deadlock with a patient's change.
+  // A batch skips locked rows: waiting for one while holding others could deadlock with a user's
+  // transaction. Each skipped row is then released alone, and waits for its lock.
   const releaseUnlocked = releasing('unlocked', amongUnlocked(isAskedFor(key)));
   const releaseWaiting = releasing('waiting', isAskedFor(key));
   const releaseInBatch = batched(async (all: readonly Released[]) => {

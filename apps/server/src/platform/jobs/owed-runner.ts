@@ -38,7 +38,7 @@ async function perform(context: Context, work: OwedWork, claimed: Claimed): Prom
   return outcome;
 }
 
-/** Does the work of a row that was inserted with its lease, for a caller that cannot wait for a poll. */
+/** Runs a row's work now instead of at the next poll. The caller inserted the row with a lease. */
 export async function runLeased(
   context: Context,
   work: OwedWork,
@@ -63,15 +63,15 @@ export function createOwedRunner(
   function start(work: OwedWork, claimed: Claimed): void {
     const task = perform(context, work, claimed).then(({ failures }) => {
       running.delete(task);
-      // Refilling by halves keeps claims large. After a failure the lane waits for the next poll,
-      // so that a long backlog does not flood a system that is down.
+      // Claiming again only when half the lane is free keeps the queries few. After a failure the
+      // lane waits for the next poll, so that a long backlog does not flood a system that is down.
       if (moreIsDue && failures === 0 && running.size <= width / 2) void startDue();
     });
     running.add(task);
   }
 
   async function claimAndStart(): Promise<void> {
-    // Each kind goes first in rotation, so that one backlog cannot starve another.
+    // The kinds of work rotate, so that a backlog of one kind cannot starve the others.
     others.push(...others.splice(0, 1));
     moreIsDue = false;
     for (const work of [...urgent, ...others]) {
@@ -90,5 +90,5 @@ export function createOwedRunner(
     return claiming;
   }
 
-  return { startDue, inHand: () => (claiming ? [claiming, ...running] : [...running]) };
+  return { startDue, inProgress: () => (claiming ? [claiming, ...running] : [...running]) };
 }

@@ -5,8 +5,9 @@ import type { Context } from '../context';
 import type { Lane } from './lanes';
 
 /**
- * Work that rows of a table say they are owed. No row is in hand on two servers at once, and one that
- * changes while it is in hand is worked on again afterwards.
+ * Background work that is driven by a table: a row whose due column has passed is claimed with a
+ * lease and given to `run`. No two servers work on one row at once, and a row that changes during
+ * its run is run again afterwards.
  */
 export interface OwedWork<Table extends PgTable = PgTable> {
   name: string;
@@ -15,9 +16,12 @@ export interface OwedWork<Table extends PgTable = PgTable> {
   columns: OwedColumns;
   /** Narrows the rows, where several kinds of work share the same columns. */
   only?: SQL;
-  /** It goes before the lane's other work. */
+  /** Its rows are claimed before those of the lane's other work. */
   urgent?: boolean;
-  /** Longer than `run` can take. The rows in a killed server's hands wait this long. */
+  /**
+   * Must be longer than `run` can take. If the server is killed, its rows wait this long for
+   * another.
+   */
   leaseMs: number;
   /**
    * Gets the row as it was when claimed, and may give the moment at which to run again. It must be

@@ -7,16 +7,19 @@ export interface Schedule {
   name: string;
   everyMs: number;
   lane: Lane;
-  /** It ends within a minute. Longer work stops after a page and returns `more`, to run again soon. */
+  /**
+   * Must end within a minute. Longer work stops after a page and returns `more`, to run again at
+   * once.
+   */
   run(context: Context): Promise<void | 'more'>;
 }
 
-/** Every server works out the same moment. */
+/** The start of the next period, which is the same moment on every server. */
 export function nextRunOf({ everyMs }: Schedule): Date {
   return new Date((Math.floor(Date.now() / everyMs) + 1) * everyMs);
 }
 
-/** Adds a job for each schedule that has none waiting or running. Its key allows one at a time. */
+/** Adds a job for each schedule that has none waiting or running. The job key prevents duplicates. */
 export async function addScheduleJobs(
   pool: pg.Pool,
   schedules: Schedule[],
@@ -30,7 +33,10 @@ export async function addScheduleJobs(
   );
 }
 
-/** The last act of a run that left work: its key passes to a job that is due at once. */
+/**
+ * Adds a job, due now, for a schedule that has more to do. Call it last, since the new job can
+ * start at once.
+ */
 export async function continueSchedule(pool: pg.Pool, { name }: Schedule): Promise<void> {
   await pool.query('select graphile_worker.add_job($1, run_at => $2, job_key => $1)', [
     name,

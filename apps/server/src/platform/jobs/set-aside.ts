@@ -22,7 +22,7 @@ export async function listSetAside(db: Db, works: OwedWork[]): Promise<SetAside[
   return rows;
 }
 
-/** Makes the work of one such row due again, or of all. Gives their number. */
+/** Makes one set-aside row due again, or all of them when no id is given. Returns how many. */
 export async function retrySetAside(db: Db, works: OwedWork[], id?: string): Promise<number> {
   let count = 0;
   for (const { table, columns, only } of works) {

@@ -20,7 +20,10 @@ const OWED_POLL_MS = 250;
 const JOB_POLL_MS = 500;
 const SCHEDULE_POLL_MS = 5 * SECOND_MS;
 const UNLOCK_POLL_MS = 30 * SECOND_MS;
-/** Work that waits this long on an outside system is left for another server to take over. */
+/**
+ * How long a stopping server waits for its work. What is unfinished by then is taken over by
+ * another.
+ */
 const STOP_PATIENCE_MS = 10 * SECOND_MS;
 
 export interface Worker {
@@ -33,7 +36,10 @@ export interface Worker {
   finish(): Promise<void>;
   /** Runs every schedule once, in the features' order. */
   runSchedules(): Promise<void>;
-  /** Frees all that a dead server had in hand. Only for a database that no other server uses. */
+  /**
+   * Ends every lease and job lock left by a dead server. Only for a database that no other server
+   * uses.
+   */
   takeOver(): Promise<void>;
   stop(): Promise<void>;
 }
@@ -79,7 +85,7 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
     .filter((tasks) => Object.keys(tasks).length > 0)
     .map((tasks) => createJobRunner(pool, log, tasks));
   const runners = [...owedRunners, ...jobRunners];
-  const inHand = (): Promise<unknown>[] => runners.flatMap((runner) => runner.inHand());
+  const inProgress = (): Promise<unknown>[] => runners.flatMap((runner) => runner.inProgress());
 
   async function startDue(some: Runner[]): Promise<void> {
     await Promise.all(some.map((runner) => runner.startDue()));
@@ -91,7 +97,7 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
   }
 
   async function finish(): Promise<void> {
-    while (inHand().length > 0) await Promise.all(inHand());
+    while (inProgress().length > 0) await Promise.all(inProgress());
   }
 
   return {
@@ -103,7 +109,7 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
       poll(UNLOCK_POLL_MS, () => unlockJobs(pool, after(Date.now(), -ABANDONED_AFTER_MS)));
     },
     startDue: () => startDue(runners),
-    isBusy: () => inHand().length > 0,
+    isBusy: () => inProgress().length > 0,
     finish,
     async runSchedules() {
       for (const schedule of schedules) {

@@ -8,7 +8,7 @@ const RECONNECT_MS = SECOND_MS / 2;
 export interface ListenerOptions {
   url: string;
   channel: string;
-  /** The channel is known to carry a message more often than this, so silence is a lost connection. */
+  /** Heartbeats arrive more often than this, so a longer silence means that the connection is lost. */
   silenceLimitMs: number;
   onMessage(payload: string): void;
   onLost(): void;

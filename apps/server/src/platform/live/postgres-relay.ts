@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type pg from 'pg';
 import type { Logger } from 'pino';
-import type { Effect, Relay, Subscriber } from './effects';
+import type { Broadcast, Relay, Subscriber } from './relay';
 import { listen, type Listener } from './listener';
 
 const CHANNEL = 'portal_live';
-/** Each message is a query, so the effects of this long share one. */
+/** Each message costs a query, so broadcasts are gathered for this long and sent together. */
 const GATHER_MS = 5;
 /** A NOTIFY holds 8,000 bytes. */
 const MAX_MESSAGE_BYTES = 7000;
@@ -16,14 +16,17 @@ const SILENCE_LIMIT_MS = 8 * SECOND_MS;
 
 interface Message {
   sender: string;
-  /** Counts from 1, so that a receiver notices a message that was never sent. */
+  /** Counts the sender's messages from 1, so that a receiver notices a missing one. */
   number: number;
-  effects: Effect[];
+  broadcasts: Broadcast[];
   /** The sender is stopping and has sent everything. */
   last: boolean;
 }
 
-/** Notices a sender that skipped a message, or that died, perhaps just after a commit. */
+/**
+ * Calls `onGap` when a sender's message is missing, or when a sender goes silent without its last
+ * message. That server died, perhaps between a commit and its broadcast.
+ */
 function watchSenders(onGap: () => void): { hear(message: Message): void; forgetAll(): void } {
   const senders = new Map<string, { number: number; silence: NodeJS.Timeout }>();
   return {
@@ -43,19 +46,22 @@ function watchSenders(onGap: () => void): { hear(message: Message): void; forget
   };
 }
 
-/** Takes from the front of `waiting` as many effects as fit in a message. */
-function takeMessageful(waiting: Effect[]): Effect[] {
+/** Takes from the front of `waiting` as many broadcasts as fit in a message. */
+function takeOneMessage(waiting: Broadcast[]): Broadcast[] {
   let bytes = 0;
   const over = waiting.findIndex(
-    (effect) => (bytes += Buffer.byteLength(JSON.stringify(effect)) + 1) > MAX_MESSAGE_BYTES,
+    (broadcast) => (bytes += Buffer.byteLength(JSON.stringify(broadcast)) + 1) > MAX_MESSAGE_BYTES,
   );
   return waiting.splice(0, over < 0 ? waiting.length : Math.max(over, 1));
 }
 
-/** Relays through NOTIFY, which keeps nothing: whoever may have missed a message is told of a gap. */
+/**
+ * Relays through PostgreSQL's NOTIFY. A missed NOTIFY is never repeated, so the subscriber is told
+ * of any gap.
+ */
 export function createPostgresRelay(url: string, pool: pg.Pool, log: Logger): Relay {
   const sender = randomUUID();
-  const waiting: Effect[] = [];
+  const waiting: Broadcast[] = [];
   const senders = watchSenders(() => local?.onGap());
   let number = 0;
   let closing = false;
@@ -67,11 +73,11 @@ export function createPostgresRelay(url: string, pool: pg.Pool, log: Logger): Re
   async function sendWaiting(): Promise<void> {
     do {
       await sleep(GATHER_MS);
-      const effects = takeMessageful(waiting);
+      const broadcasts = takeOneMessage(waiting);
       const message: Message = {
         sender,
         number: ++number,
-        effects,
+        broadcasts,
         last: closing && waiting.length === 0,
       };
       await pool
@@ -92,13 +98,13 @@ export function createPostgresRelay(url: string, pool: pg.Pool, log: Logger): Re
     const message: Message = JSON.parse(payload);
     if (message.sender === sender) return;
     senders.hear(message);
-    for (const effect of message.effects) local?.apply(effect);
+    for (const broadcast of message.broadcasts) local?.apply(broadcast);
   }
 
   return {
-    send(effect) {
-      local?.apply(effect);
-      waiting.push(effect);
+    send(broadcast) {
+      local?.apply(broadcast);
+      waiting.push(broadcast);
       void flush();
     },
     async subscribe(subscriber) {

@@ -82,7 +82,7 @@ export function setDefaultCard(context: Context, owner: CardOwner, cardId: strin
 export function removeCard(context: Context, owner: CardOwner, cardId: string): Promise<void> {
   return changeCard(context, owner, cardId, async (tx, card, others) => {
     await deleteCards(tx, eq(cards.id, card.id));
-    const heir = others.find((other) => !hasExpired(other, new Date())) ?? others[0];
-    if (card.isDefault && heir) await makeDefault(tx, owner, heir.id);
+    const replacement = others.find((other) => !hasExpired(other, new Date())) ?? others[0];
+    if (card.isDefault && replacement) await makeDefault(tx, owner, replacement.id);
   });
 }

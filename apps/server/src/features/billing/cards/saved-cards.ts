@@ -34,7 +34,10 @@ export function hasExpired({ expiry }: Pick<CardRow, 'expiry'>, now: Date): bool
   return `20${year}-${month}` < dayOf(now).slice(0, 7);
 }
 
-/** Every change to an account's cards takes this. It works without the account's row, which may be gone. */
+/**
+ * Every change to an account's cards takes this lock. It is advisory, since the account's row may
+ * have been erased.
+ */
 export async function lockCards(tx: Tx, userId: string): Promise<void> {
   await tx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`cards:${userId}`}, 0))`);
 }

@@ -9,7 +9,10 @@ import type { Tx } from '../../../platform/transaction';
 import { lockOwner } from '../../people';
 import { isOpen } from '../orders/order';
 
-/** An invoice with its visit and all its orders. Whatever saves a part of it also updates this. */
+/**
+ * An invoice with its visit and all its orders. Code that saves one of these rows updates this
+ * object too.
+ */
 export interface Bill {
   invoice: InvoiceRow;
   visit: Pick<VisitRow, 'doctorId' | 'serviceType' | 'start' | 'end'>;
@@ -63,7 +66,7 @@ function statusOf(invoice: InvoiceRow, orders: OrderRow[], justFailed: boolean):
   return justFailed || invoice.status === 'failed' ? 'failed' : 'unpaid';
 }
 
-/** A surplus charge is refunded too, but says nothing about the invoice. */
+/** The invoice's refund status. A surplus charge is refunded too, but does not count here. */
 function refundOf(orders: OrderRow[]): RefundStatus | null {
   const owed = orders.filter((order) => order.refundOwedAt && order.chargeKind !== 'surplus');
   if (owed.length === 0) return null;
@@ -89,7 +92,7 @@ export async function saveInvoice(
     Object.assign(invoice, update);
     tx.publish([`person:${invoice.personId}`], { kind: 'visit', id: invoice.visitId });
   }
-  // Paying lifts a block, which the doctor's page shows.
+  // An unpaid visit is blocked, and the doctor's page must show that it no longer is.
   if (changes.paidAt) {
     tx.publish([`doctor:${visit.doctorId}`], { kind: 'visit', id: invoice.visitId });
   }

@@ -1,7 +1,10 @@
 import { after, FAILED_FOR_MS, unpaidDeadline, type InvoiceStatus } from '@portal/contract';
 import type { InvoiceRow, VisitRow } from '../../../db/tables';
 
-/** `failed` lapses into `unpaid` by the clock, so that no job has to run for the user to retry. */
+/**
+ * `failed` reads as `unpaid` after a few seconds, so that no job has to run before the user can
+ * retry.
+ */
 export function invoiceStatusAt(
   { status, failedAt }: Pick<InvoiceRow, 'status' | 'failedAt'>,
   now: Date,
@@ -14,7 +17,10 @@ export function isDue(invoice: Pick<InvoiceRow, 'status' | 'voidedAt'>): boolean
   return invoice.status !== 'paid' && !invoice.voidedAt;
 }
 
-/** `overdue` is neither paid nor voided yet, but its visit is about to be cancelled for that. */
+/**
+ * `overdue`: the last moment to pay has passed, and the visit is about to be cancelled and the
+ * invoice voided.
+ */
 export type InvoiceStanding = 'payable' | 'overdue' | 'paid' | 'voided';
 
 export function standingOf(

@@ -4,7 +4,7 @@ import type { CardOwner } from '../cards/saved-cards';
 import { invoiceStatusAt, isDue, standingOf } from './invoice-state';
 import { attemptOf, isCharging, isMadeBy, isOpen, pageToOpen } from '../orders/order';
 
-/** All that an invoice is shown with. Its orders are oldest first. */
+/** The rows needed to show an invoice. Its orders are oldest first. */
 export interface InvoiceView {
   invoice: InvoiceRow;
   visit: Pick<VisitRow, 'serviceType' | 'serviceCode' | 'serviceName' | 'start' | 'end'>;
@@ -18,7 +18,7 @@ function eventAt(at: Date | null, event: Omit<InvoiceEvent, 'at'>): InvoiceEvent
   return at ? [{ ...event, at: at.toISOString() }] : [];
 }
 
-/** Somebody else's card, and why it was declined, are theirs to know. */
+/** Only the payer sees which card was used, and why it was declined. */
 function attemptEvents(order: OrderRow, viewer: CardOwner): InvoiceEvent[] {
   const own = isMadeBy(order, viewer);
   const { failure } = order;
@@ -42,7 +42,10 @@ function refundEvents(order: OrderRow): InvoiceEvent[] {
   ];
 }
 
-/** It is read off the invoice and its orders, so it cannot disagree with them. */
+/**
+ * The timeline is derived from the invoice and its orders and never stored, so it cannot disagree
+ * with them.
+ */
 function timelineOf({ invoice, orders }: InvoiceView, viewer: CardOwner): InvoiceEvent[] {
   return [
     ...eventAt(invoice.createdAt, { kind: 'issued' }),

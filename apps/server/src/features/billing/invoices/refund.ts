@@ -3,7 +3,7 @@ import { applyEvent, dropAttempts } from '../orders/apply-event';
 import { findBillOfVisit, lockBill, saveInvoice, type Bill } from './bill';
 import { isDue } from './invoice-state';
 
-/** False when nothing was paid, or it is already owed back. */
+/** Marks the payment for a refund. False when nothing was paid, or it is already marked. */
 async function refundPayment(tx: Tx, bill: Bill): Promise<boolean> {
   const payment = bill.orders.find((order) => order.chargeKind === 'payment');
   if (!payment || payment.refundOwedAt) return false;
@@ -12,8 +12,8 @@ async function refundPayment(tx: Tx, bill: Bill): Promise<boolean> {
 }
 
 /**
- * Voids the visit's invoice, or owes its payment back in full. The caller holds the person's lock.
- * A repeat, or a free visit, changes nothing.
+ * Voids the visit's invoice if it is unpaid, and otherwise starts a full refund. The caller holds
+ * the person's lock. A second call, or a free visit, changes nothing.
  */
 export async function voidOrRefundInvoice(tx: Tx, visitId: string): Promise<void> {
   const bill = await findBillOfVisit(tx.db, visitId);
@@ -26,7 +26,7 @@ export async function voidOrRefundInvoice(tx: Tx, visitId: string): Promise<void
   }
 }
 
-/** Owes a visit's payment back in full, and leaves the visit as it is. False when there is none to return. */
+/** Starts a full refund without cancelling the visit. False when there is nothing to refund. */
 export async function refundVisit(tx: Tx, visitId: string): Promise<boolean> {
   const seen = await findBillOfVisit(tx.db, visitId);
   return seen !== null && refundPayment(tx, await lockBill(tx, seen.invoice));

@@ -12,7 +12,10 @@ const REMIND_AFTER_MS = 30 * MINUTE_MS;
 
 const ago = (ms: number): Date => after(Date.now(), -ms);
 
-/** Tells those who chose to pay later, once. Past the deadline, the visit's own notice says more. */
+/**
+ * Reminds a patient of an unpaid invoice, once. After the deadline, the visit's "blocked" notice
+ * does that instead.
+ */
 async function remindOfUnpaid(context: Context): Promise<void> {
   const waiting = await context.db
     .select({ id: invoices.id, personId: invoices.personId })

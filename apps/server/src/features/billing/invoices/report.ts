@@ -14,7 +14,8 @@ async function reportInvoice(
     visitId,
     personId,
     amountAmd,
-    // No report follows when `failed` lapses.
+    // `failed` becomes `unpaid` by the clock, with no new report, so it is reported as `unpaid`
+    // from the start.
     status: status === 'failed' ? 'unpaid' : status,
     voided: invoice.voidedAt !== null,
     refund,

@@ -32,7 +32,7 @@ function transitionIn(bill: Bill, order: OrderRow, event: OrderEvent, now: Date)
   });
 }
 
-/** What follows once the order and its invoice are saved. */
+/** Carries out one effect of a transition, after the order and its invoice have been saved. */
 async function carryOut(tx: Tx, bill: Bill, order: OrderRow, effect: Effect): Promise<void> {
   const { invoice } = bill;
   switch (effect.type) {
@@ -67,7 +67,7 @@ async function advance(tx: Tx, bill: Bill, order: OrderRow, event: OrderEvent): 
   return { bill, order, call };
 }
 
-/** Makes the order's timer due now. */
+/** Has the order's background check run now instead of at its next time. */
 export async function checkNow(db: Db, orderId: string): Promise<void> {
   await db
     .update(bankOrders)
@@ -75,7 +75,10 @@ export async function checkNow(db: Db, orderId: string): Promise<void> {
     .where(and(eq(bankOrders.id, orderId), not(bankOrders.settled)));
 }
 
-/** For a caller that holds the bill's lock. Any call to the bank is left to the order's timer. */
+/**
+ * Applies an event for a caller that holds the bill's lock. Any call to the bank is left to the
+ * order's background check.
+ */
 export async function applyEvent(
   tx: Tx,
   bill: Bill,
@@ -91,8 +94,8 @@ export async function dropAttempts(tx: Tx, bill: Bill, orders: OrderRow[]): Prom
 }
 
 /**
- * For a caller that holds no lock. The order is read again, since anything may have happened during
- * a call to the bank. Most answers are no news, and those take no lock.
+ * Applies an event for a caller that holds no lock. The order is read again, since it may have
+ * changed during a call to the bank. Most events change nothing, and those take no lock.
  */
 export async function recordEvent(
   context: Context,

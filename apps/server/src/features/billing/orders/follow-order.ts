@@ -8,7 +8,10 @@ import { callBank, timeLimitOf } from './call-bank';
 import type { OrderEvent } from './transition';
 
 const SHORTEST_WAIT_MS = 2 * SECOND_MS;
-/** A decline leaves the payer on the bank's page, and only our next question tells them of it. */
+/**
+ * After a decline the payer stays on the bank's page, and the app learns of it only from our next
+ * status check.
+ */
 const LONGEST_WAIT_ON_PAGE_MS = 5 * SECOND_MS;
 const LONGEST_WAIT_MS = MINUTE_MS;
 const WAIT_PER_AGE = 0.25;
@@ -42,7 +45,7 @@ async function followOrder(context: Context, leased: OrderRow): Promise<Date | n
   }
 }
 
-/** The one timer of a payment. */
+/** The background check of each unsettled order. No other code registers, charges or refunds one. */
 export const ordersToFollow: OwedWork<typeof bankOrders> = {
   name: 'billing.followOrder',
   lane: 'bank',
@@ -53,7 +56,7 @@ export const ordersToFollow: OwedWork<typeof bankOrders> = {
     lease: bankOrders.checkLease,
     failures: bankOrders.checkFailures,
   },
-  // A charge always follows another call, so both must fit.
+  // The lease must fit a charge and the call before it: the registration or a status check.
   leaseMs: CALL_TIMEOUT_MS + CHARGE_TIMEOUT_MS + 2 * MARGIN_MS,
   run: followOrder,
 };

@@ -30,7 +30,10 @@ function chooseCard(saved: CardRow[], { cardId, newCard }: PayWith): CardRow | n
   return saved.find((card) => card.isDefault) ?? null;
 }
 
-/** An attempt's pages lead back to the address at which it began, so it serves only there. */
+/**
+ * Whether this request can continue the open attempt. That one's pages link back to the origin at
+ * which it began, so the origin must match.
+ */
 function canJoin(open: OrderRow, card: CardRow | null, request: PayRequest, now: Date): boolean {
   const { payWith, origin } = request;
   const canGoOn = open.state === 'starting' || pageToOpen(open, now) !== null;
@@ -45,8 +48,9 @@ function limitAttempts({ orders }: Bill, userId: string, now: Date): void {
 }
 
 /**
- * A new order, leased to this server so that it can start at once. Null when the invoice is paid,
- * anybody's charge is on its way, or the caller's open attempt serves.
+ * Creates an order, leased to this server so that it can start at once. Returns null when none is
+ * needed: the invoice is paid, somebody's charge is on its way, or the caller can continue their
+ * open attempt.
  */
 export async function openAttempt(
   tx: Tx,

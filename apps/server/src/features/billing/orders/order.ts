@@ -10,7 +10,10 @@ export function isOpen({ state }: Pick<OrderRow, 'state'>): boolean {
   return OPEN_STATES.includes(state);
 }
 
-/** Whether the next move is the server's: to register the order, or to send its charge. */
+/**
+ * Whether the server, and not the payer, must act next: by registering the order or by sending its
+ * charge.
+ */
 export function isBeingSent({ state }: Pick<OrderRow, 'state'>): boolean {
   return state === 'starting' || state === 'charging';
 }
@@ -32,7 +35,10 @@ export function hasLapsed({ createdAt }: Pick<OrderRow, 'createdAt'>, now: Date)
   return now >= after(createdAt, ORDER_LIFE_MS);
 }
 
-/** Where the payer must be now. During a charge that is the issuer's check of their device, if any. */
+/**
+ * The page that the payer must open now, if any. During a saved card's charge it is the issuer's
+ * device check.
+ */
 export function pageToOpen(order: OrderRow, now: Date): string | null {
   const needsPayer = order.state === 'on_page' || isCharging(order);
   return needsPayer && !hasLapsed(order, now) ? order.pageUrl : null;

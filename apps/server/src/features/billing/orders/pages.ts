@@ -41,7 +41,10 @@ function sendPage(
     );
 }
 
-/** It claims no outcome, and is the same for any id: coming here proves nothing. */
+/**
+ * The page to which the bank sends the payer back. Anybody can open it, so it shows no outcome and
+ * is the same for any id.
+ */
 function sendReturnPage(reply: FastifyReply, language: Language): FastifyReply {
   const t = translatorFor(language);
   const content = html`<p>${t('payments.pages.returnBody')}</p>`;
@@ -49,8 +52,9 @@ function sendReturnPage(reply: FastifyReply, language: Language): FastifyReply {
 }
 
 /**
- * The issuer is reached only by a form post, and a web view is given only an address. A challenge
- * takes the whole page. A check of the device runs in a hidden frame while the charge goes on.
+ * A page that posts a form to the card's issuer, since the app's web view can only open a URL. A
+ * 3-D Secure challenge takes the whole page; a device check runs in a hidden frame while the charge
+ * goes on.
  */
 function sendToIssuer(reply: FastifyReply, order: OrderRow, form: IssuerForm): FastifyReply {
   const t = translatorFor(order.language);
@@ -102,7 +106,7 @@ export function paymentPages(app: FastifyInstance, context: Context): void {
     if (order) await checkNow(context.db, order.id);
     return sendReturnPage(reply, order?.language ?? languageOf(request));
   });
-  // They are two addresses so that the app, which shows the current one, moves from one to the other.
+  // One handler has two URLs because the app loads the page anew only when its URL changes.
   for (const path of [orderPages.deviceCheck, orderPages.verify]) {
     app.get(path, hidden, async (request, reply) => {
       const order = await findOrder(request);

@@ -13,19 +13,25 @@ import { ordersToFollow } from './follow-order';
 import { openAttempt, type PayRequest } from './open-attempt';
 import { attemptOf, isBeingSent, isCharging, pageToOpen, refOf } from './order';
 
-/** The app gives up after 15 s. What the bank has not answered by now goes on without the caller. */
+/**
+ * How long Pay waits for the bank; the app gives up after 15 s. After that the payment goes on in
+ * the background.
+ */
 const PATIENCE_MS = 9 * SECOND_MS;
-const LOOK_BACK_MS = 4 * SECOND_MS;
-const MAX_LOOK_BACKS = 3;
+const EARLIER_ORDERS_WAIT_MS = 4 * SECOND_MS;
+const MAX_EARLIER_ORDERS = 3;
 const POLL_MS = 150;
 
-/** A page may have been paid or declined a moment ago. Knowing it spares a second charge and its refund. */
-function lookBack(context: Context, orders: OrderRow[]): Promise<unknown> {
+/**
+ * Asks the bank about the invoice's earlier orders. One may have just been paid on its page, and
+ * knowing that avoids a second charge and its refund.
+ */
+function checkEarlierOrders(context: Context, orders: OrderRow[]): Promise<unknown> {
   const payable = orders.filter(
     (order) => order.pageUrl && !order.settled && !order.chargedAt && !isBeingSent(order),
   );
   return Promise.allSettled(
-    payable.slice(-MAX_LOOK_BACKS).map(async (order) => {
+    payable.slice(-MAX_EARLIER_ORDERS).map(async (order) => {
       const status = await context.bank.readStatus(refOf(order));
       const { call } = await recordEvent(context, order, { type: 'status_read', status });
       if (call) await checkNow(context.db, order.id);
@@ -33,7 +39,10 @@ function lookBack(context: Context, orders: OrderRow[]): Promise<unknown> {
   );
 }
 
-/** Follows a new order at once. The payer waits for that, unless the issuer needs their browser first. */
+/**
+ * Starts a new order's calls to the bank, and waits until they end or the issuer needs the payer's
+ * browser.
+ */
 async function startOrder(context: Context, order: OrderRow, deadline: number): Promise<void> {
   const finished = runLeased(context, ordersToFollow, order).then(() => true);
   while (!(await waitAtMost(POLL_MS, finished)) && performance.now() < deadline) {
@@ -48,7 +57,10 @@ function isAboutToAnswer(order: OrderRow, now: Date): boolean {
   return isLeased && isBeingSent(order) && !pageToOpen(order, now);
 }
 
-/** It polls, since a double tap must get the same page as the first, which may be on another server. */
+/**
+ * Waits until the bank has answered the caller's attempt. It polls the database, since the second
+ * request of a double tap may reach another server and must get the same page.
+ */
 async function readOnceAnswered(
   { db }: Context,
   { caller, invoiceId }: PayRequest,
@@ -66,7 +78,7 @@ async function readOnceAnswered(
 export async function payInvoice(context: Context, request: PayRequest): Promise<Invoice> {
   const deadline = performance.now() + PATIENCE_MS;
   const { invoice, orders } = await readOwnInvoice(context, request.caller, request.invoiceId);
-  await waitAtMost(LOOK_BACK_MS, lookBack(context, orders));
+  await waitAtMost(EARLIER_ORDERS_WAIT_MS, checkEarlierOrders(context, orders));
 
   const opened = await context.transact(async (tx) =>
     openAttempt(tx, await lockBill(tx, invoice), request),

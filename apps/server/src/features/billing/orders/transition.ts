@@ -9,7 +9,7 @@ const UNKNOWN_FOR_MS = 25 * MINUTE_MS;
 /** An order that the bank did register may have been paid, so "unknown" is doubted for much longer. */
 const MISLAID_FOR_MS = 3 * DAY_MS;
 
-/** An order without its timer, which decides nothing. */
+/** An order without the columns that schedule its next check, on which no transition depends. */
 export type Order = Omit<OrderRow, 'nextCheckAt' | 'checkLease' | 'checkFailures'>;
 
 /** All else that a transition may depend on. */
@@ -20,7 +20,7 @@ export interface Circumstances {
   otherIsCharging: boolean;
 }
 
-/** What the bank has just said to, or done for, the call that came before a status was read. */
+/** The result of the call to the bank that came just before a status check. */
 type Preceding = 'charge_processed' | 'charge_refused' | 'refund';
 
 export type BankCall =
@@ -30,7 +30,10 @@ export type BankCall =
   | { name: 'refund'; bankOrderId: string; amountAmd: number };
 
 export type OrderEvent =
-  /** The order's timer. `originServed` is false once the portal has left the address of its pages. */
+  /**
+   * The order's next check is due. `originServed` is false if the portal no longer serves the
+   * origin of its pages.
+   */
   | { type: 'due'; originServed: boolean }
   | { type: 'registered'; bankOrderId: string; pageUrl: string }
   | { type: 'already_registered' }
@@ -54,7 +57,7 @@ export interface Transition {
   changes?: Partial<Order>;
   /** They are carried out in the transaction that saves the changes, and never come without any. */
   effects?: Effect[];
-  /** It is made after the commit, by the server that holds the order's lease. */
+  /** A call to the bank, made after the commit by the server that holds the order's lease. */
   call?: BankCall;
 }
 
@@ -74,7 +77,10 @@ function fail(order: Order, failure: FailureReason, now: Date): Transition {
   };
 }
 
-/** Ends an attempt that nobody can finish. It is no decline, so the invoice is simply unpaid again. */
+/**
+ * Ends an attempt that cannot be finished. No card was declined, so the invoice is simply unpaid
+ * again.
+ */
 function interrupt(order: Order, now: Date): Transition {
   return isOpen(order) ? { changes: { state: 'interrupted', endedAt: now } } : NOTHING;
 }
@@ -84,7 +90,10 @@ function settleUncharged(order: Order, ending: Transition): Transition {
   return order.chargedAt ? NOTHING : withChanges(ending, { settled: true });
 }
 
-/** The last look before money moves. The bank charges an order at most once, so it is safe to repeat. */
+/**
+ * Sends the charge if the invoice is still payable. The bank charges an order at most once, so it
+ * is safe to repeat.
+ */
 function charge(order: Order, bankOrderId: string | null, given: Circumstances): Transition {
   const { now, invoice, otherIsCharging } = given;
   if (!bankOrderId || hasLapsed(order, now) || invoice.standing !== 'payable') {
@@ -128,7 +137,7 @@ function kindOf(taken: Charge, { standing, amountAmd }: Circumstances['invoice']
   return standing === 'voided' ? 'late' : 'payment';
 }
 
-/** The first right charge pays the invoice. Every other is owed back at once. */
+/** The first charge of the right amount pays the invoice. Any other charge is refunded. */
 function recordCharge(order: Order, taken: Charge, { now, invoice }: Circumstances): Transition {
   const chargeKind = kindOf(taken, invoice);
   const changes: Partial<Order> = {
@@ -226,7 +235,8 @@ function respond(order: Order, event: OrderEvent, given: Circumstances): Transit
     case 'refund_sent':
       return { call: { name: 'read_status', after: 'refund' } };
     case 'call_failed':
-      // A saved card's payment can go on later. Without a page, a new card's has nothing to go on with.
+      // A saved card's registration is retried. A new card's ends here, since the payer is waiting
+      // for the bank's page.
       return order.state === 'starting' && !order.cardId ? interrupt(order, now) : NOTHING;
     case 'dropped':
       return isOpen(order) ? { changes: { state: 'dropped' } } : NOTHING;
@@ -239,6 +249,6 @@ function respond(order: Order, event: OrderEvent, given: Circumstances): Transit
 /** The only place that decides what becomes of an order. It reads no clock and does nothing itself. */
 export function transition(order: Order, event: OrderEvent, given: Circumstances): Transition {
   const result = respond(order, event, given);
-  const deviceIsDoneWith = order.device && !isBeingSent({ ...order, ...result.changes });
-  return deviceIsDoneWith ? withChanges(result, { device: null }) : result;
+  const forgetDevice = order.device && !isBeingSent({ ...order, ...result.changes });
+  return forgetDevice ? withChanges(result, { device: null }) : result;
 }

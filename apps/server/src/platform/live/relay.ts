@@ -1,26 +1,29 @@
 import type { LiveUpdate } from '@portal/contract';
 
-/** `person:` holds a person's devices and their guardians'; `records:` leaves out `other` guardians. */
+/**
+ * A group of sockets. `person:` has a person's devices and those of all their guardians; `records:`
+ * is the same without the guardians who may not see medical records.
+ */
 export type Room = `${'device' | 'user' | 'person' | 'records' | 'doctor'}:${string}`;
 
-/** An update to send to some rooms, or without one, the end of their sockets. */
-export interface Effect {
+/** Sends `update` to the sockets in these rooms. Without an update, it disconnects them. */
+export interface Broadcast {
   rooms: Room[];
   update?: LiveUpdate;
 }
 
 /** The sockets of one server. */
 export interface Subscriber {
-  apply(effect: Effect): void;
-  /** Some effects may have been lost, so nothing on an open screen can be trusted. */
+  apply(broadcast: Broadcast): void;
+  /** Called when some broadcasts may have been missed, so that open screens may be out of date. */
   onGap(): void;
 }
 
-/** Carries effects from the process that causes them to the sockets of every server. */
+/** Carries broadcasts from the process that causes them to the sockets of every server. */
 export interface Relay {
-  send(effect: Effect): void;
+  send(broadcast: Broadcast): void;
   subscribe(subscriber: Subscriber): Promise<void>;
-  /** False while effects caused by other servers cannot be heard. */
+  /** False while broadcasts caused by other servers cannot be heard. */
   isListening(): boolean;
   close(): Promise<void>;
 }
@@ -29,7 +32,7 @@ export interface Relay {
 export function createLocalRelay(): Relay {
   let local: Subscriber | undefined;
   return {
-    send: (effect) => local?.apply(effect),
+    send: (broadcast) => local?.apply(broadcast),
     subscribe: async (subscriber) => void (local = subscriber),
     isListening: () => true,
     close: async () => undefined,
