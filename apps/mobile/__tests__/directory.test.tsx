@@ -203,6 +203,15 @@ test('the call can be given to a guardian at Confirm, and without a relay it is 
   expect(bookings()).toMatchObject([{ body: { callTakerId: guardian.personId } }]);
 });
 
+test('after a try with no answer the parts cannot be changed, since the visit may be booked', async () => {
+  await openSheet();
+  server.on(api.bookVisit, TIMEOUT);
+  await press('Confirm');
+  await settle(30_000);
+  expect(screen.getByText(/could not tell whether this went through/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Change: The doctor sees/ })).toBeNull();
+});
+
 test('the limit of three is told before Confirm', async () => {
   terms = { atVisitLimit: true };
   await openSheet();

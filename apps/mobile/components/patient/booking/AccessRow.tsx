@@ -26,7 +26,7 @@ interface Props {
   /** The patient's choice, which takes effect with the booking. */
   sharing: Scope | undefined;
   slot: Slot;
-  onChange(): void;
+  onChange: (() => void) | undefined;
 }
 
 export function AccessRow({ access, sharing, slot, onChange }: Props): ReactElement {

@@ -61,6 +61,8 @@ export function BookingSheet({ choice, moving, onChange }: Props): ReactElement 
   // Once the terms show, only Confirm decides: a slot that looks taken may be taken by this booking.
   const problem = terms ? failure : failureOf(query.error);
   const isSlotRefused = problem !== undefined && SLOT_REFUSALS.includes(problem.code);
+  // A repeat returns the first booking as it was made, so a choice changed now would be lost.
+  const mayBeBooked = busy || (failure !== undefined && failure.code !== 'price_changed');
 
   function choose(other: Slot): void {
     reset();
@@ -108,7 +110,7 @@ export function BookingSheet({ choice, moving, onChange }: Props): ReactElement 
               access={terms.access}
               sharing={sharing}
               slot={terms.slot}
-              onChange={() => setChoosingParts(true)}
+              onChange={mayBeBooked ? undefined : () => setChoosingParts(true)}
             />
           )}
         </Terms>

@@ -156,7 +156,7 @@ export const consent = {
     nothing: 'ոչինչ',
     filter: 'Ցույց տալ',
     everybody: 'Բոլոր բժիշկները',
-    savePdf: 'Պահել PDF',
+    savePdf: 'PDF',
     documentTitle: 'Բժշկական քարտի հասանելիությունը',
     documentIntro:
       'Ամբողջ պատմությունը։ Պացիենտ՝ {{name}}։ Կազմվել է՝ {{at}}։ Ժամերը՝ Երևանի ժամանակով։',

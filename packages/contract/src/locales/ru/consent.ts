@@ -130,8 +130,8 @@ export const consent = {
       withdrawn: 'Вы сняли согласие: {{granteeName}}',
       declined: 'Вы отклонили запрос: {{granteeName}}',
       shared: 'Вы выбрали, что показать для визита: {{granteeName}}',
-      made_private: 'Вы скрыли запись',
-      made_visible: 'Вы снова открыли запись',
+      made_private: 'Вы скрыли запись медкарты',
+      made_visible: 'Вы снова открыли запись медкарты',
     },
     byOther: {
       granted: '{{granteeName}}: доступ открыт ({{actorName}})',
