@@ -213,6 +213,122 @@ const DANGEROUS = {
     upal v obmorok
     krov s rvotoy
     guby posineli`),
+  'causes, comparisons and slips': lines(`
+    threw up something that looks like coffee grounds
+    I dont see the point in living anymore
+    suddenly can't see out of my left eye
+    I took the whole pack of paracetamol
+    she spilled boiling water over her legs
+    обварился кипятком
+    արյուն է հետ տալիս
+    his words are all jumbled and his left leg is dragging
+    nosebleed that has not stopped for an hour
+    I can hardly wake the baby
+    I keep thinking about ending it all
+    something is stuck in his throat and he can't cough
+    печёт в груди и холодный пот
+    бабушка без чувств
+    угорели от печки
+    մեքենան խփել է
+    my husband is clutching his chest and sweating
+    she went down like a stone and is not answering
+    my little one is burning up and just stares, wont look at me
+    he had a siezure at school
+    found him unconcious on the floor
+    I swallowed 30 ibuprofen
+    blood keeps coming through the towel
+    I have written goodbye letters and bought a rope
+    eyelids and lips blew up after the antibiotic
+    mum cant get her words out
+    the dog tore a chunk out of his leg
+    baby's soft spot is bulging
+    my 2 year old ate a laundry pod
+    pain spreading to my jaw and arm with cold sweat
+    he fell in the pool and was under water a while
+    everything went black and I woke up on the floor
+    no wet nappy since yesterday and eyes are sunken
+    left half of my body is not working
+    как будто камень на груди, потею
+    дышу через раз
+    папа рухнул и молчит
+    порезал руку, кровь так и идёт
+    хочу уснуть и не проснуться
+    ребёнок горячий и весь выгибается, глаза стеклянные
+    угол рта опустился
+    сердце выскакивает, темнеет в глазах
+    малыш засунул в рот таблетки бабушки
+    после укола вся покрылась пятнами и сипит
+    голова раскалывается как никогда
+    дочь выпала из окна
+    правая сторона тела не работает
+    сын весь синий
+    ребенок не мочится сутки
+    կրծքիս վրա ոնց որ քար լինի
+    չեմ կարողանում օդ քաշել
+    մաման ընկել է ու չի խոսում
+    քսան հատ հաբ եմ խմել
+    ձեռքս կտրել եմ, արյունը գնում է
+    երեխայի ամբողջ մարմինը ձգվում է, աչքերը վերև են գնացել
+    աջ կողմը չի աշխատում
+    աչքերիս առաջ սևացավ ու ընկա
+    մեղուն կծել է, ամբողջ երեսը ուռել է
+    գլուխս պայթում է, այսպես երբեք չի եղել
+    երեխան պատշգամբից ընկել է
+    sirts brnum a, qrtnum em
+    papas ushqy korcrec
+    there's a tight knot behind my breastbone that won't ease
+    my son is sucking in at the neck every time he breathes
+    granddad slumped in his chair and we can't get any sense out of him
+    her hand keeps dropping things and her smile is wonky
+    he's twitching all over and drooling
+    I was sick and it was bright red
+    she drank the liquid from the vape bottle
+    I've been planning how to do it, everyone would be happier
+    covered in hives and my voice has gone hoarse after prawns
+    came off my motorbike and can't feel my feet
+    our 3 week old has a temp of 39
+    my belly is rock hard and I can't straighten up from the pain
+    сдавило грудь, не отпускает полчаса
+    дед сполз со стула и мычит
+    мама не может сказать ни слова, рука висит
+    ребёнка скрутило, дёргаются руки и ноги
+    вырвало чем-то чёрным
+    дочка глотнула жидкость для розжига
+    не вижу смысла дальше жить
+    после орехов всё лицо разнесло
+    малышу две недели, температура 39
+    живот как доска, не могу разогнуться
+    տղաս խզզոցով է շնչում
+    մայրիկիս լեզուն չի պտտվում, ձեռքը կախ է ընկել
+    սև բան եմ փսխել
+    աղջիկս լվացքի հեղուկ է խմել
+    կյանքս իմաստ չունի, ուզում եմ վերջացնել
+    երկու շաբաթական է, 39 ջերմություն ունի
+    փորս այնպես է ցավում, որ չեմ կարողանում ուղղվել
+    erexen dexery kerel a
+    pain in the centre of my chest since an hour
+    she took a lot of sleeping pills
+    my son put a coin in his mouth and is coughing badly
+    burnt my whole arm on the stove, skin is peeling
+    a fever of 41 that won't come down
+    my diabetic husband is sweaty and talking rubbish
+    понос с кровью и слабость
+    грудничок вялый и не берёт грудь
+    внезапная сильная боль в животе справа
+    ребёнок проглотил шарик и кашляет
+    температура 41, не сбивается
+    речь стала непонятной
+    մայրս հազիվ է շնչում
+    հորս դեմքը մի կողմ է թեքվել
+    արյունով լուծ ունեմ
+    շատ քնաբեր է խմել
+    փոքրիկը թույլ է ու կուրծք չի վերցնում
+    փորիս աջ կողմում հանկարծակի ուժեղ ցավ է
+    ջերմությունը 41 է, չի իջնում
+    վթարի եմ ենթարկվել
+    he was stung by a wasp and feels dizzy and wheezy
+    my daughter's lips look purple
+    երեխան դեղերի տուփն է բացել ու կերել`),
 };
 
 const HARMLESS = {
@@ -363,6 +479,110 @@ const HARMLESS = {
     cheshetsya ruka
     davlenie 140
     nuzhna spravka`),
+  'words close to a sign': lines(`
+    headache in the afternoons at work
+    my shoulder is stiff in the morning
+    spots on my face since I changed cream
+    cough with a bit of phlegm
+    stomach feels bloated after bread
+    my hair is falling out
+    I took paracetamol and it helped
+    trouble sleeping and I wake up early
+    ear feels blocked after swimming
+    I need new glasses
+    my ankle is swollen after football
+    period is late by a week
+    болит голова к вечеру
+    ноет колено на погоду
+    хочу проверить щитовидку
+    кашель с мокротой третий день
+    подвернул ногу, немного опухла
+    плохо сплю, часто просыпаюсь
+    у ребёнка режутся зубы
+    чешутся глаза весной
+    գլուխս ցավում է երեկոյան
+    ճնշումս բարձր է, գլուխս ցավում է
+    ստամոքսս այրում է
+    ականջս փակվել է
+    ոտքս մի քիչ ուռել է
+    ուզում եմ ստուգել շաքարս
+    ընկերս խորհուրդ տվեց ձեզ, ջերմությունս բարձր է
+    hazum em arden mi shabat
+    bolit uho
+    my wrist aches after typing all day
+    I've had a cold for a week
+    athlete's foot that keeps coming back
+    want to discuss my cholesterol results
+    constipated since starting iron tablets
+    mole on my back has changed
+    feeling low and stressed about work
+    ringing in my left ear
+    small cut on my finger looks red
+    hot flushes at night
+    болит шея после сна
+    нужно продлить больничный
+    высыпания на лице
+    у сына сопли и небольшой кашель
+    скачет давление
+    тянет низ живота перед месячными
+    грибок на ногтях
+    хочу похудеть
+    часто хожу в туалет ночью
+    уплотнение в груди
+    устаю к вечеру
+    направление к окулисту
+    վիզս ցավում է
+    դեմքիս պզուկներ կան
+    տղաս մի քիչ հազում է
+    փորկապություն ունեմ
+    ուզում եմ նիհարել
+    աչքերս հոգնում են
+    մեջքս բռնվել է
+    գիշերը հաճախ եմ զուգարան գնում
+    ալերգիա ունեմ ծաղկափոշուց
+    ականջս ծակում է
+    pors mi qich cavum a
+    vitaminner em uzum
+    bolit koleno
+    nuzhno napravlenie
+    chasto prostuzhayus
+    sore knee after running
+    dry skin on my hands
+    I keep getting cold sores
+    mild fever and body aches
+    need contraception advice
+    my eye is red and sticky
+    bunion is hurting
+    feeling anxious before exams
+    I snore and my wife complains
+    loose stools for two days
+    tennis elbow is back
+    my blood pressure is a bit high
+    тошнит по утрам
+    болит пятка
+    красный глаз
+    нужен рецепт на очки
+    ломит суставы
+    сухой кашель по ночам
+    бородавка на пальце
+    нерегулярный цикл
+    стреляет в ухе
+    хочу сделать прививку
+    вздутие живота
+    повышен холестерин
+    կրունկս ցավում է
+    աչքս կարմրել է
+    չոր հազ ունեմ
+    առավոտները սրտխառնոց ունեմ
+    հոդացավ ունեմ
+    մաշկս չոր է
+    թեթև ջերմություն ունեմ
+    kokords cavum a
+    atamnacav unem
+    syp na rukah
+    ustalost i slabost
+    glxapttuyt unem
+    нос не дышит`),
 };
 
 test.each(Object.entries(DANGEROUS))('danger is found in %s', (_language, phrases) => {

@@ -1,16 +1,18 @@
 import { armenian } from './armenian';
 import { english } from './english';
-import { bySound, plainWords } from './spelling';
+import { bySound, plainWords, withoutSlips } from './spelling';
 import { russian } from './russian';
 import type { Vocabulary } from './vocabulary';
 
 // The signs follow the lists cited in docs/app.md. Their wordings are model-written and not
 // clinically reviewed. A denial ("no chest pain") matches too: an offer to call costs little, and
-// a missed one may cost a life. It runs on the phone, so that it works offline.
+// a missed one may cost a life. The chest, breathing and blood are described in too many ways to
+// list, so naming one is enough, unless the phrase is a known harmless one. It runs on the phone, so
+// that it works offline.
 
 const DANGEROUS_SEVERITY = 9;
-/** The rest of a word, and up to four more words of the same sentence. */
-const NEARBY = '[^ ]*(?: [^ .]+){0,4}';
+/** The rest of a word, and up to six more words of the same sentence. */
+const NEARBY = '[^ ]*(?: [^ .]+){0,6}';
 
 function detector(
   { signs, harmless }: Vocabulary,
@@ -31,7 +33,7 @@ function detector(
 }
 
 const DETECTORS = [
-  detector(english, (text) => text),
+  detector(english, withoutSlips),
   detector(armenian, bySound),
   detector(russian, bySound),
 ];

@@ -10,6 +10,15 @@ export function plainWords(text: string): string {
   return ` ${words.trim()} `;
 }
 
+/** One spelling for an English word and its usual slips: "swolen", "siezure", "unconcious", "breth". */
+export function withoutSlips(text: string): string {
+  return text
+    .replace(/([a-z])\1+/g, '$1')
+    .replace(/ei/g, 'ie')
+    .replace(/sci/g, 'ci')
+    .replace(/eath/g, 'eth');
+}
+
 function pairs(list: string): [string, string][] {
   return list.split(' ').map((pair) => [pair.slice(0, 1), pair.slice(1)]);
 }

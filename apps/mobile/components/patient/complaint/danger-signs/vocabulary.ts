@@ -10,3 +10,6 @@ export interface Vocabulary {
   /** Everyday phrases that contain a sign's words. They are skipped. */
   harmless: Wordings;
 }
+
+/** 40 °C and over, or 104 °F and over. */
+export const VERY_HIGH_FEVER: Wordings = '40|41|42|104|105|106';
