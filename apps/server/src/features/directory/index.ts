@@ -10,6 +10,7 @@ export {
   takeSlot,
   type TakenSlot,
 } from './slot-holding';
+export { COMPARISON_PAGE_SIZE, comparisonSchedule } from './sync/compare';
 export { follow } from './sync/follow';
 export { storeDoctors } from './sync/store-doctors';
 export { storeFacilities } from './sync/store-facilities';

@@ -15,6 +15,7 @@ import { listVisits } from './list-visits';
 import { moveVisit } from './move';
 import { readVisit } from './read-visit';
 import { appointmentFeed } from './reporting/appointment-feed';
+import { findDeletedAppointments } from './reporting/find-deleted';
 import { visitReports } from './reporting/report';
 import { visitSms } from './sms';
 import { stopWaiting } from './stop-waiting';
@@ -45,7 +46,7 @@ export const visitsFeature: Feature = {
     ),
   ],
   owed: [dueVisits, visitSms.delivery, visitReports],
-  schedules: [appointmentFeed],
+  schedules: [appointmentFeed, findDeletedAppointments],
   jobs: {
     'people.recordClosed': followClosedRecord,
     'directory.slotChanged': followSlot,

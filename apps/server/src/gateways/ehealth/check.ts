@@ -23,7 +23,7 @@ export const SEARCHES: [ResourceType, ...Query[]][] = [
   ['PractitionerRole', BY_ID, FEED, { practitioner: `Practitioner/${NO_ID}` }],
   ['Schedule', BY_ID, FEED],
   ['Slot', BY_ID, FEED],
-  ['Appointment', BY_IDENTIFIER, FEED, { slot: `Slot/${NO_ID}` }],
+  ['Appointment', BY_ID, BY_IDENTIFIER, FEED, { slot: `Slot/${NO_ID}` }],
   ['Invoice', BY_IDENTIFIER],
   ['Consent', BY_IDENTIFIER, { patient: PATIENT, status: 'active' }],
   ['AllergyIntolerance', { patient: PATIENT }],

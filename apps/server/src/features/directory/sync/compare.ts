@@ -10,7 +10,7 @@ import { storeDoctors } from './store-doctors';
 import { storeSchedules, storeSlots } from './store-slots';
 
 /** Small enough for a short job even when each row has to be asked about by itself. */
-const PAGE_SIZE = 120;
+export const COMPARISON_PAGE_SIZE = 120;
 
 /** What was hidden by mistake comes back with no write, and so in no feed. */
 const UNCLEAR_EVERY_MS = 10 * MINUTE_MS;
@@ -45,13 +45,13 @@ function comparisonsOf<Item>(subject: Subject<Item>): Comparison[] {
         .from(table)
         .where(and(gt(table.id, afterId), rows[scope]()))
         .orderBy(table.id)
-        .limit(PAGE_SIZE);
+        .limit(COMPARISON_PAGE_SIZE);
       const ids = page.map(({ id }) => id);
       if (ids.length === 0) return null;
       const readAt = new Date();
       const items = await read(context, ids);
       await context.transact((tx) => giveWayToUsers(tx).then(() => store(tx, items, readAt)));
-      return ids[PAGE_SIZE - 1] ?? null;
+      return ids[COMPARISON_PAGE_SIZE - 1] ?? null;
     },
   }));
 }
@@ -116,16 +116,20 @@ async function compare(context: Context, comparison: Comparison): Promise<void |
 }
 
 /** A deletion shows in no feed, so each row that we rely on is read again by its id. */
-export const comparisonSchedules: Schedule[] = ALL.map((comparison) => ({
-  name: `directory.compare.${comparison.name}`,
-  everyMs: MINUTE_MS,
-  lane: 'ehealth',
-  run: (context) => compare(context, comparison),
-}));
+export function comparisonSchedule(comparison: Comparison): Schedule {
+  return {
+    name: `directory.compare.${comparison.name}`,
+    everyMs: MINUTE_MS,
+    lane: 'ehealth',
+    run: (context) => compare(context, comparison),
+  };
+}
+
+export const comparisonSchedules: Schedule[] = ALL.map(comparisonSchedule);
 
 export const comparisonAge: Gauge = {
   name: 'comparison_age_seconds',
-  help: 'How long ago each comparison of the directory with the national system last finished',
+  help: 'How long ago each comparison with the national system last finished',
   label: 'comparison',
   async read({ db }) {
     const states = await db.select().from(comparisons);

@@ -370,12 +370,48 @@ describe('what the clinic enters on our Appointment', () => {
     expect(await rejectionOf(world, visit)).toBeNull();
   });
 
-  test('a deleted Appointment is not written again unseen', async () => {
-    const { visit, others, move } = await paidVisit();
-    await world.national.remove('Appointment', (await appointmentsOf(world, visit))[0]!.id);
+  const deleteAppointment = async (visit: { id: string }) =>
+    world.national.remove('Appointment', (await appointmentsOf(world, visit))[0]!.id);
+
+  test('a deleted Appointment is found within a day, and its visit cancelled and refunded', async () => {
+    const later = { start: fromNow(10 * DAY_MS) };
+    const [deleted, kept] = [await paidVisit(later), await paidVisit(later)];
+    const { patient, slotId, visit, now, money } = deleted;
+    await deleteAppointment(visit);
+    await world.advance(DAY_MS + 2 * MINUTE_MS);
+    await world.sync();
+    expect(await now()).toMatchObject({ status: 'cancelled', cancelReason: 'slot_withdrawn' });
+    expect([await money(), await rejectionOf(world, visit)]).toEqual([REFUNDED, null]);
+    expect(await appointmentsOf(world, visit)).toEqual([]);
+    expect(await freeSlotIds(patient, visit)).not.toContain(slotId);
+    expect((await kept.now()).status).toBe('booked');
+  });
+
+  test('a move does not write a deleted Appointment again, even after an earlier overruling', async () => {
+    const { desk, slotId, visit, others, move, now } = await paidVisit();
+    await desk.move(slotId, others[1]);
+    await world.sync();
+    expect(await overruleConflict(world.demo.portal.context, visit.id)).toBe(true);
+    await world.settle();
+    await deleteAppointment(visit);
     await move(others[0]);
     await world.settle();
-    expect(await rejectionOf(world, visit)).toBe('conflict:deleted');
+    expect((await now()).status).toBe('cancelled');
     expect(await appointmentsOf(world, visit)).toEqual([]);
+    expect(await slotStatus(world, others[0])).toBe('free');
+  });
+
+  test('a deletion that is found after the start goes to the operator, and moves no money', async () => {
+    const { desk, slotId, visit, now, money } = await atClinic();
+    await deleteAppointment(visit);
+    await world.advanceTo(after(visit.start, MINUTE_MS));
+    await world.national.updateSlot(slotId, { withdrawn: false });
+    await desk.book(slotId);
+    await world.sync();
+    expect([(await now()).status, await rejectionOf(world, visit)]).toEqual([
+      'booked',
+      'conflict:deleted',
+    ]);
+    expect(await money()).toEqual([5000]);
   });
 });

@@ -46,6 +46,14 @@ export function followOutcome(
   });
 }
 
+/** Deleting our Appointment cancels the visit, unless it has started and so may have taken place. */
+export function followDeletion(context: Context, visit: ReportedVisit): Promise<void> {
+  return ifUnchanged(context, visit, async (tx, view) => {
+    if (visit.start <= new Date()) throw conflict('deleted');
+    await cancelVisit(tx, view, 'slot_withdrawn');
+  });
+}
+
 /** Somebody else was first. A visit that has started may have taken place, so it is not cancelled. */
 export function giveWay(
   context: Context,

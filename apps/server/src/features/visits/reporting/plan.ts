@@ -31,6 +31,7 @@ export type Plan =
       appointment: NationalAppointment;
       outcome: Exclude<VisitStatus, 'booked'>;
     }
+  | { kind: 'deleted' }
   | { kind: 'slot_lost' }
   | { kind: 'conflict'; conflict: Conflict };
 
@@ -101,6 +102,7 @@ export function planReport(
   personIds: string[],
 ): Plan {
   if (found === 'deleted' && !visit.overruledAt) {
+    if (visit.status === 'booked') return { kind: 'deleted' };
     if (visit.status !== 'cancelled') return { kind: 'conflict', conflict: 'deleted' };
     return { kind: 'deliver', changes: { visit: null, slots: new Map() }, holdsSlot: false };
   }

@@ -18,6 +18,8 @@ const markReported = statement((db) =>
     .set({
       reportedId: sql`coalesce(${sql.placeholder('appointmentId')}, ${visits.reportedId})`,
       reportedStatus: sql`${sql.placeholder('status')}`,
+      // The overruling has been carried out, and must not cover a later deletion.
+      overruledAt: null,
       confirmed: sql`${visits.confirmed} or coalesce(${visits.slotId} = ${sql.placeholder('heldSlotId')}, false)`,
     })
     .where(eq(visits.id, sql.placeholder('id')))

@@ -15,7 +15,7 @@ import { publishVisit } from '../save';
 import { isConfirmationLate } from '../schedule';
 import type { ReportedVisit } from './compare';
 import { conflict } from './conflicts';
-import { followOutcome, giveWay } from './follow-clinic';
+import { followDeletion, followOutcome, giveWay } from './follow-clinic';
 import { planReport } from './plan';
 import { recordDelivery } from './record-delivery';
 
@@ -82,6 +82,7 @@ async function reconcile(context: Context, visit: ReportedVisit): Promise<Date |
 
     if (plan.kind === 'follow_clinic')
       return followOutcome(context, visit, plan.appointment, plan.outcome);
+    if (plan.kind === 'deleted') return followDeletion(context, visit);
     if (
       !appointment?.slotIds.includes(visit.slotId) &&
       (await waitsForEarlierVisit(context, visit, slots))

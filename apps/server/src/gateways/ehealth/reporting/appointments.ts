@@ -4,6 +4,7 @@ import type { NationalAppointment, VisitReport } from './types';
 import { changedSince, mapChanges, settledMark } from '../changes';
 import type { FhirClient, Stored } from '../client';
 import { SYSTEM } from '../codes';
+import { findEach } from '../directory/standing';
 import { idIn, instantOf } from '../elements';
 import { reportIdentifier, reportIdOf } from './own-reports';
 import { concept } from './resources';
@@ -94,4 +95,9 @@ export function changedAppointments(
   return mapChanges(changedSince(client, 'Appointment', mark ?? settledMark(null)), (page) =>
     client.readEach(page, readAppointment),
   );
+}
+
+export async function deletedAppointments(client: FhirClient, ids: string[]): Promise<string[]> {
+  const found = await findEach(client, 'Appointment', ids);
+  return found.flatMap(([id, appointment]) => (appointment === 'deleted' ? id : []));
 }

@@ -75,6 +75,8 @@ export interface ReportingGateway {
   readBooking(query: BookingQuery): Promise<NationalBooking>;
   /** Starts from the present when `mark` is null. */
   changedAppointments(mark: string | null): AsyncIterable<Changes<NationalAppointment>>;
+  /** Those of these Appointments whose deletion the system confirms. */
+  deletedAppointments(ids: string[]): Promise<string[]>;
   /** A report replaces the last one about the same object. */
   reportConsent(consent: ConsentReport & ReportKey): Promise<void>;
   reportInvoice(invoice: InvoiceReport & ReportKey): Promise<void>;
