@@ -169,6 +169,20 @@ test('a record whose merge is undone keeps its revocations and private entries',
   expect((await patient.call(api.listPrivateEntries)).items[0]).toMatchObject({ private: true });
 });
 
+test('a merge that is corrected to another record takes the revocations and private entries there', async () => {
+  const [patient, right] = [await world.patient({ withHistory: true }), await world.patient()];
+  const doctor = await world.doctor();
+  const [entry] = (await patient.call(api.listPrivateEntries)).items;
+  await patient.call(api.setPrivateEntry, { params: { id: entry!.id }, body: { private: true } });
+  await choose(patient, doctor, REVOKE);
+  await link(patient.personId, 'replaced-by', (await world.national.addPatient()).personId);
+  await world.sync();
+  await link(patient.personId, 'replaced-by', right.personId);
+
+  expect(await entryFor(right, doctor)).toMatchObject({ granted: false });
+  expect((await right.call(api.listPrivateEntries)).items[0]).toMatchObject({ private: true });
+});
+
 test('a line of the access log can change only by following a merge', async () => {
   const { patient, doctor, visit } = await patientWithVisit(world);
   const other = await world.patient();

@@ -1,21 +1,25 @@
-import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import { eq, inArray, or } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { persons, type PersonRow } from '../../db/tables';
-import type { NationalPerson } from '../../gateways/ehealth';
+import type { NationalPerson, RecordOwner } from '../../gateways/ehealth';
 import type { Context } from '../../platform/context';
 import { PersonMerged } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
 import { eraseCopy, saveRow } from './copy-row';
 import { lockPeople } from './lock';
 
-/** Those of these replaced records under which the portal still files anything. */
-export async function notYetMerged(db: Db, formerIds: string[]): Promise<string[]> {
+/** A record that the portal has merged into somebody else awaits it too: that merge was corrected. */
+function awaitsMerge({ id, mergedInto }: PersonRow, owner: RecordOwner): boolean {
+  const ids = [owner.id, ...owner.formerIds];
+  return owner.formerIds.includes(id) && !(mergedInto && ids.includes(mergedInto));
+}
+
+/** The ids of the replaced records that the portal has yet to merge into these survivors. */
+export async function notYetMerged(db: Db, owners: RecordOwner[]): Promise<string[]> {
+  const formerIds = owners.flatMap((owner) => owner.formerIds);
   if (formerIds.length === 0) return [];
-  const rows = await db
-    .select({ id: persons.id })
-    .from(persons)
-    .where(and(inArray(persons.id, formerIds), isNull(persons.mergedInto)));
-  return rows.map(({ id }) => id);
+  const rows = await db.select().from(persons).where(inArray(persons.id, formerIds));
+  return rows.filter((row) => owners.some((owner) => awaitsMerge(row, owner))).map(({ id }) => id);
 }
 
 async function merge(
@@ -30,7 +34,8 @@ async function merge(
   const phones = rows.some((row) => row.phones.length > 0) ? survivor.phones : [];
   const oldest = new Date(Math.min(...rows.map(({ refreshedAt }) => refreshedAt.getTime())));
   await saveRow(tx, survivor, oldest, { phones, refreshedAt: oldest });
-  for (const { id } of formers) {
+  for (const { id, mergedInto } of formers) {
+    if (mergedInto) await context.merging.restore(tx, id, mergedInto);
     await tx.db
       .update(persons)
       .set({ mergedInto: survivor.id, active: false })
@@ -52,10 +57,7 @@ export async function lockAndMerge(
   askedAt: Date,
 ): Promise<PersonRow[]> {
   const ids = people.map(({ id }) => id);
-  const formerIds = await notYetMerged(
-    tx.db,
-    people.flatMap((person) => person.formerIds),
-  );
+  const formerIds = await notYetMerged(tx.db, people);
   const held = await lockPeople(tx, [...ids, ...formerIds]);
   // Merging erases the former copy, and a reading from before that would bring it back.
   const isOutdated = ({ id, mergedInto, erasedAt }: PersonRow): boolean =>
@@ -67,7 +69,7 @@ export async function lockAndMerge(
   if (formerIds.length === 0) return held;
 
   for (const survivor of people) {
-    const formers = held.filter((row) => survivor.formerIds.includes(row.id) && !row.mergedInto);
+    const formers = held.filter((row) => awaitsMerge(row, survivor));
     const own = held.find(({ id }) => id === survivor.id);
     if (formers.length > 0) await merge(context, tx, survivor, formers, own);
   }

@@ -9,7 +9,7 @@ import { lockAndMerge, notYetMerged } from './merge';
  */
 export async function recordOwner(context: Context, personId: string): Promise<RecordOwner> {
   const owner = await context.ehealth.resolveOwner(personId);
-  if ((await notYetMerged(context.db, owner.formerIds)).length > 0) {
+  if ((await notYetMerged(context.db, [owner])).length > 0) {
     const askedAt = new Date();
     const person = await context.ehealth.readPerson(personId);
     await context.transact((tx) => lockAndMerge(context, tx, [person], askedAt));
