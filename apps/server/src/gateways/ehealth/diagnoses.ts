@@ -1,7 +1,13 @@
 import type { Coding, Condition, Quantity } from '@medplum/fhirtypes';
 import type { Diagnosis, OnsetAge } from '@portal/contract';
 import type { Stored } from './client';
-import { ICD_ALLERGY, NO_PROBLEMS, SNOMED_ALLERGIES, SNOMED_ALLERGY_TERM } from './clinical-codes';
+import {
+  ICD_ALLERGY,
+  NO_KNOWN_ALLERGY,
+  NO_PROBLEMS,
+  SNOMED_ALLERGIES,
+  SNOMED_ALLERGY_TERM,
+} from './clinical-codes';
 import { SYSTEM } from './codes';
 import { codesOf, joined, nameOfCode, newestFirst, recordedDate, text, wordsOf } from './elements';
 import { isSuspected, stands } from './entry-status';
@@ -24,6 +30,8 @@ function isAllergyCoding(coding: Coding): boolean {
   const code = text(coding.code);
   if (isIcd10(coding)) return ICD_ALLERGY.test(code.replace('.', ''));
   if (coding.system !== SYSTEM.snomed) return false;
+  // The term of "No known allergy" speaks of an allergy too.
+  if (nameOfCode(NO_KNOWN_ALLERGY, [code])) return false;
   return SNOMED_ALLERGIES.includes(code) || SNOMED_ALLERGY_TERM.test(text(coding.display));
 }
 

@@ -5,11 +5,16 @@ import { Refusal } from '../../../platform/errors';
 const RECENT_VISITS = 5;
 const NATIONAL_PARTS = ['allergies', 'diagnoses', 'recentVisits'] as const;
 
-/** Without the diagnoses, an allergy that is recorded among them would read as "None recorded". */
-function allergiesAmongDiagnoses({ diagnoses }: NationalRecord): Allergy[] {
-  return (diagnoses ?? [])
+/**
+ * For a doctor who is not shown the diagnoses, an allergy that is recorded among them would read as
+ * "None recorded". So the list includes those, and is not whole unless the diagnoses could be read.
+ */
+function withThoseAmongDiagnoses({ allergies, diagnoses }: NationalRecord): Allergy[] | null {
+  if (!allergies || !diagnoses) return null;
+  const more = diagnoses
     .filter(({ current, isAllergy }) => current && isAllergy)
     .map(({ name, suspected }) => ({ name, suspected, severe: false, reactions: [] }));
+  return [...allergies, ...more];
 }
 
 /** The shared parts of a record as a reply, whose schema leaves out ids and labels. */
@@ -20,9 +25,11 @@ export function presentRecord(
 ): MedicalRecord {
   const ifShared = <Value>(part: RecordPart, value: Value | undefined): Value | null =>
     shared.includes(part) ? (value ?? null) : null;
-  const moreAllergies = shared.includes('diagnoses') ? [] : allergiesAmongDiagnoses(record);
+  const allergies = shared.includes('diagnoses')
+    ? record.allergies
+    : withThoseAmongDiagnoses(record);
   const parts = {
-    allergies: ifShared('allergies', record.allergies?.concat(moreAllergies)),
+    allergies: ifShared('allergies', allergies),
     diagnoses: ifShared(
       'diagnoses',
       record.diagnoses?.filter(({ current }) => current),
@@ -35,7 +42,7 @@ export function presentRecord(
   }
   return {
     ...parts,
-    noKnownAllergies: ifShared('allergies', record.noKnownAllergies) ?? [],
+    noKnownAllergies: parts.allergies ? record.noKnownAllergies : [],
     withheld: ALL_PARTS.filter((part) => !shared.includes(part)),
     unavailable: NATIONAL_PARTS.filter((part) => shared.includes(part) && parts[part] === null),
   };
