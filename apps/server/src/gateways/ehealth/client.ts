@@ -1,10 +1,11 @@
-import type { Resource, ResourceType } from '@medplum/fhirtypes';
+import type { Reference, Resource, ResourceType } from '@medplum/fhirtypes';
 import { NationalRef } from '@portal/contract';
 import type { Logger } from 'pino';
 import type { Db } from '../../db/database';
 import type { Settings } from '../../platform/config/settings';
 import { Outage } from '../../platform/errors';
 import { parseReply } from '../http';
+import { idIn } from './elements';
 import { isStored, toSearchPage, typeOf, type SearchPage, type Stored } from './search-page';
 import { createTransport, type Transport } from './transport';
 
@@ -40,6 +41,14 @@ export class FhirClient {
     db?: Db,
   ) {
     this.transport = createTransport(settings, db);
+  }
+
+  /** Like `idIn`, but null for a resource on another server, whose id may be somebody else's here. */
+  localIdIn(reference: Reference | undefined, type: ResourceType): string | null {
+    const address = String(reference?.reference);
+    const isForeign =
+      URL.canParse(address) && !new URL(address).href.startsWith(this.transport.base);
+    return isForeign ? null : idIn(reference, type);
   }
 
   /** `deleted` is the system's own word. `unknown` may also be a resource that it hides from us. */

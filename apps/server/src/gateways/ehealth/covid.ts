@@ -3,7 +3,7 @@ import type { CovidTest } from '@portal/contract';
 import { changedSince, mapChanges, settledMark } from './changes';
 import { token, type FhirClient, type Stored } from './client';
 import { COVID_RESULTS, COVID_TESTS, SYSTEM } from './codes';
-import { codesOf, idIn, instantOf, nameOfCode, recordedTime, text } from './elements';
+import { codesOf, instantOf, nameOfCode, recordedTime, text } from './elements';
 import { assertReadable, searchRecord } from './search-record';
 import type { Changes, CovidResultNews, RecordOwner } from './types';
 
@@ -56,9 +56,9 @@ export async function readCovidTests(client: FhirClient, owner: RecordOwner): Pr
   return observations.flatMap((observation) => toTest(observation, owner.id) ?? []);
 }
 
-function toNews(observation: Stored<'Observation'>): CovidResultNews | null {
+function toNews(client: FhirClient, observation: Stored<'Observation'>): CovidResultNews | null {
   const { id, status, subject, issued, meta } = observation;
-  const personId = idIn(subject, 'Patient');
+  const personId = client.localIdIn(subject, 'Patient');
   const issuedAt = instantOf(issued) ?? instantOf(meta?.lastUpdated);
   if (!typeOf(observation) || !personId || !issuedAt) return null;
   const result = WITHDRAWN.includes(status) ? 'withdrawn' : resultOf(observation);
@@ -70,7 +70,9 @@ export async function readPreviousResult(
   testId: string,
 ): Promise<CovidResultNews['result'] | null> {
   const previous = await client.previousVersion('Observation', testId);
-  return client.readEach(previous ? [previous] : [], toNews)[0]?.result ?? null;
+  return (
+    client.readEach(previous ? [previous] : [], (one) => toNews(client, one))[0]?.result ?? null
+  );
 }
 
 export function changedCovidResults(
@@ -78,5 +80,7 @@ export function changedCovidResults(
   mark: string | null,
 ): AsyncIterable<Changes<CovidResultNews>> {
   const changes = changedSince(client, 'Observation', mark ?? settledMark(null), ANY_COVID_TEST);
-  return mapChanges(changes, (observations) => client.readEach(observations, toNews));
+  return mapChanges(changes, (observations) =>
+    client.readEach(observations, (one) => toNews(client, one)),
+  );
 }

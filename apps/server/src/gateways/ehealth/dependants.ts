@@ -1,6 +1,6 @@
 import type { FhirClient } from './client';
 import { GUARDIAN_ROLES, SYSTEM } from './codes';
-import { codesOf, idIn, nameOfCode } from './elements';
+import { codesOf, nameOfCode } from './elements';
 import { holdersOf } from './people';
 
 /** Ended and inactive entries count, and so do children who have grown up. */
@@ -11,5 +11,5 @@ export async function readDependantIds(
   const related = await holdersOf(client, 'RelatedPerson', guardianNationalId);
   return related
     .filter((entry) => nameOfCode(GUARDIAN_ROLES, codesOf(entry.relationship, SYSTEM.roleCode)))
-    .flatMap((entry) => idIn(entry.patient, 'Patient') ?? []);
+    .flatMap((entry) => client.localIdIn(entry.patient, 'Patient') ?? []);
 }

@@ -1,7 +1,6 @@
 import type { Patient, PatientLink } from '@medplum/fhirtypes';
 import { Outage } from '../../platform/errors';
 import { literal, type FhirClient, type Stored } from './client';
-import { idIn } from './elements';
 import type { RecordOwner } from './types';
 
 /** More records than this for one person are a fault in the data. */
@@ -12,13 +11,13 @@ export interface Survivor extends RecordOwner {
   patient: Stored<'Patient'>;
 }
 
-function linkedIds(patient: Patient, type: PatientLink['type']): string[] {
+function linkedIds(client: FhirClient, patient: Patient, type: PatientLink['type']): string[] {
   const links = (patient.link ?? []).filter((link) => link.type === type);
-  return links.flatMap(({ other }) => idIn(other, 'Patient') ?? []);
+  return links.flatMap(({ other }) => client.localIdIn(other, 'Patient') ?? []);
 }
 
-export function mergedWith(patient: Patient): string[] {
-  return [...linkedIds(patient, 'replaced-by'), ...linkedIds(patient, 'replaces')];
+export function mergedWith(client: FhirClient, patient: Patient): string[] {
+  return [...linkedIds(client, patient, 'replaced-by'), ...linkedIds(client, patient, 'replaces')];
 }
 
 /**
@@ -40,8 +39,8 @@ async function joinedRecords(
       client.search('Patient', { link: `Patient/${literal(next)}` }),
     ]);
     records.set(next, patient);
-    for (const other of patient ? mergedWith(patient) : []) ids.add(other);
-    for (const other of linking.filter((one) => mergedWith(one).includes(next))) {
+    for (const other of patient ? mergedWith(client, patient) : []) ids.add(other);
+    for (const other of linking.filter((one) => mergedWith(client, one).includes(next))) {
       atHand.set(other.id, other);
       ids.add(other.id);
     }
@@ -50,27 +49,35 @@ async function joinedRecords(
 }
 
 /** A record's own `replaced-by` outweighs a `replaces` that an earlier merge left behind. */
-function replacementOf(id: string, records: Map<string, Patient | null>): string | undefined {
+function replacementOf(
+  client: FhirClient,
+  id: string,
+  records: Map<string, Patient | null>,
+): string | undefined {
   const own = records.get(id);
-  if (own?.link?.some(({ type, other }) => type === 'replaced-by' && !idIn(other, 'Patient'))) {
+  if (
+    own?.link?.some(
+      ({ type, other }) => type === 'replaced-by' && !client.localIdIn(other, 'Patient'),
+    )
+  ) {
     throw new Outage('ehealth', 'a merge names no record');
   }
-  const [named] = own ? linkedIds(own, 'replaced-by') : [];
+  const [named] = own ? linkedIds(client, own, 'replaced-by') : [];
   if (named) return named;
   const claimant = [...records].find(
     ([otherId, other]) =>
       other &&
       otherId !== id &&
-      linkedIds(other, 'replaces').includes(id) &&
-      !linkedIds(other, 'replaced-by').includes(id),
+      linkedIds(client, other, 'replaces').includes(id) &&
+      !linkedIds(client, other, 'replaced-by').includes(id),
   );
   return claimant?.[0];
 }
 
-function endOfChain(id: string, records: Map<string, Patient | null>): string {
+function endOfChain(client: FhirClient, id: string, records: Map<string, Patient | null>): string {
   const chain = new Set([id]);
   for (const link of chain) {
-    const next = replacementOf(link, records);
+    const next = replacementOf(client, link, records);
     if (!next) return link;
     chain.add(next);
   }
@@ -87,11 +94,11 @@ export async function survivorOf(
   known: Stored<'Patient'>[] = [],
 ): Promise<Survivor> {
   const records = await joinedRecords(client, personId, known);
-  const id = endOfChain(personId, records);
+  const id = endOfChain(client, personId, records);
   const patient = records.get(id);
   if (!patient) throw new Outage('ehealth', 'a known person is not found');
   const formerIds = [...records.keys()].filter(
-    (other) => other !== id && endOfChain(other, records) === id,
+    (other) => other !== id && endOfChain(client, other, records) === id,
   );
   return { id, formerIds, patient };
 }

@@ -6,7 +6,6 @@ import { GUARDIAN_ROLES, SYSTEM } from './codes';
 import {
   codesOf,
   firstDay,
-  idIn,
   isActive,
   isCurrent,
   joined,
@@ -48,9 +47,9 @@ export function wholeDate(value: unknown): string | null {
 /** A person may be enrolled with a clinic alone, which gives no physician. */
 async function physicianOf(client: FhirClient, patient: Patient): Promise<string | null> {
   for (const reference of patient.generalPractitioner ?? []) {
-    const roleId = idIn(reference, 'PractitionerRole');
+    const roleId = client.localIdIn(reference, 'PractitionerRole');
     const role = roleId ? await client.read('PractitionerRole', roleId) : null;
-    const id = idIn(role ? role.practitioner : reference, 'Practitioner');
+    const id = client.localIdIn(role ? role.practitioner : reference, 'Practitioner');
     if (id) return id;
   }
   return null;
@@ -106,7 +105,7 @@ export async function readAssociations(
   const related = await holdersOf(client, 'RelatedPerson', guardianNationalId);
   const claims = client.readEach(related, (entry) => {
     const relation = nameOfCode(GUARDIAN_ROLES, codesOf(entry.relationship, SYSTEM.roleCode));
-    const personId = idIn(entry.patient, 'Patient');
+    const personId = client.localIdIn(entry.patient, 'Patient');
     if (!relation || !personId || !isActive(entry) || !isCurrent(entry.period)) return null;
     return { relation, personId, endsAt: periodEnd(entry.period) };
   });
@@ -130,7 +129,7 @@ export function changedPeople(
     client.readEach(patients, (patient) => ({
       personId: patient.id,
       active: isOpen(patient),
-      mergedWith: mergedWith(patient),
+      mergedWith: mergedWith(client, patient),
     })),
   );
 }

@@ -144,6 +144,7 @@ describe('diagnoses', () => {
     [{ meta: { security: [{ code: 'N' }] } }, { restricted: false }],
     [{ code: coded(ICD, 'Z88.0') }, { isAllergy: true, code: 'Z88.0' }],
     [{ code: coded(SNOMED, '294505008', 'Allergy to amoxicillin') }, { isAllergy: true }],
+    [{ code: coded(SNOMED, '409137002', 'No known drug allergy') }, { isAllergy: false }],
     [{ code: coded(SNOMED, '266361008', 'Non-allergic asthma') }, { isAllergy: false }],
   ])('%j reads as %j', async (entry, expected) => {
     expect((await recordOf(condition(entry))).diagnoses).toMatchObject([expected]);
@@ -272,5 +273,29 @@ describe('merges', () => {
     [['a replaced-by x'], 'not found'],
   ])('%j is an outage', async (links, reason) => {
     await expect(resolve(links, 'a')).rejects.toThrow(reason);
+  });
+
+  test('an id on another server is never taken for the patient who has it here', async () => {
+    const { national, settings } = standIns;
+    const [{ personId: id }, stranger] = [await national.addPatient(), await national.addPatient()];
+    async function linked(type: string, base: string) {
+      const link = [{ type, other: { reference: `${base}Patient/${stranger.personId}` } }];
+      await national.put({ resourceType: 'Patient', id, link } as never);
+      return gateway.resolveOwner(id);
+    }
+    const foreign = 'https://hospital.example/fhir/';
+    expect(await linked('replaces', foreign)).toEqual({ id, formerIds: [] });
+    await expect(linked('replaced-by', foreign)).rejects.toThrow('names no record');
+    expect((await linked('replaces', settings.ehealth.baseUrl)).formerIds).toEqual([
+      stranger.personId,
+    ]);
+
+    await national.put({
+      resourceType: 'RelatedPerson',
+      identifier: [{ system: settings.ehealth.nationalIdSystem, value: stranger.nationalId }],
+      relationship: [coded('http://terminology.hl7.org/CodeSystem/v3-RoleCode', 'GUARD')],
+      patient: { reference: `${foreign}Patient/${(await national.addPatient()).personId}` },
+    });
+    expect(await gateway.readAssociations(stranger.nationalId)).toEqual([]);
   });
 });

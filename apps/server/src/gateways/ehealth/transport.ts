@@ -19,6 +19,8 @@ export interface FhirRequest {
 }
 
 export interface Transport {
+  /** The server's address, ending in a slash. */
+  base: string;
   /** Gives the reply whatever its status, except that 429 and no answer are an Outage. */
   send(request: FhirRequest): Promise<OutsideReply>;
 }
@@ -51,5 +53,5 @@ export function createTransport(settings: Settings['ehealth'], db?: Db): Transpo
     return reply.status === 401 ? attempt(await accessToken(bearer)) : reply;
   }
 
-  return { send: (request) => unlessPaused(() => send(request)) };
+  return { base: base.href, send: (request) => unlessPaused(() => send(request)) };
 }
