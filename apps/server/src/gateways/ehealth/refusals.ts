@@ -80,11 +80,11 @@ function denialsOf(consent: Consent): ConsentProvisionActor[][] {
 async function deniedParty(client: FhirClient, actor: ConsentProvisionActor): Promise<Denied[]> {
   const { reference } = actor;
   if (NEVER_A_DOCTOR.some((type) => idIn(reference, type))) return [];
-  const roleId = idIn(reference, 'PractitionerRole');
+  const roleId = client.localIdIn(reference, 'PractitionerRole');
   const role = roleId ? await client.read('PractitionerRole', roleId) : null;
-  const doctorId = idIn(role?.practitioner ?? reference, 'Practitioner');
+  const doctorId = client.localIdIn(role?.practitioner ?? reference, 'Practitioner');
   if (doctorId) return [{ granteeType: 'doctor', granteeId: doctorId }];
-  const facilityId = idIn(role?.organization ?? reference, 'Organization');
+  const facilityId = client.localIdIn(role?.organization ?? reference, 'Organization');
   return [facilityId ? { granteeType: 'facility', granteeId: facilityId } : EVERYBODY];
 }
 

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { Outage } from '../../platform/errors';
 import { literal, type FhirClient, type Query, type Stored } from './client';
 import { CONFIDENTIAL_LABELS } from './codes';
-import { idIn } from './elements';
 import type { RecordOwner } from './types';
 
 /** The element, and search parameter, by which each kind of resource names its patient. */
@@ -54,7 +53,7 @@ export async function searchRecord<Type extends RecordType>(
   const found = await client.search(type, { [element]: patients, ...filter });
   return found.filter((resource) => {
     const patient = (resource as { patient?: Reference; subject?: Reference })[element];
-    const patientId = idIn(patient, 'Patient');
+    const patientId = client.localIdIn(patient, 'Patient');
     if (!patientId) throw new Outage('ehealth', 'an entry names no patient');
     return ids.includes(patientId);
   });
