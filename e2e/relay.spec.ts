@@ -1,7 +1,6 @@
 // Real coturn, real PostgreSQL and two `serve` processes, on real time.
 import { test as base, expect, type Browser } from '@playwright/test';
 import { api, MINUTE_MS, screens, SECOND_MS } from '@portal/contract';
-import { lastCode } from '@portal/sandbox/signed-in-client';
 import { hasCoturn, startCoturn, type Coturn } from '@portal/sandbox/testing/coturn';
 import { hasPostgres, startPostgres, type Postgres } from '@portal/sandbox/testing/postgres';
 import { startServers, type Servers } from '@portal/sandbox/testing/servers';
@@ -9,6 +8,7 @@ import { fromNow } from '@portal/server/features/visits/testing/bookings';
 import { setTimeout } from 'node:timers/promises';
 import { expectFlowing, received, watchMedia } from './support/calls';
 import { button, shown } from './support/locators';
+import { signInBrowser } from './support/sign-in';
 
 interface Fixtures {
   transport: 'udp' | 'tcp';
@@ -53,9 +53,7 @@ async function startCall(browser: Browser, cluster: Servers) {
   async function open(baseURL: string, phone: string, path: string) {
     const page = await browser.newPage({ baseURL });
     await page.addInitScript(watchMedia);
-    await expect(await page.request.post('/api/auth/otp', { data: { phone } })).toBeOK();
-    const data = { phone, code: lastCode(cluster.sms, phone), cookie: true };
-    await expect(await page.request.post('/api/auth/verify', { data })).toBeOK();
+    await signInBrowser(page.request, cluster.sms, phone);
     await page.goto(path);
     return page;
   }

@@ -6,10 +6,10 @@ import {
   type Page,
 } from '@playwright/test';
 import { noFaults } from '@portal/sandbox/faults';
-import { lastCode } from '@portal/sandbox/signed-in-client';
 import { openWorld, type World } from '@portal/sandbox/testing/open-world';
 import { resolve } from 'node:path';
 import { repeatEveryTap } from './double-taps';
+import { signInBrowser } from './sign-in';
 
 export { inspect } from './inspect';
 export { expect };
@@ -51,12 +51,7 @@ export const test = base.extend<Fixtures, { world: World }>({
         if (outside) troubles.push(`left loopback: ${request.url()}`);
       });
       await repeatEveryTap(context, (trouble) => troubles.push(trouble));
-      if (as) {
-        const { phone } = as;
-        await expect(await context.request.post('/api/auth/otp', { data: { phone } })).toBeOK();
-        const data = { phone, code: lastCode(world.sms, phone), cookie: true };
-        await expect(await context.request.post('/api/auth/verify', { data })).toBeOK();
-      }
+      if (as) await signInBrowser(context.request, world.sms, as.phone);
       const page = await context.newPage();
       await page.goto(path);
       return page;

@@ -5,6 +5,7 @@ import { Card, GroupLabel, Item, QueryState, Text, useWhen } from '@/components/
 import { CancelVisitButton } from '@/components/visits/CancelVisitButton';
 import { useProfile } from '@/context/profile';
 import { useDirectoryWords } from '@/components/directory/directory-words';
+import { useNow } from '@/lib/clock';
 import { upcomingOf, useUpcomingVisitsQuery } from '@/store/visits';
 
 /** The booked visits of everyone the account acts for, since it gets no more reminders of them. */
@@ -24,6 +25,7 @@ export function FutureVisits(): ReactElement {
 
 function VisitsOf({ person, named }: { person: Person; named: boolean }): ReactElement {
   const { t } = useTranslation();
+  const now = useNow();
   const query = useUpcomingVisitsQuery(upcomingOf(person.id));
   return (
     <>
@@ -33,15 +35,16 @@ function VisitsOf({ person, named }: { person: Person; named: boolean }): ReactE
         </Text>
       )}
       <QueryState query={query}>
-        {({ items }) =>
-          items.length === 0 ? (
+        {({ items }) => {
+          const future = items.filter(({ end }) => new Date(end) > now);
+          return future.length === 0 ? (
             <Card>
               <Text>{t('erasure.visits.none')}</Text>
             </Card>
           ) : (
-            items.map((visit) => <FutureVisit key={visit.id} visit={visit} />)
-          )
-        }
+            future.map((visit) => <FutureVisit key={visit.id} visit={visit} />)
+          );
+        }}
       </QueryState>
     </>
   );

@@ -68,7 +68,7 @@ export function VisitSummary({ visit }: { visit: VisitDetail }): ReactElement {
         )}
       </Panel>
       <WhoTakesCall visit={visit} />
-      {visit.access && visit.status !== 'cancelled' && (
+      {visit.access && visit.status !== 'cancelled' && !isLeftOpen && (
         <VisitAccessPanel visit={visit} access={visit.access} />
       )}
       {visit.confirmationLate && (
