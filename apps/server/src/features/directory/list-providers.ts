@@ -20,7 +20,7 @@ import { offerings } from '../../db/tables';
 import { CursorInstant, keyset, pageLimit, readPage } from '../../platform/http/paging';
 import { doctorIsFree, earliestSlots, freeInOffering } from './free-slots';
 import { presentFreeSlot, presentLanguages, presentService, type FreeSlot } from './present';
-import { ranksOf, type Rank } from './search/ranks';
+import { lastResortOf, ranksOf, type Rank } from './search/ranks';
 
 const FIRST_SLOTS = 3;
 /** The last part is the rank. */
@@ -136,10 +136,19 @@ export async function listProviders(
   const cancellableAfter = after(now, CANCEL_NOTICE_MS);
   const ranks = await ranksOf(db, query);
 
+  async function read(page: Values): Promise<RankedRow[]> {
+    const values = { ...page, serviceType, now, cancellableAfter };
+    const rows = await readRanks(db, ranks, values);
+    const continuesRanks = query.cursor && Number(page.key4) < ranks.length;
+    if (rows.length > 0 || continuesRanks) return rows;
+    const lastResort = await lastResortOf(db, query);
+    return readRanks(db, [...ranks, ...lastResort], { ...values, key4: ranks.length });
+  }
+
   const { items, next } = await readPage(query, {
     key: Cursor,
     first: [...Object.values(START_OF_RANK), 0],
-    read: (page) => readRanks(db, ranks, { ...page, serviceType, now, cancellableAfter }),
+    read,
     keyOf: (row) => [row.firstFreeAt, row.providerId, row.serviceCode, row.facilityId, row.rank],
     present: (row) => row,
   });

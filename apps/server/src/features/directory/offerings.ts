@@ -4,7 +4,8 @@ import { offerings, type SlotRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/transaction';
 import { freeInOffering } from './free-slots';
-import { namesOf, searchTextOf } from './search/search-text';
+import { searchTextOf } from './search/search-text';
+import { wordsOfService } from './search/locales/services';
 
 /** Makes sure that each of these slots that is offered has its offering. */
 export async function addOfferings(tx: Tx, slots: SlotRow[]): Promise<void> {
@@ -17,7 +18,10 @@ export async function addOfferings(tx: Tx, slots: SlotRow[]): Promise<void> {
   const rows = [...oneOfEach.values()].flatMap((slot) => {
     const { providerId, serviceType, serviceCode, serviceName, facilityId } = slot;
     if (facilityId === null) return [];
-    const serviceSearchText = searchTextOf(serviceName ?? '', ...namesOf('services', serviceCode));
+    const serviceSearchText = searchTextOf(
+      serviceName ?? '',
+      ...wordsOfService(serviceType, serviceCode),
+    );
     const key = { providerId, serviceType, serviceCode: serviceCode ?? '', facilityId };
     return { ...key, serviceName, serviceSearchText };
   });

@@ -10,12 +10,9 @@ import { hy } from './locales/hy';
 import { ru } from './locales/ru';
 import { namesOf } from './search-text';
 import { SPECIALTIES, whoTreats, type Specialty } from './specialties';
-import { fromChatSpelling, latinSpelling } from './spelling';
+import { fromChatSpelling, isSurname, latinSpelling, withoutEnding } from './spelling';
 
 const MAX_SPECIALISTS = 3;
-
-/** Many surnames begin with an everyday word, as Հազարյան does with «հազ», a cough. */
-const SURNAME = /(?<!ութ|^ար|^երեվան)յան$|ян$|yan$/;
 
 interface Term {
   code: string;
@@ -56,12 +53,18 @@ const IN_LATIN_LETTERS = {
   complaints: createPhraseMatcher(inLatinLetters(complaintTerms)),
 };
 
+const latinStem = (word: string): string => latinSpelling(withoutEnding(word));
+
 /** The plainest reading first: "urologist" is two letters from "neurologist". */
 const READINGS = [
   { lists: AS_WRITTEN, typos: false },
   { lists: IN_LATIN_LETTERS, typos: false },
   { lists: AS_WRITTEN, typos: true },
   { lists: IN_LATIN_LETTERS, typos: true },
+  // An ending would count as further typos.
+  { lists: { ...AS_WRITTEN, spell: withoutEnding }, typos: true },
+  // Russian words are often written in Armenian letters.
+  { lists: { ...IN_LATIN_LETTERS, spell: latinStem }, typos: false },
 ];
 
 export interface Meaning {
@@ -93,7 +96,8 @@ function suitedTo({ doctors, subjects, complaints }: Matches, forChild: boolean)
 
 /** The specialties that everyday words ask for; null when they ask for none. */
 export function meaningOf(words: string[], forChild: boolean): Meaning | null {
-  const common = words.filter((word) => !SURNAME.test(word));
+  // Many surnames begin with an everyday word, as Հազարյան does with «հազ», a cough.
+  const common = words.filter((word) => !isSurname(word));
   for (const reading of READINGS) {
     const { lists } = reading;
     const text = common.map(lists.spell).join(' ');

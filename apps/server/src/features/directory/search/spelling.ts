@@ -31,6 +31,19 @@ export function fromChatSpelling(text: string): string {
     .replace(/q/g, 'k');
 }
 
+/** The usual case endings of Armenian and Russian, and those of a surname in Latin letters. */
+const ENDING = /(?<=.{3})(ում|ին|ից|ով|ի|ը|ом|ой|[аеиуы])$|(?<=[yi]an)(in?|ic|a|u)$/;
+const SURNAME = /(?<!ութ|^ար|^երեվան)յան$|ян$|yan$/;
+
+/** Ղազարյանին is Ղազարյան, and «Ереване» is «Ереван». */
+export function withoutEnding(word: string): string {
+  return word.replace(ENDING, '');
+}
+
+export function isSurname(word: string): boolean {
+  return SURNAME.test(withoutEnding(word));
+}
+
 /** In this order. A capital stands for one sound, and keeps later rules off its letters. */
 const FOLDS: [RegExp, string][] = [
   [/(?<=ale|ma)x/g, 's'],
