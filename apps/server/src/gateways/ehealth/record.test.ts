@@ -239,6 +239,13 @@ test.each([
   expect(await gateway.readCovidTests(owner)).toMatchObject([{ result }]);
 });
 
+test('a refusal of a doctor on another server denies everybody', async () => {
+  const actor = [{ reference: { reference: 'https://hospital.example/fhir/Practitioner/7' } }];
+  const provision = { type: 'deny', actor };
+  const owner = await ownerOf({ resourceType: 'Consent', status: 'active', provision });
+  expect(await gateway.readRefusals(owner)).toMatchObject([{ granteeType: 'everybody' }]);
+});
+
 describe('merges', () => {
   /** Each link is "record type other". Gives the survivor's letter, then those that it replaces. */
   async function resolve(links: string[], asked: string) {
