@@ -110,7 +110,7 @@ export const Consent = z.object({
   exceptions: z.array(NamedDoctor),
   /** Coming and just finished visits, soonest first, with access now and on the day. */
   visits: z.array(VisitWithAccess),
-  /** Older visits that still open the record: for each doctor and scope, the latest. */
+  /** Older visits that still open the record, or have sharing: the latest of each kind. */
   earlierVisits: z.array(VisitWithAccess),
   /** What a revocation would do: visits that lose access, and doctors whose grant is withdrawn. */
   onRevoke: z.object({ visits: z.array(ConsentVisit), doctors: z.array(NamedDoctor) }),

@@ -1,19 +1,31 @@
 import type { api, ReplyOf } from '@portal/contract';
-import { and, count, eq, gt, inArray, isNull, min, sql } from 'drizzle-orm';
+import { and, count, eq, exists, inArray, isNull, lt, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { createHmac } from 'node:crypto';
 import { statement } from '../../db/database';
 import { accessLog, complaints } from '../../db/tables';
 import type { Context, DoctorCaller } from '../../platform/context';
+import { MAX_SHOWN_MS } from './announce';
 import { readDoctorsVisit } from './doctors-visit';
 import { followsPrivacy, PRIVACY_KINDS } from './privacy';
 import { decideForVisit } from './visit-access';
 
-/** Changes made before the doctor's first read are left out, so that they cannot be detected. */
+const read = alias(accessLog, 'earlier_read');
+
+/** Counts only changes to what an open page of this visit showed, so that no other can be detected. */
 const privacyChanges = statement((db) => {
-  const firstRead = db
-    .select({ id: min(accessLog.id) })
-    .from(accessLog)
-    .where(and(eq(accessLog.visitId, sql.placeholder('visitId')), sql`kind = 'read'`));
+  const readShortlyBefore = db
+    .select({ id: read.id })
+    .from(read)
+    .where(
+      and(
+        eq(read.visitId, sql.placeholder('visitId')),
+        sql`${read.kind} = 'read' and not ${read.includePrivate}`,
+        lt(read.id, accessLog.id),
+        sql`${read.at} >= ${accessLog.at} - ${MAX_SHOWN_MS}::int * interval '1 millisecond'`,
+        sql`${read.parts} && ${accessLog.parts}`,
+      ),
+    );
   return db
     .select({ count: count() })
     .from(accessLog)
@@ -23,7 +35,8 @@ const privacyChanges = statement((db) => {
         isNull(accessLog.granteeId),
         isNull(accessLog.repeatOf),
         inArray(accessLog.kind, PRIVACY_KINDS),
-        gt(accessLog.id, firstRead),
+        sql`${accessLog.parts} && ${sql.placeholder('parts')}::text[]`,
+        exists(readShortlyBefore),
       ),
     )
     .prepare('privacy_changes');
@@ -45,10 +58,10 @@ export async function checkRecord(
 ): Promise<ReplyOf<typeof api.checkRecord>> {
   const { visit } = await readDoctorsVisit(db, doctorId, visitId);
   const decision = await decideForVisit(db, visit, new Date());
-  const [changes] = followsPrivacy(decision)
-    ? await privacyChanges(db).execute({ visitId, personId: visit.personId })
-    : [];
   const { parts, includePrivate } = decision;
+  const [changes] = followsPrivacy(decision)
+    ? await privacyChanges(db).execute({ visitId, personId: visit.personId, parts })
+    : [];
   const complaint = parts.includes('complaint') ? await complaintOf(db).execute({ visitId }) : [];
   const state = ['record', visitId, parts, includePrivate, changes?.count, complaint];
   const revision = createHmac('sha256', settings.secret).update(JSON.stringify(state));

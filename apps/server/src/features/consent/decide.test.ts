@@ -164,6 +164,7 @@ describe('parts, sharing, private entries and outside refusals', () => {
       if (act === 'grant') rows.entries.push({ ...entry, grantedAt: time });
       if (act === 'narrow') rows.entries.push({ ...entry, grantedAt: moment(1), narrowedAt: time });
       if (act === 'revoke') rows.entries.push({ ...entry, state: 'revoked', narrowedAt: time });
+      if (act === 'withdraw') rows.entries.push({ ...entry, state: 'withdrawn', narrowedAt: time });
       if (act === 'refuse') rows.refusals.push({ ...grantee, refusedAt: time });
       if (act === 'share' || act === 'limit') {
         const sharing = { id, doctorId: 'd', visitId: who, decidesAlone: act === 'share' };
@@ -185,6 +186,9 @@ describe('parts, sharing, private entries and outside refusals', () => {
     ['grant:second:A@1', 'ADVC', '', ''],
     ['revoke:second:@1', '', '', ''],
     ['revoke:second:@1 grant:clinic:ADVC@2', '', '', ''],
+    ['withdraw:doctor:A@2', 'A', '', ''],
+    ['grant:clinic:ADVC@1 withdraw:doctor:A@2', 'A', 'A', 'A'],
+    ['withdraw:doctor:A@2 grant:clinic:AD@3', 'AD', 'AD', 'AD'],
 
     ['share:v:AC@6', 'AC', '', ''],
     ['share:v:@6', '', '', ''],

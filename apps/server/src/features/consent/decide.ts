@@ -99,11 +99,24 @@ function decideByEntries(visit: VisitFacts, choices: Choices, at: Date): Decisio
   const grant = findEntry(choices, 'facility', facilityId);
   // A doctor who has left the facility must not see more than its grant showed.
   const scope = intersectScopes(USUAL_SCOPE, grant ?? USUAL_SCOPE);
+  const most = withdrawnScope(choices.entry('doctor', visit.doctor.id), entries);
   if (grant && visit.doctor.heldFacilityIds.includes(facilityId)) {
-    return { ...access('facility_granted', scope, earliest(ends)), facilityId };
+    return limit({ ...access('facility_granted', scope, earliest(ends)), facilityId }, most);
   }
   if (isOver(visit, at)) return refusal('none');
-  return access('visit', scope, earliest([visitAccessEnd(visit), ...ends]));
+  return limit(access('visit', scope, earliest([visitAccessEnd(visit), ...ends])), most);
+}
+
+/**
+ * A doctor who leaves the revoked facility must not see more than their withdrawn grant showed.
+ * Once one of their facilities is granted anew, they follow that.
+ */
+function withdrawnScope(withdrawn: EntryFacts | undefined, facilities: EntryFacts[]): Scope {
+  const since = withdrawn?.narrowedAt;
+  if (!since) return USUAL_SCOPE;
+  return facilities.some(({ grantedAt }) => grantedAt && grantedAt > since)
+    ? USUAL_SCOPE
+    : withdrawn;
 }
 
 /** What the doctor's own entry and any outside refusal say; undefined where there is neither. */

@@ -4,7 +4,12 @@ export { consentFeature } from './feature';
 export { moveConsents } from './move-consents';
 export { refreshRefusals, refreshRefusalsIfQuick } from './outside-refusals';
 export { readerOf, scopeFor } from './present-access';
-export { followsPrivacy, PRIVACY_KINDS, readMarks, withoutPrivate } from './privacy';
+export { followsPrivacy, listedEntries, PRIVACY_KINDS, readMarks, withoutPrivate } from './privacy';
 export { restoreRefusals } from './restore-refusals';
-export { readVisitRow, shareWithBooking } from './share-visit';
+export {
+  limitToFormerAccess,
+  narrowWithRepeat,
+  readVisitRow,
+  shareWithBooking,
+} from './share-visit';
 export { accessForVisit, decideForVisit, type VisitLike } from './visit-access';

@@ -43,7 +43,8 @@ function listedGrantees({ entries, refused, visits, choices, now }: Standing): G
 function waitingRequests(standing: Standing, reader: Reader): AccessRequest[] {
   const { visits, choices, now } = standing;
   return visits
-    .filter((visit) => visit.requested && !isOver(visit, now) && !isAnswered(visit, choices, now))
+    .filter(({ requestStatus }) => requestStatus === 'open')
+    .filter((visit) => !isOver(visit, now) && !isAnswered(visit, choices, now))
     .map(({ id, start, end, requested, doctor }) => ({
       visitId: id,
       start: start.toISOString(),

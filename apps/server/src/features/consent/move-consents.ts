@@ -16,6 +16,7 @@ import { lockPeople } from '../people';
 import { announceChange } from './announce';
 import { scheduleEnd } from './end-dates';
 import { saveEntries } from './entries';
+import { planWithdrawals } from './plan-change';
 import { loadStanding } from './standing';
 
 /** Files a merged record's choices and log under its survivor. Both people must be locked. */
@@ -64,12 +65,27 @@ async function moveEntries(tx: Tx, formerId: string, survivorId: string): Promis
     return { ...(rival ? combine(entry, rival) : entry), personId: survivorId, version };
   });
   await saveEntries(tx, entries, []);
+  await withdrawUnderRevokedFacilities(tx, survivorId);
   // `narrowedAt` then tells what was revoked, should the merge be undone. 0.1.0 left it empty.
   const narrowedAt = sql`case when state = 'revoked' then changed_at else narrowed_at end`;
   await tx.db
     .update(consents)
     .set({ state: 'withdrawn', until: null, narrowedAt })
     .where(and(eq(consents.personId, formerId), ne(consents.state, 'withdrawn')));
+}
+
+/** A facility revoked under one record withdraws its doctors' earlier grants under the other. */
+async function withdrawUnderRevokedFacilities(tx: Tx, survivorId: string): Promise<void> {
+  const standing = await loadStanding(tx.db, survivorId);
+  const withdrawn = standing.entries
+    .filter(({ granteeType, state }) => granteeType === 'facility' && state === 'revoked')
+    .flatMap(({ granteeId, narrowedAt, changedAt }) =>
+      planWithdrawals(standing, granteeId).filter(
+        ({ grantedAt }) => !grantedAt || grantedAt < (narrowedAt ?? changedAt),
+      ),
+    );
+  const once = new Map(withdrawn.map((entry) => [entry.granteeId, entry]));
+  if (once.size > 0) await saveEntries(tx, [...once.values()], []);
 }
 
 /** An entry that is private under either record stays private. */

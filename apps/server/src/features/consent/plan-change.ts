@@ -112,7 +112,8 @@ function planRevocation({ choiceTime }: Standing, before: Entry | undefined): Te
   };
 }
 
-function planWithdrawals(standing: Standing, facilityId: string): Entry[] {
+/** The live grants of a facility's doctors, as its revocation leaves them. */
+export function planWithdrawals(standing: Standing, facilityId: string): Entry[] {
   const { choices, now, choiceTime } = standing;
   return standing
     .doctorsAt(facilityId)

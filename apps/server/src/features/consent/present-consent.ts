@@ -69,7 +69,10 @@ export function presentConsent(standing: Standing, grantee: Grantee, reader: Rea
   };
 }
 
-/** Every coming and just finished visit, and of the older ones the latest that opens each scope. */
+/**
+ * Every coming and just finished visit. Of the older ones, the latest that opens each scope, and the
+ * latest under each sharing even if closed, since a grant would replace that sharing.
+ */
 function decideVisits(
   { visitsOf, choices, now }: Standing,
   grantee: Grantee,
@@ -79,14 +82,13 @@ function decideVisits(
     decision: decide(visit, choices, now),
   }));
   const current = decided.filter(({ visit }) => now < visitAccessEnd(visit));
-  const latest = new Map(
-    decided
-      .filter(({ visit, decision }) => decision.allowed && now >= visitAccessEnd(visit))
-      .map((one) => [
-        [one.visit.doctor.id, one.decision.parts, one.decision.includePrivate].join(),
-        one,
-      ]),
-  );
+  const latest = new Map<string, DecidedVisit>();
+  for (const { visit, decision } of decided) {
+    const sharing = grantee.type === 'doctor' ? sharingOf(visit, choices) : undefined;
+    if (now < visitAccessEnd(visit) || !(decision.allowed || sharing)) continue;
+    const key = [visit.doctor.id, decision.parts, decision.includePrivate, sharing?.id].join();
+    latest.set(key, { visit, decision });
+  }
   return { current, earlier: [...latest.values()] };
 }
 

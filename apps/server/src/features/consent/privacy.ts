@@ -1,4 +1,4 @@
-import { canHoldPrivate, type AccessLogKind, type Scope } from '@portal/contract';
+import { canHoldPrivate, type AccessLogKind, type RecordPart, type Scope } from '@portal/contract';
 import { eq, sql } from 'drizzle-orm';
 import { statement, type Db } from '../../db/database';
 import { privateEntries } from '../../db/tables';
@@ -6,6 +6,8 @@ import type { NationalDiagnosis, NationalRecord, NationalVisit } from '../../gat
 
 /** The lines of the log that only the patient sees. */
 export const PRIVACY_KINDS: AccessLogKind[] = ['made_private', 'made_visible'];
+
+const RECENT_VISITS = 5;
 
 /** The patient's own choices, by entry id. They override the national system's labels. */
 export type PrivacyMarks = Map<string, boolean>;
@@ -60,4 +62,29 @@ export function withoutPrivate(record: NationalRecord, marks: PrivacyMarks): Nat
     diagnoses: record.diagnoses?.filter((diagnosis) => !privacy.ofDiagnosis(diagnosis)) ?? null,
     visits: record.visits?.filter((visit) => !privacy.ofVisit(visit)) ?? null,
   };
+}
+
+/** The entries that a doctor's page lists, of those in a record. */
+export function listedEntries({ diagnoses, visits }: NationalRecord): {
+  diagnoses: NationalDiagnosis[] | undefined;
+  recentVisits: NationalVisit[] | undefined;
+} {
+  return {
+    diagnoses: diagnoses?.filter(({ current }) => current),
+    recentVisits: visits?.slice(0, RECENT_VISITS),
+  };
+}
+
+/** The parts that a doctor's page would show differently under other marks. */
+export function changedParts(
+  record: NationalRecord,
+  before: PrivacyMarks,
+  after: PrivacyMarks,
+): RecordPart[] {
+  const idsIn = (part: 'diagnoses' | 'recentVisits', marks: PrivacyMarks): string | undefined =>
+    listedEntries(withoutPrivate(record, marks))
+      [part]?.map(({ id }) => id)
+      .join();
+  const parts = ['diagnoses', 'recentVisits'] as const;
+  return parts.filter((part) => idsIn(part, before) !== idsIn(part, after));
 }

@@ -1,4 +1,4 @@
-import type { Page, PrivateEntry } from '@portal/contract';
+import type { Page, PrivateEntry, RecordPart } from '@portal/contract';
 import { and, eq } from 'drizzle-orm';
 import { privateEntries } from '../../db/tables';
 import type { NationalRecord } from '../../gateways/ehealth';
@@ -8,7 +8,14 @@ import type { Tx } from '../../platform/transaction';
 import { actFor, lockPerson, recordOwner } from '../people';
 import { announceToDoctor, openedVisits } from './announce';
 import { groupByKeys } from './group-by-keys';
-import { entryId, followsPrivacy, privacyOf, readMarks, type PrivacyMarks } from './privacy';
+import {
+  changedParts,
+  entryId,
+  followsPrivacy,
+  privacyOf,
+  readMarks,
+  type PrivacyMarks,
+} from './privacy';
 import { decideForVisit } from './visit-access';
 import { logQuietly } from './write-log';
 
@@ -80,8 +87,8 @@ export async function setPrivateEntry(
 
   return context.transact(async (tx) => {
     await lockPerson(tx, personId);
-    const marks = await readMarks(tx.db, personId);
-    const before = entryUnder(marks);
+    const stored = await readMarks(tx.db, personId);
+    const marks = new Map(stored);
     marks.delete(change.id);
     // "Visible" is stored only against a label, so that a label added later still hides the entry.
     const unmarked = entryUnder(marks);
@@ -89,7 +96,9 @@ export async function setPrivateEntry(
     await saveMark(tx, personId, change.id, mark);
     if (mark !== null) marks.set(change.id, mark);
     const entry = entryUnder(marks);
-    if (entry.private !== before.private) await recordChange(tx, caller, personId, entry.private);
+    if (entry.private !== entryUnder(stored).private) {
+      await recordChange(tx, caller, personId, entry.private, changedParts(record, stored, marks));
+    }
     return entry;
   });
 }
@@ -103,19 +112,26 @@ async function saveMark(tx: Tx, personId: string, id: string, mark: boolean | nu
   }
 }
 
-/** Guardians hear nothing of it, and of the doctors only those whose open page may change. */
+/**
+ * Guardians hear nothing of it. A doctor hears only if their open page shows one of the changed
+ * `parts`: an update after which the page looks the same would betray a private entry.
+ */
 async function recordChange(
   tx: Tx,
   { userId }: PatientCaller,
   personId: string,
   isPrivate: boolean,
+  parts: RecordPart[],
 ): Promise<void> {
   const at = new Date();
   const kind = isPrivate ? 'made_private' : 'made_visible';
-  await logQuietly(tx, personId, [{ kind, at, actorPersonId: personId }]);
+  await logQuietly(tx, personId, [{ kind, at, parts, actorPersonId: personId }]);
   tx.publish([`user:${userId}`], { kind: 'access-log', id: personId });
   tx.publish([`user:${userId}`], { kind: 'consent', id: personId });
   for (const visit of await openedVisits(tx, personId)) {
-    if (followsPrivacy(await decideForVisit(tx.db, visit, at))) announceToDoctor(tx, visit);
+    const seen = await decideForVisit(tx.db, visit, at);
+    if (followsPrivacy(seen) && parts.some((part) => seen.parts.includes(part))) {
+      announceToDoctor(tx, visit);
+    }
   }
 }

@@ -21,6 +21,7 @@ import { withSharings } from './choices';
 import { decide, onTheDay, sharingOf } from './decide';
 import { presentAccess, readerOf, scopeFor } from './present-access';
 import { loadStanding, type Standing, type StandingVisit } from './standing';
+import { decideForVisit } from './visit-access';
 import { logEvents } from './write-log';
 
 export async function readVisitRow(db: Db, visitId: string): Promise<VisitRow> {
@@ -55,6 +56,42 @@ export async function shareWithBooking(
   if (choice) await shareVisit(tx, caller, visit, choice);
 }
 
+/**
+ * After a lost reply, the patient may choose less and confirm again. A repeat only takes away, since
+ * a late one must not undo a revocation. The person's row must be locked.
+ */
+export async function narrowWithRepeat(
+  tx: Tx,
+  caller: PatientCaller,
+  visit: VisitRow,
+  { parts, includePrivate = false, narrowOthers }: SharingChoice,
+): Promise<void> {
+  const chosen = { parts, includePrivate };
+  const seen = await decideForVisit(tx.db, visit, new Date());
+  if (!showsMore(seen, chosen)) return;
+  await shareVisit(tx, caller, visit, { ...intersectScopes(seen, chosen), narrowOthers });
+}
+
+/**
+ * Keeps a visit that changed facility without the patient's act to what its doctor saw before, since
+ * facilities can have different parts. The person's row must be locked.
+ */
+export async function limitToFormerAccess(
+  tx: Tx,
+  before: VisitRow,
+  visit: VisitRow,
+): Promise<void> {
+  const now = new Date();
+  const seen = await decideForVisit(tx.db, before, now);
+  if (!showsMore(await decideForVisit(tx.db, visit, now), seen)) return;
+  const { id: visitId, personId, doctorId } = visit;
+  const { choiceTime: chosenAt } = await loadStanding(tx.db, personId);
+  const { parts, includePrivate } = seen;
+  await tx.db
+    .insert(visitSharings)
+    .values({ personId, doctorId, visitId, parts, includePrivate, decidesAlone: false, chosenAt });
+}
+
 /** Sets what the doctor sees for one visit. The person's row must be locked. */
 export async function shareVisit(
   tx: Tx,
@@ -81,7 +118,7 @@ export async function shareVisit(
   const outcome = { ...standing, choices: withSharings(choices, doctorId, sharings) };
 
   const answered = await closeAnsweredRequests(tx, outcome);
-  if (visit.requested && !answered.includes(visitId)) {
+  if (visit.requestStatus === 'open' && !answered.includes(visitId)) {
     await setRequestStatus(tx, [visitId], 'declined');
   }
   if (others.length > 0 || !repeatsChoice(standing, outcome, visit, scope)) {

@@ -188,6 +188,16 @@ describe('sharing for one visit', () => {
   });
 });
 
+test('a declined request ends with a later grant, as an ignored one does', async () => {
+  const { patient, doctor, visit } = await patientWithVisit(world);
+  await choose(patient, doctor, REVOKE);
+  await doctor.call(api.requestAccess, { params: visit });
+  await patient.call(api.declineAccessRequest, { params: visit });
+  expect((await patient.call(api.listConsents)).requests).toEqual([]);
+  await choose(patient, doctor, { ...GRANT, parts: ['allergies'] });
+  expect(await doctor.call(api.getAccessRequest, { params: visit })).toEqual({ state: 'closed' });
+});
+
 test('a page’s check notices each change, and writes no line', async () => {
   const { patient, doctor, visit } = await patientWithVisit(world);
   const check = () => doctor.call(api.checkRecord, { params: visit });

@@ -20,8 +20,10 @@ export interface StandingVisit extends VisitFacts {
   id: string;
   start: Date;
   doctor: Grantee;
-  /** What its doctor has asked for, while that has had no answer. */
+  /** What its doctor has asked for, until some of it is given. */
   requested: RecordPart[] | null;
+  /** A declined request still ends with a later grant, or its doctor could tell it from one ignored. */
+  requestStatus: (typeof accessRequests.$inferSelect)['status'] | null;
 }
 
 /** All that one patient's consents depend on, at one moment. */
@@ -125,12 +127,13 @@ const visitsInPlay = statement((db) =>
       facilityId: visits.facilityId,
       doctor: granteeColumns,
       requested: accessRequests.parts,
+      requestStatus: accessRequests.status,
     })
     .from(visits)
     .crossJoinLateral(granteeWith(sql`'doctor'`, visits.doctorId))
     .leftJoin(
       accessRequests,
-      and(eq(accessRequests.visitId, visits.id), sql`${accessRequests.status} = 'open'`),
+      and(eq(accessRequests.visitId, visits.id), sql`${accessRequests.status} <> 'allowed'`),
     )
     .where(
       sql`${visits.id} = any(array(

@@ -7,7 +7,7 @@ import type { Context, PatientCaller } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Call } from '../../platform/http/route';
 import { issueInvoice } from '../billing';
-import { shareWithBooking } from '../consent';
+import { narrowWithRepeat, shareWithBooking } from '../consent';
 import { freshPerson, lockPerson } from '../people';
 import { chosenTakerUserId } from './call-takers';
 import { claimSlot } from './claim-slot';
@@ -115,6 +115,15 @@ export async function bookVisit(
       ? await viewByRequest(context.db).execute({ userId: caller.userId, key })
       : [];
     if (!first) throw error;
-    return presentVisit(first, await viewerFor(context, caller, first.visit.personId));
+    const { visit } = first;
+    const { sharing } = body;
+    const viewer = await viewerFor(context, caller, visit.personId);
+    if (sharing) {
+      await context.transact(async (tx) => {
+        await lockPerson(tx, visit.personId);
+        await narrowWithRepeat(tx, caller, visit, sharing);
+      });
+    }
+    return presentVisit(first, viewer);
   }
 }

@@ -1,6 +1,7 @@
 // A moved visit keeps its former slots until the national system has accepted the new one.
 import type { FormerSlot, VisitRow } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
+import { limitToFormerAccess } from '../consent';
 import { freeSlot } from '../directory';
 import { cancelVisit } from './cancel';
 import { tellPatient } from './notices';
@@ -52,6 +53,7 @@ export async function loseSlot(tx: Tx, view: VisitView, heldSlotIds: string[] = 
       { ...asFormer(visit), lost: true },
     ],
   });
+  await limitToFormerAccess(tx, visit, returned);
   // The former slot may have been withdrawn while no visit named it.
   tx.enqueue('directory.slotChanged', { slotId }, { key: slotId });
   await tellPatient(tx, { ...view, visit: returned }, 'moveUndone');

@@ -3,7 +3,7 @@ import type { SlotRow, VisitRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Call } from '../../platform/http/route';
-import { shareWithBooking } from '../consent';
+import { narrowWithRepeat, shareWithBooking } from '../consent';
 import { lockOwner } from '../people';
 import { claimSlot } from './claim-slot';
 import { formerSlotsAfterMove } from './former-slots';
@@ -39,7 +39,10 @@ export async function moveVisit(
     const { id, doctorId, status, start } = before.visit;
     const now = new Date();
     if (status !== 'booked') throw new Refusal('visit_closed');
-    if (before.visit.slotId === slotId) return before;
+    if (before.visit.slotId === slotId) {
+      if (consent.sharing) await narrowWithRepeat(tx, caller, before.visit, consent.sharing);
+      return before;
+    }
     if (!isOpenToChange(start, now)) throw new Refusal('move_closed');
     requireSameService(before.visit, details.slot);
 

@@ -18,7 +18,7 @@ import { awaitsPayment, isOpenToChange } from './schedule';
 import { readVisitAs, viewerFor, type Viewer } from './viewer';
 
 /** What differs between a new booking and a move. */
-interface Basis extends Pick<BookingTerms, 'patient' | 'facility'> {
+interface Basis extends Pick<BookingTerms, 'patient'> {
   call: CallOf;
   /** Which visit it is, as far as its sharing goes. */
   booking: Pick<VisitLike, 'id' | 'createdAt'>;
@@ -29,14 +29,13 @@ interface Basis extends Pick<BookingTerms, 'patient' | 'facility'> {
 async function ofBooking(
   context: Context,
   caller: PatientCaller,
-  { slot, facility }: SlotDetails,
+  { slot }: SlotDetails,
   personId = caller.personId,
 ): Promise<Basis> {
   const viewer = await viewerFor(context, caller, personId);
   return {
     viewer,
     patient: { id: personId, name: fullName(await freshPerson(context, personId)) },
-    facility,
     call: { personId, bookedByUserId: caller.userId, callTakerUserId: null },
     booking: { id: null, createdAt: new Date() },
     owesPayment: slot.price > 0,
@@ -54,7 +53,6 @@ async function ofMove(
   return {
     viewer,
     patient: { id: view.visit.personId, name: fullName(view.patient) },
-    facility: view.facility,
     call: view.visit,
     booking: { id: view.visit.id, createdAt: view.visit.createdAt },
     owesPayment: awaitsPayment(view),
@@ -70,19 +68,16 @@ export async function readBookingTerms(
   const { viewer, owesPayment, call, booking, ...basis } = query.moveVisitId
     ? await ofMove(context, caller, details, query.moveVisitId)
     : await ofBooking(context, caller, details, query.personId);
-  const { slot, doctor } = details;
+  const { slot, doctor, facility } = details;
   const { start, end } = slot;
   const personId = basis.patient.id;
   const seesRecords = viewer.side === 'patient';
   if (seesRecords) await refreshRefusalsIfQuick(context, personId);
-  const parties = {
-    personId,
-    doctorId: doctor.id,
-    facilityId: basis.facility.id,
-  };
+  const parties = { personId, doctorId: doctor.id, facilityId: facility.id };
   const now = new Date();
   return {
     ...basis,
+    facility,
     ...(slot.serviceType === 'consultation'
       ? await describeTakers(context.db, viewer, call)
       : NO_CALL),

@@ -4,7 +4,7 @@ import { idIn, newestFirst, recordedDate, recordedTime, text, wordsOf } from './
 import { isRestricted } from './search-record';
 import type { NationalVisit } from './types';
 
-/** The ways in which one resource can point at a diagnosis: by its id, its codes or its visit. */
+/** The ids of the diagnoses that each code, or each visit named by one, stands for. */
 type Links = Map<string, string[]>;
 
 function codeLinks(concepts: (CodeableConcept | undefined)[]): string[] {
@@ -18,22 +18,23 @@ function linksTo(conditions: Stored<'Condition'>[]): Links {
   const links: Links = new Map();
   for (const { id, code, encounter } of conditions) {
     const visitId = idIn(encounter, 'Encounter');
-    const keys = [`Condition/${id}`, ...codeLinks([code]), visitId && `Encounter/${visitId}`];
+    const keys = [...codeLinks([code]), visitId && `Encounter/${visitId}`];
     for (const key of keys) if (key) links.set(key, [...(links.get(key) ?? []), id]);
   }
   return links;
 }
 
+/** A reference counts even if its diagnosis has been deleted, which may have been private. */
 function diagnosisIdsOf(encounter: Stored<'Encounter'>, links: Links): string[] {
   const { id, diagnosis = [], reasonReference = [], reasonCode = [], partOf } = encounter;
   const references = [...diagnosis.map(({ condition }) => condition), ...reasonReference];
   const keys = [
     `Encounter/${id}`,
     `Encounter/${idIn(partOf, 'Encounter') ?? ''}`,
-    ...references.map((reference) => `Condition/${idIn(reference, 'Condition') ?? ''}`),
     ...codeLinks([...reasonCode, ...(encounter.type ?? [])]),
   ];
-  return [...new Set(keys.flatMap((key) => links.get(key) ?? []))];
+  const referenced = references.flatMap((reference) => idIn(reference, 'Condition') ?? []);
+  return [...new Set([...referenced, ...keys.flatMap((key) => links.get(key) ?? [])])];
 }
 
 function timeOf({ period }: Encounter): string | null {

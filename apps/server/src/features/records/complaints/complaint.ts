@@ -5,6 +5,7 @@ import { statement } from '../../../db/database';
 import { complaints, visits } from '../../../db/tables';
 import type { Context, PatientCaller } from '../../../platform/context';
 import { found, Refusal } from '../../../platform/errors';
+import { decideForVisit, readVisitRow } from '../../consent';
 import { actFor } from '../../people';
 import { nameTerms } from '../../terms';
 
@@ -73,7 +74,11 @@ export async function saveComplaint(
     const [saved] = await storeIfBooked(tx.db).execute(values);
     if (!saved) throw new Refusal('visit_closed');
     tx.publish([`person:${personId}`], { kind: 'visit', id: visitId });
-    tx.publish([`doctor:${doctorId}`], { kind: 'record', id: visitId });
+    // A doctor who may not read the complaint must not learn that one was written.
+    const { parts } = await decideForVisit(tx.db, await readVisitRow(tx.db, visitId), new Date());
+    if (parts.includes('complaint')) {
+      tx.publish([`doctor:${doctorId}`], { kind: 'record', id: visitId });
+    }
     return saved;
   });
 }

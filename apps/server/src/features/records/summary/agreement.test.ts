@@ -63,6 +63,7 @@ const step = fc.oneof(
     narrowOthers: fc.boolean(),
   }),
   fc.record({ act: fc.constantFrom('cancel', 'complete', 'noShow', 'ask'), pick }),
+  fc.record({ act: fc.constant('move'), pick, byGuardian, hours: fc.integer({ min: 3, max: 60 }) }),
   fc.record({ act: fc.constantFrom('hide', 'refuseElsewhere', 'permitElsewhere'), pick }),
   fc.record({ act: fc.constant('wait'), hours: fc.constantFrom(5, 9, 23, 30) }),
 );
@@ -148,6 +149,12 @@ async function perform(scene: Scene, step: Step): Promise<Visit[]> {
       if (!(await succeeds(booking))) return [];
       visits.push((await booking).body);
       return visits.slice(-1);
+    }
+    case 'move': {
+      const start = after(Date.now(), step.hours * HOUR_MS);
+      const slotId = await world.slot({ doctorId: visit.doctorId, start, price: 0 });
+      await succeeds(by.send(api.moveVisit, { params: visit, body: { slotId } }));
+      return [];
     }
     case 'hide':
       await setPrivate(patient, chosen(['Essential hypertension', 'Lab test'], step.pick)!);

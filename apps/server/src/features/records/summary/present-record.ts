@@ -1,8 +1,8 @@
 import { ALL_PARTS, type Allergy, type MedicalRecord, type RecordPart } from '@portal/contract';
 import type { NationalRecord } from '../../../gateways/ehealth';
 import { Refusal } from '../../../platform/errors';
+import { listedEntries } from '../../consent';
 
-const RECENT_VISITS = 5;
 const NATIONAL_PARTS = ['allergies', 'diagnoses', 'recentVisits'] as const;
 
 /**
@@ -28,13 +28,11 @@ export function presentRecord(
   const allergies = shared.includes('diagnoses')
     ? record.allergies
     : withThoseAmongDiagnoses(record);
+  const { diagnoses, recentVisits } = listedEntries(record);
   const parts = {
     allergies: ifShared('allergies', allergies),
-    diagnoses: ifShared(
-      'diagnoses',
-      record.diagnoses?.filter(({ current }) => current),
-    ),
-    recentVisits: ifShared('recentVisits', record.visits?.slice(0, RECENT_VISITS)),
+    diagnoses: ifShared('diagnoses', diagnoses),
+    recentVisits: ifShared('recentVisits', recentVisits),
     complaint: ifShared('complaint', complaint),
   };
   if (!record.allergies && !record.diagnoses && shared.some((part) => part !== 'complaint')) {

@@ -11,6 +11,7 @@ import {
   readRecord,
 } from '@portal/sandbox/testing/consenting';
 import { listen } from '@portal/sandbox/testing/live-client';
+import { COMPLAINT } from '@portal/sandbox/testing/main-job';
 import {
   diagnosis,
   pastVisit,
@@ -160,6 +161,40 @@ test('only a page that was opened hears of a change, and its check tells nothing
   await expect.poll(() => heard.updates).toContainEqual({ kind: 'record', id: visit.id });
   expect((await checks()).map((revision, at) => revision === before[at])).toEqual([false, true]);
   expect(overheard.updates.filter(({ kind }) => kind === 'record')).toEqual([]);
+});
+
+test('a page hears nothing of a change that it would not show, or made long after it was opened', async () => {
+  const { patient, doctor, visit, personId } = await emptyRecordWithVisit();
+  await putResources(world.origin, [
+    diagnosis(personId, 'Over', { resolved: true }),
+    diagnosis(personId, 'Current'),
+    pastVisit(personId, 'Not shared', 1),
+  ]);
+  await share(patient, visit, { parts: ['diagnoses'] });
+  await readRecord(doctor, visit);
+  const check = () => doctor.call(api.checkRecord, { params: visit });
+  const [before, heard] = [await check(), await listen(doctor)];
+
+  await setPrivate(patient, 'Over');
+  await setPrivate(patient, 'Not shared');
+  await patient.call(api.saveComplaint, { params: visit, body: COMPLAINT });
+  // Updates arrive in order, so this booking's is the last.
+  const later = await bookFree(world, patient, doctor, { start: after(visit.start, DAY_MS) });
+  await expect.poll(() => heard.updates).toContainEqual({ kind: 'visit', id: later.id });
+  expect(heard.updates.filter(({ kind }) => kind === 'record')).toEqual([]);
+
+  await world.advance(25 * HOUR_MS);
+  await setPrivate(patient, 'Current');
+  expect(await check()).toEqual(before);
+});
+
+test('a visit stays private when its private diagnosis is deleted', async () => {
+  const { patient, doctor, visit, personId } = await emptyRecordWithVisit();
+  const hidden = diagnosis(personId, MARKER);
+  await putResources(world.origin, [hidden, pastVisit(personId, 'Linked', 1, { about: hidden })]);
+  await setPrivate(patient, MARKER);
+  await world.national.remove('Condition', hidden.id!);
+  expect(await namesSeen(doctor, visit)).toEqual([]);
 });
 
 test('a doctor’s replies for a record with private entries equal those for one without them', async () => {
