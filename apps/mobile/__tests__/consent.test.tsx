@@ -1,11 +1,12 @@
 import { api, EMPTY_SCOPE, USUAL_SCOPE, type Consent, type ServedRecord } from '@portal/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { usePreventScreenCapture } from 'expo-screen-capture';
+import { Modal } from '@/components/ui';
 import { cacheStorage } from '@/lib/cache-storage';
 import { STORED_NAME } from '@/store/persistence';
 import { live, refuse, renderApp, server, setOnline, settle, TIMEOUT } from '@/testing/app';
-import { anahit, doctorMe, NOW, patientMe } from '@/testing/people';
+import { anahit, davit, doctorMe, guardianMe, NOW, patientMe } from '@/testing/people';
 import { consultation } from '@/testing/visits';
 
 jest.mock('expo-screen-capture', () => ({ usePreventScreenCapture: jest.fn() }));
@@ -128,6 +129,17 @@ describe('the patient', () => {
     await press('Revoke access');
     expect(screen.getByText('Access was revoked on 6 January 2027.')).toBeVisible();
     expect(sent()).toEqual([{ granted: false }, { granted: false }]);
+  });
+
+  test.each([
+    ['revoke', implicit, 'Revoke: Aram Petrosyan'],
+    ['grant', revoked, 'Grant access…: Aram Petrosyan'],
+  ])('the %s sheet names the child', async (_sheet, entry, button) => {
+    server.on(api.listConsents, list({ ...entry, personId: davit.id }));
+    await renderApp(`/consents?personId=${davit.id}`, { me: guardianMe });
+    await press(button);
+    const sheet = within(screen.UNSAFE_getByType(Modal));
+    expect(sheet.getByText('For Davit Sargsyan')).toBeOnTheScreen();
   });
 
   test('granting again says that it grants and asks; presets count from the server’s day', async () => {

@@ -174,6 +174,14 @@ test('the clinic desk books, refuses consent and cancels', async () => {
   expect((await call('/desk/book', { slotId })).status).toBe(200);
 });
 
+test('a demo doctor’s device stays signed in past the 30 days of its code', async () => {
+  const doctor = await world.signIn(world.national.demoPeople().doctors[0]!.phone);
+  for (const days of [20, 20]) {
+    await call('/clock', { to: after(Date.now(), days * 24 * HOUR_MS) });
+    expect((await doctor.call(api.getMe)).identified).toBe(true);
+  }
+});
+
 test('a code alone signs a demo doctor in, however far the clock has moved', async () => {
   const { phone } = world.national.demoPeople().doctors[0]!;
   for (const days of [40, 200]) {
