@@ -102,6 +102,8 @@ beforeEach(() => {
   phone.reset();
 });
 
+afterEach(() => expect(phone.hasCrashed).toBe(false));
+
 describe('the patient', () => {
   test('is in the room one tap from Home, sees the expected time, and gives signs of life', async () => {
     await waitInRoom(visitIn(5, {}, { expectedStart: minutesFromNow(20) }));

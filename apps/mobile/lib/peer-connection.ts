@@ -1,5 +1,5 @@
 import { MAX_CANDIDATES, type IceCandidate, type Negotiation, type Room } from '@portal/contract';
-import { PeerConnection } from './webrtc';
+import { closeTrack, PeerConnection } from './webrtc';
 
 type Kind = 'audio' | 'video';
 export type Tracks = Partial<Record<Kind, MediaStreamTrack>>;
@@ -128,6 +128,7 @@ export function openConnection(
     sample: () => sampleOf(peer),
     close() {
       closed = true;
+      Object.values(remote).forEach(closeTrack);
       peer.close();
     },
   };

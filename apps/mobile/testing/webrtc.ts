@@ -21,6 +21,7 @@ export class MediaStream {
   getTracks = () => this.tracks;
   toURL = () => 'stream';
   release(releaseTracks = true) {
+    if (this.tracks.some((track) => !track.holdsDevice)) phone.hasCrashed = true;
     if (releaseTracks) this.tracks.forEach((track) => track.release());
   }
 }
@@ -30,8 +31,11 @@ export const phone = {
   refused: [] as string[],
   tracks: [] as MediaStreamTrack[],
   connections: [] as RTCPeerConnection[],
+  /** Android does, on a native thread, when a stream is released after one of its tracks. */
+  hasCrashed: false,
   heldDevices: () => phone.tracks.filter((track) => track.holdsDevice),
-  reset: () => void Object.assign(phone, { refused: [], tracks: [], connections: [] }),
+  reset: () =>
+    void Object.assign(phone, { refused: [], tracks: [], connections: [], hasCrashed: false }),
 };
 
 export const mediaDevices = {
@@ -84,6 +88,7 @@ export class RTCPeerConnection {
   }
   close() {
     this.connectionState = 'closed';
+    for (const { receiver } of this.transceivers) receiver.track.release();
   }
 
   become(state: string) {

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { MediaStream, RTCView, type MediaStreamTrack as NativeTrack } from 'react-native-webrtc';
+import { RTCView } from 'react-native-webrtc';
+import { streamUrlOf } from '@/lib/webrtc';
 import type { PictureProps, SoundProps } from './media-props';
 
 // Without an explicit size, the native view is laid out with no height.
@@ -7,11 +8,7 @@ const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
 
 export function Picture({ track, fit, mirror, onTop, testID }: PictureProps): ReactElement {
   const [streamURL, setStreamURL] = useState<string>();
-  useEffect(() => {
-    const stream = new MediaStream([track as unknown as NativeTrack]);
-    setStreamURL(stream.toURL());
-    return () => stream.release(false);
-  }, [track]);
+  useEffect(() => setStreamURL(streamUrlOf(track)), [track]);
   return (
     <RTCView
       testID={testID}
