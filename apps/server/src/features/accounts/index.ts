@@ -1,7 +1,7 @@
 export { presentUser, readAccount } from './account';
 export { callerOf } from './authenticate';
 export { deleteUser, markForDeletion, unmarkForDeletion } from './deletion';
-export { endDevices } from './devices';
+export { endDevices, isSignedIn } from './devices';
 export { accountsFeature } from './feature';
 export { lockCallersAccount, reachableAccount, unlinkAccount } from './link';
 export { roomsOf } from './live-rooms';

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@portal/contract';
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { ParseKeys } from 'i18next';
 import { guardianshipHolds, personAndGuardians } from '../../db/guardianship';
 import { smsOutbox, users, type SmsRow } from '../../db/tables';
@@ -17,7 +17,7 @@ interface Sms<Key> {
   params?: SmsRow['params'];
   /** It is neither sent nor delivered after this. */
   expiresAt: Date;
-  /** An account that already has a message with this value gets no second one. */
+  /** An account that was sent a message with this value gets no second one. */
   once?: string;
 }
 
@@ -41,7 +41,13 @@ async function queue(
   await tx.db
     .insert(smsOutbox)
     .values(userIds.map((userId) => ({ ...sms, userId })))
-    .onConflictDoNothing();
+    // One that was dropped as untrue does not use up its `once`.
+    .onConflictDoUpdate({
+      target: [smsOutbox.userId, smsOutbox.once],
+      targetWhere: isNotNull(smsOutbox.once),
+      set: sms,
+      setWhere: isNull(smsOutbox.sentAt),
+    });
 }
 
 /** A feature's text messages, each with the test that is made just before it is sent. */

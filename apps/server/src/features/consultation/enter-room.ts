@@ -22,6 +22,7 @@ import {
   roomRefusal,
   type VisitView,
 } from '../visits';
+import { reviewOtherSeat } from './lapsed-seat';
 import { presentRoom, type Seating } from './present-room';
 import { progressOf, saveProgress, withAttempt } from './progress';
 import { requestSeat } from './seat-request';
@@ -89,7 +90,8 @@ async function sitDown(
 ): Promise<ErrorCode | Seating> {
   const { caller, params, body } = entry;
   const now = new Date();
-  const { own, other } = await readSeats(tx, params.id, caller.role);
+  const { own, other: opposite } = await readSeats(tx, params.id, caller.role);
+  const other = await reviewOtherSeat(tx, view, opposite, now);
   const wasPresent = isPresent(view.consultation, caller.role, now);
   if (own && wasPresent && !isSameSession(own, entry)) {
     if (body.stay) return 'seat_lost';
@@ -112,7 +114,7 @@ async function sitDown(
   if (!wasPresent || attempted || progress.connectedAt !== before.connectedAt) {
     publishVisit(tx, view.visit);
   }
-  if (seat.side === 'doctor' && !wasPresent && !isOtherPresent) await summonPatient(tx, view, now);
+  if (seat.side === 'doctor' && !isOtherPresent) await summonPatient(tx, view, now);
   return { seat, other, isOtherPresent, now };
 }
 

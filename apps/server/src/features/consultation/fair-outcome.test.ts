@@ -81,6 +81,14 @@ describe('stopping waiting', () => {
     );
   });
 
+  test('is not offered to a helper who neither booked nor takes the call', async () => {
+    const { booker, other, visit } = await guardiansConsultation(world, 'other');
+    await world.advanceTo(after(visit.start, 15 * MINUTE_MS));
+    expect((await read(booker, visit)).consultation?.canStopWaiting).toBe(true);
+    expect((await read(other, visit)).consultation?.canStopWaiting).toBe(false);
+    expect((await other.send(api.stopWaiting, about(visit))).status).toBe(403);
+  });
+
   test('races the doctor’s call, and only one of them wins', async () => {
     const { doctor, patient, visit, reach } = await paidConsultation(world);
     await reach(15);
@@ -219,5 +227,50 @@ describe('SMS', () => {
     world.faults.sms = null;
     await world.advance(2 * MINUTE_MS);
     expect(await textsTo(world, patient)).toEqual([]);
+  });
+
+  test('says that the doctor waits when the patient has dropped out of the room', async () => {
+    const { doctor, patient, visit, reach } = await paidConsultation(world);
+    await reach(-1.5);
+    await enter(patient, visit);
+    for (const minutes of [-1, -0.4, 0.2]) {
+      await reach(minutes);
+      await enter(doctor, visit);
+      await world.settle();
+    }
+    expect(await textsTo(world, patient)).toEqual([WAITING, WAITING]);
+  });
+
+  test('says that the doctor waits after a first message was dropped as untrue', async () => {
+    const { doctor, patient, visit } = await paidConsultation(world);
+    world.faults.sms = 'down';
+    await enter(doctor, visit);
+    await world.settle();
+    await leave(doctor, visit);
+    world.faults.sms = null;
+    await world.advance(2 * MINUTE_MS);
+    expect(await textsTo(world, patient)).toEqual([]);
+    await enter(doctor, visit);
+    expect(await textsTo(world, patient)).toEqual([WAITING]);
+  });
+
+  test('tells a patient that a guardian has cancelled', async () => {
+    const { doctor, patient, booker } = await guardiansConsultation(world, 'ward', true);
+    const slotId = await world.slot({ doctorId: doctor.doctorId, start: fromNow(DAY_MS) });
+    await booker.call(api.cancelVisit, about(await book(booker, slotId, patient.personId)));
+    expect(await textsTo(world, patient)).toEqual([expect.stringContaining('is cancelled')]);
+    expect(await textsTo(world, booker)).toEqual([]);
+  });
+
+  test('does not tell of a delay somebody who no longer takes the call', async () => {
+    const { doctor, booker, other, visit } = await guardiansConsultation(world, 'child');
+    world.faults.sms = 'down';
+    await doctor.call(api.announceDelay, { body: { minutes: 30 } });
+    await world.settle();
+    const body = { personId: other.personId };
+    await booker.call(api.chooseCallTaker, { ...about(visit), body });
+    world.faults.sms = null;
+    await world.advance(2 * MINUTE_MS);
+    expect(await textsTo(world, booker)).toEqual([]);
   });
 });

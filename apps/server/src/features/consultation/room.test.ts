@@ -154,6 +154,25 @@ describe('the patient’s seat', () => {
     expect((await enter(doctor, visit)).body.peer?.name).toBe(other.name);
   });
 
+  test('outlasts its presence, unless the silent device was signed out', async () => {
+    const { doctor, patient, visit } = await paidConsultation(world);
+    await enter(patient, visit);
+    await world.advance(MINUTE_MS);
+    expect((await enter(doctor, visit)).body.peer).toMatchObject({ present: false });
+    await (await world.signIn(patient.phone)).call(api.signOutOthers);
+    expect((await enter(doctor, visit)).body.peer).toBeNull();
+  });
+
+  test('is taken from a silent guardian who has stopped being one', async () => {
+    const { doctor, booker, visit } = await guardiansConsultation(world, 'ward');
+    await world.national.endAssociation(booker, visit.personId);
+    await world.advance(3 * MINUTE_MS);
+    expect((await enter(booker, visit)).status).toBe(200);
+    await world.advance(3 * MINUTE_MS);
+    expect(await enter(booker, visit)).toMatchObject(refusal(404, 'not_found'));
+    expect((await enter(doctor, visit)).body.peer).toBeNull();
+  });
+
   test('is closed to an adult’s guardian who does not take the call', async () => {
     const { booker, other, visit } = await guardiansConsultation(world, 'ward');
     expect(await enter(other, visit)).toMatchObject(refusal(403, 'not_call_taker'));

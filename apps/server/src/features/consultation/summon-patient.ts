@@ -2,8 +2,8 @@ import type { Tx } from '../../platform/transaction';
 import { expectedStart, tellPatient, type VisitView } from '../visits';
 
 /**
- * Tells the patient that the doctor has entered an empty room. A doctor who looked in early is
- * announced once more at the expected time, when missing the call starts to cost the patient.
+ * Tells the patient that the doctor is alone in the room: once before the expected time, and once
+ * from it, when missing the call starts to cost the patient.
  */
 export async function summonPatient(tx: Tx, view: VisitView, now: Date): Promise<void> {
   if (view.consultation?.connectedAt) return;

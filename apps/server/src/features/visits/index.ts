@@ -1,4 +1,4 @@
-export { currentTaker } from './call-takers';
+export { callTakers, currentTaker } from './call-takers';
 export { visitsFeature } from './feature';
 export { moveVisits } from './merged-visits';
 export { tellPatient } from './notices';

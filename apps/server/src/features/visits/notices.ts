@@ -7,6 +7,11 @@ import type { VisitView } from './view';
 
 export type VisitNotice = Exclude<keyof typeof texts.en.visitNotices, `${string}Sms`>;
 
+export interface NoticeOptions {
+  once?: string;
+  exceptUserId?: string;
+}
+
 const ABOUT_MONEY: VisitNotice[] = ['cancelledUnpaid'];
 
 /** Tells the patient and their guardians, except for the account that made the change. */
@@ -14,10 +19,10 @@ export async function tellPatient(
   tx: Tx,
   view: VisitView,
   notice: VisitNotice,
-  { once, exceptUserId }: { once?: string; exceptUserId?: string } = {},
+  { once, exceptUserId }: NoticeOptions = {},
 ): Promise<void> {
   const { visit, doctor } = view;
-  await textPatient(tx, view, notice, once);
+  await textPatient(tx, view, notice, { once, exceptUserId });
   await notifyPerson(
     tx,
     visit.personId,

@@ -3,7 +3,7 @@ import type { Context } from '../../platform/context';
 import { accessForVisit } from '../consent';
 import { describeTakers, NO_CALL } from './call-takers';
 import { presentVisit } from './present';
-import { nameInRoom, roomRefusal } from './room';
+import { mayStopWaiting, nameInRoom, roomRefusal } from './room';
 import { readVisitAs, type Party } from './viewer';
 
 export async function readVisit(
@@ -17,8 +17,12 @@ export async function readVisit(
   const hasChat = visit.serviceType === 'primary' || visit.serviceType === 'consultation';
   const hasCall = visit.serviceType === 'consultation' && visit.status === 'booked';
   const isRoomOpen = roomRefusal(view, viewer, new Date()) === null;
+  const presented = presentVisit(view, viewer);
+  if (presented.consultation && !(await mayStopWaiting(context, caller, viewer, view))) {
+    Object.assign(presented.consultation, { stopWaitingFrom: null, canStopWaiting: false });
+  }
   return {
-    ...presentVisit(view, viewer),
+    ...presented,
     ...(hasCall ? await describeTakers(context.db, viewer, visit) : NO_CALL),
     canJoin: isRoomOpen && (await nameInRoom(context, caller, view)) !== null,
     access: seesRecords ? await accessForVisit(context.db, caller, visit) : null,

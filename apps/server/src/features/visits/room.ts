@@ -13,7 +13,7 @@ import { outcomeRefusal, stopWaitingFrom } from './outcome';
 import { isPresent } from './presence';
 import { isBlocked } from './schedule';
 import type { VisitView } from './view';
-import type { Party, Viewer } from './viewer';
+import { mayChange, type Party, type Viewer } from './viewer';
 
 /** Why the doctor and the patient cannot speak now, by video or by phone, or null if they can. */
 export function callRefusal(view: VisitView, now: Date): ErrorCode | null {
@@ -49,6 +49,16 @@ export async function nameInRoom(
     ({ person, relation }) => person.id === visit.personId && relation === 'child',
   );
   return isParent ? own.name : null;
+}
+
+/** A helper may stop waiting only for a visit that they booked, or whose call they take. */
+export async function mayStopWaiting(
+  context: Context,
+  caller: Party,
+  viewer: Viewer,
+  view: VisitView,
+): Promise<boolean> {
+  return mayChange(viewer, view.visit) || (await nameInRoom(context, caller, view)) !== null;
 }
 
 export function presentConsultation(view: VisitView, viewer: Viewer, now: Date): Consultation {

@@ -1,18 +1,25 @@
 import { after, HOUR_MS, unpaidDeadline } from '@portal/contract';
+import type { SmsRow } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 import { createSmsOutbox, type IsStillTrue } from '../accounts';
 import { callTakers } from './call-takers';
-import type { VisitNotice } from './notices';
+import type { NoticeOptions, VisitNotice } from './notices';
 import { isPresent } from './presence';
 import { awaitsPayment, expectedStart } from './schedule';
 import { readView, type VisitView } from './view';
 
-/** True while the visit is booked, is expected at the time that was queued, and passes the test. */
-function whileBooked(holds: (view: VisitView, now: Date) => boolean): IsStillTrue {
-  return async ({ db }, { params }) => {
+/** The visit is still booked, and is expected at the time that was queued. */
+function isAsQueued({ visit }: VisitView, params: SmsRow['params']): boolean {
+  return visit.status === 'booked' && expectedStart(visit).toISOString() === params.expected;
+}
+
+/** True while the visit is as queued, passes the test, and has the recipient to take its call. */
+function whileAttending(holds: (view: VisitView, now: Date) => boolean): IsStillTrue {
+  return async ({ db }, { userId, params }) => {
     const view = await readView(db, String(params.visitId));
-    const isAsQueued = expectedStart(view.visit).toISOString() === params.expected;
-    return view.visit.status === 'booked' && isAsQueued && holds(view, new Date());
+    if (!isAsQueued(view, params) || !holds(view, new Date())) return false;
+    const [taker] = await callTakers(db, view.visit);
+    return taker?.userId === userId;
   };
 }
 
@@ -22,9 +29,10 @@ export const visitSms = createSmsOutbox('visits', {
     const view = await readView(db, String(params.visitId));
     return awaitsPayment(view) && view.visit.start.toISOString() === params.start;
   },
-  'visitNotices.moveUndoneSms': whileBooked(() => true),
-  'visitNotices.delayedSms': whileBooked(({ consultation }) => !consultation?.connectedAt),
-  'visitNotices.doctorWaitingSms': whileBooked(
+  'visitNotices.moveUndoneSms': async ({ db }, { params }) =>
+    isAsQueued(await readView(db, String(params.visitId)), params),
+  'visitNotices.delayedSms': whileAttending(({ consultation }) => !consultation?.connectedAt),
+  'visitNotices.doctorWaitingSms': whileAttending(
     ({ consultation }, now) =>
       isPresent(consultation, 'doctor', now) && !isPresent(consultation, 'patient', now),
   ),
@@ -35,7 +43,7 @@ export async function textPatient(
   tx: Tx,
   { visit }: VisitView,
   notice: VisitNotice,
-  once: string | undefined,
+  { once, exceptUserId }: NoticeOptions,
 ): Promise<void> {
   const expected = expectedStart(visit);
   const params = {
@@ -54,10 +62,13 @@ export async function textPatient(
     const sms = { params, once, expiresAt: visit.start };
     return visitSms.toPerson(tx, personId, { ...sms, key: 'visitNotices.moveUndoneSms' });
   }
-  // A plain `cancelled` is the patient's own doing.
-  if (notice.startsWith('cancelled') && notice !== 'cancelled') {
-    const sms = { params, once, expiresAt: soon };
-    return visitSms.toPerson(tx, personId, { ...sms, key: 'visitNotices.cancelledSms' });
+  if (notice.startsWith('cancelled')) {
+    const sms = { key: 'visitNotices.cancelledSms', params, once, expiresAt: soon } as const;
+    if (notice !== 'cancelled') return visitSms.toPerson(tx, personId, sms);
+    // The patient's own side cancelled, which is news to the patient if a guardian did it.
+    const patient = (await callTakers(tx.db, visit)).find(({ isPatient }) => isPatient);
+    if (patient && patient.userId !== exceptUserId) await visitSms.toUser(tx, patient.userId, sms);
+    return;
   }
   if (notice !== 'delayed' && notice !== 'doctorWaiting') return;
 

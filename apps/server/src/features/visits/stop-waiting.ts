@@ -5,9 +5,9 @@ import type { Call } from '../../platform/http/route';
 import { cancelVisit } from './cancel';
 import { outcomeRefusal } from './outcome';
 import { presentVisit } from './present';
-import { nameInRoom } from './room';
+import { mayStopWaiting } from './room';
 import { lockView, readView } from './view';
-import { mayChange, readVisitAs } from './viewer';
+import { readVisitAs } from './viewer';
 
 /** Ends a consultation to which the doctor has not come, with a full refund. A repeat changes nothing. */
 export async function stopWaiting(
@@ -15,9 +15,7 @@ export async function stopWaiting(
   { caller, params }: Call<typeof api.stopWaiting>,
 ): Promise<Visit> {
   const { view: opened, viewer } = await readVisitAs(context, caller, params.id);
-  if (!mayChange(viewer, opened.visit) && (await nameInRoom(context, caller, opened)) === null) {
-    throw new Refusal('forbidden');
-  }
+  if (!(await mayStopWaiting(context, caller, viewer, opened))) throw new Refusal('forbidden');
   const ended = await context.transact(async (tx) => {
     const view = await lockView(tx, opened.visit);
     if (view.visit.cancelReason === 'doctor_late') return view;
