@@ -5,7 +5,7 @@ export default defineConfig({
   testDir: 'e2e',
   outputDir: 'test-results/browser',
   // Each worker has a demo of its own, so a test may move the clock or start a fault.
-  workers: '50%',
+  workers: '75%',
   timeout: process.env.SCREENSHOTS ? 600_000 : 180_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),

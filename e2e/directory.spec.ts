@@ -177,7 +177,7 @@ test('a 00:30 slot keeps its Yerevan date on a phone in Los Angeles', async ({ w
   await expect(page.getByRole('heading', { name: date })).toBeVisible();
   await button(page, '00:30').click();
   await expect(shown(page, `${date}, 00:30 (Yerevan time)`)).toBeVisible();
-  await expect(shown(page, /full refund until 22:30 on/)).toBeVisible();
+  await expect(shown(page, /Full refund until 22:30 on/)).toBeVisible();
 });
 
 test('a consultation is booked by keyboard alone', async ({ world, device }) => {

@@ -4,7 +4,7 @@ const DESKTOP = { viewport: { width: 1280, height: 900 } };
 
 test('a check is set up from the sandbox page, and its code arrives there', async ({ device }) => {
   const page = await device({ path: '/sandbox', ...DESKTOP });
-  await expect(page.getByRole('article')).toHaveCount(12);
+  await expect(page.locator('article[id^="check-"]')).toHaveCount(12);
   await page.getByRole('button', { name: /^Set up( again)?: check 9$/ }).click();
   const links = page.locator('#check-9').getByRole('link', { name: /^Sign in as/ });
   await expect(links).toHaveCount(2);

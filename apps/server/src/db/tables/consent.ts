@@ -17,8 +17,6 @@ import { reportColumns, reportIndexes, type ReportColumnName } from './owed';
 import { persons } from './people';
 import { visits } from './visits';
 
-const partList = () => text().array().$type<RecordPart[]>();
-
 export const consents = pgTable(
   'consents',
   {
@@ -30,7 +28,7 @@ export const consents = pgTable(
     /** A `withdrawn` grant counts as no entry. Its row stays so that the version never restarts. */
     state: text().$type<'granted' | 'revoked' | 'withdrawn'>().notNull(),
     until: date(),
-    parts: partList().notNull().default(ALL_PARTS),
+    parts: text().array().$type<RecordPart[]>().notNull().default(ALL_PARTS),
     includePrivate: boolean().notNull().default(false),
     /**
      * When access was last granted or widened. Refusals recorded elsewhere before then no longer
@@ -72,7 +70,7 @@ export const visitSharings = pgTable(
     visitId: uuid()
       .notNull()
       .references(() => visits.id),
-    parts: partList().notNull(),
+    parts: text().array().$type<RecordPart[]>().notNull(),
     includePrivate: boolean().notNull(),
     /**
      * Whether this choice overrides the standing entries. False for a visit that was narrowed along
@@ -139,7 +137,7 @@ export const accessLog = pgTable(
     visitId: uuid(),
     until: date(),
     /** What was read, granted or shared. Lines older than this column mean all four parts. */
-    parts: partList(),
+    parts: text().array().$type<RecordPart[]>(),
     includePrivate: boolean().notNull().default(false),
     /** For a repeated read or refusal: the earlier line into which it is folded when shown. */
     repeatOf: bigint({ mode: 'number' }),
@@ -174,7 +172,7 @@ export const accessRequests = pgTable(
       .references(() => persons.id),
     status: text().$type<'open' | 'allowed' | 'declined'>().notNull(),
     /** The parts that the doctor did not see when asking. */
-    parts: partList().notNull().default(ALL_PARTS),
+    parts: text().array().$type<RecordPart[]>().notNull().default(ALL_PARTS),
   },
   (table) => [
     index('access_requests_open')
