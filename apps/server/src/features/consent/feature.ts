@@ -21,7 +21,7 @@ import { followMerge } from './move-consents';
 import { refreshRefusalsIfQuick } from './outside-refusals';
 import { readerOf } from './present-access';
 import { listPrivateEntries, setPrivateEntry } from './private-entries';
-import { consentReports } from './report';
+import { consentReports, reportAgain } from './report';
 import { searchGrantees } from './search-grantees';
 import { changeSharing } from './share-visit';
 
@@ -90,6 +90,7 @@ export const consentFeature: Feature = {
   owed: consentReports,
   jobs: {
     'consent.followMerge': followMerge,
+    'consent.reportAgain': reportAgain,
     'consent.warnOfEnd': warnOfEnd,
     'consent.expire': expireConsent,
     'consent.visitAccessEnds': announceVisitEnd,

@@ -16,6 +16,7 @@ import { listen } from '@portal/sandbox/testing/live-client';
 import { share } from '@portal/sandbox/testing/sharing';
 import { useWorld, type TestPatient } from '@portal/sandbox/testing/world';
 import { describe, expect, test, vi } from 'vitest';
+import { Outage } from '../../platform/errors';
 
 const world = useWorld();
 
@@ -183,6 +184,26 @@ describe('reports to the national system', () => {
     await world.settle();
     world.faults.ehealth = null;
     await world.advance(2 * MINUTE_MS);
+    expect(await reported(patient)).toEqual(['active deny -']);
+  });
+
+  test('end at the revocation although a grant that timed out is stored after it', async () => {
+    const { patient, doctor } = await patientWithVisit(world);
+    const { ehealth } = world.demo.portal.context;
+    await world.settle();
+    const send = vi
+      .spyOn(ehealth, 'reportConsent')
+      .mockRejectedValueOnce(new Outage('ehealth', 'timeout'));
+    await choose(patient, doctor, GRANT);
+    await world.advance(MINUTE_MS);
+    await choose(patient, doctor, REVOKE);
+    await world.settle();
+    const [timedOut] = send.mock.calls[0]!;
+    send.mockRestore();
+
+    await ehealth.reportConsent(timedOut);
+    expect(await reported(patient)).toEqual(['active permit -']);
+    await world.advance(10 * MINUTE_MS);
     expect(await reported(patient)).toEqual(['active deny -']);
   });
 

@@ -19,6 +19,8 @@ export interface JobPayloads {
 
   /** These two people's entries changed in a merge, and need reporting and their end dates set. */
   'consent.followMerge': { formerId: string; survivorId: string };
+  /** A try at reporting this entry failed, and may yet have overwritten a later report. */
+  'consent.reportAgain': { reportId: string };
   'consent.warnOfEnd': ConsentKey & { until: string };
   'consent.expire': ConsentKey;
   /** A doctor's access through a visit has ended or narrowed, so their open page must be told. */
