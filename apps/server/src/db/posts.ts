@@ -39,3 +39,18 @@ export function heldFacilityIds(doctorId: SQLWrapper, at: Moment): SQL<string[]>
 export function possibleFacilityIds(doctorId: SQLWrapper, at: Moment): SQL<string[]> {
   return sql`array(select posts.facility_id ${postsOf(doctorId, at)} and posts.standing <> 'closed')`;
 }
+
+/**
+ * Maps each facility at which a post of the doctor's has ended or changed to the ISO instant until
+ * which they held it. A revocation made by then goes on closing the record.
+ */
+export function formerFacilities(doctorId: SQLWrapper, at: Moment): SQL<Record<string, string>> {
+  const former = sql`
+    select facility_id, held_until from former_posts where former_posts.doctor_id = ${doctorId}
+    union all
+    select facility_id, ends_at from posts
+    where posts.doctor_id = ${doctorId} and posts.standing <> 'closed' and posts.ends_at <= ${at}`;
+  // Of several values for one key, jsonb keeps the last.
+  return sql`(select coalesce(jsonb_object_agg(facility_id, held_until order by held_until), '{}')
+    from (${former}) as former)`;
+}

@@ -124,6 +124,8 @@ export const accessLog = pgTable(
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     /** The log has no foreign keys, since it outlives the rows that it refers to. */
     personId: text().notNull(),
+    /** Set once a merge has moved the line: the person for whom it was written. */
+    madeFor: text(),
     kind: text().$type<AccessLogKind>().notNull(),
     at: instant().notNull(),
     /** The patient or guardian who acted; null for a doctor's act and for an expiry. */

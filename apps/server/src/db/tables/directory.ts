@@ -95,6 +95,22 @@ export const posts = pgTable(
 export type PostRow = typeof posts.$inferSelect;
 
 /**
+ * Until when a doctor was last seen to hold a post at a facility. `posts` cannot tell, since a post
+ * can be closed without a date, given an end in the past, or moved to another facility.
+ */
+export const formerPosts = pgTable(
+  'former_posts',
+  {
+    doctorId: text()
+      .notNull()
+      .references(() => doctors.id),
+    facilityId: text().notNull(),
+    heldUntil: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.doctorId, table.facilityId] })],
+);
+
+/**
  * A FHIR Schedule, which names the doctor of its slots. It may be synced before the post or doctor that
  * it names.
  */

@@ -37,6 +37,8 @@ export const persons = pgTable(
     erasedAt: instant(),
     /** The record that replaced this one in a merge, and now holds everything that this one held. */
     mergedInto: text(),
+    /** A merge erases every copy that it replaces. This one stays erased if the merge is undone. */
+    erasedBeforeMerge: boolean().notNull().default(false),
   },
   (table) => [
     index()

@@ -32,6 +32,8 @@ export const visits = pgTable(
     personId: text()
       .notNull()
       .references(() => persons.id),
+    /** Whose it was before each merge or undoing of one. The first is whom it was booked for. */
+    formerPersonIds: text().array().notNull().default([]),
     /** Not a foreign key, which would scan this table for each unused slot that is swept away. */
     slotId: text().notNull(),
     doctorId: text()

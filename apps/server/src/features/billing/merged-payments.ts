@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, not, or } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, not, or } from 'drizzle-orm';
 import { bankOrders, cards, invoices } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 
@@ -8,6 +8,18 @@ export async function moveInvoices(tx: Tx, formerId: string, survivorId: string)
     .update(invoices)
     .set({ personId: survivorId, reportAt: new Date() })
     .where(eq(invoices.personId, formerId));
+}
+
+/** The invoices of visits that an undone merge gives back go with them, and are reported again. */
+export async function returnInvoices(
+  tx: Tx,
+  restoredId: string,
+  visitIds: string[],
+): Promise<void> {
+  await tx.db
+    .update(invoices)
+    .set({ personId: restoredId, reportAt: new Date() })
+    .where(inArray(invoices.visitId, visitIds));
 }
 
 /** When a merge moves an account to the surviving person, its cards and orders move with it. */

@@ -1,5 +1,6 @@
 import { EMPTY_SCOPE, screens, type Scope } from '@portal/contract';
 import type { Context } from '../../platform/context';
+import { PersonMerged } from '../../platform/errors';
 import type { JobPayloads } from '../../platform/jobs/catalogue';
 import type { Tx } from '../../platform/transaction';
 import { notifyPerson } from '../inbox';
@@ -36,6 +37,8 @@ export async function attemptRead<Reply>(
   await lockPerson(tx, seen.personId);
   const opened = await readDoctorsVisit(tx.db, seen.doctorId, seen.id);
   const { visit } = opened;
+  // So does the undoing of a merge, after which the fetched record is somebody else's.
+  if (visit.personId !== seen.personId) throw new PersonMerged();
 
   const at = new Date();
   const decision = await decideForVisit(tx.db, visit, at);

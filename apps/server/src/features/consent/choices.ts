@@ -12,6 +12,7 @@ export type EntryFacts = Pick<
   | 'includePrivate'
   | 'grantedAt'
   | 'narrowedAt'
+  | 'changedAt'
 >;
 export type SharingFacts = Omit<VisitSharingRow, 'personId'>;
 export type RefusalFacts = Pick<OutsideRefusalRow, 'granteeType' | 'granteeId' | 'refusedAt'>;
@@ -24,6 +25,8 @@ export interface Choices<Entry extends EntryFacts = EntryFacts> {
   sharingsWith(doctorId: string): SharingFacts[];
   /** The latest outside refusal that names this grantee. */
   refusedAt(type: RefusalFacts['granteeType'], id: string): Date | undefined;
+  /** The earliest one. */
+  firstRefusedAt(type: RefusalFacts['granteeType'], id: string): Date | undefined;
 }
 
 export interface ChoiceRows<Entry extends EntryFacts = EntryFacts> {
@@ -48,12 +51,16 @@ function newestFirst(sharings: SharingFacts[]): SharingFacts[] {
 
 export function indexChoices<Entry extends EntryFacts>(rows: ChoiceRows<Entry>): Choices<Entry> {
   const entries = byGrantee(rows.entries);
-  const refusals = byGrantee(rows.refusals.toSorted((a, b) => +a.refusedAt - +b.refusedAt));
+  const refusals = groupByKeys(
+    rows.refusals.toSorted((a, b) => +a.refusedAt - +b.refusedAt),
+    ({ granteeType, granteeId }) => [granteeKey(granteeType, granteeId)],
+  );
   const sharings = groupByKeys(newestFirst(rows.sharings), ({ doctorId }) => [doctorId]);
   return {
     entry: (type, id) => entries.get(granteeKey(type, id)),
     sharingsWith: (doctorId) => sharings.get(doctorId) ?? [],
-    refusedAt: (type, id) => refusals.get(granteeKey(type, id))?.refusedAt,
+    refusedAt: (type, id) => refusals.get(granteeKey(type, id))?.at(-1)?.refusedAt,
+    firstRefusedAt: (type, id) => refusals.get(granteeKey(type, id))?.[0]?.refusedAt,
   };
 }
 

@@ -80,10 +80,16 @@ const PLAIN_GRANT = {
   until: null,
   grantedAt: null,
   narrowedAt: null,
+  changedAt: moment(1),
 } as const;
 
 function postsAt(held: string[], doubtful: string[] = []): VisitFacts['doctor'] {
-  return { id: 'd', heldFacilityIds: held, possibleFacilityIds: [...held, ...doubtful] };
+  return {
+    id: 'd',
+    heldFacilityIds: held,
+    possibleFacilityIds: [...held, ...doubtful],
+    formerFacilities: {},
+  };
 }
 
 function visitOf(facts: Partial<VisitFacts> = {}): VisitFacts {

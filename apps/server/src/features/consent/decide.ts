@@ -16,6 +16,8 @@ export interface DoctorFacts {
   heldFacilityIds: string[];
   /** The same, with those at which a post is in doubt. */
   possibleFacilityIds: string[];
+  /** For each facility where the doctor had a post, the ISO instant until which they held it. */
+  formerFacilities: Record<string, string>;
 }
 
 export interface VisitFacts {
@@ -73,7 +75,7 @@ function decidesAlone(
   at: Date,
 ): boolean {
   if (sharing.visitId !== visit.id || !sharing.decidesAlone || isOver(visit, at)) return false;
-  const facilityIds = facilitiesOf(visit);
+  const facilityIds = facilitiesOf(visit, choices);
   const narrowings = [
     choices.entry('doctor', visit.doctor.id)?.narrowedAt,
     ...facilityIds.map((id) => choices.entry('facility', id)?.narrowedAt),
@@ -84,7 +86,7 @@ function decidesAlone(
 
 /** The doctor's entry, then the facilities', then the access that a visit implies. */
 function decideByEntries(visit: VisitFacts, choices: Choices, at: Date): Decision {
-  const facilityIds = facilitiesOf(visit);
+  const facilityIds = facilitiesOf(visit, choices);
   const personal = decideForDoctor(visit.doctor.id, facilityIds, choices, at);
   if (personal) return personal;
 
@@ -157,8 +159,30 @@ export function outsideRefusalOf(
 }
 
 /** The facilities whose revocation closes the record for this visit. */
-export function facilitiesOf({ facilityId, doctor }: VisitFacts): string[] {
-  return [...new Set([facilityId, ...doctor.possibleFacilityIds])];
+export function facilitiesOf({ facilityId, doctor }: VisitFacts, choices: Choices): string[] {
+  return [...new Set([facilityId, ...facilitiesOfDoctor(doctor, choices)])];
+}
+
+/** Where the doctor has a post, or had one while the record was closed to it: leaving opens nothing. */
+export function facilitiesOfDoctor(doctor: DoctorFacts, choices: Choices): string[] {
+  const leftWhileClosed = Object.entries(doctor.formerFacilities)
+    .filter(([id, heldUntil]) => {
+      const since = closedSince(id, choices);
+      return since !== null && since <= new Date(heldUntil);
+    })
+    .map(([id]) => id);
+  return [...doctor.possibleFacilityIds, ...leftWhileClosed];
+}
+
+/** From when a facility is revoked, expired or refused elsewhere. An expiry may be yet to come. */
+function closedSince(facilityId: string, choices: Choices): Date | null {
+  const entry = findEntry(choices, 'facility', facilityId);
+  // Repeating a revocation moves `narrowedAt`, and restoring one after a merge moves `changedAt`.
+  const byEntry =
+    entry?.state === 'revoked'
+      ? earliest([entry.changedAt, entry.narrowedAt])
+      : entry && endOf(entry);
+  return earliest([byEntry ?? null, choices.firstRefusedAt('facility', facilityId) ?? null]);
 }
 
 /** Whether the visit no longer gives access by itself. */

@@ -2,7 +2,7 @@ import type { ConsentKey, GranteeType } from '@portal/contract';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { statement, type Db } from '../../db/database';
-import { heldFacilityIds, possibleFacilityIds } from '../../db/posts';
+import { formerFacilities, heldFacilityIds, possibleFacilityIds } from '../../db/posts';
 import { doctors, facilities } from '../../db/tables';
 import { found } from '../../platform/errors';
 import type { DoctorFacts } from './decide';
@@ -63,8 +63,8 @@ export function granteeWith(type: SQLWrapper, id: SQLWrapper): SQL {
 }
 
 const now = sql.placeholder('now');
-const ifDoctor = (facilityIds: SQL): SQL<string[]> =>
-  sql`case when ${grantees.type} = 'doctor' then ${facilityIds} else '{}' end`;
+const ifDoctor = <Value>(ofPosts: SQL<Value>): SQL<Value> =>
+  sql`case when ${grantees.type} = 'doctor' then ${ofPosts} else '{}' end`;
 
 /** Selects a Grantee. The query takes `now`. */
 export const granteeColumns = {
@@ -76,6 +76,7 @@ export const granteeColumns = {
   place: grantees.place,
   heldFacilityIds: ifDoctor(heldFacilityIds(grantees.id, now)),
   possibleFacilityIds: ifDoctor(possibleFacilityIds(grantees.id, now)),
+  formerFacilities: ifDoctor(formerFacilities(grantees.id, now)),
 };
 
 const granteeByKey = statement((db) =>

@@ -5,7 +5,7 @@ export { moveConsents } from './move-consents';
 export { refreshRefusals, refreshRefusalsIfQuick } from './outside-refusals';
 export { readerOf, scopeFor } from './present-access';
 export { followsPrivacy, listedEntries, PRIVACY_KINDS, readMarks, withoutPrivate } from './privacy';
-export { restoreRefusals } from './restore-refusals';
+export { returnConsents } from './return-consents';
 export {
   limitToFormerAccess,
   narrowWithRepeat,

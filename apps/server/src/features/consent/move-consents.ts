@@ -1,4 +1,4 @@
-import { intersectScopes } from '@portal/contract';
+import { ALL_PARTS, intersectScopes } from '@portal/contract';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import {
   accessLog,
@@ -24,9 +24,13 @@ export async function moveConsents(tx: Tx, formerId: string, survivorId: string)
   await moveEntries(tx, formerId, survivorId);
   await movePrivacyMarks(tx, formerId, survivorId);
   await moveRefusals(tx, formerId, survivorId);
-  for (const table of [visitSharings, accessRequests, accessLog]) {
+  for (const table of [visitSharings, accessRequests]) {
     await tx.db.update(table).set({ personId: survivorId }).where(eq(table.personId, formerId));
   }
+  await tx.db
+    .update(accessLog)
+    .set({ personId: survivorId, madeFor: sql`coalesce(${accessLog.madeFor}, ${formerId})` })
+    .where(eq(accessLog.personId, formerId));
   tx.enqueue('consent.followMerge', { formerId, survivorId });
 }
 
@@ -45,6 +49,10 @@ function later(one: Date | null, other: Date | null): Date | null {
 function combine(moved: ConsentRow, rival: ConsentRow): ConsentRow {
   const narrowedAt = later(moved.narrowedAt, rival.narrowedAt);
   if (moved.state === 'withdrawn') return { ...rival, narrowedAt };
+  if (moved.state === 'revoked' && rival.state === 'revoked') {
+    // The earlier revocation also covers the doctors who left a facility between the two.
+    return { ...(moved.changedAt < rival.changedAt ? moved : rival), narrowedAt };
+  }
   if (rival.state === 'withdrawn' || moved.state === 'revoked') return { ...moved, narrowedAt };
   if (rival.state === 'revoked') return { ...rival, narrowedAt };
 
@@ -66,8 +74,13 @@ async function moveEntries(tx: Tx, formerId: string, survivorId: string): Promis
   });
   await saveEntries(tx, entries, []);
   await withdrawUnderRevokedFacilities(tx, survivorId);
-  // `narrowedAt` then tells what was revoked, should the merge be undone. 0.1.0 left it empty.
-  const narrowedAt = sql`case when state = 'revoked' then changed_at else narrowed_at end`;
+  // Should the merge be undone, `narrowedAt` then tells which entries were revocations, or grants
+  // that gave less than a visit does by itself.
+  const narrowedAt = sql`case
+    when state = 'revoked' then changed_at
+    when until is not null or cardinality(parts) < ${ALL_PARTS.length}
+      then greatest(changed_at, granted_at, narrowed_at)
+    else narrowed_at end`;
   await tx.db
     .update(consents)
     .set({ state: 'withdrawn', until: null, narrowedAt })

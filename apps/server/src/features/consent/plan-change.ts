@@ -8,7 +8,13 @@ import {
   type GrantTerms,
 } from '@portal/contract';
 import { findEntry, withEntries, withSharings, type Choices } from './choices';
-import { decideForDoctor, decideForFacility, isLive, type Decision } from './decide';
+import {
+  decideForDoctor,
+  decideForFacility,
+  facilitiesOfDoctor,
+  isLive,
+  type Decision,
+} from './decide';
 import type { Grantee } from './grantees';
 import type { Entry, Standing } from './standing';
 
@@ -31,7 +37,7 @@ export function decideForGrantee(
   at: Date,
 ): Decision | undefined {
   return grantee.type === 'doctor'
-    ? decideForDoctor(grantee.id, grantee.possibleFacilityIds, choices, at)
+    ? decideForDoctor(grantee.id, facilitiesOfDoctor(grantee, choices), choices, at)
     : decideForFacility(grantee.id, choices, at);
 }
 

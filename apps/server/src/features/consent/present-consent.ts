@@ -8,6 +8,7 @@ import {
 import { findEntry } from './choices';
 import {
   decide,
+  facilitiesOfDoctor,
   isLive,
   onTheDay,
   outsideRefusalOf,
@@ -107,7 +108,11 @@ function refusalTime({ choices, visitsOf }: Standing, grantee: Grantee): string 
   const bookedAt = visitsOf(grantee).map(({ facilityId }) => facilityId);
   const refusedAt =
     grantee.type === 'doctor'
-      ? outsideRefusalOf(grantee.id, [...grantee.possibleFacilityIds, ...bookedAt], choices)
+      ? outsideRefusalOf(
+          grantee.id,
+          [...facilitiesOfDoctor(grantee, choices), ...bookedAt],
+          choices,
+        )
       : outsideRefusalOf(null, [grantee.id], choices);
   return refusedAt?.toISOString() ?? null;
 }
@@ -116,7 +121,7 @@ function refusalTime({ choices, visitsOf }: Standing, grantee: Grantee): string 
 function overriddenFacility({ choices, visitsOf, now }: Standing, own: Entry): Entry | undefined {
   if (own.granteeType !== 'doctor') return undefined;
   const bookedAt = visitsOf(own.grantee).map(({ facilityId }) => facilityId);
-  return [...own.grantee.possibleFacilityIds, ...bookedAt]
+  return [...facilitiesOfDoctor(own.grantee, choices), ...bookedAt]
     .map((id) => findEntry(choices, 'facility', id))
     .find((facility) => facility && isLive(facility, now) !== isLive(own, now));
 }

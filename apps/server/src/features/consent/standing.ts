@@ -155,16 +155,17 @@ export async function loadStanding(db: Db, personId: string, sharingWith = ''): 
   const visits = await visitsInPlay(db).execute(values);
 
   const rows = { entries, sharings, refusals: refusals.map(({ refusal }) => refusal) };
+  const choices = indexChoices(rows);
   const visitsByGrantee = groupByKeys(visits, (visit) => [
     granteeKey('doctor', visit.doctor.id),
-    ...facilitiesOf(visit).map((id) => granteeKey('facility', id)),
+    ...facilitiesOf(visit, choices).map((id) => granteeKey('facility', id)),
   ]);
   const entriesByPost = groupByKeys(entries, ({ grantee }) => grantee.possibleFacilityIds);
   return {
     personId,
     now,
     choiceTime: nextChoiceTime(rows, now),
-    choices: indexChoices(rows),
+    choices,
     entries,
     refused: refusals.flatMap(({ grantee }) => (grantee.id ? grantee : [])),
     visits,

@@ -1,7 +1,7 @@
 import type { VisitAccess } from '@portal/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import { statement, type Db } from '../../db/database';
-import { heldFacilityIds, possibleFacilityIds } from '../../db/posts';
+import { formerFacilities, heldFacilityIds, possibleFacilityIds } from '../../db/posts';
 import { consents, outsideRefusals, visitSharings, type VisitRow } from '../../db/tables';
 import { found } from '../../platform/errors';
 import { indexChoices } from './choices';
@@ -24,13 +24,15 @@ const choicesOnDoctor = statement((db) =>
     .select({
       held: sql<string[]>`post.held`,
       possible: sql<string[]>`post.possible`,
+      former: sql<Record<string, string>>`post.former`,
       entry: consents,
       sharing: visitSharings,
       refusal: outsideRefusals,
     })
     .from(
       sql`(select ${heldFacilityIds(doctorId, now)} as held,
-        ${possibleFacilityIds(doctorId, now)} as possible offset 0) as post`,
+        ${possibleFacilityIds(doctorId, now)} as possible,
+        ${formerFacilities(doctorId, now)} as former offset 0) as post`,
     )
     .leftJoin(
       consents,
@@ -38,7 +40,8 @@ const choicesOnDoctor = statement((db) =>
         eq(consents.personId, personId),
         sql`${consents.granteeType} in ('doctor', 'facility')`,
         sql`${consents.granteeId} =
-          any(post.possible || array[${doctorId}, ${sql.placeholder('facilityId')}]::text[])`,
+          any(post.possible || array(select jsonb_object_keys(post.former))
+            || array[${doctorId}, ${sql.placeholder('facilityId')}]::text[])`,
       ),
     )
     .leftJoin(
@@ -52,8 +55,13 @@ const choicesOnDoctor = statement((db) =>
 /** Decides by the stored copy of outside refusals. A doctor's posts are taken as they are now. */
 export async function decideForVisit(db: Db, visit: VisitLike, at: Date): Promise<Decision> {
   const rows = await choicesOnDoctor(db).execute({ ...visit, now: new Date() });
-  const { held, possible } = found(rows[0]);
-  const doctor = { id: visit.doctorId, heldFacilityIds: held, possibleFacilityIds: possible };
+  const { held, possible, former } = found(rows[0]);
+  const doctor = {
+    id: visit.doctorId,
+    heldFacilityIds: held,
+    possibleFacilityIds: possible,
+    formerFacilities: former,
+  };
   const choices = indexChoices({
     entries: rows.flatMap(({ entry }) => entry ?? []),
     sharings: rows.flatMap(({ sharing }) => sharing ?? []),

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@portal/contract';
-import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, or } from 'drizzle-orm';
 import { persons } from '../../db/tables';
 import type { PersonNews } from '../../gateways/ehealth';
 import type { Schedule } from '../../platform/jobs/schedules';
@@ -14,17 +14,27 @@ async function refreshAffected(tx: Tx, news: PersonNews[]): Promise<void> {
     .flatMap(({ personId, mergedWith }) => [personId, ...mergedWith]);
   const open = news.filter(({ active }) => active).map(({ personId }) => personId);
   const reopened = and(inArray(persons.id, open), eq(persons.active, false));
+  const mayMerge = and(
+    isNull(persons.mergedInto),
+    or(inArray(persons.id, mergedOrClosed), reopened),
+  );
+  // A merge is undone or corrected by a change to either of its records.
+  const ids = news.map(({ personId }) => personId);
+  const mayUnmerge = and(
+    isNotNull(persons.mergedInto),
+    or(inArray(persons.id, ids), inArray(persons.mergedInto, ids)),
+  );
   const affected = await tx.db
     .select({ id: persons.id })
     .from(persons)
-    .where(and(isNull(persons.mergedInto), or(inArray(persons.id, mergedOrClosed), reopened)));
+    .where(or(mayMerge, mayUnmerge));
   await requestRefresh(
     tx,
     affected.map(({ id }) => id),
   );
 }
 
-/** Finds the merges and deaths of people who do not open the app. */
+/** Finds the merges, undone merges and deaths of people who do not open the app. */
 export const followPeople: Schedule = {
   name: 'merging.followPeople',
   everyMs: MINUTE_MS,

@@ -12,10 +12,11 @@ import {
   REVOKE,
 } from '@portal/sandbox/testing/consenting';
 import { movementsOf, payInvoice } from '@portal/sandbox/testing/paying';
+import { partsSeen, share } from '@portal/sandbox/testing/sharing';
 import { onPostgres, useWorld, type TestPatient } from '@portal/sandbox/testing/world';
 import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { accessLog, persons } from '../../db/tables';
+import { accessLog, personRefreshes, persons } from '../../db/tables';
 import { lockOwner, lockPerson } from '../people';
 
 const world = useWorld();
@@ -161,8 +162,7 @@ test('a record whose merge is undone keeps its revocations and private entries',
   await choose(patient, doctor, REVOKE);
   await link(patient.personId, 'replaced-by', (await world.national.addPatient()).personId);
   await world.sync();
-  const [record] = await world.national.search(`Patient?_id=${patient.personId}`);
-  await world.national.put({ ...record, link: undefined } as never);
+  await unlink(patient.personId);
 
   await patient.call(api.identify, { body: patient });
   expect(await entryFor(patient, doctor)).toMatchObject({ granted: false });
@@ -181,6 +181,85 @@ test('a merge that is corrected to another record takes the revocations and priv
 
   expect(await entryFor(right, doctor)).toMatchObject({ granted: false });
   expect((await right.call(api.listPrivateEntries)).items[0]).toMatchObject({ private: true });
+});
+
+/** A patient with a paid visit that was read, merged by mistake into `wrong`, who has a visit too. */
+async function wronglyMerged() {
+  const [patient, wrong] = [await world.patient({ withHistory: true }), await world.patient()];
+  const doctor = await world.doctor();
+  const visit = await paidVisit(patient, doctor.doctorId, 3);
+  const own = await bookFree(world, wrong, doctor, { start: new Date(inDays(5)) });
+  await share(patient, visit, { parts: ['allergies'] });
+  await readRecord(doctor, visit);
+  await link(patient.personId, 'replaced-by', wrong.personId);
+  await world.sync();
+  expect((await wrong.call(api.listVisits)).items).toHaveLength(2);
+  return { patient, wrong, doctor, visit, own };
+}
+
+async function unlink(personId: string) {
+  const [record] = await world.national.search(`Patient?_id=${personId}`);
+  await world.national.put({ ...record, link: undefined } as never);
+}
+
+test.each(['undone', 'corrected'])(
+  'when a merge is %s, visits, invoices, sharing and the log leave the first survivor',
+  async (fate) => {
+    const { patient, wrong, doctor, visit, own } = await wronglyMerged();
+    const owner = fate === 'undone' ? patient : await world.patient();
+    if (fate === 'undone') await unlink(patient.personId);
+    else await link(patient.personId, 'replaced-by', owner.personId);
+    await world.sync();
+
+    expect((await wrong.call(api.listVisits)).items).toMatchObject([{ id: own.id }]);
+    expect((await wrong.call(api.listInvoices)).items).toEqual([]);
+    expect(await activity(wrong)).toEqual([]);
+    const seen = await doctor.call(api.readVisit, { params: visit });
+    expect(JSON.stringify(seen)).toContain(owner.name.split(' ')[1]);
+    expect(seen.personId).toBe(owner.personId);
+    const reported = (query: string) => world.national.search(`${query}=Patient/${owner.personId}`);
+    expect(await reported('Appointment?patient')).toHaveLength(1);
+    expect(await reported('Invoice?subject')).toHaveLength(1);
+
+    if (fate === 'undone') await patient.call(api.identify, { body: patient });
+    expect((await owner.call(api.listInvoices)).items).toMatchObject([{ status: 'paid' }]);
+    expect(await activity(owner)).toMatchObject([{ kind: 'read' }, { kind: 'shared' }]);
+    expect(await partsSeen(doctor, visit)).toEqual(['allergies']);
+  },
+);
+
+test('the read that finds a merge undone serves the record that the visit was made for', async () => {
+  const { patient, doctor, visit } = await wronglyMerged();
+  await unlink(patient.personId);
+  expect((await readRecord(doctor, visit)).body.allergies).toMatchObject([
+    { name: expect.stringMatching(/penicillin/i) },
+  ]);
+});
+
+test('deleting a replaced record undoes no merge', async () => {
+  const { patient, wrong, doctor, visit } = await wronglyMerged();
+  await world.national.remove('Patient', patient.personId);
+  await world.national.setPhone(wrong.personId, wrong.phone);
+  await world.sync();
+  expect(await partsSeen(doctor, visit)).toEqual(['allergies']);
+  expect((await wrong.call(api.listVisits)).items).toHaveLength(2);
+  const refreshes = await world.db
+    .select()
+    .from(personRefreshes)
+    .where(eq(personRefreshes.personId, patient.personId));
+  expect(refreshes).toMatchObject([{ dueFailures: 0 }]);
+});
+
+test('a visit that goes back shows no more than the grant that its record had', async () => {
+  const { patient, doctor, visit } = await patientWithVisit(world);
+  const wrong = await world.patient();
+  await choose(patient, doctor, { ...GRANT, parts: ['allergies'] });
+  await link(wrong.personId, 'replaces', patient.personId);
+  await world.sync();
+  await unlink(wrong.personId);
+  await world.sync();
+  expect((await wrong.call(api.listVisits)).items).toEqual([]);
+  expect(await partsSeen(doctor, visit)).toEqual([]);
 });
 
 test('a line of the access log can change only by following a merge', async () => {

@@ -22,6 +22,17 @@ export async function notYetMerged(db: Db, owners: RecordOwner[]): Promise<strin
   return rows.filter((row) => owners.some((owner) => awaitsMerge(row, owner))).map(({ id }) => id);
 }
 
+/** Whether the copy was erased for its holder's sake, and not merely by a merge. */
+function staysErased({ mergedInto, erasedAt, erasedBeforeMerge }: PersonRow): boolean {
+  return mergedInto ? erasedBeforeMerge : erasedAt !== null;
+}
+
+async function unmerge(context: Context, tx: Tx, id: string, survivorId: string): Promise<void> {
+  await lockPeople(tx, [survivorId]);
+  await tx.db.update(persons).set({ mergedInto: null }).where(eq(persons.id, id));
+  await context.merging.restore(tx, id, survivorId);
+}
+
 async function merge(
   context: Context,
   tx: Tx,
@@ -34,8 +45,13 @@ async function merge(
   const phones = rows.some((row) => row.phones.length > 0) ? survivor.phones : [];
   const oldest = new Date(Math.min(...rows.map(({ refreshedAt }) => refreshedAt.getTime())));
   await saveRow(tx, survivor, oldest, { phones, refreshedAt: oldest });
-  for (const { id, mergedInto } of formers) {
-    if (mergedInto) await context.merging.restore(tx, id, mergedInto);
+  for (const former of formers) {
+    const { id, mergedInto } = former;
+    if (mergedInto) await unmerge(context, tx, id, mergedInto);
+    await tx.db
+      .update(persons)
+      .set({ erasedBeforeMerge: staysErased(former) })
+      .where(eq(persons.id, id));
     await tx.db
       .update(persons)
       .set({ mergedInto: survivor.id, active: false })
@@ -43,11 +59,11 @@ async function merge(
     await context.merging.moveToSurvivor(tx, id, survivor.id);
     await eraseCopy(tx, id);
   }
-  if (rows.every(({ erasedAt }) => erasedAt)) await eraseCopy(tx, survivor.id);
+  if (rows.every(staysErased)) await eraseCopy(tx, survivor.id);
 }
 
 /**
- * Locks the copies of people who were just read, and carries out the merges that their records
+ * Locks the copies of people who were just read, and makes or undoes merges as their records
  * show. Every save of a copy starts here, so a survivor is never in use without its revocations.
  */
 export async function lockAndMerge(
@@ -63,10 +79,14 @@ export async function lockAndMerge(
   const isOutdated = ({ id, mergedInto, erasedAt }: PersonRow): boolean =>
     ids.includes(id) && mergedInto !== null && erasedAt !== null && erasedAt >= askedAt;
   if (held.some(isOutdated)) throw new PersonMerged();
-  for (const { id, mergedInto } of held) {
-    if (mergedInto && ids.includes(id)) await context.merging.restore(tx, id, mergedInto);
+  if (formerIds.length === 0 && held.every(({ mergedInto }) => !mergedInto)) return held;
+
+  for (const row of held) {
+    const person = people.find(({ id }) => id === row.id);
+    if (!person || !row.mergedInto) continue;
+    await unmerge(context, tx, row.id, row.mergedInto);
+    if (!staysErased(row)) await saveRow(tx, person, askedAt);
   }
-  if (formerIds.length === 0) return held;
 
   for (const survivor of people) {
     const formers = held.filter((row) => awaitsMerge(row, survivor));

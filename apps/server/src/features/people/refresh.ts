@@ -73,7 +73,14 @@ export const owedRefreshes: OwedWork<typeof personRefreshes> = {
     failures: personRefreshes.dueFailures,
   },
   leaseMs: 2 * MINUTE_MS,
-  run: async (context, { personId }) => void (await readAndSave(context, personId)),
+  async run(context, { personId }) {
+    try {
+      await readAndSave(context, personId);
+    } catch (error) {
+      // No retry can read a record that was deleted, as a replaced one may be.
+      if (!(await context.ehealth.isPersonDeleted(personId))) throw error;
+    }
+  },
 };
 
 /** Refreshes a person's copy. Concurrent calls for one person share a single refresh. */

@@ -60,6 +60,7 @@ async function bookAnew(
     const visit: VisitRow = {
       id: randomUUID(),
       personId,
+      formerPersonIds: [],
       slotId,
       doctorId: doctor.id,
       facilityId: facility.id,

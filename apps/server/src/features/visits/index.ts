@@ -1,6 +1,6 @@
 export { callTakers, currentTaker } from './call-takers';
 export { visitsFeature } from './feature';
-export { moveVisits } from './merged-visits';
+export { moveVisits, returnVisits } from './merged-visits';
 export { tellPatient } from './notices';
 export { isPresent } from './presence';
 export { overruleConflict } from './reporting/conflicts';

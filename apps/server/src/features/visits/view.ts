@@ -106,6 +106,8 @@ export async function lockView(
   tx: Tx,
   { id, personId }: Pick<VisitRow, 'id' | 'personId'>,
 ): Promise<VisitView> {
-  await lockOwner(tx, personId);
-  return readView(tx.db, id);
+  const owner = await lockOwner(tx, personId);
+  const view = await readView(tx.db, id);
+  // The undoing of a merge may have given the visit back to somebody else.
+  return view.visit.personId === owner.id ? view : lockView(tx, view.visit);
 }

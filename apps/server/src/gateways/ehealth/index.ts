@@ -8,7 +8,7 @@ import { FhirClient } from './client';
 import { changedCovidResults, readCovidTests, readPreviousResult } from './covid';
 import { readDependantIds } from './dependants';
 import { createDirectoryGateway, findPractitioner } from './directory';
-import { resolveOwner } from './merges';
+import { isPersonDeleted, resolveOwner } from './merges';
 import { changedPeople, findPerson, readAssociations, readPerson } from './people';
 import { readRecord } from './record';
 import { readRefusals } from './refusals';
@@ -49,6 +49,7 @@ export function createEhealthGateway(
     readDependantIds: lookUp(readDependantIds),
     findPractitioner: lookUp(findPractitioner),
     resolveOwner: lookUp(resolveOwner),
+    isPersonDeleted: lookUp(isPersonDeleted),
     readRecord: (owner) => readRecord(client, owner),
     readRefusals: lookUp(readRefusals),
     readCovidTests: lookUp(readCovidTests),

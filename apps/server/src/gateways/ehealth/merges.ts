@@ -107,3 +107,7 @@ export async function resolveOwner(client: FhirClient, personId: string): Promis
   const { id, formerIds } = await survivorOf(client, personId);
   return { id, formerIds };
 }
+
+export async function isPersonDeleted(client: FhirClient, personId: string): Promise<boolean> {
+  return (await client.lookUp('Patient', personId)) === 'deleted';
+}

@@ -134,6 +134,8 @@ export interface EhealthGateway extends DirectoryGateway, ReportingGateway {
   changedPeople(mark: string | null): AsyncIterable<Changes<PersonNews>>;
 
   resolveOwner(personId: string): Promise<RecordOwner>;
+  /** A replaced record may be deleted, and its link with it. That does not undo its merge. */
+  isPersonDeleted(personId: string): Promise<boolean>;
   /** The one call that never throws: a part that fails is null. */
   readRecord(owner: RecordOwner): Promise<NationalRecord>;
   /** The privacy Consents that others have recorded, as far as they deny access. */

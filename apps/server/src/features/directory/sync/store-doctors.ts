@@ -1,7 +1,7 @@
-import { inArray, lte } from 'drizzle-orm';
+import { inArray, lte, sql } from 'drizzle-orm';
 import { isDeepStrictEqual } from 'node:util';
 import type { Db } from '../../../db/database';
-import { doctors, posts, type DoctorRow, type PostRow } from '../../../db/tables';
+import { doctors, formerPosts, posts, type DoctorRow, type PostRow } from '../../../db/tables';
 import type { DoctorDetails, DoctorReading } from '../../../gateways/ehealth';
 import type { Context } from '../../../platform/context';
 import type { Tx } from '../../../platform/transaction';
@@ -69,6 +69,19 @@ function postsAfter(reading: DoctorReading, known: PostRow[]): PostRow[] {
   return [...read, ...lacking];
 }
 
+/** Notes for how long these doctors have held their stored posts, before those are replaced. */
+async function keepFormerPosts(tx: Tx, doctorIds: string[]): Promise<void> {
+  const now = new Date();
+  await tx.db.execute(sql`
+    insert into ${formerPosts} (doctor_id, facility_id, held_until)
+    select doctor_id, facility_id, max(least(ends_at, ${now})) from ${posts}
+    where ${inArray(posts.doctorId, doctorIds)}
+      and standing <> 'closed' and coalesce(starts_at <= ${now}, true)
+    group by doctor_id, facility_id
+    on conflict (doctor_id, facility_id)
+    do update set held_until = greatest(former_posts.held_until, excluded.held_until)`);
+}
+
 export async function storeDoctors(
   tx: Tx,
   readings: DoctorReading[],
@@ -101,6 +114,7 @@ export async function storeDoctors(
   await upsertChanged(tx, doctors, rows, { stored: unchanged, readAt });
   if (newPosts.length === 0) return;
 
+  await keepFormerPosts(tx, changedIds);
   await tx.db.delete(posts).where(inArray(posts.doctorId, changedIds));
   await tx.db.insert(posts).values(newPosts);
   await placeSlotsOfPosts(tx, newPosts);

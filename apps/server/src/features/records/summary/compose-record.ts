@@ -21,8 +21,9 @@ const complaintOfVisit = statement((db) =>
 export async function fetchRecord(
   context: Context,
   personId: string,
+  bookedFor?: string,
 ): Promise<{ personId: string; record: NationalRecord }> {
-  const owner = await recordOwner(context, personId);
+  const owner = await recordOwner(context, personId, bookedFor);
   const [record] = await Promise.all([
     context.ehealth.readRecord(owner),
     refreshRefusals(context, owner),

@@ -22,7 +22,8 @@ export async function serveRecord(
     throw new Refusal('no_access');
   }
 
-  const { record } = await fetchRecord(context, opened.visit.personId);
+  const [bookedFor] = opened.visit.formerPersonIds;
+  const { record } = await fetchRecord(context, opened.visit.personId, bookedFor);
   const read = await context.transact((tx) =>
     attemptRead(tx, opened.visit, async (personId, scope) => {
       const reply = await composeRecord(tx.db, { personId, visitId, record, scope, language });

@@ -64,7 +64,7 @@ export function clinicsOutcome(
 
 /**
  * A difference that none of our own reports explains, even one whose reply was lost. `personIds`
- * are the patient's id and those that it replaces.
+ * are the patient's id, those that it replaces and those that the visit was filed under.
  */
 export function conflictOf(
   visit: ReportedVisit,

@@ -94,7 +94,8 @@ function afterClosing(
 
 /**
  * Decides from the visit and from what the national system holds now, never from what an earlier try
- * is thought to have done. `personIds` are the patient's id and those that it replaces.
+ * is thought to have done. `personIds` are the patient's id, those that it replaces and those that
+ * the visit was filed under.
  */
 export function planReport(
   visit: ReportedVisit,

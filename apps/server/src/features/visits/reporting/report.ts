@@ -45,7 +45,7 @@ async function personIdsOf(
     .select({ id: persons.id })
     .from(persons)
     .where(eq(persons.mergedInto, visit.personId));
-  return [visit.personId, ...replaced.map(({ id }) => id)];
+  return [visit.personId, ...visit.formerPersonIds, ...replaced.map(({ id }) => id)];
 }
 
 /**
