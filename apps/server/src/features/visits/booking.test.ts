@@ -225,6 +225,7 @@ describe('who sees a visit', () => {
 
   test('the doctor gets name, age and sex, and no hint of the complaint', async () => {
     const { doctor, patient, visit } = await bookedVisit(world);
+    await world.settle();
     const before = await read(doctor, visit);
     const body = { text: 'Headache', durationDays: 2, severity: 7, icdCodes: [] };
     await patient.call(api.saveComplaint, { ...about(visit), body });

@@ -50,6 +50,7 @@ describe('cancelling', () => {
     const { patient, visit } = await bookedVisit(world, {
       start: fromNow(2 * HOUR_MS + MINUTE_MS),
     });
+    await world.settle();
     const deadline = after(visit.start, -2 * HOUR_MS);
     vi.useFakeTimers({ toFake: ['Date'], now: after(deadline, SECOND_MS) });
     onTestFinished(() => void vi.useRealTimers());
