@@ -33,6 +33,9 @@ test('the sandbox page sets faults and moves the clock', async ({ device, world 
   await airplane.click();
   await page.getByRole('button', { name: 'Bank: Slow' }).click();
   await expect.poll(() => world.faults).toMatchObject({ portal: null, bank: 'slow' });
+  // The clock would wait for each slow answer about the orders that earlier tests left open.
+  await page.getByRole('button', { name: 'Bank: Working' }).click();
+  await expect.poll(() => world.faults.bank).toBeNull();
 
   const before = Date.now();
   await page.getByRole('button', { name: '+ 30 minutes' }).click();
