@@ -4,6 +4,7 @@ import { OperatorMistake, supportBy } from '@portal/server/features/support/inde
 import { whyUnreachable } from '@portal/server/platform/config/database-fitness';
 import { readEnvironment } from '@portal/server/platform/config/environment';
 import { claimDatabase } from '@portal/server/platform/config/purpose';
+import { owedWorkOf } from '@portal/server/platform/feature';
 import { createLog } from '@portal/server/platform/log';
 import { features } from '@portal/server/portal';
 import { parseSupportCommand, SUPPORT_USAGE } from './commands';
@@ -20,8 +21,7 @@ async function answer(args: string[]): Promise<string> {
       throw new OperatorMistake(whyUnreachable(error));
     });
     await claimDatabase(database, 'production');
-    const owed = features.flatMap((feature) => feature.owed ?? []);
-    return await command.run(supportBy(command.operator, context, owed));
+    return await command.run(supportBy(command.operator, context, owedWorkOf(features)));
   } finally {
     await relay.close();
     await database.close();

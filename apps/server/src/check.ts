@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { openPostgres } from './db/database';
+import { DATABASE_TIME_LIMIT_MS, openPostgres } from './db/database';
 import { createBankGateway } from './gateways/bank';
 import { checkEhealth } from './gateways/ehealth/check';
 import { checkRelay } from './gateways/relay';
@@ -9,8 +9,6 @@ import type { Environment } from './platform/config/environment';
 import { probe, type Finding } from './platform/config/finding';
 import type { Settings } from './platform/config/settings';
 import { createLog } from './platform/log';
-
-const DATABASE_TIME_LIMIT_MS = 10_000;
 
 async function* checkDatabase(url: string): AsyncGenerator<Finding> {
   const { pool, close } = openPostgres(url, { timeLimitMs: DATABASE_TIME_LIMIT_MS });

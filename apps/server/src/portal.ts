@@ -69,7 +69,9 @@ export async function createPortal(options: PortalOptions): Promise<Portal> {
   });
 
   async function close(): Promise<void> {
-    await Promise.all([app.close(), worker.stop()]);
+    // Calls end first, since one may start work that outlasts it: Pay starts a card's charge.
+    await app.close();
+    await worker.stop();
     await relay.close();
   }
   return { app, context, worker, close };

@@ -1,6 +1,5 @@
-import { SECOND_MS } from '@portal/contract';
 import { Server as TlsServer } from 'node:tls';
-import { openPostgres } from './db/database';
+import { DATABASE_TIME_LIMIT_MS, openPostgres } from './db/database';
 import { readCertificate } from './platform/config/certificate';
 import { migrateDatabase } from './platform/config/migrate-database';
 import { claimDatabase } from './platform/config/purpose';
@@ -12,8 +11,6 @@ import { explainListenFailure } from './platform/config/startup-problem';
 import { createPortal, features } from './portal';
 
 const IDLE_CHECK_MS = 100;
-/** Well under the 15 seconds that the app waits, so that a user gets an answer. */
-const DATABASE_TIME_LIMIT_MS = 8 * SECOND_MS;
 
 /** The production server: the API, the web app, the jobs and the metrics, on PostgreSQL. */
 export async function serve(

@@ -15,6 +15,8 @@ export interface Database {
 }
 
 export const CONNECT_TIMEOUT_MS = 5000;
+/** Well under the 15 seconds that the app waits, so that a user gets an answer. */
+export const DATABASE_TIME_LIMIT_MS = 8000;
 
 interface PoolOptions {
   size?: number;

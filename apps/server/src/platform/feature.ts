@@ -24,3 +24,7 @@ export interface Feature {
   /** Figures for the operator's metrics. */
   gauges?: Gauge[];
 }
+
+export function owedWorkOf(features: Feature[]): OwedWork[] {
+  return features.flatMap(({ owed = [] }) => owed);
+}

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { claimableAt } from '../../db/tables';
-import type { Feature, Gauge } from '../feature';
+import { owedWorkOf, type Feature, type Gauge } from '../feature';
 import type { OwedWork } from './owed-work';
 
 function unionOf(works: OwedWork[], select: (work: OwedWork) => SQL): SQL {
@@ -14,7 +14,7 @@ function unionOf(works: OwedWork[], select: (work: OwedWork) => SQL): SQL {
  */
 export function backlogOf(features: Feature[]): SQL {
   const rows = unionOf(
-    features.flatMap(({ owed = [] }) => owed),
+    owedWorkOf(features),
     ({ name, table, columns, only = sql`true` }) => sql`
       select ${name} || ':' || ${columns.key} as name, ${claimableAt(columns)} as at,
         ${columns.lease} is not null as running
@@ -31,9 +31,7 @@ async function readFigure(db: Db, query: SQL): Promise<number> {
 }
 
 export function backlogGauges(features: Feature[]): Gauge[] {
-  const reports = features
-    .flatMap(({ owed = [] }) => owed)
-    .filter(({ columns }) => columns.rejection);
+  const reports = owedWorkOf(features).filter(({ columns }) => columns.rejection);
   const countReports = (db: Db, where: (work: OwedWork) => SQL): Promise<number> => {
     const rows = unionOf(
       reports,

@@ -12,6 +12,9 @@ const LONGEST_RETRY_DELAY_MS = MINUTE_MS;
 
 const leasesOn = oncePer((db: Db) => oncePer((work: OwedWork) => createLeases(db, work)));
 
+/** What `runLeased` has started and not finished. The worker waits for it like its own work. */
+export const leasedRunsOf = oncePer((_: Context) => new Set<Promise<unknown>>());
+
 async function attempt(context: Context, work: OwedWork, claimed: Claimed): Promise<Outcome> {
   try {
     const nextAt = (await work.run(context, claimed.row)) ?? null;
@@ -44,7 +47,10 @@ export async function runLeased(
   work: OwedWork,
   row: Claimed['row'],
 ): Promise<void> {
-  await perform(context, work, claimedOf(work, row));
+  const running = leasedRunsOf(context);
+  const task = perform(context, work, claimedOf(work, row));
+  running.add(task);
+  await task.finally(() => running.delete(task));
 }
 
 /** Does one lane's owed work, at most `width` rows at a time, until `stopping` is aborted. */

@@ -3,7 +3,7 @@ import { movementsOf, payInvoice } from '@portal/sandbox/testing/paying';
 import { onPostgres, useWorld } from '@portal/sandbox/testing/world';
 import { eq, sql } from 'drizzle-orm';
 import { afterEach, expect, test, vi } from 'vitest';
-import { consents, visits } from '../../db/tables';
+import { consents, invoices, visits } from '../../db/tables';
 import { features } from '../../portal';
 import { Outage, Rejection } from '../errors';
 import { backlogGauges } from './backlog';
@@ -162,6 +162,33 @@ test('with the national system’s lane full, a refund and a reminder still go o
   } finally {
     letGo();
   }
+});
+
+test('a stopping worker waits for a saved card’s charge that a call began', async () => {
+  const [patient, [doctorId]] = [await world.patient(), await doctors(1)];
+  const book = async (days) => {
+    const slotId = await world.slot({ doctorId, start: after(Date.now(), days * DAY_MS) });
+    return (await patient.call(api.bookVisit, { body: { slotId } })).invoiceId!;
+  };
+  await payInvoice(world, patient, await book(2));
+  const id = await book(3);
+  const { bank } = context();
+  const charge = bank.chargeSavedCard;
+  let letGo;
+  const held = new Promise((resolve) => (letGo = resolve));
+  const send = vi
+    .spyOn(bank, 'chargeSavedCard')
+    .mockImplementation((given) => held.then(() => charge(given)));
+  const paying = patient.call(api.payInvoice, { params: { id } });
+  await vi.waitFor(() => expect(send).toHaveBeenCalled(), 20_000);
+
+  const stopped = createWorker(context(), world.demo.database.pool, features).stop();
+  letGo();
+  await stopped;
+
+  const [invoice] = await world.db.select().from(invoices).where(eq(invoices.id, id));
+  expect(invoice!.status).toBe('paid');
+  await paying;
 });
 
 test('a job that fails is retried, and its error’s text is not stored', async () => {

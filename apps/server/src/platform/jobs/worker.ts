@@ -1,7 +1,7 @@
 import { after, SECOND_MS } from '@portal/contract';
 import type pg from 'pg';
 import type { Context } from '../context';
-import type { Feature } from '../feature';
+import { owedWorkOf, type Feature } from '../feature';
 import { logFailure } from '../log';
 import { waitAtMost } from '../wait';
 import {
@@ -13,7 +13,7 @@ import {
 } from './job-runner';
 import { LANE_WIDTH, LANES, type Lane } from './lanes';
 import { endLeases } from './leases';
-import { createOwedRunner } from './owed-runner';
+import { createOwedRunner, leasedRunsOf } from './owed-runner';
 import { addScheduleJobs, continueSchedule, nextRunOf, type Schedule } from './schedules';
 
 const OWED_POLL_MS = 250;
@@ -47,7 +47,7 @@ export interface Worker {
 /** All background work, with a runner for each lane's owed work and another for its jobs. */
 export function createWorker(context: Context, pool: pg.Pool, features: Feature[]): Worker {
   const { db, log } = context;
-  const owed = features.flatMap((feature) => feature.owed ?? []);
+  const owed = owedWorkOf(features);
   const schedules = features.flatMap((feature) => feature.schedules ?? []);
   const stopping = new AbortController();
   const timers: NodeJS.Timeout[] = [];
@@ -85,7 +85,10 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
     .filter((tasks) => Object.keys(tasks).length > 0)
     .map((tasks) => createJobRunner(pool, log, tasks));
   const runners = [...owedRunners, ...jobRunners];
-  const inProgress = (): Promise<unknown>[] => runners.flatMap((runner) => runner.inProgress());
+  const inProgress = (): Promise<unknown>[] => [
+    ...runners.flatMap((runner) => runner.inProgress()),
+    ...leasedRunsOf(context),
+  ];
 
   async function startDue(some: Runner[]): Promise<void> {
     await Promise.all(some.map((runner) => runner.startDue()));
