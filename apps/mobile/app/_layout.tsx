@@ -5,7 +5,7 @@ import { useLocales } from 'expo-localization';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { Provider } from 'react-redux';
 import { AreaGuard } from '@/components/frame/AreaGuard';
 import { Column } from '@/components/frame/Column';
@@ -46,7 +46,7 @@ export default function RootLayout(): ReactElement | null {
           <DropRemindersAtSignOut />
           <SaveLanguage />
           <StatusBar style="dark" />
-          <GestureHandlerRootView>
+          <View className="flex-1">
             <Column>
               <OfflineBanner>
                 <Stack
@@ -58,7 +58,7 @@ export default function RootLayout(): ReactElement | null {
               </OfflineBanner>
             </Column>
             <TapShield />
-          </GestureHandlerRootView>
+          </View>
         </ProfileProvider>
       </SessionProvider>
     </Provider>

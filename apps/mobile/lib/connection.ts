@@ -10,7 +10,7 @@ const NEXT_PROBE_MS = { online: 60 * SECOND_MS, offline: 5 * SECOND_MS };
 export const online = createSignal(true);
 
 /** A captive portal answers too, but not with 204. */
-async function portalAnswers(): Promise<boolean> {
+export async function portalAnswers(): Promise<boolean> {
   const abort = new AbortController();
   const timeout = setTimeout(() => abort.abort(), PROBE_TIMEOUT_MS);
   const request = { method: 'HEAD', cache: 'no-cache', signal: abort.signal } as const;

@@ -1,9 +1,10 @@
 import { screens } from '@portal/contract';
 import { router, type Href } from 'expo-router';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { loadLaterParts } from '@/lib/later';
 import { IconButton } from './Button';
 import { ForWhom } from './ForWhom';
 import { usePull } from './refresh';
@@ -75,6 +76,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const pull = usePull(onRefresh);
   const scroller = useRef<ScrollView>(null);
   const bottom = tab ? 0 : insets.bottom;
+  useEffect(() => void loadLaterParts(), []);
 
   return (
     // The frame starts below the offline banner, which the keyboard's position knows nothing of.

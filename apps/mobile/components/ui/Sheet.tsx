@@ -1,33 +1,15 @@
-import BottomSheet, {
-  BottomSheetScrollView,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './Button';
 import { ForWhom } from './ForWhom';
 import { ErrorNotice } from './Panel';
+import { SheetPanel } from './SheetPanel';
 import { Modal, Pressable } from './taps';
 import { Text } from './Text';
-import { colors, GUTTER, radii } from './theme';
-
-// The library's own background and handle read as sliders to a screen reader.
-function Background({ style }: BottomSheetBackgroundProps): ReactElement {
-  const rounded = { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet };
-  return <View style={[style, rounded, { backgroundColor: colors.card, pointerEvents: 'none' }]} />;
-}
-
-function Handle(): ReactElement {
-  return (
-    <View className="items-center py-2.5">
-      <View className="h-1 w-10 rounded-full bg-outline" />
-    </View>
-  );
-}
+import { GUTTER } from './theme';
 
 interface SheetProps {
   open: boolean;
@@ -66,60 +48,50 @@ export function Sheet({
 
   return (
     <Modal visible={isFocused} transparent aria-label={title} onRequestClose={close}>
-      <GestureHandlerRootView>
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: '#00000080' }}>
-          <View className="w-full max-w-[480px] flex-1 self-center overflow-hidden">
-            <BottomSheet
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              backgroundComponent={Background}
-              handleComponent={Handle}
-              backdropComponent={() => (
-                <Pressable
-                  aria-hidden
-                  tabIndex={-1}
-                  style={StyleSheet.absoluteFill}
-                  onPress={close}
-                />
-              )}
-              topInset={insets.top + GUTTER}
-              enablePanDownToClose={!locked}
-              enableContentPanningGesture={false}
-              onClose={onClose}
-            >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View className="gap-3 px-4" style={{ paddingBottom: footer ? 0 : bottom }}>
-                  <View className="flex-row items-center gap-3">
-                    {leading}
-                    <View className="flex-1">
-                      <Text variant="title">{title}</Text>
-                      {subtitle ? <Text color="muted">{subtitle}</Text> : null}
-                      {!namesPatient && <ForWhom />}
-                    </View>
-                    <IconButton
-                      icon="x"
-                      color="faint"
-                      label={t('common.close')}
-                      onPress={close}
-                      className="-ml-2 -mr-2 -mt-2 self-start"
-                    />
-                  </View>
-                  {children}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: '#00000080' }}>
+        <View className="w-full max-w-[480px] flex-1 self-center overflow-hidden">
+          <SheetPanel
+            backdrop={
+              <Pressable
+                aria-hidden
+                tabIndex={-1}
+                style={StyleSheet.absoluteFill}
+                onPress={close}
+              />
+            }
+            topInset={insets.top + GUTTER}
+            locked={locked}
+            onClose={onClose}
+          >
+            <View className="gap-3 px-4" style={{ paddingBottom: footer ? 0 : bottom }}>
+              <View className="flex-row items-center gap-3">
+                {leading}
+                <View className="flex-1">
+                  <Text variant="title">{title}</Text>
+                  {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+                  {!namesPatient && <ForWhom />}
                 </View>
-              </BottomSheetScrollView>
-            </BottomSheet>
-          </View>
-          {footer ? (
-            <View
-              className="w-full max-w-[480px] gap-3 self-center bg-card px-4 pt-3"
-              style={{ paddingBottom: bottom }}
-            >
-              {footer}
+                <IconButton
+                  icon="x"
+                  color="faint"
+                  label={t('common.close')}
+                  onPress={close}
+                  className="-ml-2 -mr-2 -mt-2 self-start"
+                />
+              </View>
+              {children}
             </View>
-          ) : null}
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+          </SheetPanel>
+        </View>
+        {footer ? (
+          <View
+            className="w-full max-w-[480px] gap-3 self-center bg-card px-4 pt-3"
+            style={{ paddingBottom: bottom }}
+          >
+            {footer}
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

@@ -1,0 +1,1 @@
+export { SlidingPanel as SheetPanel } from './SlidingPanel';
