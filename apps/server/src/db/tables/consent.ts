@@ -92,6 +92,8 @@ export const privateEntries = pgTable(
       .references(() => persons.id),
     entryId: text().notNull(),
     private: boolean().notNull(),
+    /** Keyed hashes that recognise a copy of a private entry once the entry itself is gone. */
+    fingerprints: text().array().notNull().default([]),
   },
   (table) => [primaryKey({ columns: [table.personId, table.entryId] })],
 );

@@ -155,9 +155,9 @@ export const slots = pgTable(
     index('slots_free')
       .on(table.providerId, table.serviceType, table.start, table.id)
       .where(sql`not taken and status = 'free' and facility_id is not null`),
-    index('slots_taken')
+    index('slots_occupied')
       .on(table.providerId, table.end, table.start)
-      .where(sql`taken`),
+      .where(sql`taken or status = 'busy'`),
     // Only a query that repeats this predicate can use this index, so the planner keeps using
     // `slots_free` for the lists.
     index('slots_of_provider')

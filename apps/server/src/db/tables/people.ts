@@ -50,6 +50,19 @@ export const persons = pgTable(
 );
 export type PersonRow = typeof persons.$inferSelect;
 
+/** What undoing a merge needs to know of the moment when it was made. */
+export const merges = pgTable('merges', {
+  formerId: text()
+    .primaryKey()
+    .references(() => persons.id),
+  mergedAt: instant().notNull(),
+  /** The account that the survivor had before. No foreign keys: accounts can be erased. */
+  survivorsUserId: uuid(),
+  /** The accounts that act for the survivor only because they acted for the former record. */
+  followerUserIds: uuid().array().notNull(),
+});
+export type MergeRow = typeof merges.$inferSelect;
+
 export const associations = pgTable(
   'associations',
   {

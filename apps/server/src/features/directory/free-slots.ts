@@ -19,13 +19,19 @@ function allOf(...conditions: SQL[]): SQL {
 const allowsOverlap = sql`${slots.serviceType} in ('lab', 'instrumental')`;
 
 /**
+ * Of the innermost `slots` in scope: it is booked here or at the clinic's desk. Spelled like the
+ * predicate of the `slots_occupied` index.
+ */
+const isOccupied = sql`(taken or status = 'busy')`;
+
+/**
  * The doctor is not booked during the slot in scope, which starts after `moment`. The subquery does
  * not name that slot, so PostgreSQL runs it once for all the slots of a doctor.
  */
 export function doctorIsFree(providerId: SQLWrapper, moment: SQLWrapper): SQL {
   return sql`(${allowsOverlap} or (tstzrange(${slots.start}, ${slots.end}) && (
     select range_agg(tstzrange(held.start, held.end)) from ${slots} held
-    where held.taken and held.provider_id = ${providerId} and held.end > ${moment})) is not true)`;
+    where ${isOccupied} and held.provider_id = ${providerId} and held.end > ${moment})) is not true)`;
 }
 
 /**
@@ -35,8 +41,8 @@ export function doctorIsFree(providerId: SQLWrapper, moment: SQLWrapper): SQL {
 export function doctorIsFreeUnderLock(exceptSlotIds: SQLWrapper): SQL {
   const longestVisit = sql.raw(`interval '${LONGEST_VISIT_MS / SECOND_MS} seconds'`);
   return sql`(${allowsOverlap} or (
-    select bool_or(taken and id <> all(${exceptSlotIds})) from (
-      select id, taken from ${slots} rival
+    select bool_or(${isOccupied} and id <> all(${exceptSlotIds})) from (
+      select id, taken, status from ${slots} rival
       where rival.provider_id = ${slots.providerId} and rival.provider_id <> '' and rival.start < ${slots.end}
         and rival.end > ${slots.start} and rival.end < ${slots.end} + ${longestVisit}
       order by id for no key update) rivals) is not true)`;

@@ -48,6 +48,19 @@ test('a slot that overlaps a booked visit is not listed or sold until that is ca
   expect(await listed()).toEqual(ids);
 });
 
+test('nor is one that overlaps a booking at the clinic’s desk', async () => {
+  const { ids, listed } = await slotsAt([-15, 0, 15, 30]);
+  await world.national.desk.book(ids[1]);
+  await world.sync();
+
+  expect(await listed()).toEqual([ids[3]]);
+  expect(await book(boris, ids[2])).toMatchObject({ status: 409, body: { code: 'slot_taken' } });
+
+  await world.national.desk.cancel(ids[1]);
+  await world.sync();
+  expect(await listed()).toEqual(ids);
+});
+
 test('a visit can move to a time that overlaps its own', async () => {
   const { ids } = await slotsAt([0, 15]);
   const { id } = await anna.call(api.bookVisit, { body: { slotId: ids[0] } });
