@@ -13,7 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
-import { reportColumns, reportIndexes, type ReportColumnName } from './owed';
+import { owedIndex, reportColumns, reportIndexes, type ReportColumnName } from './owed';
 import { persons } from './people';
 import { visits } from './visits';
 
@@ -40,20 +40,33 @@ export const consents = pgTable(
      * this entry.
      */
     narrowedAt: instant(),
+    /**
+     * For a revocation: the earlier moment from which an expiry or another revocation had already
+     * closed the record. A doctor who left the facility between the two stays closed out.
+     */
+    closedSince: instant(),
     expiryLogged: boolean().notNull().default(false),
     version: integer().notNull(),
     changedAt: instant().notNull(),
     /** Names the entry in the log and to the operator, without naming the patient. */
     reportId: uuid().notNull().unique().defaultRandom(),
     ...reportColumns,
+    /** When to warn that the grant ends soon, and after that when to log that it has ended. */
+    endDueAt: instant(),
+    endLease: instant(),
+    endFailures: integer().notNull().default(0),
   },
   (table) => [
     primaryKey({ columns: [table.personId, table.granteeType, table.granteeId] }),
     check('consents_only_grants_end', sql`state = 'granted' or until is null`),
     ...reportIndexes('consents', table),
+    owedIndex('consents_ending', table.endDueAt, table.endLease),
   ],
 );
-export type ConsentRow = Omit<typeof consents.$inferSelect, ReportColumnName | 'reportId'>;
+export type ConsentRow = Omit<
+  typeof consents.$inferSelect,
+  ReportColumnName | 'reportId' | 'endDueAt' | 'endLease' | 'endFailures'
+>;
 
 /**
  * What a patient chose to share for single visits. A new choice adds a row, because a visit without
@@ -111,6 +124,8 @@ export const outsideRefusals = pgTable(
     /** Empty for everybody. */
     granteeId: text().notNull(),
     refusedAt: instant().notNull(),
+    /** Where the grantee was already refused before `refusedAt`, as by an earlier version: since when. */
+    closedSince: instant(),
     firstSeenAt: instant().notNull(),
   },
   (table) => [

@@ -15,7 +15,7 @@ import { actorOf, tellOtherGuardians, type Actor } from './actor';
 import { announceChange } from './announce';
 import type { Choices } from './choices';
 import { decide, refusal, type Decision } from './decide';
-import { logExpiry, scheduleEnd } from './end-dates';
+import { logExpiry } from './end-dates';
 import { saveEntries } from './entries';
 import { readGrantee } from './grantees';
 import { decideForGrantee, planChange, type Plan } from './plan-change';
@@ -96,7 +96,6 @@ async function recordChange(
     ...(state === 'granted' && { until, parts, includePrivate }),
   }));
   await logEvents(tx, personId, events);
-  for (const entry of changed) scheduleEnd(tx, entry, now);
 }
 
 function tellOfEntry(tx: Tx, entry: Entry, actor: Actor): Promise<void> {

@@ -1,73 +1,73 @@
-import {
-  addToDay,
-  after,
-  consentId,
-  endOfDay,
-  HOUR_MS,
-  screens,
-  startOfDay,
-  type ConsentKey,
-} from '@portal/contract';
+import { consentId, endOfDay, screens, SECOND_MS, type ConsentKey } from '@portal/contract';
+import { and, eq } from 'drizzle-orm';
 import { consents } from '../../db/tables';
 import type { Context } from '../../platform/context';
+import type { OwedWork } from '../../platform/jobs/owed-work';
 import type { Tx } from '../../platform/transaction';
 import { notifyPerson } from '../inbox';
 import { lockPeople } from '../people';
 import { announceChange } from './announce';
-import { findEntry } from './choices';
 import { isLive } from './decide';
-import { hasKey, keyOf } from './entries';
+import { nextEndStep, warningTime } from './entries';
 import { loadStanding, type Entry } from './standing';
 import { logEvents } from './write-log';
-
-const WARNING_DAYS = 3;
-const WARNING_TIME_OF_DAY_MS = 9 * HOUR_MS;
-
-/** Access ends by the clock alone. These jobs only tell people and write the log. */
-export function scheduleEnd(tx: Tx, entry: Entry, now: Date): void {
-  const { until } = entry;
-  if (until === null) return;
-  const key = consentId(entry);
-  tx.enqueue('consent.expire', keyOf(entry), { at: endOfDay(until), key });
-  const at = after(startOfDay(addToDay(until, -WARNING_DAYS, 'day')), WARNING_TIME_OF_DAY_MS);
-  if (at > now) tx.enqueue('consent.warnOfEnd', { ...keyOf(entry), until }, { at, key });
-}
-
-export async function warnOfEnd(
-  context: Context,
-  { until, ...key }: ConsentKey & { until: string },
-): Promise<void> {
-  await context.transact(async (tx) => {
-    await lockPeople(tx, [key.personId]);
-    const { choices, now } = await loadStanding(tx.db, key.personId);
-    const entry = findEntry(choices, key.granteeType, key.granteeId);
-    if (entry?.until !== until || !isLive(entry, now)) return;
-    await notifyPerson(tx, key.personId, {
-      kind: 'consent',
-      key: 'consentNotices.ending',
-      params: { grantee: entry.grantee.name, until },
-      targetRoute: screens.consents,
-      once: `consent-ending:${consentId(key)}:${until}`,
-    });
-  });
-}
 
 /** Logs a grant's expiry once, at the instant it happened. False when there is none to log. */
 export async function logExpiry(tx: Tx, entry: Entry, now: Date): Promise<boolean> {
   const { personId, grantee, until } = entry;
   if (until === null || entry.expiryLogged || isLive(entry, now)) return false;
-  await tx.db.update(consents).set({ expiryLogged: true }).where(hasKey(entry));
+  await tx.db
+    .update(consents)
+    .set({ expiryLogged: true })
+    .where(
+      and(
+        eq(consents.personId, personId),
+        eq(consents.granteeType, grantee.type),
+        eq(consents.granteeId, grantee.id),
+      ),
+    );
   await logEvents(tx, personId, [{ kind: 'expired', at: endOfDay(until), grantee, until }]);
   return true;
 }
 
-export async function expireConsent(context: Context, key: ConsentKey): Promise<void> {
-  await context.transact(async (tx) => {
-    await lockPeople(tx, [key.personId]);
-    const standing = await loadStanding(tx.db, key.personId);
-    const entry = findEntry(standing.choices, key.granteeType, key.granteeId);
-    if (entry && (await logExpiry(tx, entry, standing.now))) {
-      await announceChange(tx, standing, [entry.grantee]);
-    }
+function warnOfEnd(tx: Tx, entry: Entry, until: string): Promise<void> {
+  return notifyPerson(tx, entry.personId, {
+    kind: 'consent',
+    key: 'consentNotices.ending',
+    params: { grantee: entry.grantee.name, until },
+    targetRoute: screens.consents,
+    once: `consent-ending:${consentId(entry)}:${until}`,
   });
 }
+
+/** Goes by the entry as it is now, so running late, twice or after a change does no harm. */
+function followEndDate(context: Context, key: ConsentKey): Promise<Date | null> {
+  return context.transact(async (tx) => {
+    await lockPeople(tx, [key.personId]);
+    const standing = await loadStanding(tx.db, key.personId);
+    const { now } = standing;
+    const entry = standing.choices.entry(key.granteeType, key.granteeId);
+    if (!entry?.until) return null;
+    if (!isLive(entry, now)) {
+      if (await logExpiry(tx, entry, now)) await announceChange(tx, standing, [entry.grantee]);
+      return null;
+    }
+    if (now >= warningTime(entry.until)) await warnOfEnd(tx, entry, entry.until);
+    return nextEndStep(entry, now);
+  });
+}
+
+/** Access ends by the clock alone. This work only tells people and writes the log. */
+export const endingConsents: OwedWork<typeof consents> = {
+  name: 'consent.endDate',
+  lane: 'local',
+  table: consents,
+  columns: {
+    key: consents.reportId,
+    dueAt: consents.endDueAt,
+    lease: consents.endLease,
+    failures: consents.endFailures,
+  },
+  leaseMs: 30 * SECOND_MS,
+  run: followEndDate,
+};

@@ -1,20 +1,62 @@
-import type { ConsentKey } from '@portal/contract';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { addToDay, after, endOfDay, HOUR_MS, startOfDay } from '@portal/contract';
+import { sql, type SQL } from 'drizzle-orm';
+import { statement } from '../../db/database';
 import { consents, type ConsentRow } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 
-/** Drops the rest of a row, since a job's payload holds ids only. */
-export function keyOf({ personId, granteeType, granteeId }: ConsentKey): ConsentKey {
-  return { personId, granteeType, granteeId };
+const WARNING_DAYS = 3;
+const WARNING_TIME_OF_DAY_MS = 9 * HOUR_MS;
+
+/** When the patient is told that a grant with this last day ends soon. */
+export function warningTime(until: string): Date {
+  return after(startOfDay(addToDay(until, -WARNING_DAYS, 'day')), WARNING_TIME_OF_DAY_MS);
 }
 
-export function hasKey(key: ConsentKey): SQL | undefined {
-  return and(
-    eq(consents.personId, key.personId),
-    eq(consents.granteeType, key.granteeType),
-    eq(consents.granteeId, key.granteeId),
-  );
+/** The warning if it is still to come, and otherwise the expiry. */
+export function nextEndStep({ until }: Pick<ConsentRow, 'until'>, now: Date): Date | null {
+  if (until === null) return null;
+  const warning = warningTime(until);
+  return warning > now ? warning : endOfDay(until);
 }
+
+const given = (name: keyof typeof consents.$inferSelect): SQL => sql`${sql.placeholder(name)}`;
+
+const terms = {
+  state: given('state'),
+  until: given('until'),
+  parts: given('parts'),
+  includePrivate: given('includePrivate'),
+  grantedAt: given('grantedAt'),
+  narrowedAt: given('narrowedAt'),
+  closedSince: given('closedSince'),
+  expiryLogged: given('expiryLogged'),
+  version: given('version'),
+  changedAt: given('changedAt'),
+};
+
+const upsert = statement((db) =>
+  db
+    .insert(consents)
+    .values({
+      ...terms,
+      personId: given('personId'),
+      granteeType: given('granteeType'),
+      granteeId: given('granteeId'),
+      reportAt: given('reportAt'),
+      endDueAt: given('endDueAt'),
+    })
+    .onConflictDoUpdate({
+      target: [consents.personId, consents.granteeType, consents.granteeId],
+      set: {
+        ...terms,
+        reportAt: sql`least(${consents.reportAt}, excluded.report_at)`,
+        // While the date stays, a warning that is due and not yet sent must not be skipped.
+        endDueAt: sql`least(excluded.end_due_at,
+          case when ${consents.until} = excluded.until then ${consents.endDueAt} end)`,
+      },
+    })
+    .prepare('save_consent'),
+);
 
 /** Writes entries whole. Only those in `toReport` are sent to the national system. */
 export async function saveEntries(
@@ -23,22 +65,8 @@ export async function saveEntries(
   toReport: ConsentRow[],
 ): Promise<void> {
   const now = new Date();
-  await tx.db
-    .insert(consents)
-    .values(entries.map((entry) => ({ ...entry, reportAt: toReport.includes(entry) ? now : null })))
-    .onConflictDoUpdate({
-      target: [consents.personId, consents.granteeType, consents.granteeId],
-      set: {
-        state: sql`excluded.state`,
-        until: sql`excluded.until`,
-        parts: sql`excluded.parts`,
-        includePrivate: sql`excluded.include_private`,
-        grantedAt: sql`excluded.granted_at`,
-        narrowedAt: sql`excluded.narrowed_at`,
-        expiryLogged: sql`excluded.expiry_logged`,
-        version: sql`excluded.version`,
-        changedAt: sql`excluded.changed_at`,
-        reportAt: sql`least(${consents.reportAt}, excluded.report_at)`,
-      },
-    });
+  for (const entry of entries) {
+    const reportAt = toReport.includes(entry) ? now : null;
+    await upsert(tx.db).execute({ ...entry, reportAt, endDueAt: nextEndStep(entry, now) });
+  }
 }

@@ -14,7 +14,7 @@ import { declineRequest, readRequestState, requestAccess } from './access-reques
 import { announceVisitEnd } from './attempt-read';
 import { changeConsent } from './change-consent';
 import { checkRecord } from './check-record';
-import { expireConsent, warnOfEnd } from './end-dates';
+import { endingConsents } from './end-dates';
 import { listAccessLog } from './list-access-log';
 import { listConsents, readConsent } from './list-consents';
 import { followMerge } from './move-consents';
@@ -87,12 +87,10 @@ export const consentFeature: Feature = {
       declineRequest(context, caller, params.id),
     ),
   ],
-  owed: consentReports,
+  owed: [...consentReports, endingConsents],
   jobs: {
     'consent.followMerge': followMerge,
     'consent.reportAgain': reportAgain,
-    'consent.warnOfEnd': warnOfEnd,
-    'consent.expire': expireConsent,
     'consent.visitAccessEnds': announceVisitEnd,
   },
 };

@@ -14,7 +14,6 @@ import type { JobPayloads } from '../../platform/jobs/catalogue';
 import type { Tx } from '../../platform/transaction';
 import { lockPeople } from '../people';
 import { announceChange } from './announce';
-import { scheduleEnd } from './end-dates';
 import { saveEntries } from './entries';
 import { planWithdrawals } from './plan-change';
 import { loadStanding } from './standing';
@@ -129,7 +128,7 @@ async function moveRefusals(tx: Tx, formerId: string, survivorId: string): Promi
     .onConflictDoNothing();
 }
 
-/** Does for the moved entries what follows any change of one: reports, end dates and live updates. */
+/** Does for the moved entries what follows any change of one: reports and live updates. */
 export function followMerge(
   context: Context,
   { formerId, survivorId }: JobPayloads['consent.followMerge'],
@@ -141,7 +140,6 @@ export function followMerge(
       .set({ reportAt: new Date() })
       .where(inArray(consents.personId, [formerId, survivorId]));
     const standing = await loadStanding(tx.db, survivorId);
-    for (const entry of standing.entries) scheduleEnd(tx, entry, standing.now);
     const doctors = standing.visits.map(({ doctor }) => doctor);
     await announceChange(tx, standing, doctors);
   });

@@ -57,6 +57,7 @@ export function planChange(standing: Standing, grantee: Grantee, choice: Consent
     granteeType: grantee.type,
     granteeId: grantee.id,
     grantee,
+    closedSince: null,
     expiryLogged: false,
     version: (before?.version ?? 0) + 1,
     changedAt: rewritten ? now : before.changedAt,

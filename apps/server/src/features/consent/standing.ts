@@ -60,6 +60,7 @@ const entryColumns = {
   includePrivate: consents.includePrivate,
   grantedAt: consents.grantedAt,
   narrowedAt: consents.narrowedAt,
+  closedSince: consents.closedSince,
   expiryLogged: consents.expiryLogged,
   version: consents.version,
   changedAt: consents.changedAt,

@@ -1,4 +1,3 @@
-import type { ConsentKey } from '@portal/contract';
 import type { Context } from '../context';
 
 /**
@@ -17,12 +16,10 @@ export interface JobPayloads {
   /** A person's phones changed, or their record closed. */
   'accounts.reviewLink': { personId: string };
 
-  /** These two people's entries changed in a merge, and need reporting and their end dates set. */
+  /** These two people's entries changed in a merge, and need reporting and announcing. */
   'consent.followMerge': { formerId: string; survivorId: string };
   /** A try at reporting this entry failed, and may yet have overwritten a later report. */
   'consent.reportAgain': { reportId: string };
-  'consent.warnOfEnd': ConsentKey & { until: string };
-  'consent.expire': ConsentKey;
   /** A doctor's access through a visit has ended or narrowed, so their open page must be told. */
   'consent.visitAccessEnds': { visitId: string; doctorId: string };
 
