@@ -4,7 +4,8 @@ export { consentFeature } from './feature';
 export { moveConsents } from './move-consents';
 export { refreshRefusals, refreshRefusalsIfQuick } from './outside-refusals';
 export { readerOf, scopeFor } from './present-access';
-export { followsPrivacy, listedEntries, PRIVACY_KINDS, readMarks, withoutPrivate } from './privacy';
+export { followsPrivacy, listedEntries, PRIVACY_KINDS, withoutPrivate } from './privacy';
+export { loadMarks } from './privacy-marks';
 export { returnConsents } from './return-consents';
 export {
   limitToFormerAccess,

@@ -1,7 +1,4 @@
 import { canHoldPrivate, type AccessLogKind, type RecordPart, type Scope } from '@portal/contract';
-import { eq, sql } from 'drizzle-orm';
-import { statement, type Db } from '../../db/database';
-import { privateEntries } from '../../db/tables';
 import type { NationalDiagnosis, NationalRecord, NationalVisit } from '../../gateways/ehealth';
 
 /** The lines of the log that only the patient sees. */
@@ -14,19 +11,6 @@ export type PrivacyMarks = Map<string, boolean>;
 
 export function entryId(kind: 'diagnosis' | 'visit', nationalId: string): string {
   return `${kind}~${nationalId}`;
-}
-
-const marksOf = statement((db) =>
-  db
-    .select()
-    .from(privateEntries)
-    .where(eq(privateEntries.personId, sql.placeholder('personId')))
-    .prepare('private_entries_of_person'),
-);
-
-export async function readMarks(db: Db, personId: string): Promise<PrivacyMarks> {
-  const rows = await marksOf(db).execute({ personId });
-  return new Map(rows.map((row) => [row.entryId, row.private]));
 }
 
 /** Whether what a scope shows depends on which entries are private. */

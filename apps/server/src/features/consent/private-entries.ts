@@ -1,6 +1,4 @@
 import type { Page, PrivateEntry, RecordPart } from '@portal/contract';
-import { and, eq } from 'drizzle-orm';
-import { privateEntries } from '../../db/tables';
 import type { NationalRecord } from '../../gateways/ehealth';
 import type { Context, PatientCaller } from '../../platform/context';
 import { found, Refusal } from '../../platform/errors';
@@ -8,14 +6,15 @@ import type { Tx } from '../../platform/transaction';
 import { actFor, lockPerson, recordOwner } from '../people';
 import { announceToDoctor, openedVisits } from './announce';
 import { groupByKeys } from './group-by-keys';
+import { changedParts, entryId, followsPrivacy, privacyOf, type PrivacyMarks } from './privacy';
 import {
-  changedParts,
-  entryId,
-  followsPrivacy,
-  privacyOf,
-  readMarks,
-  type PrivacyMarks,
-} from './privacy';
+  loadMarks,
+  marksUnder,
+  newMark,
+  readStoredMarks,
+  replaceMark,
+  type MarkedRecord,
+} from './privacy-marks';
 import { decideForVisit } from './visit-access';
 import { logQuietly } from './write-log';
 
@@ -24,13 +23,13 @@ async function readOwnRecord(
   context: Context,
   caller: PatientCaller,
   askedFor: string | undefined,
-): Promise<{ personId: string; record: NationalRecord }> {
+): Promise<MarkedRecord> {
   const personId = await actFor(context, caller, askedFor, 'records');
   if (personId !== caller.personId) throw new Refusal('records_closed');
   const owner = await recordOwner(context, personId);
   const record = await context.ehealth.readRecord(owner);
   if (!record.diagnoses || !record.visits) throw new Refusal('ehealth_unavailable');
-  return { personId: owner.id, record };
+  return { personId: owner.id, record, secret: context.settings.secret };
 }
 
 function presentEntries(record: NationalRecord, marks: PrivacyMarks): PrivateEntry[] {
@@ -69,8 +68,8 @@ export async function listPrivateEntries(
   caller: PatientCaller,
   askedFor: string | undefined,
 ): Promise<Page<PrivateEntry>> {
-  const { personId, record } = await readOwnRecord(context, caller, askedFor);
-  return { items: presentEntries(record, await readMarks(context.db, personId)), next: null };
+  const own = await readOwnRecord(context, caller, askedFor);
+  return { items: presentEntries(own.record, await loadMarks(context.db, own)), next: null };
 }
 
 export async function setPrivateEntry(
@@ -78,7 +77,8 @@ export async function setPrivateEntry(
   caller: PatientCaller,
   change: { personId?: string; id: string; private: boolean },
 ): Promise<PrivateEntry> {
-  const { personId, record } = await readOwnRecord(context, caller, change.personId);
+  const own = await readOwnRecord(context, caller, change.personId);
+  const { personId, record } = own;
   const entryUnder = (marks: PrivacyMarks): PrivateEntry =>
     found(presentEntries(record, marks).find(({ id }) => id === change.id));
   if (entryUnder(new Map()).fixedBy === 'allergy' && change.private) {
@@ -87,29 +87,22 @@ export async function setPrivateEntry(
 
   return context.transact(async (tx) => {
     await lockPerson(tx, personId);
-    const stored = await readMarks(tx.db, personId);
-    const marks = new Map(stored);
-    marks.delete(change.id);
-    // "Visible" is stored only against a label, so that a label added later still hides the entry.
-    const unmarked = entryUnder(marks);
-    const mark = change.private || (unmarked.private && !unmarked.fixedBy) ? change.private : null;
-    await saveMark(tx, personId, change.id, mark);
-    if (mark !== null) marks.set(change.id, mark);
-    const entry = entryUnder(marks);
-    if (entry.private !== entryUnder(stored).private) {
-      await recordChange(tx, caller, personId, entry.private, changedParts(record, stored, marks));
+    const stored = await readStoredMarks(tx.db, personId);
+    const others = stored.filter((mark) => mark.entryId !== change.id);
+    // "Visible" is stored only where it is needed, so that a label added later still hides the entry.
+    const unmarked = entryUnder(marksUnder(own, others));
+    const needsMark = change.private || (unmarked.private && !unmarked.fixedBy);
+    const mark = needsMark ? newMark(own, change.id, change.private) : null;
+    await replaceMark(tx.db, own, change.id, mark);
+
+    const before = marksUnder(own, stored);
+    const after = marksUnder(own, mark ? [...others, mark] : others);
+    const entry = entryUnder(after);
+    if (entry.private !== entryUnder(before).private) {
+      await recordChange(tx, caller, personId, entry.private, changedParts(record, before, after));
     }
     return entry;
   });
-}
-
-async function saveMark(tx: Tx, personId: string, id: string, mark: boolean | null): Promise<void> {
-  await tx.db
-    .delete(privateEntries)
-    .where(and(eq(privateEntries.personId, personId), eq(privateEntries.entryId, id)));
-  if (mark !== null) {
-    await tx.db.insert(privateEntries).values({ personId, entryId: id, private: mark });
-  }
 }
 
 /**

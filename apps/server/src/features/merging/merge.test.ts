@@ -12,7 +12,14 @@ import {
   REVOKE,
 } from '@portal/sandbox/testing/consenting';
 import { movementsOf, payInvoice } from '@portal/sandbox/testing/paying';
-import { partsSeen, share } from '@portal/sandbox/testing/sharing';
+import {
+  diagnosis,
+  partsSeen,
+  pastVisit,
+  putResources,
+  setPrivate,
+  share,
+} from '@portal/sandbox/testing/sharing';
 import { onPostgres, useWorld, type TestPatient } from '@portal/sandbox/testing/world';
 import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
@@ -75,6 +82,34 @@ test.each(['moves', 'stays'])(
     expect(await activity(patient)).toMatchObject([{ kind: 'read' }]);
     expect((await patient.call(api.listCovidTests)).items).toHaveLength(3);
     expect((await patient.call(api.getCertificate)).doses).toHaveLength(2);
+  },
+);
+
+test.each(['kept', 'deleted'])(
+  'private entries that a merge copies stay private, with the originals %s',
+  async (fate) => {
+    const { patient, doctor, visit } = await patientWithVisit(world);
+    const entriesOf = (personId: string) => {
+      const condition = diagnosis(personId, 'Hidden diagnosis');
+      const linked = pastVisit(personId, 'Hidden by its diagnosis', 1, { about: condition });
+      return [condition, linked, pastVisit(personId, 'Hidden visit', 2)] as const;
+    };
+    const originals = entriesOf(patient.personId);
+    await putResources(world.origin, [...originals]);
+    await setPrivate(patient, 'Hidden diagnosis');
+    await setPrivate(patient, 'Hidden visit');
+    const before = { ...(await readRecord(doctor, visit)).body, validForMs: expect.any(Number) };
+
+    const copies = entriesOf(await mergeAway(patient));
+    await putResources(world.origin, [...copies]);
+    for (const { resourceType, id } of fate === 'deleted' ? originals : []) {
+      await world.national.remove(resourceType, id!);
+    }
+    expect((await readRecord(doctor, visit)).body).toEqual(before);
+
+    if (fate === 'kept') return;
+    await putResources(world.origin, [{ ...copies[0], code: { text: 'Hidden and reworded' } }]);
+    expect((await readRecord(doctor, visit)).body).toEqual(before);
   },
 );
 

@@ -12,6 +12,7 @@ import { SYSTEM } from './codes';
 import { codesOf, joined, nameOfCode, newestFirst, recordedDate, text, wordsOf } from './elements';
 import { isSuspected, stands } from './entry-status';
 import { isRestricted } from './search-record';
+import { traitsOf } from './traits';
 import type { NationalDiagnosis } from './types';
 
 /** UCUM's codes, then the words that some systems send in their place. */
@@ -71,15 +72,21 @@ function hasAbated(condition: Condition): boolean {
 
 function toDiagnosis(condition: Stored<'Condition'>): NationalDiagnosis {
   const codings = condition.code?.coding ?? [];
+  const name = wordsOf(condition.code);
+  const onset = onsetOf(condition);
+  const recordedOn = recordedDate(condition.recordedDate);
+  // A copy may be entered anew, so the date of entry counts only where there is no onset.
+  const when = onset.since ?? onset.onsetAge ?? onset.onsetText ?? recordedOn;
   return {
     id: condition.id,
-    name: wordsOf(condition.code),
+    name,
     code: text(codings.find(isIcd10)?.code) || null,
-    ...onsetOf(condition),
-    recordedOn: recordedDate(condition.recordedDate),
+    ...onset,
+    recordedOn,
     suspected: isSuspected(condition),
     current: stands(condition) && !hasAbated(condition),
     restricted: isRestricted(condition),
+    traits: traitsOf(condition, { name, when }),
     isAllergy: codings.some(isAllergyCoding),
   };
 }

@@ -2,6 +2,7 @@ import type { CodeableConcept, Encounter } from '@medplum/fhirtypes';
 import type { Stored } from './client';
 import { idIn, newestFirst, recordedDate, recordedTime, text, wordsOf } from './elements';
 import { isRestricted } from './search-record';
+import { traitsOf } from './traits';
 import type { NationalVisit } from './types';
 
 /** The ids of the diagnoses that each code, or each visit named by one, stands for. */
@@ -55,12 +56,15 @@ export function toVisits(
       const { type = [], serviceType, serviceProvider, location = [] } = encounter;
       const titles = [...type.map(wordsOf), wordsOf(serviceType), text(encounter.class?.display)];
       const places = [serviceProvider, ...location.map((stay) => stay.location)];
+      const title = titles.find(Boolean) ?? '';
+      const facility = places.map((place) => text(place?.display)).find(Boolean) ?? null;
       return {
         id: encounter.id,
         date: recordedDate(time),
-        title: titles.find(Boolean) ?? '',
-        facility: places.map((place) => text(place?.display)).find(Boolean) ?? null,
+        title,
+        facility,
         restricted: isRestricted(encounter),
+        traits: traitsOf(encounter, { title, facility, time }),
         diagnosisIds: diagnosisIdsOf(encounter, links),
       };
     });

@@ -58,19 +58,22 @@ export interface RecordOwner {
   formerIds: string[];
 }
 
-export interface NationalDiagnosis extends Diagnosis {
+interface NationalEntry {
   id: string;
-  /** False for one that is over, refuted or entered in error. */
-  current: boolean;
   /** The national system labels it `R` or `V`. */
   restricted: boolean;
+  /** Two entries that share a trait are copies of one. Traits hold medical data. */
+  traits: string[];
+}
+
+export interface NationalDiagnosis extends Diagnosis, NationalEntry {
+  /** False for one that is over, refuted or entered in error. */
+  current: boolean;
   /** It is coded as an allergy. */
   isAllergy: boolean;
 }
 
-export interface NationalVisit extends PastVisit {
-  id: string;
-  restricted: boolean;
+export interface NationalVisit extends PastVisit, NationalEntry {
   /** The diagnoses that the record links it to, current or not. */
   diagnosisIds: string[];
 }

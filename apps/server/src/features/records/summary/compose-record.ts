@@ -1,10 +1,10 @@
 import type { Language, MedicalRecord, Scope } from '@portal/contract';
 import { eq, sql } from 'drizzle-orm';
-import { statement, type Db } from '../../../db/database';
+import { statement } from '../../../db/database';
 import { complaints } from '../../../db/tables';
 import type { NationalRecord } from '../../../gateways/ehealth';
 import type { Context } from '../../../platform/context';
-import { followsPrivacy, readMarks, refreshRefusals, withoutPrivate } from '../../consent';
+import { followsPrivacy, loadMarks, refreshRefusals, withoutPrivate } from '../../consent';
 import { recordOwner } from '../../people';
 import { presentComplaint } from '../complaints/complaint';
 import { presentRecord } from './present-record';
@@ -41,11 +41,11 @@ interface Showing {
 
 /** What a scope shows, for the doctor's page and the patient's preview alike. It decides nothing. */
 export async function composeRecord(
-  db: Db,
+  { db, settings }: Pick<Context, 'db' | 'settings'>,
   { personId, visitId, record, scope, language }: Showing,
 ): Promise<MedicalRecord> {
   const visible = followsPrivacy(scope)
-    ? withoutPrivate(record, await readMarks(db, personId))
+    ? withoutPrivate(record, await loadMarks(db, { personId, record, secret: settings.secret }))
     : record;
   const [complaint] = visitId ? await complaintOfVisit(db).execute({ visitId }) : [];
   return presentRecord(

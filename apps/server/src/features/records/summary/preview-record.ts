@@ -23,5 +23,5 @@ export async function previewRecord(
       : { parts: parts ?? ALL_PARTS, includePrivate };
   if (wanted.parts.length === 0) throw new Refusal('no_access');
   const scope = scopeFor(readerOf(caller, patientId), wanted);
-  return composeRecord(db, { personId, visitId, record, scope, language });
+  return composeRecord(context, { personId, visitId, record, scope, language });
 }

@@ -197,6 +197,23 @@ test('a visit stays private when its private diagnosis is deleted', async () => 
   expect(await namesSeen(doctor, visit)).toEqual([]);
 });
 
+test('an entry that is imported anew stays private by its identifier, and a new episode does not', async () => {
+  const { patient, doctor, visit, personId } = await emptyRecordWithVisit();
+  const identifier = [{ system: 'urn:clinic:case', value: '17' }];
+  const hidden = { ...diagnosis(personId, MARKER), identifier };
+  await putResources(world.origin, [hidden]);
+  await setPrivate(patient, MARKER);
+  await world.national.remove('Condition', hidden.id!);
+  await putResources(world.origin, [
+    { ...diagnosis(personId, 'Reworded'), identifier },
+    diagnosis(personId, MARKER, { since: '2024' }),
+  ]);
+  expect(await namesSeen(doctor, visit)).toEqual([MARKER]);
+
+  await setPrivate(patient, 'Reworded', false);
+  expect(await namesSeen(doctor, visit)).toEqual([MARKER, 'Reworded']);
+});
+
 test('a doctor’s replies for a record with private entries equal those for one without them', async () => {
   const privacy = fc.constantFrom('open', 'open', 'chosen', 'R', 'V', 'labelLifted');
   const records = fc.record({

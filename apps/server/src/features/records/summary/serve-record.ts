@@ -26,7 +26,8 @@ export async function serveRecord(
   const { record } = await fetchRecord(context, opened.visit.personId, bookedFor);
   const read = await context.transact((tx) =>
     attemptRead(tx, opened.visit, async (personId, scope) => {
-      const reply = await composeRecord(tx.db, { personId, visitId, record, scope, language });
+      const showing = { personId, visitId, record, scope, language };
+      const reply = await composeRecord({ db: tx.db, settings: context.settings }, showing);
       const parts = scope.parts.filter((part) => !reply.unavailable.includes(part));
       return { reply, served: scopeOf(parts, scope.includePrivate) };
     }),
