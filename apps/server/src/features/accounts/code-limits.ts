@@ -1,11 +1,11 @@
 import { after, HOUR_MS, SECOND_MS } from '@portal/contract';
 import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
+import { lockKey } from '../../db/lock-key';
 import { codeTallies, signInCodes } from '../../db/tables';
 import type { Settings } from '../../platform/config/settings';
 import { Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
-import { lockHash } from './secrets';
 
 const RESEND_AFTER_MS = 30 * SECOND_MS;
 const MAX_CODES_PER_HOUR = 5;
@@ -63,7 +63,7 @@ export async function admitCode(
   { codesPerAddressPerHour, foreignCodesPerHour }: Settings['limits'],
   { phone, phoneHash, addressHash, sentAt }: CountedCode,
 ): Promise<Date> {
-  await lockHash(tx, phoneHash);
+  await lockKey(tx.db, phoneHash);
   const sent = await unusedCodes(tx, eq(signInCodes.phoneHash, phoneHash), MAX_CODES_PER_HOUR);
   const retryAt = nextCodeAt(sent);
   if (retryAt > sentAt) {
@@ -71,7 +71,7 @@ export async function admitCode(
     throw new Refusal(spent ? 'rate_limited' : 'code_too_soon', { retryAt });
   }
 
-  await lockHash(tx, addressHash);
+  await lockKey(tx.db, addressHash);
   const fromAddress = eq(signInCodes.addressHash, addressHash);
   const [oldestCounted] = await unusedCodes(tx, fromAddress, 1, codesPerAddressPerHour - 1);
   if (oldestCounted) throw new Refusal('rate_limited', { retryAt: after(oldestCounted, HOUR_MS) });

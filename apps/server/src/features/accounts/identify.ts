@@ -1,4 +1,5 @@
 import { ADULT_AGE, ageOn, dayOf, type Person } from '@portal/contract';
+import { lockKey } from '../../db/lock-key';
 import type { Caller, Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { refreshCopyForSignIn } from '../people';
@@ -12,7 +13,6 @@ import {
 } from './identification-lock';
 import { reviewedAccount } from './link';
 import { matchClaim, type Claim, type Match } from './match';
-import { lockHash } from './secrets';
 
 /** A parent knows their child's ID, and their number often stays on the grown child's record. */
 async function isGuardiansNumber(context: Context, userId: string, match: Match): Promise<boolean> {
@@ -41,7 +41,7 @@ export async function identify(
 
   // A refusal that is returned keeps what the transaction wrote: a failure's count, or a notice.
   const outcome = await context.transact(async (tx) => {
-    for (const { key } of counters) await lockHash(tx, key);
+    for (const { key } of counters) await lockKey(tx.db, key);
     // Again, because attempts made in parallel all passed the first check.
     const earlier = await failuresUnlessLocked(tx.db, counters);
     if (!match) return countFailure(tx, counters, earlier);

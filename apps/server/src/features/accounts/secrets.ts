@@ -1,7 +1,5 @@
-import { sql } from 'drizzle-orm';
 import { createHmac } from 'node:crypto';
 import type { Settings } from '../../platform/config/settings';
-import type { Tx } from '../../platform/transaction';
 
 /** Each use has its own hashes, so that nothing stored is also a token. */
 type Purpose =
@@ -10,9 +8,4 @@ type Purpose =
 /** Keyed, because codes, phones and IDs are few enough to try them all against a plain hash. */
 export function keyedHash({ secret }: Settings, purpose: Purpose, value: string): string {
   return createHmac('sha256', secret).update(`${purpose}:${value}`).digest('base64url');
-}
-
-/** Makes the transactions that count against one hash run one at a time, on all servers. */
-export async function lockHash(tx: Tx, hash: string): Promise<void> {
-  await tx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${hash}, 0))`);
 }

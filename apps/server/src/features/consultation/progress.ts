@@ -1,4 +1,6 @@
 import { MINUTE_MS, type Attempt } from '@portal/contract';
+import { statement } from '../../db/database';
+import { placeholdersOf } from '../../db/placeholders';
 import { consultations, type ConsultationRow, type VisitRow } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 import { expectedStart, type VisitView } from '../visits';
@@ -19,12 +21,18 @@ export function progressOf({ visit, consultation }: VisitView): ConsultationRow 
   );
 }
 
-/** The caller holds the lock of the visit's person. */
-export async function saveProgress(tx: Tx, progress: ConsultationRow): Promise<void> {
-  await tx.db
+const upsertProgress = statement((db) => {
+  const progress = placeholdersOf(consultations);
+  return db
     .insert(consultations)
     .values(progress)
-    .onConflictDoUpdate({ target: consultations.visitId, set: progress });
+    .onConflictDoUpdate({ target: consultations.visitId, set: progress })
+    .prepare('save_consultation');
+});
+
+/** The caller holds the lock of the visit's person. */
+export async function saveProgress(tx: Tx, progress: ConsultationRow): Promise<void> {
+  await upsertProgress(tx.db).execute(progress);
 }
 
 /**

@@ -1,6 +1,7 @@
 import { after, MINUTE_MS, type Role } from '@portal/contract';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
+import { placeholdersOf } from '../../db/placeholders';
 import { roomSeats, type SeatRow } from '../../db/tables';
 import type { Caller, Context } from '../../platform/context';
 import type { Tx } from '../../platform/transaction';
@@ -32,11 +33,17 @@ export function isSeatOf(seat: SeatRow, { userId, deviceId }: Caller): boolean {
   return seat.userId === userId && seat.deviceId === deviceId;
 }
 
-export async function saveSeat(tx: Tx, seat: SeatRow): Promise<void> {
-  await tx.db
+const upsertSeat = statement((db) => {
+  const seat = placeholdersOf(roomSeats);
+  return db
     .insert(roomSeats)
     .values(seat)
-    .onConflictDoUpdate({ target: [roomSeats.visitId, roomSeats.side], set: seat });
+    .onConflictDoUpdate({ target: [roomSeats.visitId, roomSeats.side], set: seat })
+    .prepare('save_room_seat');
+});
+
+export async function saveSeat(tx: Tx, seat: SeatRow): Promise<void> {
+  await upsertSeat(tx.db).execute(seat);
 }
 
 export async function deleteSeat(tx: Tx, { visitId, side }: SeatRow): Promise<void> {

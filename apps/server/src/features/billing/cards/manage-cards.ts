@@ -1,5 +1,5 @@
 import { type api, type Card, type Page, type ParsedRequestOf } from '@portal/contract';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { statement } from '../../../db/database';
 import { cards, type CardRow } from '../../../db/tables/billing';
 import type { Context } from '../../../platform/context';
@@ -13,7 +13,14 @@ import {
 } from '../../../platform/http/paging';
 import type { Tx } from '../../../platform/transaction';
 import { deleteCards } from './forget-cards';
-import { hasExpired, lockCards, makeDefault, readCards, type CardOwner } from './saved-cards';
+import {
+  hasExpired,
+  isOwnersCard,
+  lockCards,
+  makeDefault,
+  readCards,
+  type CardOwner,
+} from './saved-cards';
 
 const newestFirst = keyset('desc', cards.createdAt, cards.id);
 
@@ -21,13 +28,7 @@ const findPage = statement((db) =>
   db
     .select()
     .from(cards)
-    .where(
-      and(
-        eq(cards.userId, sql.placeholder('userId')),
-        eq(cards.personId, sql.placeholder('personId')),
-        newestFirst.beyondCursor,
-      ),
-    )
+    .where(and(isOwnersCard, newestFirst.beyondCursor))
     .orderBy(...newestFirst.order)
     .limit(pageLimit)
     .prepare('list_cards'),

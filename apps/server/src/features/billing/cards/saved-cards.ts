@@ -1,6 +1,7 @@
 import { dayOf } from '@portal/contract';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
-import type { Db } from '../../../db/database';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { statement, type Db } from '../../../db/database';
+import { lockKey } from '../../../db/lock-key';
 import { cards, users, type CardRow } from '../../../db/tables';
 import type { Tx } from '../../../platform/transaction';
 
@@ -10,21 +11,32 @@ export interface CardOwner {
   personId: string;
 }
 
-function ownedBy({ userId, personId }: CardOwner): SQL | undefined {
-  return and(eq(cards.userId, userId), eq(cards.personId, personId));
-}
+/** A condition on the query's card, for a statement that is given a `CardOwner`. */
+export const isOwnersCard = and(
+  eq(cards.userId, sql.placeholder('userId')),
+  eq(cards.personId, sql.placeholder('personId')),
+);
+
+const findCards = statement((db) =>
+  db.select().from(cards).where(isOwnersCard).orderBy(desc(cards.createdAt)).prepare('read_cards'),
+);
 
 export function readCards(db: Db, owner: CardOwner): Promise<CardRow[]> {
-  return db.select().from(cards).where(ownedBy(owner)).orderBy(desc(cards.createdAt));
+  return findCards(db).execute({ ...owner });
 }
 
-/** The card, unless it was removed or its account is no longer linked to the person who saved it. */
-export async function findUsableCard(db: Db, cardId: string): Promise<CardRow | undefined> {
-  const [row] = await db
+const findUsable = statement((db) =>
+  db
     .select({ card: cards })
     .from(cards)
     .innerJoin(users, and(eq(users.id, cards.userId), eq(users.personId, cards.personId)))
-    .where(eq(cards.id, cardId));
+    .where(eq(cards.id, sql.placeholder('cardId')))
+    .prepare('find_usable_card'),
+);
+
+/** The card, unless it was removed or its account is no longer linked to the person who saved it. */
+export async function findUsableCard(db: Db, cardId: string): Promise<CardRow | undefined> {
+  const [row] = await findUsable(db).execute({ cardId });
   return row?.card;
 }
 
@@ -38,8 +50,8 @@ export function hasExpired({ expiry }: Pick<CardRow, 'expiry'>, now: Date): bool
  * Every change to an account's cards takes this lock. It is advisory, since the account's row may
  * have been erased.
  */
-export async function lockCards(tx: Tx, userId: string): Promise<void> {
-  await tx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`cards:${userId}`}, 0))`);
+export function lockCards(tx: Tx, userId: string): Promise<void> {
+  return lockKey(tx.db, `cards:${userId}`);
 }
 
 export async function linkedPersonId(db: Db, userId: string): Promise<string | null> {
@@ -50,8 +62,12 @@ export async function linkedPersonId(db: Db, userId: string): Promise<string | n
   return user?.personId ?? null;
 }
 
+const clearDefault = statement((db) =>
+  db.update(cards).set({ isDefault: false }).where(isOwnersCard).prepare('clear_default_card'),
+);
+
 /** In two steps, since the index that allows one default is checked row by row. */
 export async function makeDefault(tx: Tx, owner: CardOwner, cardId: string): Promise<void> {
-  await tx.db.update(cards).set({ isDefault: false }).where(ownedBy(owner));
+  await clearDefault(tx.db).execute({ ...owner });
   await tx.db.update(cards).set({ isDefault: true }).where(eq(cards.id, cardId));
 }
