@@ -28,7 +28,8 @@ export default function RootLayout(): ReactElement | null {
   const [store, setStore] = useState<Store>();
   const [failure, setFailure] = useState<unknown>();
   const [{ languageCode }] = useLocales();
-  useEffect(() => void applyLanguage(), [languageCode]);
+  // Not before the stored choice has been read, or a browser would fetch two languages.
+  useEffect(() => void (store && applyLanguage()), [store, languageCode]);
   // The store opens only once its cache can be read, or it would save an empty one over it.
   useEffect(() => {
     Promise.all([loadPreferences(), loadSecrets()]).then(() => setStore(openStore()), setFailure);

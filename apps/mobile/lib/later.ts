@@ -22,7 +22,6 @@ export function laterPart<Value>(importIt: () => Promise<Value>): LaterPart<Valu
   const state = createSignal<PartState<Value>>({});
 
   async function request(): Promise<void> {
-    state.set({});
     try {
       state.set({ value: await importIt() });
     } catch {

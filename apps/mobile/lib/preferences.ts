@@ -1,6 +1,6 @@
 import { Language } from '@portal/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { i18n, phoneLanguage } from './i18n';
+import { i18n, laterTexts, phoneLanguage } from './i18n';
 import { createSignal } from './signal';
 
 // These belong to the device, say nothing about a person, and outlive a sign-out.
@@ -17,8 +17,16 @@ function remember(key: string, value: string): void {
 let chosenLanguage: Language | undefined;
 
 /** Until the user chooses one, the language is the phone's, which can change while the app is open. */
+function wantedLanguage(): Language {
+  return chosenLanguage ?? phoneLanguage();
+}
+
+/** The present language stays until the wanted one's texts have come, or failed to. */
 export async function applyLanguage(): Promise<void> {
-  await i18n.changeLanguage(chosenLanguage ?? phoneLanguage());
+  const language = wantedLanguage();
+  const texts = laterTexts[language];
+  if (texts) await texts.load();
+  if (language === wantedLanguage()) await i18n.changeLanguage(language);
 }
 
 export async function loadPreferences(): Promise<void> {

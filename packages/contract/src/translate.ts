@@ -2,24 +2,22 @@ import { createInstance, type i18n, type InitOptions, type TFunction } from 'i18
 import type { z } from 'zod';
 import { dateStyles, formatAmd, formatDate } from './format';
 import type { InputProblem } from './input';
-import { en } from './locales/en';
-import { hy } from './locales/hy';
-import { ru } from './locales/ru';
+import { texts } from './locales';
 import { Language } from './model';
 import type { Moment } from './time';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof texts.en };
   }
 }
 
-export const texts = { en, hy, ru };
+export { textLoaders, texts } from './locales';
 
 /** The first of the given language tags that the portal speaks, or English. */
 export function pickLanguage(tags: readonly (string | null | undefined)[]): Language {
   const codes = tags.map((tag) => tag?.trim().slice(0, 2).toLowerCase());
-  return codes.find((code): code is Language => Object.hasOwn(texts, code ?? '')) ?? 'en';
+  return codes.find((code): code is Language => Language.options.some((it) => it === code)) ?? 'en';
 }
 
 /** Texts format their own values: `{{price, amd}}`, or any date style, as in `{{start, time}}`. */
@@ -29,7 +27,7 @@ export function createTranslator(language: Language): i18n {
     fallbackLng: 'en',
     initAsync: false,
     resources: Object.fromEntries(
-      Language.options.map((code) => [code, { translation: texts[code] }]),
+      Object.entries(texts).map(([code, translation]) => [code, { translation }]),
     ),
     // Whatever puts a text into HTML escapes it there.
     interpolation: { escapeValue: false },
@@ -46,6 +44,6 @@ export function createTranslator(language: Language): i18n {
 
 /** Words a validation failure, for a field's error and for the API's reply. */
 export function describeIssue(issue: Pick<z.core.$ZodIssue, 'message'>, t: TFunction): string {
-  const problem = Object.hasOwn(en.input, issue.message) ? issue.message : 'invalid';
+  const problem = Object.hasOwn(texts.en.input, issue.message) ? issue.message : 'invalid';
   return t(`input.${problem as InputProblem}`);
 }

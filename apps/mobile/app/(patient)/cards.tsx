@@ -1,1 +1,3 @@
-export { CardsPage as default } from '@/components/patient/payments/CardsPage';
+import { laterScreen } from '@/components/frame/later-screen';
+
+export default laterScreen('CardsPage');

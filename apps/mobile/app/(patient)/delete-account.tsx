@@ -1,1 +1,3 @@
-export { DeleteAccount as default } from '@/components/patient/deletion/DeleteAccount';
+import { laterScreen } from '@/components/frame/later-screen';
+
+export default laterScreen('DeleteAccount');

@@ -1,28 +1,3 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { NoPhysician } from '@/components/patient/booking/NoPhysician';
-import { ProviderTimes, TimesScreen } from '@/components/patient/booking/ProviderTimes';
-import { QueryState } from '@/components/ui';
-import { useProfile } from '@/context/profile';
-import { usePhysicianQuery } from '@/store/directory';
+import { laterScreen } from '@/components/frame/later-screen';
 
-export default function PhysicianScreen(): ReactElement {
-  const { t } = useTranslation();
-  const query = usePhysicianQuery({ params: { id: useProfile().personId } });
-  return (
-    <TimesScreen title={t('booking.physician.title')}>
-      <QueryState query={query}>
-        {(physician) =>
-          physician ? (
-            <ProviderTimes
-              offer={{ providerId: physician.id, serviceType: 'primary' }}
-              known={physician}
-            />
-          ) : (
-            <NoPhysician />
-          )
-        }
-      </QueryState>
-    </TimesScreen>
-  );
-}
+export default laterScreen('PhysicianScreen');

@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
-import { EmptyState, PagedList, Screen, SearchField, useWhen } from '@/components/ui';
+import { EmptyState, Screen, SearchField, useWhen } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import { useDoctorVisitsInfiniteQuery } from '@/store/visits';
 import { DoctorVisitRow } from './DoctorVisitRow';
 

@@ -1,3 +1,4 @@
+// PagedList is left out, so that the web app's first screen does not wait for its library.
 export { useAnnounce } from './announce';
 export { Button, ButtonRow, IconButton, TextLink } from './Button';
 export { Card, Divider, Item, Row, Rows } from './Card';
@@ -9,7 +10,6 @@ export { fonts } from './fonts';
 export { DependantName } from './ForWhom';
 export { Grid } from './Grid';
 export { Avatar, Icon, IconDisc, type IconName } from './Icon';
-export { PagedList, type PagedQuery } from './PagedList';
 export { DetailLine, ErrorNotice, Notice, Panel } from './Panel';
 export { Screen } from './Screen';
 export { Segments } from './Segments';

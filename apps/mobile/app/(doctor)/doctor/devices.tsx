@@ -1,1 +1,3 @@
-export { Devices as default } from '@/components/account/Devices';
+import { laterScreen } from '@/components/frame/later-screen';
+
+export default laterScreen('Devices');

@@ -1,1 +1,3 @@
-export { EarlierVisits as default } from '@/components/doctor/EarlierVisits';
+import { laterScreen } from '@/components/frame/later-screen';
+
+export default laterScreen('EarlierVisits');

@@ -1,1 +1,3 @@
-export { Bookings as default } from '@/components/patient/visits/Bookings';
+import { laterScreen } from '@/components/frame/later-screen';
+
+export default laterScreen('Bookings');

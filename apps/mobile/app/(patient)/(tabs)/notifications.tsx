@@ -1,1 +1,3 @@
-export { Inbox as default } from '@/components/patient/inbox/Inbox';
+import { laterScreen } from '@/components/frame/later-screen';
+
+export default laterScreen('Inbox');

@@ -1,1 +1,3 @@
-export { RecordsScreen as default } from '@/components/patient/records/RecordsScreen';
+import { laterScreen } from '@/components/frame/later-screen';
+
+export default laterScreen('RecordsScreen');

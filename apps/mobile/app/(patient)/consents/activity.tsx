@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { ConsentsScreen } from '@/components/patient/consents/ConsentsScreen';
+import { laterScreen } from '@/components/frame/later-screen';
+
+const ConsentsScreen = laterScreen('ConsentsScreen');
 
 export default function ActivityRoute(): ReactElement {
   return <ConsentsScreen opensOn="activity" />;

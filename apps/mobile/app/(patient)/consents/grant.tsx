@@ -1,1 +1,3 @@
-export { GrantScreen as default } from '@/components/patient/consents/GrantScreen';
+import { laterScreen } from '@/components/frame/later-screen';
+
+export default laterScreen('GrantScreen');

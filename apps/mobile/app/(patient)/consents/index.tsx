@@ -1,1 +1,3 @@
-export { ConsentsScreen as default } from '@/components/patient/consents/ConsentsScreen';
+import { laterScreen } from '@/components/frame/later-screen';
+
+export default laterScreen('ConsentsScreen');

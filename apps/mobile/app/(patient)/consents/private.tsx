@@ -1,1 +1,3 @@
-export { PrivateEntriesScreen as default } from '@/components/patient/sharing/PrivateEntriesScreen';
+import { laterScreen } from '@/components/frame/later-screen';
+
+export default laterScreen('PrivateEntriesScreen');

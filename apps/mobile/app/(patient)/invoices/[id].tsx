@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { PaymentPage } from '@/components/patient/payments/PaymentPage';
+import { laterScreen } from '@/components/frame/later-screen';
+
+const PaymentPage = laterScreen('PaymentPage');
 
 export default function PaymentRoute(): ReactElement {
   const { id, then } = useLocalSearchParams<{ id: string; then?: string }>();

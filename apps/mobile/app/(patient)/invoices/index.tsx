@@ -1,1 +1,3 @@
-export { InvoiceList as default } from '@/components/patient/payments/InvoiceList';
+import { laterScreen } from '@/components/frame/later-screen';
+
+export default laterScreen('InvoiceList');

@@ -1,8 +1,9 @@
 import { ServiceType } from '@portal/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ProviderSearch } from '@/components/patient/booking/ProviderSearch';
+import { laterScreen } from '@/components/frame/later-screen';
 
+const ProviderSearch = laterScreen('ProviderSearch');
 const Searchable = ServiceType.exclude(['primary']).catch('consultation');
 
 export default function ProvidersScreen(): ReactElement {

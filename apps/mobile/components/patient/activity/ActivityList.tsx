@@ -2,7 +2,8 @@ import { dayOf, type AccessLogEntry, type AccessLogKind, type Page } from '@port
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, PagedList, Row, Rows, TextLink, useWhen } from '@/components/ui';
+import { EmptyState, Row, Rows, TextLink, useWhen } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import { useProfile } from '@/context/profile';
 import { useAccessLogInfiniteQuery } from '@/store/consents';
 import { itemsOf } from '@/store/endpoints';

@@ -10,7 +10,6 @@ import {
   ErrorNotice,
   IconButton,
   IconDisc,
-  PagedList,
   Panel,
   Screen,
   Text,
@@ -18,6 +17,7 @@ import {
   type IconName,
   type Tone,
 } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import { useSignal } from '@/lib/signal';
 import {
   useMarkAllReadMutation,

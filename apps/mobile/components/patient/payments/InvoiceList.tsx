@@ -9,12 +9,12 @@ import {
   IconButton,
   IconDisc,
   Item,
-  PagedList,
   Pills,
   Screen,
   Text,
   useWhen,
 } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import { useInvoicesInfiniteQuery } from '@/store/invoices';
 import { InvoiceChip } from './InvoiceChip';
 import { billedService } from './words';

@@ -1,5 +1,5 @@
 import type { Visit, VisitStatus } from '@portal/contract';
-import type { PagedQuery } from '@/components/ui';
+import type { PagedQuery } from '@/components/ui/PagedList';
 import { useOnline } from '@/lib/connection';
 import { itemsOf } from '@/store/endpoints';
 import { useSavedVisits, useVisitsInfiniteQuery, type Period } from '@/store/visits';

@@ -4,6 +4,7 @@ export const frame = {
   timeout: 'The server took too long to answer. Try again.',
   offlineBanner: 'You are offline. Changes need a connection.',
   cannotOpen: 'We could not reach the portal',
+  languageNotLoaded: 'This language could not be loaded.',
   forPerson: 'For {{name}}',
   notYourDependant: 'You cannot act for this person now',
   crashed: {

@@ -4,6 +4,7 @@ export const frame = {
   timeout: 'Սերվերը ժամանակին չպատասխանեց։ Փորձեք կրկին։',
   offlineBanner: 'Կապ չկա։ Փոփոխությունների համար կապ է պետք։',
   cannotOpen: 'Չհաջողվեց կապվել պորտալի հետ',
+  languageNotLoaded: 'Չհաջողվեց բեռնել այս լեզուն։',
   forPerson: 'Պացիենտ՝ {{name}}',
   notYourDependant: 'Այժմ չեք կարող գործել այս անձի անունից',
   crashed: {

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { DoctorVisitPage } from '@/components/doctor/DoctorVisitPage';
+import { laterScreen } from '@/components/frame/later-screen';
+
+const DoctorVisitPage = laterScreen('DoctorVisitPage');
 
 export default function DoctorVisitRoute(): ReactElement {
   const { id, call } = useLocalSearchParams<{ id: string; call?: string }>();

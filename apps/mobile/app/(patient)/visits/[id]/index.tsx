@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { VisitPage } from '@/components/patient/visits/VisitPage';
+import { laterScreen } from '@/components/frame/later-screen';
+
+const VisitPage = laterScreen('VisitPage');
 
 export default function VisitRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

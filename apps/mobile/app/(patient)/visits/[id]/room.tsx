@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { RoomPage } from '@/components/patient/consultation/RoomPage';
+import { laterScreen } from '@/components/frame/later-screen';
+
+const RoomPage = laterScreen('RoomPage');
 
 export default function RoomRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
