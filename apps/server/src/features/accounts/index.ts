@@ -5,7 +5,7 @@ export { endDevices, isSignedIn } from './devices';
 export { accountsFeature } from './feature';
 export { lockCallersAccount, reachableAccount, unlinkAccount } from './link';
 export { roomsOf } from './live-rooms';
-export { moveAccount, moveTextMessages } from './move-account';
+export { moveAccount, moveTextMessages, unlinkUnlessOwn } from './move-account';
 export type { IsStillTrue } from './send-sms';
 export { signOutEverywhere } from './sign-out';
 export { createSmsOutbox } from './sms-outbox';

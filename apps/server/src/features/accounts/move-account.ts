@@ -1,8 +1,17 @@
 import { and, eq } from 'drizzle-orm';
 import { isAccountActingFor } from '../../db/guardianship';
-import { persons, smsOutbox, users } from '../../db/tables';
+import { persons, smsOutbox, users, type MergeRow, type UserRow } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 import { unlink } from './link';
+
+async function lockAccountOf(tx: Tx, personId: string): Promise<UserRow | undefined> {
+  const [user] = await tx.db
+    .select()
+    .from(users)
+    .where(eq(users.personId, personId))
+    .for('no key update');
+  return user;
+}
 
 /**
  * A merged person's account follows the survivor if that lists its phone and has no account yet, and
@@ -15,11 +24,7 @@ export async function moveAccount(
 ): Promise<string | null> {
   // The survivor's copy has just been replaced, and may no longer bear out its own account.
   tx.enqueue('accounts.reviewLink', { personId: survivorId }, { key: survivorId });
-  const [user] = await tx.db
-    .select()
-    .from(users)
-    .where(eq(users.personId, formerId))
-    .for('no key update');
+  const user = await lockAccountOf(tx, formerId);
   if (!user) return null;
   const [survivor] = await tx.db
     .select({ phones: persons.phones, userId: users.id })
@@ -32,6 +37,21 @@ export async function moveAccount(
   }
   await tx.db.update(users).set({ personId: survivorId }).where(eq(users.id, user.id));
   return user.id;
+}
+
+/**
+ * When a merge is undone, any account but the one that the survivor had before may be the other
+ * person's, and must identify again. Tells whether the survivor still has an account.
+ */
+export async function unlinkUnlessOwn(
+  tx: Tx,
+  { survivorsUserId }: MergeRow,
+  survivorId: string,
+): Promise<boolean> {
+  const user = await lockAccountOf(tx, survivorId);
+  if (user?.id === survivorsUserId) return true;
+  if (user) await unlink(tx, user.id);
+  return false;
 }
 
 export async function moveTextMessages(

@@ -1,5 +1,6 @@
 export { attemptRead, logRefusal } from './attempt-read';
 export { readDoctorsVisit } from './doctors-visit';
+export { endForeignGrants } from './end-foreign-grants';
 export { consentFeature } from './feature';
 export { moveConsents } from './move-consents';
 export { refreshRefusals, refreshRefusalsIfQuick } from './outside-refusals';

@@ -1,2 +1,2 @@
 export { erasureFeature } from './feature';
-export { moveErasures } from './request';
+export { moveErasures, returnErasures } from './request';

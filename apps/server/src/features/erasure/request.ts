@@ -1,6 +1,6 @@
 import { erasureDeadline, type User } from '@portal/contract';
-import { eq } from 'drizzle-orm';
-import { erasures } from '../../db/tables';
+import { and, eq, inArray } from 'drizzle-orm';
+import { erasures, type MergeRow } from '../../db/tables';
 import type { Caller, Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
@@ -48,4 +48,16 @@ export function withdrawDeletion(context: Context, caller: Caller): Promise<void
 /** Lets erasures that are still to be done follow a merged record to its survivor. */
 export async function moveErasures(tx: Tx, formerId: string, survivorId: string): Promise<void> {
   await tx.db.update(erasures).set({ personId: survivorId }).where(eq(erasures.personId, formerId));
+}
+
+/** When a merge is undone, a request by the account that came with it must not erase the survivor. */
+export async function returnErasures(
+  tx: Tx,
+  { formerId, followerUserIds }: MergeRow,
+  survivorId: string,
+): Promise<void> {
+  await tx.db
+    .update(erasures)
+    .set({ personId: formerId })
+    .where(and(eq(erasures.personId, survivorId), inArray(erasures.userId, followerUserIds)));
 }

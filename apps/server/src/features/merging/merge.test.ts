@@ -2,6 +2,7 @@ import { after, api, DAY_MS, HOUR_MS, MINUTE_MS } from '@portal/contract';
 import { signInAndIdentify } from '@portal/sandbox/signed-in-client';
 import {
   activity,
+  addGuardian,
   bookFree,
   choose,
   entryFor,
@@ -262,6 +263,79 @@ test.each(['undone', 'corrected'])(
     expect(await partsSeen(doctor, visit)).toEqual(['allergies']);
   },
 );
+
+test('an account that followed a merge must identify again when it is undone, and finds what it booked', async () => {
+  const [patient, doctor] = [await world.patient(), await world.doctor()];
+  const wrongId = await mergeAway(patient);
+  await putResources(world.origin, [diagnosis(wrongId, 'Somebody else’s')]);
+  await world.sync();
+  expect((await patient.call(api.getMe)).personId).toBe(wrongId);
+  const visit = await paidVisit(patient, doctor.doctorId, 3);
+  await choose(patient, doctor, GRANT, wrongId);
+  await unlink(patient.personId);
+  await world.sync();
+
+  expect((await patient.send(api.listPrivateEntries)).body.code).toBe('not_identified');
+  expect((await readRecord(doctor, visit)).body.diagnoses).toEqual([]);
+  expect(await world.national.search(`Appointment?patient=Patient/${wrongId}`)).toEqual([]);
+  expect(await world.national.search(`Consent?patient=Patient/${wrongId}`)).toMatchObject([
+    { status: 'inactive' },
+  ]);
+  await patient.call(api.identify, { body: patient });
+  expect((await patient.call(api.listVisits)).items).toMatchObject([
+    { id: visit.id, invoice: { status: 'paid' } },
+  ]);
+});
+
+test('a deletion that such an account asks for does not erase the first survivor', async () => {
+  const patient = await world.patient();
+  const wrongId = await mergeAway(patient);
+  await world.sync();
+  await patient.call(api.requestDeletion);
+  await unlink(patient.personId);
+  await world.sync();
+  expect(await filedUnder(wrongId)).not.toContain('erasures.person_id');
+  expect(await filedUnder(patient.personId)).toContain('erasures.person_id');
+});
+
+test('a guardian who followed a merge leaves with it, and takes back what they booked', async () => {
+  const { patient, doctor, visit: earlier } = await patientWithVisit(world);
+  const [guardian, wrong] = [await addGuardian(world, patient), await world.patient()];
+  await link(patient.personId, 'replaced-by', wrong.personId);
+  await world.sync();
+  const own = await bookFree(world, wrong, doctor, { start: new Date(inDays(4)) });
+  const start = new Date(inDays(5));
+  const visit = await bookFree(world, guardian, doctor, { start, personId: wrong.personId });
+  await unlink(patient.personId);
+  await readRecord(doctor, earlier);
+
+  const query = { personId: wrong.personId };
+  expect((await guardian.send(api.listVisits, { query })).status).toBe(404);
+  expect((await wrong.call(api.listVisits)).items).toMatchObject([{ id: own.id }]);
+  await world.settle();
+  expect((await guardian.call(api.readVisit, { params: visit })).personId).toBe(patient.personId);
+});
+
+test('an undone merge ends the grants that it brought, and leaves the survivor’s own', async () => {
+  const [patient, wrong] = [await world.patient(), await world.patient()];
+  const [trusted, limited, own] = [
+    await world.doctor(),
+    await world.doctor(),
+    await world.doctor(),
+  ];
+  await choose(patient, trusted, { ...GRANT, includePrivate: true });
+  await choose(patient, limited, GRANT);
+  await choose(wrong, limited, { ...GRANT, parts: ['allergies'] });
+  await link(patient.personId, 'replaced-by', wrong.personId);
+  await world.sync();
+  await choose(wrong, own, GRANT);
+  await unlink(patient.personId);
+  await world.sync();
+
+  expect(await entryFor(wrong, trusted)).toBeUndefined();
+  expect(await entryFor(wrong, limited)).toMatchObject({ granted: false });
+  expect(await entryFor(wrong, own)).toMatchObject({ granted: true });
+});
 
 test('the read that finds a merge undone serves the record that the visit was made for', async () => {
   const { patient, doctor, visit } = await wronglyMerged();

@@ -6,12 +6,14 @@ import { moveErasures } from '../erasure';
 import { moveNotices } from '../inbox';
 import { moveAssociations } from '../people';
 import { moveVisits } from '../visits';
+import { recordMerge } from './merge-record';
 
 /**
  * Has each feature file under the survivor what it holds of a merged person. Both are locked, and
  * the survivor's copy is already saved. A feature that keeps rows by person must be called here.
  */
 export async function moveToSurvivor(tx: Tx, formerId: string, survivorId: string): Promise<void> {
+  await recordMerge(tx, formerId, survivorId);
   await moveVisits(tx, formerId, survivorId);
   await moveInvoices(tx, formerId, survivorId);
   await moveConsents(tx, formerId, survivorId);

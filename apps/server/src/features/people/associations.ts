@@ -7,7 +7,7 @@ import {
   type Relation,
 } from '@portal/contract';
 import { and, eq, inArray, lte } from 'drizzle-orm';
-import { associations, persons, users } from '../../db/tables';
+import { associations, persons, users, type MergeRow } from '../../db/tables';
 import type { NationalAssociation, NationalPerson } from '../../gateways/ehealth';
 import type { Context } from '../../platform/context';
 import type { Tx } from '../../platform/transaction';
@@ -162,6 +162,29 @@ export async function moveAssociations(
   await requestRefresh(
     tx,
     rows.map((row) => row.guardianPersonId),
+  );
+}
+
+/** When a merge is undone, the guardians who came with it stop acting for the survivor at once. */
+export async function endFollowersAssociations(
+  tx: Tx,
+  { followerUserIds }: MergeRow,
+  survivorId: string,
+): Promise<void> {
+  const followers = tx.db
+    .select({ id: users.personId })
+    .from(users)
+    .where(inArray(users.id, followerUserIds));
+  const ended = await tx.db
+    .update(associations)
+    .set({ endsAt: new Date() })
+    .where(
+      and(eq(associations.personId, survivorId), inArray(associations.guardianPersonId, followers)),
+    )
+    .returning();
+  await requestRefresh(
+    tx,
+    ended.map((row) => row.guardianPersonId),
   );
 }
 

@@ -1,5 +1,5 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { visits, type VisitRow } from '../../db/tables';
+import { and, eq, gte, inArray, sql, type SQL } from 'drizzle-orm';
+import { visits, type MergeRow, type VisitRow } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 import { publishVisit } from './save';
 
@@ -19,7 +19,24 @@ export async function moveVisits(tx: Tx, formerId: string, survivorId: string): 
   await refile(tx, formerId, survivorId);
 }
 
-/** Gives a record whose merge is undone the visits that were booked for it. */
-export function returnVisits(tx: Tx, restoredId: string, survivorId: string): Promise<VisitRow[]> {
-  return refile(tx, survivorId, restoredId, sql`${visits.formerPersonIds}[1] = ${restoredId}`);
+/**
+ * Gives a record whose merge is undone the visits that were booked for it: before the merge, or
+ * meanwhile by an account that had come with it.
+ */
+export async function returnVisits(
+  tx: Tx,
+  { formerId, mergedAt, followerUserIds }: MergeRow,
+  survivorId: string,
+): Promise<VisitRow[]> {
+  await tx.db
+    .update(visits)
+    .set({ formerPersonIds: sql`${formerId}::text || ${visits.formerPersonIds}` })
+    .where(
+      and(
+        eq(visits.personId, survivorId),
+        inArray(visits.bookedByUserId, followerUserIds),
+        gte(visits.createdAt, mergedAt),
+      ),
+    );
+  return refile(tx, survivorId, formerId, sql`${visits.formerPersonIds}[1] = ${formerId}`);
 }

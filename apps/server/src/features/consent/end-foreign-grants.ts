@@ -1,0 +1,49 @@
+import { ALL_PARTS } from '@portal/contract';
+import { and, eq, gte } from 'drizzle-orm';
+import { visitSharings, type ConsentRow } from '../../db/tables';
+import type { Tx } from '../../platform/transaction';
+import { announceChange } from './announce';
+import { saveEntries } from './entries';
+import { loadStanding } from './standing';
+
+/** A grant that limited a doctor, or lifted a revocation, must not give way to a visit's own access. */
+function ended(grant: ConsentRow, now: Date): ConsentRow {
+  const { until, parts, narrowedAt, version } = grant;
+  const over = { ...grant, until: null, version: version + 1, changedAt: now };
+  return until !== null || parts.length < ALL_PARTS.length || narrowedAt !== null
+    ? { ...over, state: 'revoked', narrowedAt: now }
+    : { ...over, state: 'withdrawn' };
+}
+
+/**
+ * When a merge is undone, ends the survivor's grants that the other record's holder made: those that
+ * the merge brought, and any made from `foreignSince` on. Sharings made since then only limit access.
+ */
+export async function endForeignGrants(
+  tx: Tx,
+  restoredId: string,
+  survivorId: string,
+  foreignSince: Date | null,
+): Promise<void> {
+  const restored = await loadStanding(tx.db, restoredId);
+  const standing = await loadStanding(tx.db, survivorId);
+  const foreign = standing.entries.filter(({ state, granteeType, granteeId, grantedAt }) => {
+    if (state !== 'granted' || !grantedAt) return false;
+    const brought = restored.choices.entry(granteeType, granteeId)?.grantedAt;
+    return (
+      grantedAt.getTime() === brought?.getTime() || (foreignSince && grantedAt >= foreignSince)
+    );
+  });
+  const entries = foreign.map((grant) => ended(grant, standing.now));
+  await saveEntries(tx, entries, entries);
+  if (foreignSince) {
+    await tx.db
+      .update(visitSharings)
+      .set({ decidesAlone: false })
+      .where(
+        and(eq(visitSharings.personId, survivorId), gte(visitSharings.chosenAt, foreignSince)),
+      );
+  }
+  const doctors = standing.visits.map(({ doctor }) => doctor);
+  await announceChange(tx, standing, doctors);
+}
