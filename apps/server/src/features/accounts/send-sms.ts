@@ -3,6 +3,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { ParseKeys } from 'i18next';
 import { smsOutbox, type SmsRow } from '../../db/tables';
 import { SmsRefused } from '../../gateways/sms';
+import { Throttled } from '../../gateways/throttled';
 import type { Context } from '../../platform/context';
 import { translatorFor } from '../../platform/language';
 import { storedAssociates } from '../people';
@@ -57,7 +58,8 @@ export async function sendQueuedSms(
   try {
     await context.sms.send(phone, text, minutesLeft);
   } catch (error) {
-    if (error instanceof SmsRefused) await db.update(smsOutbox).set({ sentAt: null }).where(isThis);
+    const refused = error instanceof SmsRefused || error instanceof Throttled;
+    if (refused) await db.update(smsOutbox).set({ sentAt: null }).where(isThis);
     throw error;
   }
 }

@@ -4,6 +4,7 @@ import { lastCode } from '@portal/sandbox/signed-in-client';
 import { everyRow } from '@portal/sandbox/testing/every-row';
 import { listen } from '@portal/sandbox/testing/live-client';
 import { onPostgres, useWorld } from '@portal/sandbox/testing/world';
+import { sql } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { accessTokens, devices, refreshTokens, signInCodes } from '../../db/tables';
 import type { Settings } from '../../platform/config/settings';
@@ -220,8 +221,11 @@ describe('tokens', () => {
     expect((await world.signIn(client.user.phone)).user.pushToken).toBeNull();
   });
 
-  test('spent rows are swept', async () => {
-    await world.signIn(newPhone());
+  test('spent rows are swept, also more than one statement deletes', async () => {
+    const { user } = await world.signIn(newPhone());
+    await world.db.execute(sql`insert into refresh_tokens (hash, device_id, expires_at)
+      select 'spent-' || n, id, expires_at from devices, generate_series(1, 5001) as n
+      where user_id = ${user.id}`);
     await ask(newPhone());
     await world.advance(30 * DAY_MS);
     for (const table of [accessTokens, refreshTokens, devices, signInCodes]) {

@@ -14,16 +14,30 @@ import {
 import type { Context } from '../../platform/context';
 import { dormantBefore, unlinkIfLapsed } from './link';
 
+const DELETE_BATCH = 5000;
 const UNLINK_BATCH = 500;
 /** How long a lapsed text message still keeps another with the same `once` from being sent. */
 const SMS_KEPT_MS = 2 * DAY_MS;
 
-export async function deleteSpentRows({ db }: Context): Promise<void> {
+/**
+ * Deletes a batch at a time. After a long stop, one statement for all that has expired would run into
+ * the database's time limit at every try.
+ */
+export async function deleteSpentRows({ db }: Context): Promise<void | 'more'> {
   const now = new Date();
+  // Tokens go before their devices, whose deletion would otherwise take them along without a bound.
   const expiring = [accessTokens, refreshTokens, devices, codeTallies, identificationFailures];
-  for (const table of expiring) await db.delete(table).where(lte(table.expiresAt, now));
-  await db.delete(signInCodes).where(lte(signInCodes.sentAt, after(now, -HOUR_MS)));
-  await db.delete(smsOutbox).where(lte(smsOutbox.expiresAt, after(now, -SMS_KEPT_MS)));
+  const spent = [
+    ...expiring.map((table) => ({ table, which: lte(table.expiresAt, now) })),
+    { table: signInCodes, which: lte(signInCodes.sentAt, after(now, -HOUR_MS)) },
+    { table: smsOutbox, which: lte(smsOutbox.expiresAt, after(now, -SMS_KEPT_MS)) },
+  ];
+  for (const { table, which } of spent) {
+    const batch = sql`select ctid from ${table} where ${which}
+      limit ${DELETE_BATCH} for update skip locked`;
+    const { rowCount } = await db.delete(table).where(sql`ctid = any(array(${batch}))`);
+    if (rowCount === DELETE_BATCH) return 'more';
+  }
 }
 
 /** Unlinks dormant accounts, and doctors whom the directory has closed or given another phone. */

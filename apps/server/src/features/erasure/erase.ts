@@ -16,7 +16,8 @@ import { lockHousehold } from './household';
 /** Counted from the request. Nothing postpones an erasure beyond it. */
 const LATEST_ERASURE_MS = 30 * DAY_MS;
 const ABANDONED_AFTER_MS = 365 * DAY_MS;
-const SWEEP_BATCH = 500;
+/** Few enough that their transaction stays far inside the database's time limit. */
+const SWEEP_BATCH = 50;
 
 async function deleteAccount(tx: Tx, userId: string): Promise<void> {
   await endDevices(tx, userId);
@@ -94,8 +95,8 @@ export const dueErasures: OwedWork<typeof erasures> = {
 };
 
 /** An unidentified account cannot ask for deletion, so one that is not used goes by itself. */
-export async function deleteAbandonedAccounts({ transact }: Context): Promise<void> {
-  await transact(async (tx) => {
+export function deleteAbandonedAccounts({ transact }: Context): Promise<void | 'more'> {
+  return transact(async (tx) => {
     const abandoned = await tx.db
       .select({ id: users.id })
       .from(users)
@@ -110,5 +111,6 @@ export async function deleteAbandonedAccounts({ transact }: Context): Promise<vo
       .limit(SWEEP_BATCH)
       .for('update', { skipLocked: true });
     for (const { id } of abandoned) await deleteAccount(tx, id);
+    if (abandoned.length === SWEEP_BATCH) return 'more';
   });
 }
