@@ -52,6 +52,22 @@ describe('a no-show', () => {
       refusal(409, 'patient_attended'),
     );
   });
+
+  test('is refused when the doctor only looked in, and the patient came after they had left', async () => {
+    const { doctor, patient, visit, reach } = await paidConsultation(world);
+    for (const [minutes, client] of [
+      [0.1, doctor],
+      [5, patient],
+    ] as const) {
+      await reach(minutes);
+      await enter(client, visit);
+      await leave(client, visit);
+    }
+    await reach(20);
+    expect(await doctor.send(api.markNoShow, about(visit))).toMatchObject(
+      refusal(409, 'patient_attended'),
+    );
+  });
 });
 
 describe('stopping waiting', () => {
