@@ -1,6 +1,7 @@
 import type { User } from '@portal/contract';
 import { eq, sql } from 'drizzle-orm';
-import { statement, type Db } from '../../db/database';
+import { isAskedFor, lookUp } from '../../db/batch';
+import type { Db } from '../../db/database';
 import { canPractise } from '../../db/posts';
 import { doctors, persons, users, type PersonRow, type UserRow } from '../../db/tables';
 import { Refusal } from '../../platform/errors';
@@ -71,24 +72,25 @@ export function presentUser(settings: Settings, account: Account, device: Device
   };
 }
 
-const selectAccount = statement((db) =>
-  db
-    .select({
-      user: users,
-      person: persons,
-      doctor: doctors,
-      practising: canPractise(users.doctorId, sql.placeholder('now')),
-    })
-    .from(users)
-    .leftJoin(persons, eq(persons.id, users.personId))
-    .leftJoin(doctors, eq(doctors.id, users.doctorId))
-    .where(eq(users.id, sql.placeholder('userId')))
-    .prepare('find_account'),
-);
-
-export async function findAccount(db: Db, userId: string): Promise<Account | undefined> {
-  return (await selectAccount(db).execute({ userId, now: new Date() }))[0];
-}
+export const findAccount: (db: Db, userId: string) => Promise<Account | undefined> =
+  lookUp<Account>(
+    (db) => {
+      const query = db
+        .select({
+          user: users,
+          person: persons,
+          doctor: doctors,
+          practising: canPractise(users.doctorId, sql.placeholder('now')),
+        })
+        .from(users)
+        .leftJoin(persons, eq(persons.id, users.personId))
+        .leftJoin(doctors, eq(doctors.id, users.doctorId))
+        .where(isAskedFor(users.id))
+        .prepare('find_account');
+      return { execute: (values) => query.execute({ ...values, now: new Date() }) };
+    },
+    ({ user }) => user.id,
+  );
 
 /** A caller's account, which may have been erased since the call began. */
 export async function readAccount(db: Db, userId: string): Promise<Account> {

@@ -1,5 +1,6 @@
 import { after, DAY_MS, dayOf, screens } from '@portal/contract';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { statement } from '../../db/database';
 import { devices } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 import { causedBy, notifyUser } from '../inbox';
@@ -27,15 +28,25 @@ export async function announceRefusedClaim(tx: Tx, userId: string): Promise<void
   });
 }
 
+const findOtherDevices = statement((db) =>
+  db
+    .select({ id: devices.id })
+    .from(devices)
+    .where(
+      and(
+        eq(devices.userId, sql.placeholder('userId')),
+        ne(devices.id, sql.placeholder('deviceId')),
+        devices.identified,
+        isSignedIn(sql.placeholder('now')),
+      ),
+    )
+    .prepare('find_other_devices'),
+);
+
 /** Tells the account's other devices, if it has any that are identified. */
 export async function announceSignIn(tx: Tx, { userId, deviceId }: DeviceKey): Promise<void> {
-  const others = and(
-    eq(devices.userId, userId),
-    ne(devices.id, deviceId),
-    eq(devices.identified, true),
-    isSignedIn(new Date()),
-  );
-  if ((await tx.db.$count(devices, others)) === 0) return;
+  const others = await findOtherDevices(tx.db).execute({ userId, deviceId, now: new Date() });
+  if (others.length === 0) return;
   await notifyUser(tx, userId, {
     kind: 'consent',
     key: 'accountNotices.newSignIn',

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@portal/contract';
-import { and, eq, lte, ne } from 'drizzle-orm';
+import { eq, or, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { statement } from '../../db/database';
 import { accessTokens, devices, users, type UserRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
@@ -9,22 +10,34 @@ import { storeDoctors, storeFacilities } from '../directory';
 import { saveCopy } from '../people';
 import { isLinked, NO_LINK, readAccount } from './account';
 import { announceRefusedClaim } from './announce';
-import { endDevices, recordUse, type DeviceKey } from './devices';
+import { endDevices, findDevice, isKeyedDevice, recordUse, type DeviceKey } from './devices';
 import { hasLapsed, lockUser, setLink, unlink } from './link';
 import type { Match } from './match';
 import { isRecentProof, recordProof } from './proof';
 
-/** Locks the account that is linked to the matched person, if there is one, and gives its id. */
-export async function lockHolder(tx: Tx, match: Match): Promise<string | undefined> {
-  const [holder] = await tx.db
+function linkTo(match: Match): Pick<UserRow, 'personId' | 'doctorId'> {
+  return match.role === 'doctor'
+    ? { personId: null, doctorId: match.doctor.id }
+    : { personId: match.person.id, doctorId: null };
+}
+
+const lockLinkedUser = statement((db) =>
+  db
     .select({ id: users.id })
     .from(users)
     .where(
-      match.role === 'doctor'
-        ? eq(users.doctorId, match.doctor.id)
-        : eq(users.personId, match.person.id),
+      or(
+        eq(users.personId, sql.placeholder('personId')),
+        eq(users.doctorId, sql.placeholder('doctorId')),
+      ),
     )
-    .for('no key update');
+    .for('no key update')
+    .prepare('lock_linked_user'),
+);
+
+/** Locks the account that is linked to the matched person, if there is one, and gives its id. */
+export async function lockHolder(tx: Tx, match: Match): Promise<string | undefined> {
+  const [holder] = await lockLinkedUser(tx.db).execute(linkTo(match));
   return holder?.id;
 }
 
@@ -38,8 +51,8 @@ async function storeMatch(context: Context, tx: Tx, match: Match): Promise<void>
 /** Devices that may be an earlier holder's of this number must not take the account back. */
 async function endEarlierDevices(tx: Tx, user: UserRow, keptDeviceId: string): Promise<void> {
   const formerLinkEnd = isLinked(user) ? Date.now() : (user.unlinkedAt?.getTime() ?? 0);
-  const cutOff = new Date(Math.max(formerLinkEnd, Date.now() - DAY_MS));
-  await endDevices(tx, user.id, and(ne(devices.id, keptDeviceId), lte(devices.signedInAt, cutOff)));
+  const signedInBy = new Date(Math.max(formerLinkEnd, Date.now() - DAY_MS));
+  await endDevices(tx, user.id, { exceptId: keptDeviceId, signedInBy });
 }
 
 /** Gives the number and the device a new account, so that the old one's erasure goes ahead. */
@@ -65,12 +78,17 @@ async function vacate(tx: Tx, user: UserRow, deviceId: string): Promise<string> 
   return user.deletionRequestedAt ? leaveToErasure(tx, user, deviceId) : user.id;
 }
 
-async function markIdentified(tx: Tx, device: DeviceKey): Promise<void> {
-  const { userId, deviceId } = device;
-  await tx.db
+const identifyDevice = statement((db) =>
+  db
     .update(devices)
     .set({ identified: true, trustedUntil: null })
-    .where(eq(devices.id, deviceId));
+    .where(isKeyedDevice)
+    .prepare('identify_device'),
+);
+
+async function markIdentified(tx: Tx, device: DeviceKey): Promise<void> {
+  const { userId, deviceId } = device;
+  await identifyDevice(tx.db).execute({ userId, deviceId });
   await recordProof(tx, userId);
   await recordUse(tx, device);
   tx.publish([`user:${userId}`, `device:${deviceId}`], { kind: 'me', id: userId });
@@ -90,8 +108,7 @@ export async function claimPerson(
   const { deviceId } = caller;
   await storeMatch(context, tx, match);
   const user = await lockUser(tx, caller.userId);
-  const isCallers = and(eq(devices.id, deviceId), eq(devices.userId, caller.userId));
-  const [device] = await tx.db.select().from(devices).where(isCallers);
+  const device = await findDevice(tx, caller);
   if (!user || !device) throw new Refusal('unauthorized');
   const holderId = await lockHolder(tx, match);
   const linkedWithoutPhone = match.role === 'patient' && !match.byPhone;
@@ -99,11 +116,13 @@ export async function claimPerson(
   if (!isRecentProof(device.signedInAt)) {
     // The device's code is too old to show that it still holds the number.
     if (holderId === user.id && device.identified) return { isFirstLink: false };
-    await endDevices(tx, user.id, isCallers);
+    await endDevices(tx, user.id, { onlyId: deviceId });
     return new Refusal('unauthorized');
   }
   if (holderId === user.id) {
-    await tx.db.update(users).set({ linkedWithoutPhone }).where(eq(users.id, user.id));
+    if (linkedWithoutPhone !== user.linkedWithoutPhone) {
+      await tx.db.update(users).set({ linkedWithoutPhone }).where(eq(users.id, user.id));
+    }
     await markIdentified(tx, caller);
     return { isFirstLink: false };
   }
@@ -119,8 +138,7 @@ export async function claimPerson(
   const userId = await vacate(tx, user, deviceId);
   await setLink(tx, userId, {
     role: match.role,
-    personId: match.role === 'patient' ? match.person.id : null,
-    doctorId: match.role === 'doctor' ? match.doctor.id : null,
+    ...linkTo(match),
     dependantIds: match.role === 'doctor' ? match.dependantIds : [],
     linkedWithoutPhone,
   });

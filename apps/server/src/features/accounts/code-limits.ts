@@ -1,6 +1,6 @@
 import { after, HOUR_MS, SECOND_MS } from '@portal/contract';
-import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
-import type { Db } from '../../db/database';
+import { and, desc, eq, gt, sql, type Column } from 'drizzle-orm';
+import { statement, type Db } from '../../db/database';
 import { lockKey } from '../../db/lock-key';
 import { codeTallies, signInCodes } from '../../db/tables';
 import type { Settings } from '../../platform/config/settings';
@@ -22,17 +22,31 @@ export interface CountedCode {
   sentAt: Date;
 }
 
-/** When the unused codes of the last hour were sent, newest first. */
-async function unusedCodes(tx: Tx, which: SQL, limit: number, offset = 0): Promise<Date[]> {
-  const rows = await tx.db
-    .select({ sentAt: signInCodes.sentAt })
-    .from(signInCodes)
-    .where(and(which, gt(signInCodes.sentAt, after(Date.now(), -HOUR_MS))))
-    .orderBy(desc(signInCodes.sentAt))
-    .limit(limit)
-    .offset(offset);
-  return rows.map(({ sentAt }) => sentAt);
+type UnusedCodes = (tx: Tx, hash: string, limit: number, offset?: number) => Promise<Date[]>;
+
+/** Reads when the unused codes of the last hour were sent, newest first. */
+function unusedCodesBy(name: string, key: Column): UnusedCodes {
+  const query = statement((db) =>
+    db
+      .select({ sentAt: signInCodes.sentAt })
+      .from(signInCodes)
+      .where(
+        and(eq(key, sql.placeholder('hash')), gt(signInCodes.sentAt, sql.placeholder('since'))),
+      )
+      .orderBy(desc(signInCodes.sentAt))
+      .limit(sql.placeholder('limit'))
+      .offset(sql.placeholder('offset'))
+      .prepare(name),
+  );
+  return async (tx, hash, limit, offset = 0) => {
+    const since = after(Date.now(), -HOUR_MS);
+    const rows = await query(tx.db).execute({ hash, since, limit, offset });
+    return rows.map(({ sentAt }) => sentAt);
+  };
 }
+
+const unusedForNumber = unusedCodesBy('unused_codes_for_number', signInCodes.phoneHash);
+const unusedFromAddress = unusedCodesBy('unused_codes_from_address', signInCodes.addressHash);
 
 /** When a number may next be sent a code, given when its unused ones were sent, newest first. */
 function nextCodeAt(sent: Date[]): Date {
@@ -64,7 +78,7 @@ export async function admitCode(
   { phone, phoneHash, addressHash, sentAt }: CountedCode,
 ): Promise<Date> {
   await lockKey(tx.db, phoneHash);
-  const sent = await unusedCodes(tx, eq(signInCodes.phoneHash, phoneHash), MAX_CODES_PER_HOUR);
+  const sent = await unusedForNumber(tx, phoneHash, MAX_CODES_PER_HOUR);
   const retryAt = nextCodeAt(sent);
   if (retryAt > sentAt) {
     const spent = sent.length >= MAX_CODES_PER_HOUR;
@@ -72,8 +86,7 @@ export async function admitCode(
   }
 
   await lockKey(tx.db, addressHash);
-  const fromAddress = eq(signInCodes.addressHash, addressHash);
-  const [oldestCounted] = await unusedCodes(tx, fromAddress, 1, codesPerAddressPerHour - 1);
+  const [oldestCounted] = await unusedFromAddress(tx, addressHash, 1, codesPerAddressPerHour - 1);
   if (oldestCounted) throw new Refusal('rate_limited', { retryAt: after(oldestCounted, HOUR_MS) });
 
   // These count once used too: whoever profits from messages sent abroad can also read them.

@@ -1,9 +1,11 @@
 import { after } from '@portal/contract';
-import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, lte, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { statement } from '../../db/database';
+import { placeholdersOf } from '../../db/placeholders';
 import { associations, devices, users } from '../../db/tables';
 import type { Settings } from '../../platform/config/settings';
 import type { Tx } from '../../platform/transaction';
-import { issueTokens, randomToken, REFRESH_LIFE_MS, type Tokens } from './tokens';
+import { issueTokens, REFRESH_LIFE_MS, type Tokens } from './tokens';
 
 /** One sign-in of an account. */
 export interface DeviceKey {
@@ -16,47 +18,98 @@ export function isSignedIn(at: Date | Placeholder): SQL {
   return sql`least(${devices.expiresAt}, ${devices.trustedUntil}) > ${at}`;
 }
 
+type DeviceRow = typeof devices.$inferSelect;
+
+/** A condition on the query's device, for a statement that is given a `DeviceKey`. */
+export const isKeyedDevice = and(
+  eq(devices.id, sql.placeholder('deviceId')),
+  eq(devices.userId, sql.placeholder('userId')),
+);
+
+const selectDevice = statement((db) =>
+  db.select().from(devices).where(isKeyedDevice).prepare('find_device'),
+);
+
+export async function findDevice(tx: Tx, device: DeviceKey): Promise<DeviceRow | undefined> {
+  return (await selectDevice(tx.db).execute({ ...device }))[0];
+}
+
+const insertDevice = statement((db) =>
+  db.insert(devices).values(placeholdersOf(devices)).prepare('insert_device'),
+);
+
 export async function startDevice(
   tx: Tx,
   settings: Settings,
-  device: Pick<
-    typeof devices.$inferSelect,
-    'id' | 'userId' | 'kind' | 'identified' | 'trustedUntil'
-  >,
+  device: Omit<DeviceRow, 'signedInAt' | 'expiresAt'>,
 ): Promise<Tokens> {
   const signedInAt = new Date();
   const expiresAt = after(signedInAt, REFRESH_LIFE_MS);
-  await tx.db.insert(devices).values({ ...device, signedInAt, expiresAt });
-  return issueTokens(tx, settings, device.id, randomToken());
+  await insertDevice(tx.db).execute({ ...device, signedInAt, expiresAt });
+  return issueTokens(tx, settings, device.id);
 }
 
-/**
- * Ends the tokens and sockets of an account's devices: all of them, or those that match `which`.
- * Gives how many there were.
- */
-export async function endDevices(tx: Tx, userId: string, which?: SQL): Promise<number> {
-  const ended = await tx.db
+/** Narrows an account's devices. With no field given, it means all of them. */
+export interface DeviceFilter {
+  onlyId?: string;
+  exceptId?: string;
+  signedInBy?: Date;
+}
+
+const deleteDevices = statement((db) =>
+  db
     .delete(devices)
-    .where(and(eq(devices.userId, userId), which))
-    .returning({ id: devices.id });
+    .where(
+      and(
+        eq(devices.userId, sql.placeholder('userId')),
+        sql`${devices.id} = coalesce(${sql.placeholder('onlyId')}, ${devices.id})`,
+        sql`${devices.id} is distinct from ${sql.placeholder('exceptId')}`,
+        lte(devices.signedInAt, sql.placeholder('signedInBy')),
+      ),
+    )
+    .returning({ id: devices.id })
+    .prepare('delete_devices'),
+);
+
+/** Ends the tokens and sockets of an account's devices, and gives how many there were. */
+export async function endDevices(
+  tx: Tx,
+  userId: string,
+  { onlyId, exceptId, signedInBy }: DeviceFilter = {},
+): Promise<number> {
+  const ended = await deleteDevices(tx.db).execute({
+    userId,
+    onlyId,
+    exceptId,
+    signedInBy: signedInBy ?? 'infinity',
+  });
   tx.disconnect(ended.map(({ id }) => `device:${id}` as const));
   return ended.length;
 }
 
 /** Matches the device's row of `users`, unless it is linked and the device is not identified. */
-export function accountOpenTo({ userId, deviceId }: DeviceKey): SQL {
+export function accountOpenTo({
+  userId,
+  deviceId,
+}: Record<keyof DeviceKey, string | Placeholder>): SQL {
   return sql`${users.id} = ${userId} and (
     (${users.personId} is null and ${users.doctorId} is null) or
     exists (select from ${devices} where ${devices.id} = ${deviceId} and ${devices.identified}))`;
 }
 
-/** Keeps the account from going dormant, and remembers whom its person acts for by now. */
-export async function recordUse(tx: Tx, device: DeviceKey): Promise<void> {
+const updateUse = statement((db) => {
   const dependantIds = sql`array(select unnest(${users.dependantIds}) union
     select ${associations.personId} from ${associations}
     where ${associations.guardianPersonId} = ${users.personId})`;
-  await tx.db
+  const device = { userId: sql.placeholder('userId'), deviceId: sql.placeholder('deviceId') };
+  return db
     .update(users)
-    .set({ lastSeenAt: new Date(), dependantIds })
-    .where(accountOpenTo(device));
+    .set({ ...placeholdersOf(users, ['lastSeenAt']), dependantIds })
+    .where(accountOpenTo(device))
+    .prepare('record_use');
+});
+
+/** Keeps the account from going dormant, and remembers whom its person acts for by now. */
+export async function recordUse(tx: Tx, device: DeviceKey): Promise<void> {
+  await updateUse(tx.db).execute({ ...device, lastSeenAt: new Date() });
 }

@@ -1,6 +1,7 @@
 import { after, DAY_MS, MINUTE_MS } from '@portal/contract';
-import { and, eq, gt, inArray } from 'drizzle-orm';
-import type { Db } from '../../db/database';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { isAskedFor } from '../../db/batch';
+import { statement, type Db } from '../../db/database';
 import { identificationFailures as failures } from '../../db/tables';
 import { Refusal } from '../../platform/errors';
 import type { Settings } from '../../platform/config/settings';
@@ -29,13 +30,18 @@ export function countersFor(
   ];
 }
 
+const findFailures = statement((db) =>
+  db
+    .select()
+    .from(failures)
+    .where(and(isAskedFor(failures.key), gt(failures.expiresAt, sql.placeholder('now'))))
+    .prepare('find_identification_failures'),
+);
+
 /** The keys of the failures that still count, one entry for each. Refuses during a lock. */
 export async function failuresUnlessLocked(db: Db, counters: Counter[]): Promise<string[]> {
   const keys = counters.map(({ key }) => key);
-  const rows = await db
-    .select()
-    .from(failures)
-    .where(and(inArray(failures.key, keys), gt(failures.expiresAt, new Date())));
+  const rows = await findFailures(db).execute({ keys, now: new Date() });
   const lockEnds = rows.filter((row) => row.locks).map((row) => row.expiresAt.getTime());
   if (lockEnds.length === 0) return rows.map((row) => row.key);
   throw new Refusal('identification_locked', { lockedUntil: new Date(Math.max(...lockEnds)) });

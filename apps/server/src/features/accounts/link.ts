@@ -1,5 +1,6 @@
 import { after, DAY_MS } from '@portal/contract';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { statement } from '../../db/database';
 import { devices, smsOutbox, users, type UserRow } from '../../db/tables';
 import type { Caller, Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
@@ -8,7 +9,7 @@ import type { Tx } from '../../platform/transaction';
 import { eraseInbox } from '../inbox';
 import { isStale, refreshCopyIfQuick } from '../people';
 import { findAccount, isLinked, linkStands, NO_LINK, readAccount, type Account } from './account';
-import { endDevices } from './devices';
+import { endDevices, findDevice } from './devices';
 
 const DORMANT_AFTER_MS = 180 * DAY_MS;
 
@@ -23,16 +24,25 @@ export function dormantBefore(): Date {
   return after(Date.now(), -DORMANT_AFTER_MS);
 }
 
+const lockUserRow = statement((db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .for('no key update')
+    .prepare('lock_user'),
+);
+
 /** Taken after the locks of any people, and before a change to the account's link or devices. */
 export async function lockUser(tx: Tx, userId: string): Promise<UserRow | undefined> {
-  const [user] = await tx.db.select().from(users).where(eq(users.id, userId)).for('no key update');
+  const [user] = await lockUserRow(tx.db).execute({ userId });
   return user;
 }
 
 /** Locks the account of a caller whose device is still signed in and identified. */
 export async function lockCallersAccount(tx: Tx, caller: Caller): Promise<UserRow> {
   const user = await lockUser(tx, caller.userId);
-  const [device] = await tx.db.select().from(devices).where(eq(devices.id, caller.deviceId));
+  const device = await findDevice(tx, caller);
   if (!user || !device) throw new Refusal('unauthorized');
   if (!device.identified || !isLinked(caller)) throw new Refusal('not_identified');
   return user;

@@ -1,5 +1,7 @@
 import { MINUTE_MS, SECOND_MS, type Language } from '@portal/contract';
 import { randomInt, randomUUID } from 'node:crypto';
+import { statement } from '../../db/database';
+import { placeholdersOf } from '../../db/placeholders';
 import { signInCodes } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import { translatorFor } from '../../platform/language';
@@ -13,6 +15,10 @@ interface CodeRequest {
   address: string;
   language: Language;
 }
+
+const insertCode = statement((db) =>
+  db.insert(signInCodes).values(placeholdersOf(signInCodes)).prepare('insert_code'),
+);
 
 /** It never looks for an account, so known and unknown numbers cannot be told apart. */
 export async function sendCode(
@@ -31,7 +37,7 @@ export async function sendCode(
   const resendAt = await transact(async (tx) => {
     const nextAt = await admitCode(tx, settings.limits, counted);
     const codeHash = keyedHash(settings, 'code', phone + code);
-    await tx.db.insert(signInCodes).values({ id, ...counted, codeHash });
+    await insertCode(tx.db).execute({ id, ...counted, codeHash, guesses: 0 });
     return nextAt;
   });
 

@@ -1,7 +1,9 @@
 import { MINUTE_MS } from '@portal/contract';
 import { and, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { ParseKeys } from 'i18next';
+import { statement } from '../../db/database';
 import { guardianshipHolds, personAndGuardians } from '../../db/guardianship';
+import { placeholdersOf } from '../../db/placeholders';
 import { smsOutbox, users, type SmsRow } from '../../db/tables';
 import type { OwedWork } from '../../platform/jobs/owed-work';
 import type { Tx } from '../../platform/transaction';
@@ -30,24 +32,37 @@ export interface SmsOutbox<Key> {
   delivery: OwedWork<typeof smsOutbox>;
 }
 
-async function queue(
-  tx: Tx,
-  userIds: string[],
-  personId: string | undefined,
-  { key, params = {}, expiresAt, once }: Sms<SmsKey>,
-): Promise<void> {
-  if (userIds.length === 0) return;
-  const sms = { personId, key, params, expiresAt, once, sendAt: new Date() };
-  await tx.db
+const upsertSms = statement((db) => {
+  const sms = placeholdersOf(smsOutbox, [
+    'userId',
+    'personId',
+    'key',
+    'params',
+    'expiresAt',
+    'once',
+    'sendAt',
+  ]);
+  // One that was dropped as untrue does not use up its `once`.
+  return db
     .insert(smsOutbox)
-    .values(userIds.map((userId) => ({ ...sms, userId })))
-    // One that was dropped as untrue does not use up its `once`.
+    .values(sms)
     .onConflictDoUpdate({
       target: [smsOutbox.userId, smsOutbox.once],
       targetWhere: isNotNull(smsOutbox.once),
       set: sms,
       setWhere: isNull(smsOutbox.sentAt),
-    });
+    })
+    .prepare('queue_sms');
+});
+
+async function queue(
+  tx: Tx,
+  userId: string,
+  personId: string | undefined,
+  { key, params = {}, expiresAt, once }: Sms<SmsKey>,
+): Promise<void> {
+  const sendAt = new Date();
+  await upsertSms(tx.db).execute({ userId, personId, key, params, expiresAt, once, sendAt });
 }
 
 /** A feature's text messages, each with the test that is made just before it is sent. */
@@ -56,19 +71,14 @@ export function createSmsOutbox<Key extends SmsKey>(
   isStillTrue: Record<Key, IsStillTrue>,
 ): SmsOutbox<Key> {
   return {
-    toUser: (tx, userId, sms, { aboutPersonId } = {}) => queue(tx, [userId], aboutPersonId, sms),
+    toUser: (tx, userId, sms, { aboutPersonId } = {}) => queue(tx, userId, aboutPersonId, sms),
     async toPerson(tx, personId, sms) {
       const household = personAndGuardians(sql`${personId}::text`, guardianshipHolds(new Date()));
       const accounts = await tx.db
         .select({ id: users.id })
         .from(users)
         .where(and(eq(users.personId, household), isNull(users.deletionRequestedAt)));
-      await queue(
-        tx,
-        accounts.map(({ id }) => id),
-        personId,
-        sms,
-      );
+      for (const { id } of accounts) await queue(tx, id, personId, sms);
     },
     delivery: {
       name: `${feature}.sms`,

@@ -1,5 +1,7 @@
 import { after, DAY_MS, MINUTE_MS } from '@portal/contract';
+import { and, eq, isNull, sql, type Placeholder } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
+import { statement } from '../../db/database';
 import { accessTokens, refreshTokens } from '../../db/tables';
 import type { Settings } from '../../platform/config/settings';
 import type { Tx } from '../../platform/transaction';
@@ -15,7 +17,7 @@ export interface Tokens {
   refreshToken: string;
 }
 
-export function randomToken(): string {
+function randomToken(): string {
   return randomBytes(32).toString('base64url');
 }
 
@@ -28,26 +30,52 @@ export function wasIssued(settings: Settings, accessToken: string): boolean {
   return accessToken === sealed(settings, accessToken.split('.')[0] ?? '');
 }
 
-/** Stores a new access token, and the refresh token unless it is being handed out again. */
+const storeTokens = statement((db) => {
+  const rowOf = (kind: string): Record<'hash' | 'deviceId' | 'expiresAt', Placeholder> => ({
+    hash: sql.placeholder(`${kind}Hash`),
+    deviceId: sql.placeholder('deviceId'),
+    expiresAt: sql.placeholder(`${kind}ExpiresAt`),
+  });
+  const markUsed = db
+    .update(refreshTokens)
+    .set({ firstUsedAt: sql`${sql.placeholder('now')}` })
+    .where(
+      and(
+        eq(refreshTokens.hash, sql.placeholder('replacedHash')),
+        isNull(refreshTokens.firstUsedAt),
+      ),
+    );
+  const addRefresh = db.insert(refreshTokens).values(rowOf('refresh')).onConflictDoNothing();
+  return db
+    .with(db.$with('used').as(markUsed), db.$with('added').as(addRefresh))
+    .insert(accessTokens)
+    .values(rowOf('access'))
+    .prepare('store_tokens');
+});
+
+/** A refresh token's successor is derived from it, so a retry after a lost reply gets the same one. */
+export function successorOf(settings: Settings, refreshToken: string): string {
+  return keyedHash(settings, 'successor', refreshToken);
+}
+
+/** Gives a device its first tokens, or those that follow the refresh token that it has `presented`. */
 export async function issueTokens(
   tx: Tx,
   settings: Settings,
   deviceId: string,
-  refreshToken: string,
+  presented?: string,
 ): Promise<Tokens> {
+  const now = new Date();
   const accessToken = sealed(settings, randomToken());
-  await tx.db.insert(accessTokens).values({
-    hash: keyedHash(settings, 'access', accessToken),
+  const refreshToken = presented ? successorOf(settings, presented) : randomToken();
+  await storeTokens(tx.db).execute({
     deviceId,
-    expiresAt: after(Date.now(), ACCESS_LIFE_MS),
+    now,
+    accessHash: keyedHash(settings, 'access', accessToken),
+    accessExpiresAt: after(now, ACCESS_LIFE_MS),
+    refreshHash: keyedHash(settings, 'refresh', refreshToken),
+    refreshExpiresAt: after(now, REFRESH_LIFE_MS),
+    replacedHash: presented ? keyedHash(settings, 'refresh', presented) : null,
   });
-  await tx.db
-    .insert(refreshTokens)
-    .values({
-      hash: keyedHash(settings, 'refresh', refreshToken),
-      deviceId,
-      expiresAt: after(Date.now(), REFRESH_LIFE_MS),
-    })
-    .onConflictDoNothing();
   return { accessToken, refreshToken };
 }

@@ -1,6 +1,8 @@
 import { after, type DeviceKind, type Language, type User } from '@portal/contract';
 import { and, desc, eq, gt, lt, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { statement } from '../../db/database';
+import { placeholdersOf } from '../../db/placeholders';
 import { signInCodes, users } from '../../db/tables';
 import type { Settings } from '../../platform/config/settings';
 import type { Context } from '../../platform/context';
@@ -20,25 +22,59 @@ const MAX_GUESSES = 5;
 
 export type SignIn = Tokens & { user: User };
 
-/** Counts the guess before comparing it, in one statement, so that parallel guesses gain nothing. */
-async function guess(context: Context, phoneHash: string, codeHash: string): Promise<string> {
-  const newest = context.db
+const isForNumber = eq(signInCodes.phoneHash, sql.placeholder('phoneHash'));
+
+const countGuess = statement((db) => {
+  const newest = db
     .select({ id: signInCodes.id })
     .from(signInCodes)
-    .where(eq(signInCodes.phoneHash, phoneHash))
+    .where(isForNumber)
     .orderBy(desc(signInCodes.sentAt))
     .limit(1);
-  const [live] = await context.db
+  return db
     .update(signInCodes)
     .set({ guesses: sql`${signInCodes.guesses} + 1` })
     .where(
       and(
         eq(signInCodes.id, newest),
         lt(signInCodes.guesses, MAX_GUESSES),
-        gt(signInCodes.sentAt, after(Date.now(), -CODE_LIFE_MS)),
+        gt(signInCodes.sentAt, sql.placeholder('sentAfter')),
       ),
     )
-    .returning();
+    .returning({ id: signInCodes.id, codeHash: signInCodes.codeHash })
+    .prepare('count_guess');
+});
+
+const spendCodes = statement((db) =>
+  db
+    .delete(signInCodes)
+    .where(isForNumber)
+    .returning({ id: signInCodes.id })
+    .prepare('spend_codes'),
+);
+
+const findUser = statement((db) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.phone, sql.placeholder('phone')))
+    .prepare('find_user_by_phone'),
+);
+
+const createOrLockUser = statement((db) =>
+  db
+    .insert(users)
+    .values({ ...placeholdersOf(users, ['id', 'phone', 'language', 'lastSeenAt']), ...NO_LINK })
+    // The update changes nothing, but locks an account that exists.
+    .onConflictDoUpdate({ target: users.phone, set: placeholdersOf(users, ['phone']) })
+    .returning({ id: users.id })
+    .prepare('create_or_lock_user'),
+);
+
+/** Counts the guess before comparing it, in one statement, so that parallel guesses gain nothing. */
+async function guess({ db }: Context, phoneHash: string, codeHash: string): Promise<string> {
+  const sentAfter = after(Date.now(), -CODE_LIFE_MS);
+  const [live] = await countGuess(db).execute({ phoneHash, sentAfter });
   if (!live) throw new Refusal('code_expired');
   if (live.codeHash !== codeHash) throw new Refusal('code_wrong');
   return live.id;
@@ -71,22 +107,15 @@ export async function verifyCode(
   const codeId = await guess(context, phoneHash, keyedHash(settings, 'code', phone + code));
 
   // Before this sign-in counts as a use: the number may have a new holder.
-  const [known] = await db.select({ id: users.id }).from(users).where(eq(users.phone, phone));
+  const [known] = await findUser(db).execute({ phone });
   if (known) await reviewedAccount(context, known.id, refreshCopyForSignIn);
 
   return transact(async (tx) => {
-    const spent = await tx.db
-      .delete(signInCodes)
-      .where(eq(signInCodes.phoneHash, phoneHash))
-      .returning({ id: signInCodes.id });
+    const spent = await spendCodes(tx.db).execute({ phoneHash });
     if (!spent.some(({ id }) => id === codeId)) throw new Refusal('code_expired');
 
-    // The update changes nothing, but locks an account that exists.
-    const [user] = await tx.db
-      .insert(users)
-      .values({ id: randomUUID(), phone, ...NO_LINK, language, lastSeenAt: new Date() })
-      .onConflictDoUpdate({ target: users.phone, set: { phone } })
-      .returning({ id: users.id });
+    const account = { id: randomUUID(), phone, language, lastSeenAt: new Date() };
+    const [user] = await createOrLockUser(tx.db).execute(account);
     return signInDevice(tx, settings, found(user).id, kind);
   });
 }

@@ -1,5 +1,6 @@
-import { and, eq, not } from 'drizzle-orm';
-import type { Db } from '../../../db/database';
+import { and, eq, not, sql } from 'drizzle-orm';
+import { statement, type Db } from '../../../db/database';
+import { placeholdersOf } from '../../../db/placeholders';
 import { bankOrders, type OrderRow } from '../../../db/tables';
 import type { Context } from '../../../platform/context';
 import { found } from '../../../platform/errors';
@@ -10,6 +11,7 @@ import { standingOf } from '../invoices/invoice-state';
 import { notifyOfPayment } from '../invoices/notices';
 import { isCharging, isOpen } from './order';
 import {
+  STATE_COLUMNS,
   transition,
   type BankCall,
   type Effect,
@@ -50,13 +52,24 @@ async function carryOut(tx: Tx, bill: Bill, order: OrderRow, effect: Effect): Pr
   }
 }
 
-/** Saves a transition. Nothing else writes an order's state. */
+const saveState = statement((db) =>
+  db
+    .update(bankOrders)
+    .set(placeholdersOf(bankOrders, STATE_COLUMNS))
+    .where(eq(bankOrders.id, sql.placeholder('id')))
+    .prepare('save_order_state'),
+);
+
+/**
+ * Saves a transition of an order that was read under the bill's lock. Nothing else writes an
+ * order's state.
+ */
 async function advance(tx: Tx, bill: Bill, order: OrderRow, event: OrderEvent): Promise<Progress> {
   const now = new Date();
   const { changes, effects = [], call } = transitionIn(bill, order, event, now);
   if (changes) {
-    await tx.db.update(bankOrders).set(changes).where(eq(bankOrders.id, order.id));
     Object.assign(order, changes);
+    await saveState(tx.db).execute(order);
     const has = (type: Effect['type']): boolean => effects.some((effect) => effect.type === type);
     await saveInvoice(tx, bill, {
       ...(has('pay_invoice') && { paidAt: now }),
@@ -67,12 +80,17 @@ async function advance(tx: Tx, bill: Bill, order: OrderRow, event: OrderEvent): 
   return { bill, order, call };
 }
 
+const makeDue = statement((db) =>
+  db
+    .update(bankOrders)
+    .set(placeholdersOf(bankOrders, ['nextCheckAt']))
+    .where(and(eq(bankOrders.id, sql.placeholder('orderId')), not(bankOrders.settled)))
+    .prepare('check_order_now'),
+);
+
 /** Has the order's background check run now instead of at its next time. */
 export async function checkNow(db: Db, orderId: string): Promise<void> {
-  await db
-    .update(bankOrders)
-    .set({ nextCheckAt: new Date() })
-    .where(and(eq(bankOrders.id, orderId), not(bankOrders.settled)));
+  await makeDue(db).execute({ orderId, nextCheckAt: new Date() });
 }
 
 /**

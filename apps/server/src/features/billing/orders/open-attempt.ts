@@ -1,5 +1,7 @@
 import { after, HOUR_MS, type Language, type PayWith } from '@portal/contract';
 import { randomUUID } from 'node:crypto';
+import { statement } from '../../../db/database';
+import { placeholdersOf } from '../../../db/placeholders';
 import { bankOrders, type CardRow, type OrderRow, type PayerDevice } from '../../../db/tables';
 import type { PatientCaller } from '../../../platform/context';
 import { found, Refusal } from '../../../platform/errors';
@@ -47,6 +49,26 @@ function limitAttempts({ orders }: Bill, userId: string, now: Date): void {
   if (recent.length >= MAX_ATTEMPTS_PER_HOUR) throw new Refusal('rate_limited');
 }
 
+const insertOrder = statement((db) => {
+  const given = placeholdersOf(bankOrders, [
+    'id',
+    'invoiceId',
+    'userId',
+    'payerPersonId',
+    'cardId',
+    'device',
+    'origin',
+    'language',
+    'createdAt',
+    'checkLease',
+  ]);
+  return db
+    .insert(bankOrders)
+    .values({ ...given, state: 'starting' })
+    .returning()
+    .prepare('insert_order');
+});
+
 /**
  * Creates an order, leased to this server so that it can start at once. Returns null when none is
  * needed: the invoice is paid, somebody's charge is on its way, or the caller can continue their
@@ -71,22 +93,18 @@ export async function openAttempt(
 
   const earlier = orders.filter((order) => order.userId === caller.userId);
   await dropAttempts(tx, bill, earlier);
-  const [inserted] = await tx.db
-    .insert(bankOrders)
-    .values({
-      id: randomUUID(),
-      invoiceId: invoice.id,
-      userId: caller.userId,
-      payerPersonId: caller.personId,
-      cardId: card?.id,
-      device: card && device,
-      origin,
-      language,
-      createdAt: now,
-      state: 'starting',
-      checkLease: after(now, ordersToFollow.leaseMs),
-    })
-    .returning();
+  const [inserted] = await insertOrder(tx.db).execute({
+    id: randomUUID(),
+    invoiceId: invoice.id,
+    userId: caller.userId,
+    payerPersonId: caller.personId,
+    cardId: card?.id,
+    device: card && device,
+    origin,
+    language,
+    createdAt: now,
+    checkLease: after(now, ordersToFollow.leaseMs),
+  });
   const order = found(inserted);
   orders.push(order);
   await saveInvoice(tx, bill);

@@ -12,6 +12,25 @@ const MISLAID_FOR_MS = 3 * DAY_MS;
 /** An order without the columns that schedule its next check, on which no transition depends. */
 export type Order = Omit<OrderRow, 'nextCheckAt' | 'checkLease' | 'checkFailures'>;
 
+/** The columns of an order that a transition may change. */
+export const STATE_COLUMNS = [
+  'state',
+  'device',
+  'bankOrderId',
+  'pageUrl',
+  'issuerForm',
+  'failure',
+  'endedAt',
+  'chargeKind',
+  'chargedAt',
+  'chargedAmd',
+  'reference',
+  'refundOwedAt',
+  'refundedAt',
+  'settled',
+] as const;
+type Changes = Partial<Pick<Order, (typeof STATE_COLUMNS)[number]>>;
+
 /** All else that a transition may depend on. */
 export interface Circumstances {
   now: Date;
@@ -54,7 +73,7 @@ export type Effect =
   | { type: 'notify'; notice: 'paid' | 'returning' | 'refunded' };
 
 export interface Transition {
-  changes?: Partial<Order>;
+  changes?: Changes;
   /** They are carried out in the transaction that saves the changes, and never come without any. */
   effects?: Effect[];
   /** A call to the bank, made after the commit by the server that holds the order's lease. */
@@ -64,7 +83,7 @@ export interface Transition {
 const NOTHING: Transition = {};
 const READ_STATUS: Transition = { call: { name: 'read_status' } };
 
-function withChanges(transition: Transition, changes: Partial<Order>): Transition {
+function withChanges(transition: Transition, changes: Changes): Transition {
   return { ...transition, changes: { ...transition.changes, ...changes } };
 }
 
@@ -140,7 +159,7 @@ function kindOf(taken: Charge, { standing, amountAmd }: Circumstances['invoice']
 /** The first charge of the right amount pays the invoice. Any other charge is refunded. */
 function recordCharge(order: Order, taken: Charge, { now, invoice }: Circumstances): Transition {
   const chargeKind = kindOf(taken, invoice);
-  const changes: Partial<Order> = {
+  const changes: Changes = {
     state: 'charged',
     chargeKind,
     chargedAt: now,
