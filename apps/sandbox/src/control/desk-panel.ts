@@ -1,6 +1,7 @@
 import { formatHumanName } from '@medplum/core';
 import type { Appointment, Patient, Practitioner, Slot } from '@medplum/fhirtypes';
 import { formatDate } from '@portal/contract';
+import { idIn } from '@portal/server/gateways/ehealth/elements';
 import { readAppointment } from '@portal/server/gateways/ehealth/reporting/appointments';
 import html from 'html-template-tag';
 import type { NationalSystem } from '../national';
@@ -47,7 +48,10 @@ async function bookingRow(
   national: NationalSystem,
   appointment: Appointment & { id: string },
 ): Promise<string> {
-  const { id, slotIds, personId, doctorIds, start } = readAppointment(appointment);
+  const { id, slotIds, personId, doctorIds, start } = readAppointment(
+    { localIdIn: idIn },
+    appointment,
+  );
   const patient = (await nameOf(national, 'Patient', personId)) ?? 'A patient at the desk';
   const doctor = await nameOf(national, 'Practitioner', doctorIds[0]);
   const facts = [start && formatDate(start, 'weekdayDateTime', 'en'), doctor]

@@ -240,6 +240,29 @@ describe('doubt closes, destroys nothing, and passes', () => {
     expect(await listed(patient, doctorId)).toEqual([slotId]);
     expect((await readRecord(doctor, visit)).status).toBe(200);
   });
+
+  test.each<[Resource['resourceType'], element: string]>([
+    ['PractitionerRole', 'practitioner'],
+    ['PractitionerRole', 'organization'],
+    ['Schedule', 'actor'],
+    ['Slot', 'schedule'],
+  ])('%s whose %s is on another server, under an id that is known here', async (type, element) => {
+    const it = await booked();
+    const [sound] = await world.national.search(
+      `${type}?_id=${type === 'Slot' ? it.slotId : it.doctorId}`,
+    );
+    async function pointAt(base: string) {
+      const absolute = JSON.stringify(sound![element]).replace('"reference":"', `$&${base}`);
+      await change(type, sound!.id, { [element]: JSON.parse(absolute) });
+      await world.sync();
+    }
+
+    await pointAt('https://elsewhere.example/fhir/');
+    await expectNotSold(it);
+    expect(await outcomeOf(it.patient, it.visit)).toBe('booked');
+    await pointAt(world.demo.standIns.settings.ehealth.baseUrl);
+    expect(await listed(it.patient, it.doctorId)).toEqual([it.slotId]);
+  });
 });
 
 test('5,100 posts that begin on one day all open on it', { timeout: 180_000 }, async () => {

@@ -39,7 +39,10 @@ export function nameOfCode<Name extends string>(
   return names.find((name) => table[name].some((code) => codes.includes(code)));
 }
 
-/** The id in a relative, absolute or versioned reference to a resource of this type. */
+/**
+ * The id in a relative, absolute or versioned reference to a resource of this type, on any server.
+ * To look the resource up, use `FhirClient.localIdIn`.
+ */
 export function idIn(reference: Reference | undefined, type: string): string | null {
   const path = text(reference?.reference).replace(/\/_history\/[^/]+$/, '');
   const [foundType, id] = path.split('/').slice(-2);

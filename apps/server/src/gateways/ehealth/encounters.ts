@@ -25,7 +25,10 @@ function linksTo(conditions: Stored<'Condition'>[]): Links {
   return links;
 }
 
-/** A reference counts even if its diagnosis has been deleted, which may have been private. */
+/**
+ * A reference counts even if its diagnosis has been deleted, which may have been private. So does one
+ * to another server: a link too many can only hide a visit.
+ */
 function diagnosisIdsOf(encounter: Stored<'Encounter'>, links: Links): string[] {
   const { id, diagnosis = [], reasonReference = [], reasonCode = [], partOf } = encounter;
   const references = [...diagnosis.map(({ condition }) => condition), ...reasonReference];

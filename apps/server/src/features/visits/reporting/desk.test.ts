@@ -325,6 +325,15 @@ describe('what the clinic enters on our Appointment', () => {
       }),
     ],
     [
+      'patient',
+      (visit) => ({
+        participant: [
+          someone(`https://elsewhere.example/fhir/Patient/${visit.personId}`),
+          someone(`Practitioner/${visit.doctorId}`),
+        ],
+      }),
+    ],
+    [
       'doctor',
       (visit) => ({
         participant: [someone(`Patient/${visit.personId}`), someone('Practitioner/other')],

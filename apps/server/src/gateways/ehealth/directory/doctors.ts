@@ -1,5 +1,4 @@
 import type { FhirClient, Stored } from '../client';
-import { idIn } from '../elements';
 import { holdersOf, wholeDate } from '../people';
 import type { EhealthGateway } from '../types';
 import { toFacility } from './facilities';
@@ -9,8 +8,8 @@ import type { DirectoryGateway, DoctorReading, NationalPost } from './types';
 
 type Role = Stored<'PractitionerRole'>;
 
-export function holderOf(role: Role): string | null {
-  return idIn(role.practitioner, 'Practitioner');
+export function holderOf(client: FhirClient, role: Role): string | null {
+  return client.localIdIn(role.practitioner, 'Practitioner');
 }
 
 function searchRoles(client: FhirClient, doctorIds: string[]): Promise<Role[]> {
@@ -24,14 +23,14 @@ function toReading(
   roles: Role[],
 ): DoctorReading {
   const [details = null] = client.readEach([found], toDetails);
-  const own = roles.filter((role) => holderOf(role) === found.id);
-  const posts = client.readEach(own, (role) => toPost(role, found));
+  const own = roles.filter((role) => holderOf(client, role) === found.id);
+  const posts = client.readEach(own, (role) => toPost(client, role, found));
   return { id: found.id, details, posts, closedPostIds: [] };
 }
 
 /** The role was deleted, made inactive or given to somebody else. */
-function isOverFor(doctorId: string, role: Found<'PractitionerRole'>): boolean {
-  const holder = typeof role === 'string' ? null : holderOf(role);
+function isOverFor(client: FhirClient, doctorId: string, role: Found<'PractitionerRole'>): boolean {
+  const holder = typeof role === 'string' ? null : holderOf(client, role);
   return standingOf(role) === 'closed' || (holder !== null && holder !== doctorId);
 }
 
@@ -52,7 +51,8 @@ export async function readDoctors(
   return wanted.map(({ id, knownPostIds }) => {
     const found = practitioners.get(id) ?? 'unknown';
     const closedPostIds = knownPostIds.filter(
-      (postId) => standingOf(found) === 'closed' || isOverFor(id, roles.get(postId) ?? 'unknown'),
+      (postId) =>
+        standingOf(found) === 'closed' || isOverFor(client, id, roles.get(postId) ?? 'unknown'),
     );
     return typeof found === 'string'
       ? { id, details: null, posts: [], closedPostIds }

@@ -22,13 +22,16 @@ export function createDirectoryGateway(client: FhirClient): DirectoryGateway {
   return {
     changedFacilities: feedOf('Organization', toFacility),
     changedDoctorIds: feedOf('Practitioner', ({ id }) => id),
-    changedPosts: feedOf('PractitionerRole', (role) => ({ id: role.id, doctorId: holderOf(role) })),
-    changedSchedules: feedOf('Schedule', (schedule) => toSchedule(schedule.id, schedule)),
+    changedPosts: feedOf('PractitionerRole', (role) => ({
+      id: role.id,
+      doctorId: holderOf(client, role),
+    })),
+    changedSchedules: feedOf('Schedule', (schedule) => toSchedule(client, schedule.id, schedule)),
     changedSlots: feedOf('Slot', (slot) => toSlot(client, slot.id, slot)),
 
     readDoctors: (wanted) => readDoctors(client, wanted),
     readSchedules: async (ids) =>
-      (await findEach(client, 'Schedule', ids)).map(([id, found]) => toSchedule(id, found)),
+      (await findEach(client, 'Schedule', ids)).map(([id, found]) => toSchedule(client, id, found)),
     readSlots: async (ids) =>
       (await findEach(client, 'Slot', ids)).map(([id, found]) => toSlot(client, id, found)),
   };

@@ -4,11 +4,10 @@ import type {
   Practitioner,
   PractitionerRole,
 } from '@medplum/fhirtypes';
-import type { Stored } from '../client';
+import type { FhirClient, Stored } from '../client';
 import { SYSTEM } from '../codes';
 import {
   codesOf,
-  idIn,
   isCurrent,
   joined,
   mobileNumbers,
@@ -72,10 +71,11 @@ function limitsOf({ period }: PractitionerRole): Pick<NationalPost, 'startsAt' |
 }
 
 export function toPost(
+  client: FhirClient,
   role: Stored<'PractitionerRole'>,
   practitioner: Practitioner,
 ): NationalPost | null {
-  const facilityId = idIn(role.organization, 'Organization');
+  const facilityId = client.localIdIn(role.organization, 'Organization');
   if (!facilityId) return null;
   const limits = limitsOf(role);
   const standings: Standing[] = [standingOf(practitioner), standingOf(role)];

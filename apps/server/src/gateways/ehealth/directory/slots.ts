@@ -2,7 +2,7 @@ import { ServiceType } from '@portal/contract';
 import { z } from 'zod';
 import type { FhirClient, Stored } from '../client';
 import { EXTENSION, SYSTEM } from '../codes';
-import { codesOf, idIn, instantOf, wordsOf } from '../elements';
+import { codesOf, instantOf, wordsOf } from '../elements';
 import { standingOf, type Found } from './standing';
 import type { NationalSchedule, NationalSlot, Availability } from './types';
 
@@ -17,11 +17,11 @@ const STATUSES = new Map<unknown, Availability>([
 ]);
 
 /** Null for a slot that is not set aside for the portal. A price is never guessed. */
-function toOffer(slot: Stored<'Slot'>): NationalSlot['offer'] {
+function toOffer(client: FhirClient, slot: Stored<'Slot'>): NationalSlot['offer'] {
   const [category] = codesOf(slot.serviceCategory, SYSTEM.serviceType);
   if (!category) return null;
   const serviceType = ServiceType.parse(category);
-  const scheduleId = idIn(slot.schedule, 'Schedule');
+  const scheduleId = client.localIdIn(slot.schedule, 'Schedule');
   const start = instantOf(slot.start);
   const end = instantOf(slot.end);
   if (!scheduleId || !start || !end || end <= start) throw new RangeError('Unusable slot');
@@ -42,15 +42,19 @@ function toOffer(slot: Stored<'Slot'>): NationalSlot['offer'] {
 export function toSlot(client: FhirClient, id: string, found: Found<'Slot'>): NationalSlot {
   if (found === 'deleted') return { id, status: 'withdrawn', offer: null };
   if (found === 'unknown') return { id, status: 'unclear', offer: null };
-  const [offer = null] = client.readEach([found], toOffer);
+  const [offer = null] = client.readEach([found], (slot) => toOffer(client, slot));
   const status = STATUSES.get(found.status) ?? 'unclear';
   return { id, status: offer || status === 'withdrawn' ? status : 'unclear', offer };
 }
 
-export function toSchedule(id: string, found: Found<'Schedule'>): NationalSchedule {
+export function toSchedule(
+  client: FhirClient,
+  id: string,
+  found: Found<'Schedule'>,
+): NationalSchedule {
   const actors = typeof found !== 'string' && Array.isArray(found.actor) ? found.actor : [];
-  const firstOf = (type: string): string | null =>
-    actors.flatMap((actor) => idIn(actor, type) ?? [])[0] ?? null;
+  const firstOf = (type: 'PractitionerRole' | 'Practitioner'): string | null =>
+    actors.flatMap((actor) => client.localIdIn(actor, type) ?? [])[0] ?? null;
   return {
     id,
     standing: standingOf(found),

@@ -28,33 +28,38 @@ const STATUS: Partial<Record<Appointment['status'], NationalAppointment['status'
 
 const NOT_LIVE: Appointment['status'][] = ['proposed', 'waitlist', 'cancelled', 'entered-in-error'];
 
-export function readAppointment(appointment: Stored<'Appointment'>): NationalAppointment {
+export function readAppointment(
+  client: Pick<FhirClient, 'localIdIn'>,
+  appointment: Stored<'Appointment'>,
+): NationalAppointment {
   const { id, status, slot = [], participant = [] } = appointment;
   return {
     id,
     visitId: reportIdOf(appointment),
     status: STATUS[status] ?? 'other',
     live: !NOT_LIVE.includes(status),
-    slotIds: slot.flatMap((reference) => idIn(reference, 'Slot') ?? []),
+    slotIds: slot.flatMap((reference) => client.localIdIn(reference, 'Slot') ?? []),
     start: instantOf(appointment.start),
     end: instantOf(appointment.end),
-    personId: participant.flatMap(({ actor }) => idIn(actor, 'Patient') ?? [])[0] ?? null,
-    doctorIds: participant.flatMap(({ actor }) => idIn(actor, 'Practitioner') ?? []),
+    personId:
+      participant.flatMap(({ actor }) => client.localIdIn(actor, 'Patient') ?? [])[0] ?? null,
+    doctorIds: participant.flatMap(({ actor }) => client.localIdIn(actor, 'Practitioner') ?? []),
     changedAt: instantOf(appointment.meta?.lastUpdated),
   };
 }
 
 function participantsOf(
+  client: FhirClient,
   visit: VisitReport,
   present: AppointmentParticipant[],
 ): AppointmentParticipant[] {
   const kept = present.filter(
-    ({ actor }) => (idIn(actor, 'Patient') ?? visit.personId) === visit.personId,
+    ({ actor }) => !idIn(actor, 'Patient') || client.localIdIn(actor, 'Patient') === visit.personId,
   );
   const missing = [
     { type: 'Patient', id: visit.personId } as const,
     { type: 'Practitioner', id: visit.doctorId } as const,
-  ].filter(({ type, id }) => !kept.some(({ actor }) => idIn(actor, type) === id));
+  ].filter(({ type, id }) => !kept.some(({ actor }) => client.localIdIn(actor, type) === id));
   return [
     ...missing.map(({ type, id }): AppointmentParticipant => ({
       actor: { reference: `${type}/${id}` },
@@ -66,6 +71,7 @@ function participantsOf(
 
 /** Keeps whatever the clinic has added to the `stored` Appointment, such as a room or a comment. */
 export function toAppointment(
+  client: FhirClient,
   visitId: string,
   visit: VisitReport,
   stored?: Appointment,
@@ -83,7 +89,7 @@ export function toAppointment(
     start: visit.start.toISOString(),
     end: visit.end.toISOString(),
     slot: visit.slotId ? [{ reference: `Slot/${visit.slotId}` }] : undefined,
-    participant: participantsOf(visit, stored?.participant ?? []),
+    participant: participantsOf(client, visit, stored?.participant ?? []),
   };
 }
 
@@ -93,7 +99,7 @@ export function changedAppointments(
   mark: string | null,
 ): AsyncIterable<Changes<NationalAppointment>> {
   return mapChanges(changedSince(client, 'Appointment', mark ?? settledMark(null)), (page) =>
-    client.readEach(page, readAppointment),
+    client.readEach(page, (one) => readAppointment(client, one)),
   );
 }
 

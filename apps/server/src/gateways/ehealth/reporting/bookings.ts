@@ -71,7 +71,7 @@ async function save(
       : [];
   });
   if (changes.visit) {
-    const appointment = toAppointment(visitId, changes.visit, own);
+    const appointment = toAppointment(client, visitId, changes.visit, own);
     entries.push(
       own ? updateEntry({ ...appointment, id: own.id }) : firstReportEntry(appointment, visitId),
     );
@@ -101,12 +101,12 @@ export async function readBooking(
   const onSlots = await client.searchAny('Appointment', 'slot', references);
   const found = await findOwn(client, query, onSlots);
   const own = found && found !== 'deleted' ? found : undefined;
-  const appointment = own && readAppointment(own);
+  const appointment = own && readAppointment(client, own);
 
   const slotIds = [...new Set([...query.slotIds, ...(appointment?.slotIds ?? [])])];
   if (slotIds.length > slots.size) return readBooking(client, { ...query, slotIds }, reads + 1);
 
-  const live = onSlots.map(readAppointment).filter((one) => one.live);
+  const live = onSlots.map((one) => readAppointment(client, one)).filter((one) => one.live);
   const shared: SharedSlot[] = [];
   for (const [id, slot] of slots) {
     const holders = live.filter((one) => one.slotIds.includes(id));
