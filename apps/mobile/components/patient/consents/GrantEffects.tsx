@@ -36,6 +36,7 @@ export function GrantEffects({
       !staysRefused &&
       t(access ? 'consent.effects.widens' : 'consent.effects.grants', { name }),
     days && t('consent.effects.replacesSharing', { days }),
+    staysRefused && t('consent.why.refusedElsewhere', { at: refusedElsewhereAt }),
     refusedElsewhereAt &&
       t(isDoctor ? 'consent.effects.liftsRefusal' : 'consent.why.refusedFacility'),
   ].filter(Boolean);

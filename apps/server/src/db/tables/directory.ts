@@ -227,6 +227,7 @@ export const FEEDS = [
   'schedules',
   'slots',
   'appointments',
+  'consents',
   'covid-results',
   'people',
 ] as const;

@@ -1,6 +1,7 @@
 import { ALL_PARTS, screens, type AccessRequestState } from '@portal/contract';
-import { eq, inArray } from 'drizzle-orm';
-import type { Db } from '../../db/database';
+import { eq, sql } from 'drizzle-orm';
+import { statement, type Db } from '../../db/database';
+import { placeholdersOf } from '../../db/placeholders';
 import { accessRequests, visits } from '../../db/tables';
 import type { Context, DoctorCaller, PatientCaller } from '../../platform/context';
 import { found, Refusal } from '../../platform/errors';
@@ -14,28 +15,44 @@ import { decide, isOver } from './decide';
 import { readDoctorsVisit } from './doctors-visit';
 import { readGrantee } from './grantees';
 import type { Standing, StandingVisit } from './standing';
+import type { RequestStatus } from './standing-rows';
 import { decideForVisit } from './visit-access';
 import { logEvents } from './write-log';
 
-type RequestStatus = (typeof accessRequests.$inferSelect)['status'];
+const ofVisit = eq(accessRequests.visitId, sql.placeholder('visitId'));
+
+const findRequest = statement((db) =>
+  db
+    .select({ status: accessRequests.status, personId: visits.personId, doctorId: visits.doctorId })
+    .from(accessRequests)
+    .innerJoin(visits, eq(visits.id, accessRequests.visitId))
+    .where(ofVisit)
+    .prepare('find_access_request'),
+);
+
+const insertRequest = statement((db) =>
+  db.insert(accessRequests).values(placeholdersOf(accessRequests)).prepare('insert_access_request'),
+);
+
+const updateStatus = statement((db) =>
+  db
+    .update(accessRequests)
+    .set(placeholdersOf(accessRequests, ['status']))
+    .where(ofVisit)
+    .prepare('update_access_request'),
+);
 
 async function statusOf(db: Db, visitId: string): Promise<RequestStatus | undefined> {
-  const [request] = await db
-    .select()
-    .from(accessRequests)
-    .where(eq(accessRequests.visitId, visitId));
+  const [request] = await findRequest(db).execute({ visitId });
   return request?.status;
 }
 
 export async function setRequestStatus(
   tx: Tx,
-  visitIds: string[],
+  visitId: string,
   status: RequestStatus,
 ): Promise<void> {
-  await tx.db
-    .update(accessRequests)
-    .set({ status })
-    .where(inArray(accessRequests.visitId, visitIds));
+  await updateStatus(tx.db).execute({ visitId, status });
 }
 
 export async function readRequestState(
@@ -67,7 +84,7 @@ export async function requestAccess(
     const parts = ALL_PARTS.filter((part) => !seen.parts.includes(part));
     if (parts.length === 0) throw new Refusal('has_access');
 
-    await tx.db.insert(accessRequests).values({ visitId, personId, status: 'open', parts });
+    await insertRequest(tx.db).execute({ visitId, personId, status: 'open', parts });
     await logEvents(tx, personId, [{ kind: 'requested', at, grantee: doctor, visitId, parts }]);
     await notifyPerson(tx, personId, {
       kind: 'consent',
@@ -91,7 +108,7 @@ export async function closeAnsweredRequests(
   { visits, choices, now }: Standing,
 ): Promise<string[]> {
   const answered = visits.filter((visit) => isAnswered(visit, choices, now)).map(({ id }) => id);
-  if (answered.length > 0) await setRequestStatus(tx, answered, 'allowed');
+  for (const visitId of answered) await setRequestStatus(tx, visitId, 'allowed');
   return answered;
 }
 
@@ -101,11 +118,7 @@ export async function declineRequest(
   caller: PatientCaller,
   visitId: string,
 ): Promise<void> {
-  const [request] = await context.db
-    .select({ personId: visits.personId, doctorId: visits.doctorId })
-    .from(accessRequests)
-    .innerJoin(visits, eq(visits.id, accessRequests.visitId))
-    .where(eq(accessRequests.visitId, visitId));
+  const [request] = await findRequest(context.db).execute({ visitId });
   const { personId, doctorId } = found(request);
   await actFor(context, caller, personId, 'records');
 
@@ -116,8 +129,8 @@ export async function declineRequest(
     if (status === 'declined') return;
     if (status === 'allowed') throw new Refusal('consent_stale');
 
-    await setRequestStatus(tx, [visitId], 'declined');
-    const grantee = await readGrantee(tx.db, { granteeType: 'doctor', granteeId: doctorId });
+    await setRequestStatus(tx, visitId, 'declined');
+    const grantee = await readGrantee(tx.db, { type: 'doctor', id: doctorId });
     await logEvents(tx, personId, [
       { kind: 'declined', at: new Date(), grantee, actorPersonId, guardianName },
     ]);

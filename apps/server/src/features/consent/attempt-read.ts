@@ -5,9 +5,10 @@ import type { JobPayloads } from '../../platform/jobs/catalogue';
 import type { Tx } from '../../platform/transaction';
 import { notifyPerson } from '../inbox';
 import { lockOwner, lockPerson } from '../people';
-import { announceToDoctor, MAX_SHOWN_MS } from './announce';
+import { announceToDoctor } from './announce';
 import type { Decision } from './decide';
 import { readDoctorsVisit, type DoctorsVisit } from './doctors-visit';
+import { MAX_SHOWN_MS } from './opened-visits';
 import { decideForVisit } from './visit-access';
 import { logAttempt } from './write-log';
 

@@ -17,7 +17,7 @@ import type { Choices } from './choices';
 import { decide, refusal, type Decision } from './decide';
 import { logExpiry } from './end-dates';
 import { saveEntries } from './entries';
-import { readGrantee } from './grantees';
+import { granteeOf } from './grantees';
 import { decideForGrantee, planChange, type Plan } from './plan-change';
 import { readerOf } from './present-access';
 import { presentConsent } from './present-consent';
@@ -34,18 +34,18 @@ export async function changeConsent(
   const { personId } = key;
   const actor = await actorOf(tx, caller, personId);
   const reader = readerOf(caller, personId);
-  const grantee = await readGrantee(tx.db, key);
-  const standing = await loadStanding(tx.db, personId);
+  const about = granteeOf(key);
+  const standing = await loadStanding(tx.db, personId, { about });
+  const grantee = standing.grantee(about);
   const before = standing.choices.entry(grantee.type, grantee.id);
   if (choice.granted) checkGrant(choice, before, standing.now);
   // A renewal can come before the expiry's own job, which would then find nothing to log.
   if (before) await logExpiry(tx, before, standing.now);
 
-  const allowed = reader === 'patient' ? choice : { ...choice, includePrivate: false };
-  const plan = planChange(standing, grantee, allowed);
+  const plan = planChange(standing, grantee, choice, reader);
   const changed = hasEffect(standing, plan) ? [...plan.withdrawn, plan.entry] : plan.withdrawn;
   await saveEntries(tx, [plan.entry, ...plan.withdrawn], changed);
-  if (plan.replacesSharing) {
+  if (plan.replacesSharing && standing.choices.sharingsWith(grantee.id).length > 0) {
     await tx.db
       .delete(visitSharings)
       .where(and(eq(visitSharings.personId, personId), eq(visitSharings.doctorId, grantee.id)));
@@ -53,9 +53,9 @@ export async function changeConsent(
 
   const outcome = { ...standing, choices: plan.choices };
   await closeAnsweredRequests(tx, outcome);
-  await recordChange(tx, outcome, changed, actor);
+  await logChanges(tx, outcome, changed, actor);
   if (changed.length > 0) await tellOfEntry(tx, plan.entry, actor);
-  await announceChange(tx, outcome, [grantee]);
+  announceChange(tx, outcome, [grantee]);
   return presentConsent(outcome, grantee, reader);
 }
 
@@ -81,7 +81,7 @@ function hasEffect(standing: Standing, { entry, rewritten, choices }: Plan): boo
   );
 }
 
-async function recordChange(
+async function logChanges(
   tx: Tx,
   { personId, now }: Standing,
   changed: Entry[],

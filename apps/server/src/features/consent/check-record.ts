@@ -5,8 +5,8 @@ import { createHmac } from 'node:crypto';
 import { statement } from '../../db/database';
 import { accessLog, complaints } from '../../db/tables';
 import type { Context, DoctorCaller } from '../../platform/context';
-import { MAX_SHOWN_MS } from './announce';
 import { readDoctorsVisit } from './doctors-visit';
+import { MAX_SHOWN_MS } from './opened-visits';
 import { followsPrivacy, PRIVACY_KINDS } from './privacy';
 import { decideForVisit } from './visit-access';
 

@@ -1,6 +1,7 @@
 import type { GranteeType } from '@portal/contract';
 import type { ConsentRow, OutsideRefusalRow, VisitSharingRow } from '../../db/tables';
 import { groupByKeys } from './group-by-keys';
+import { earliest } from './moments';
 
 export type EntryFacts = Pick<
   ConsentRow,
@@ -12,10 +13,14 @@ export type EntryFacts = Pick<
   | 'includePrivate'
   | 'grantedAt'
   | 'narrowedAt'
+  | 'closedSince'
   | 'changedAt'
 >;
 export type SharingFacts = Omit<VisitSharingRow, 'personId'>;
-export type RefusalFacts = Pick<OutsideRefusalRow, 'granteeType' | 'granteeId' | 'refusedAt'>;
+export type RefusalFacts = Pick<
+  OutsideRefusalRow,
+  'granteeType' | 'granteeId' | 'refusedAt' | 'closedSince'
+>;
 
 /** All that a patient has chosen, here or elsewhere. Each lookup takes constant time. */
 export interface Choices<Entry extends EntryFacts = EntryFacts> {
@@ -25,8 +30,8 @@ export interface Choices<Entry extends EntryFacts = EntryFacts> {
   sharingsWith(doctorId: string): SharingFacts[];
   /** The latest outside refusal that names this grantee. */
   refusedAt(type: RefusalFacts['granteeType'], id: string): Date | undefined;
-  /** The earliest one. */
-  firstRefusedAt(type: RefusalFacts['granteeType'], id: string): Date | undefined;
+  /** Since when outside refusals have named this grantee without a break. */
+  refusedSince(type: RefusalFacts['granteeType'], id: string): Date | null;
 }
 
 export interface ChoiceRows<Entry extends EntryFacts = EntryFacts> {
@@ -60,7 +65,13 @@ export function indexChoices<Entry extends EntryFacts>(rows: ChoiceRows<Entry>):
     entry: (type, id) => entries.get(granteeKey(type, id)),
     sharingsWith: (doctorId) => sharings.get(doctorId) ?? [],
     refusedAt: (type, id) => refusals.get(granteeKey(type, id))?.at(-1)?.refusedAt,
-    firstRefusedAt: (type, id) => refusals.get(granteeKey(type, id))?.[0]?.refusedAt,
+    refusedSince: (type, id) =>
+      earliest(
+        (refusals.get(granteeKey(type, id)) ?? []).flatMap((one) => [
+          one.closedSince,
+          one.refusedAt,
+        ]),
+      ),
   };
 }
 

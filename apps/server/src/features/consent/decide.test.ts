@@ -80,6 +80,7 @@ const PLAIN_GRANT = {
   until: null,
   grantedAt: null,
   narrowedAt: null,
+  closedSince: null,
   changedAt: moment(1),
 } as const;
 

@@ -9,6 +9,7 @@ import {
   type VisitStatus,
 } from '@portal/contract';
 import { findEntry, type Choices, type EntryFacts, type SharingFacts } from './choices';
+import { earliest, latest } from './moments';
 
 export interface DoctorFacts {
   id: string;
@@ -76,9 +77,10 @@ function decidesAlone(
 ): boolean {
   if (sharing.visitId !== visit.id || !sharing.decidesAlone || isOver(visit, at)) return false;
   const facilityIds = facilitiesOf(visit, choices);
+  const workedAt = [...facilityIds, ...leftSince(visit.doctor, sharing.chosenAt)];
   const narrowings = [
     choices.entry('doctor', visit.doctor.id)?.narrowedAt,
-    ...facilityIds.map((id) => choices.entry('facility', id)?.narrowedAt),
+    ...workedAt.map((id) => choices.entry('facility', id)?.narrowedAt),
     outsideRefusalOf(visit.doctor.id, facilityIds, choices),
   ];
   return narrowings.every((moment) => !moment || moment < sharing.chosenAt);
@@ -148,19 +150,34 @@ export function outsideRefusalOf(
   doctorId: string | null,
   facilityIds: string[],
   choices: Choices,
-): Date | undefined {
-  return [
+): Date | null {
+  return latest([
     choices.refusedAt('everybody', ''),
-    doctorId === null ? undefined : choices.refusedAt('doctor', doctorId),
+    doctorId === null ? null : choices.refusedAt('doctor', doctorId),
     ...facilityIds.map((id) => choices.refusedAt('facility', id)),
-  ]
-    .filter((moment) => moment !== undefined)
-    .sort((one, other) => +other - +one)[0];
+  ]);
 }
 
 /** The facilities whose revocation closes the record for this visit. */
-export function facilitiesOf({ facilityId, doctor }: VisitFacts, choices: Choices): string[] {
+function facilitiesOf({ facilityId, doctor }: VisitFacts, choices: Choices): string[] {
   return [...new Set([facilityId, ...facilitiesOfDoctor(doctor, choices)])];
+}
+
+/** The same, with those whose narrowing would end the visit's own sharing. */
+export function facilitiesBearingOn(visit: VisitFacts, choices: Choices): string[] {
+  const sharing = sharingOf(visit, choices);
+  const left = sharing?.visitId === visit.id ? leftSince(visit.doctor, sharing.chosenAt) : [];
+  return [...facilitiesOf(visit, choices), ...left];
+}
+
+/**
+ * The facilities that the doctor has left since a sharing was chosen. Any later narrowing of one
+ * counts, because only the latest is stored and an earlier one may have come before they left.
+ */
+function leftSince({ formerFacilities }: DoctorFacts, chosenAt: Date): string[] {
+  return Object.entries(formerFacilities)
+    .filter(([, heldUntil]) => chosenAt <= new Date(heldUntil))
+    .map(([id]) => id);
 }
 
 /** Where the doctor has a post, or had one while the record was closed to it: leaving opens nothing. */
@@ -177,12 +194,15 @@ export function facilitiesOfDoctor(doctor: DoctorFacts, choices: Choices): strin
 /** From when a facility is revoked, expired or refused elsewhere. An expiry may be yet to come. */
 function closedSince(facilityId: string, choices: Choices): Date | null {
   const entry = findEntry(choices, 'facility', facilityId);
+  return earliest([entry && closesAt(entry), choices.refusedSince('facility', facilityId)]);
+}
+
+/** From when an entry refuses access without a break; null for a grant with no end, or a withdrawn one. */
+export function closesAt(entry: EntryFacts): Date | null {
   // Repeating a revocation moves `narrowedAt`, and restoring one after a merge moves `changedAt`.
-  const byEntry =
-    entry?.state === 'revoked'
-      ? earliest([entry.changedAt, entry.narrowedAt])
-      : entry && endOf(entry);
-  return earliest([byEntry ?? null, choices.firstRefusedAt('facility', facilityId) ?? null]);
+  return entry.state === 'revoked'
+    ? earliest([entry.closedSince, entry.changedAt, entry.narrowedAt])
+    : endOf(entry);
 }
 
 /** Whether the visit no longer gives access by itself. */
@@ -222,9 +242,4 @@ function limit(decision: Decision, scope: Scope): Decision {
 
 function endOf({ until }: EntryFacts): Date | null {
   return until === null ? null : endOfDay(until);
-}
-
-function earliest(ends: (Date | null)[]): Date | null {
-  const times = ends.flatMap((end) => end?.getTime() ?? []);
-  return times.length > 0 ? new Date(Math.min(...times)) : null;
 }

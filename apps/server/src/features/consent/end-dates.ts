@@ -49,7 +49,7 @@ function followEndDate(context: Context, key: ConsentKey): Promise<Date | null> 
     const entry = standing.choices.entry(key.granteeType, key.granteeId);
     if (!entry?.until) return null;
     if (!isLive(entry, now)) {
-      if (await logExpiry(tx, entry, now)) await announceChange(tx, standing, [entry.grantee]);
+      if (await logExpiry(tx, entry, now)) announceChange(tx, standing, [entry.grantee]);
       return null;
     }
     if (now >= warningTime(entry.until)) await warnOfEnd(tx, entry, entry.until);

@@ -1,6 +1,7 @@
 import { addToDay, after, endOfDay, HOUR_MS, startOfDay } from '@portal/contract';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
+import { placeholdersOf } from '../../db/placeholders';
 import { consents, type ConsentRow } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 
@@ -19,31 +20,25 @@ export function nextEndStep({ until }: Pick<ConsentRow, 'until'>, now: Date): Da
   return warning > now ? warning : endOfDay(until);
 }
 
-const given = (name: keyof typeof consents.$inferSelect): SQL => sql`${sql.placeholder(name)}`;
-
-const terms = {
-  state: given('state'),
-  until: given('until'),
-  parts: given('parts'),
-  includePrivate: given('includePrivate'),
-  grantedAt: given('grantedAt'),
-  narrowedAt: given('narrowedAt'),
-  closedSince: given('closedSince'),
-  expiryLogged: given('expiryLogged'),
-  version: given('version'),
-  changedAt: given('changedAt'),
-};
+const terms = placeholdersOf(consents, [
+  'state',
+  'until',
+  'parts',
+  'includePrivate',
+  'grantedAt',
+  'narrowedAt',
+  'closedSince',
+  'expiryLogged',
+  'version',
+  'changedAt',
+]);
 
 const upsert = statement((db) =>
   db
     .insert(consents)
     .values({
       ...terms,
-      personId: given('personId'),
-      granteeType: given('granteeType'),
-      granteeId: given('granteeId'),
-      reportAt: given('reportAt'),
-      endDueAt: given('endDueAt'),
+      ...placeholdersOf(consents, ['personId', 'granteeType', 'granteeId', 'reportAt', 'endDueAt']),
     })
     .onConflictDoUpdate({
       target: [consents.personId, consents.granteeType, consents.granteeId],
@@ -67,6 +62,6 @@ export async function saveEntries(
   const now = new Date();
   for (const entry of entries) {
     const reportAt = toReport.includes(entry) ? now : null;
-    await upsert(tx.db).execute({ ...entry, reportAt, endDueAt: nextEndStep(entry, now) });
+    await upsert(tx.db).execute({ reportAt, endDueAt: nextEndStep(entry, now), ...entry });
   }
 }

@@ -14,6 +14,7 @@ import { declineRequest, readRequestState, requestAccess } from './access-reques
 import { announceVisitEnd } from './attempt-read';
 import { changeConsent } from './change-consent';
 import { checkRecord } from './check-record';
+import { consentFeed } from './consent-feed';
 import { endingConsents } from './end-dates';
 import { listAccessLog } from './list-access-log';
 import { listConsents, readConsent } from './list-consents';
@@ -88,6 +89,7 @@ export const consentFeature: Feature = {
     ),
   ],
   owed: [...consentReports, endingConsents],
+  schedules: [consentFeed],
   jobs: {
     'consent.followMerge': followMerge,
     'consent.reportAgain': reportAgain,

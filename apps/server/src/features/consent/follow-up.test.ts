@@ -207,6 +207,25 @@ describe('reports to the national system', () => {
     expect(await reported(patient)).toEqual(['active deny -']);
   });
 
+  test('end at the latest state although an earlier report is stored an hour later', async () => {
+    const { patient, doctor } = await patientWithVisit(world);
+    const { ehealth } = world.demo.portal.context;
+    await world.settle();
+    const send = vi.spyOn(ehealth, 'reportConsent');
+    await choose(patient, doctor, GRANT);
+    await world.advance(MINUTE_MS);
+    await choose(patient, doctor, REVOKE);
+    await world.advance(HOUR_MS);
+    expect(send).toHaveBeenCalledTimes(2);
+    const [grant] = send.mock.calls[0]!;
+    send.mockRestore();
+
+    await ehealth.reportConsent(grant);
+    await world.advance(2 * MINUTE_MS);
+    await world.settle();
+    expect(await reported(patient)).toEqual(['active deny -']);
+  });
+
   test('carry a grant’s parts, and nothing of a visit’s sharing', async () => {
     const { patient, doctor, visit } = await patientWithVisit(world);
     await choose(patient, doctor, { ...GRANT, parts: ['diagnoses', 'allergies'] });

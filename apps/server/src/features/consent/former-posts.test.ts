@@ -8,7 +8,13 @@ import {
   readRecord,
   REVOKE,
 } from '@portal/sandbox/testing/consenting';
-import { actor, outsideConsent, putResources, share } from '@portal/sandbox/testing/sharing';
+import {
+  actor,
+  outsideConsent,
+  partsSeen,
+  putResources,
+  share,
+} from '@portal/sandbox/testing/sharing';
 import { useWorld } from '@portal/sandbox/testing/world';
 import { expect, test } from 'vitest';
 
@@ -58,13 +64,12 @@ async function reasonIn({ patient, doctor, visit }: Scene) {
   return entry?.reason;
 }
 
-const refuseElsewhere = ({ patient, other }: Scene) =>
-  putResources(world.origin, [
-    outsideConsent(patient.personId, {
-      type: 'deny',
-      actor: [actor(`Organization/${other.facility}`)],
-    }),
-  ]);
+const refusalOf = ({ patient, other }: Scene) =>
+  outsideConsent(patient.personId, {
+    type: 'deny',
+    actor: [actor(`Organization/${other.facility}`)],
+  });
+const refuseElsewhere = (scene: Scene) => putResources(world.origin, [refusalOf(scene)]);
 
 test.each(Object.entries(leaves))(
   'a clinic’s revocation outlasts a post there that %s',
@@ -99,12 +104,71 @@ test('a refusal recorded elsewhere outlasts the post, also once a second one is 
   expect(await reasonIn(scene)).toBe('granted');
 });
 
-test('a clinic’s expired grant outlasts the post', async () => {
+test('a refusal recorded elsewhere outlasts the post when it is edited, and when it is replaced', async () => {
+  const scene = await twoPosts();
+  const [first, second] = [refusalOf(scene), refusalOf(scene)];
+  await putResources(world.origin, [first]);
+  await scene.patient.call(api.listConsents);
+  await leave(scene);
+  await putResources(world.origin, [first]);
+  expect(await reasonIn(scene)).toBe('refused_elsewhere');
+  await putResources(world.origin, [{ ...first, status: 'inactive' }, second]);
+  expect(await reasonIn(scene)).toBe('refused_elsewhere');
+  await putResources(world.origin, [{ ...second, status: 'inactive' }]);
+  expect(await reasonIn(scene)).toBe('visit');
+});
+
+test('a refusal that is first read after an edit goes by its own date', async () => {
+  const scene = await twoPosts();
+  const dateTime = new Date().toISOString();
+  await leave(scene);
+  await putResources(world.origin, [{ ...refusalOf(scene), dateTime }]);
+  expect(await reasonIn(scene)).toBe('refused_elsewhere');
+});
+
+test('a clinic’s narrowed grant goes on limiting a sharing after the post, whatever follows', async () => {
+  const scene = await twoPosts();
+  const { patient, doctor, visit, other } = scene;
+  await choose(patient, doctor, REVOKE);
+  await share(patient, visit, { parts: ['allergies', 'diagnoses'] });
+  await choose(patient, other, { ...GRANT, parts: ['allergies', 'complaint'] });
+  expect(await reasonIn(scene)).toBe('revoked');
+  await leave(scene);
+  expect(await reasonIn(scene)).toBe('revoked');
+  for (const choice of [{ ...GRANT, parts: ['allergies' as const] }, REVOKE, GRANT]) {
+    await choose(patient, other, choice);
+    expect(await partsSeen(doctor, visit)).toEqual([]);
+  }
+
+  await share(patient, visit, { parts: ['allergies'] });
+  await choose(patient, other, REVOKE);
+  expect(await reasonIn(scene)).toBe('shared');
+});
+
+test('a clinic’s expired grant outlasts the post, also once it is revoked', async () => {
   const scene = await twoPosts();
   await choose(scene.patient, scene.other, { ...GRANT, until: inDays(0) });
   await world.advance(DAY_MS);
   await leave(scene);
   expect(await reasonIn(scene)).toBe('facility_expired');
+  await choose(scene.patient, scene.other, REVOKE);
+  await choose(scene.patient, scene.other, REVOKE);
+  expect(await reasonIn(scene)).toBe('facility_revoked');
+});
+
+test('a clinic’s expired grant outlasts the post when a merge meets a later revocation', async () => {
+  const scene = await twoPosts();
+  const { patient, doctor, visit, other } = scene;
+  await choose(patient, other, { ...GRANT, until: inDays(0) });
+  await world.advance(DAY_MS);
+  await leave(scene);
+  const survivor = await world.patient();
+  await choose(survivor, other, REVOKE);
+  const [record] = await world.national.search(`Patient?_id=${patient.personId}`);
+  const link = [{ type: 'replaced-by', other: { reference: `Patient/${survivor.personId}` } }];
+  await world.national.put({ ...record, link } as never);
+  await world.sync();
+  expect(await partsSeen(await world.signIn(doctor.phone), visit)).toEqual([]);
 });
 
 test('a doctor who had left before is not affected', async () => {

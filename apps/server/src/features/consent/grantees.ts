@@ -12,6 +12,10 @@ export interface GranteeRef {
   id: string;
 }
 
+export function granteeOf({ granteeType, granteeId }: ConsentKey): GranteeRef {
+  return { type: granteeType, id: granteeId };
+}
+
 /** A doctor or facility, as consents speak of it. A facility holds no posts. */
 export interface Grantee extends GranteeRef, DoctorFacts {
   name: string;
@@ -83,16 +87,11 @@ const granteeByKey = statement((db) =>
   db
     .select(granteeColumns)
     .from(grantees)
-    .where(
-      and(
-        eq(grantees.type, sql.placeholder('granteeType')),
-        eq(grantees.id, sql.placeholder('granteeId')),
-      ),
-    )
+    .where(and(eq(grantees.type, sql.placeholder('type')), eq(grantees.id, sql.placeholder('id'))))
     .prepare('consent_grantee'),
 );
 
-export async function readGrantee(db: Db, key: Omit<ConsentKey, 'personId'>): Promise<Grantee> {
-  const [grantee] = await granteeByKey(db).execute({ ...key, now: new Date() });
+export async function readGrantee(db: Db, ref: GranteeRef): Promise<Grantee> {
+  const [grantee] = await granteeByKey(db).execute({ ...ref, now: new Date() });
   return found(grantee);
 }

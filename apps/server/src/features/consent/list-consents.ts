@@ -3,7 +3,7 @@ import type { Db } from '../../db/database';
 import { isAnswered } from './access-requests';
 import { granteeKey } from './choices';
 import { decide, isOver } from './decide';
-import { readGrantee, type Grantee } from './grantees';
+import { granteeOf, type Grantee } from './grantees';
 import type { Reader } from './present-access';
 import { presentConsent } from './present-consent';
 import { loadStanding, type Standing } from './standing';
@@ -23,11 +23,9 @@ export async function listConsents(db: Db, personId: string, reader: Reader): Pr
 }
 
 export async function readConsent(db: Db, key: ConsentKey, reader: Reader): Promise<Consent> {
-  const [standing, grantee] = await Promise.all([
-    loadStanding(db, key.personId),
-    readGrantee(db, key),
-  ]);
-  return presentConsent(standing, grantee, reader);
+  const about = granteeOf(key);
+  const standing = await loadStanding(db, key.personId, { about });
+  return presentConsent(standing, standing.grantee(about), reader);
 }
 
 /** Whoever was chosen or refused, has a current visit, or can read through an older one. */

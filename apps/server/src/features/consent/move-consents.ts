@@ -14,7 +14,9 @@ import type { JobPayloads } from '../../platform/jobs/catalogue';
 import type { Tx } from '../../platform/transaction';
 import { lockPeople } from '../people';
 import { announceChange } from './announce';
+import { closesAt } from './decide';
 import { saveEntries } from './entries';
+import { earliest, latest } from './moments';
 import { planWithdrawals } from './plan-change';
 import { loadStanding } from './standing';
 
@@ -33,33 +35,30 @@ export async function moveConsents(tx: Tx, formerId: string, survivorId: string)
   tx.enqueue('consent.followMerge', { formerId, survivorId });
 }
 
-function earlier<Value extends string | Date>(
-  one: Value | null,
-  other: Value | null,
-): Value | null {
-  return one === null || (other !== null && other < one) ? other : one;
-}
-
-function later(one: Date | null, other: Date | null): Date | null {
-  return one === null || (other !== null && other > one) ? other : one;
-}
-
 /** Where both records have an entry for one grantee, only what both give remains. */
 function combine(moved: ConsentRow, rival: ConsentRow): ConsentRow {
-  const narrowedAt = later(moved.narrowedAt, rival.narrowedAt);
-  if (moved.state === 'withdrawn') return { ...rival, narrowedAt };
+  const entry = {
+    ...stricter(moved, rival),
+    narrowedAt: latest([moved.narrowedAt, rival.narrowedAt]),
+  };
+  // Whoever left a facility while either record was closed to it stays closed out.
+  const closedSince = earliest([closesAt(moved), closesAt(rival)]);
+  return entry.state === 'revoked' ? { ...entry, closedSince } : entry;
+}
+
+function stricter(moved: ConsentRow, rival: ConsentRow): ConsentRow {
+  if (moved.state === 'withdrawn') return rival;
   if (moved.state === 'revoked' && rival.state === 'revoked') {
-    // The earlier revocation also covers the doctors who left a facility between the two.
-    return { ...(moved.changedAt < rival.changedAt ? moved : rival), narrowedAt };
+    return moved.changedAt < rival.changedAt ? moved : rival;
   }
-  if (rival.state === 'withdrawn' || moved.state === 'revoked') return { ...moved, narrowedAt };
-  if (rival.state === 'revoked') return { ...rival, narrowedAt };
+  if (rival.state === 'withdrawn' || moved.state === 'revoked') return moved;
+  if (rival.state === 'revoked') return rival;
 
   const scope = intersectScopes(moved, rival);
-  if (scope.parts.length === 0) return { ...moved, narrowedAt, state: 'revoked', until: null };
-  const until = earlier(moved.until, rival.until);
-  const ending = until === rival.until ? rival : moved;
-  return { ...ending, ...scope, narrowedAt, grantedAt: earlier(moved.grantedAt, rival.grantedAt) };
+  if (scope.parts.length === 0) return { ...moved, state: 'revoked', until: null };
+  const endsFirst = moved.until !== null && (rival.until === null || moved.until < rival.until);
+  const grantedAt = earliest([moved.grantedAt, rival.grantedAt]);
+  return { ...(endsFirst ? moved : rival), ...scope, grantedAt };
 }
 
 async function moveEntries(tx: Tx, formerId: string, survivorId: string): Promise<void> {
@@ -141,6 +140,6 @@ export function followMerge(
       .where(inArray(consents.personId, [formerId, survivorId]));
     const standing = await loadStanding(tx.db, survivorId);
     const doctors = standing.visits.map(({ doctor }) => doctor);
-    await announceChange(tx, standing, doctors);
+    announceChange(tx, standing, doctors);
   });
 }

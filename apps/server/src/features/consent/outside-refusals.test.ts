@@ -11,6 +11,7 @@ import {
   readRecord,
   REVOKE,
 } from '@portal/sandbox/testing/consenting';
+import { listen } from '@portal/sandbox/testing/live-client';
 import {
   actor,
   outsideConsent,
@@ -51,6 +52,17 @@ test('a desk’s refusal outranks an earlier grant, shows in the list and at Con
     { kind: 'refused_elsewhere', granteeName: doctor.name },
     { kind: 'granted' },
   ]);
+});
+
+test('a page that is open closes at a desk’s refusal, with no further read', async () => {
+  const { patient, doctor, visit } = await patientWithVisit(world);
+  await readRecord(doctor, visit);
+  await world.sync();
+  const heard = (await listen(doctor)).updates;
+  await world.national.desk.refuseConsent(patient.personId, doctor.doctorId);
+  await world.sync();
+  expect((await doctor.call(api.checkRecord, { params: visit })).open).toBe(false);
+  await expect.poll(() => heard).toContainEqual({ kind: 'record', id: visit.id });
 });
 
 test('only a later grant to the doctor, a later sharing or its own end lifts it', async () => {

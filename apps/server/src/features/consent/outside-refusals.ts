@@ -10,7 +10,8 @@ import type { Tx } from '../../platform/transaction';
 import { waitAtMost } from '../../platform/wait';
 import { lockPerson, recordOwner } from '../people';
 import { announceChange } from './announce';
-import { granteeKey } from './choices';
+import { granteeKey, indexChoices } from './choices';
+import { earliest } from './moments';
 import { loadStanding } from './standing';
 import { logEvents } from './write-log';
 
@@ -58,27 +59,35 @@ export async function refreshRefusals(context: Context, owner: RecordOwner): Pro
   if (added.length + lifted.length > 0) await context.transact((tx) => saveReading(tx, reading));
 }
 
+/** The same, but an outage leaves the stored copy as it is. */
+export async function tryRefreshRefusals(context: Context, personId: string): Promise<void> {
+  try {
+    await refreshRefusals(context, await recordOwner(context, personId));
+  } catch (err) {
+    if (err instanceof PersonMerged) throw err;
+    logFailure(context.log, err, 'reading outside refusals failed');
+  }
+}
+
 /** For the patient's own screens, which must work in an outage: revoking needs the list. */
 export async function refreshRefusalsIfQuick(context: Context, personId: string): Promise<void> {
-  const refresh = recordOwner(context, personId)
-    .then((owner) => refreshRefusals(context, owner))
-    .catch((err: unknown) => {
-      if (err instanceof PersonMerged) throw err;
-      logFailure(context.log, err, 'reading outside refusals failed');
-    });
-  await waitAtMost(PATIENCE_MS, refresh);
+  await waitAtMost(PATIENCE_MS, tryRefreshRefusals(context, personId));
 }
 
 async function saveReading(tx: Tx, reading: Reading): Promise<void> {
   const { personId } = reading;
   await lockPerson(tx, personId);
-  const { added, lifted } = compare(await storedOf(tx.db).execute({ personId }), reading);
+  const stored = await storedOf(tx.db).execute({ personId });
+  const { added, lifted } = compare(stored, reading);
+  const { refusedSince } = indexChoices({ entries: [], sharings: [], refusals: stored });
   const now = new Date();
-  const rows = added.map(({ updatedAt, ...named }) => ({
+  const rows = added.map(({ updatedAt, madeAt, ...named }) => ({
     ...named,
     personId,
     // A date in the future would outrank every grant that the patient makes until then.
     refusedAt: updatedAt && updatedAt < now ? updatedAt : now,
+    // An edited or replaced Consent goes on covering the doctors who have left a facility since.
+    closedSince: earliest([madeAt, refusedSince(named.granteeType, named.granteeId)]),
     firstSeenAt: now,
   }));
   const identity = sql`concat_ws('~', source, grantee_type, grantee_id)`;
@@ -99,5 +108,5 @@ async function saveReading(tx: Tx, reading: Reading): Promise<void> {
   const touched = [...rows, ...lifted].flatMap(({ granteeType: type, granteeId: id }) =>
     type === 'everybody' ? standing.visits.map(({ doctor }) => doctor) : [{ type, id }],
   );
-  await announceChange(tx, standing, touched);
+  announceChange(tx, standing, touched);
 }

@@ -9,6 +9,7 @@ import {
 } from '@portal/contract';
 import { findEntry, withEntries, withSharings, type Choices } from './choices';
 import {
+  closesAt,
   decideForDoctor,
   decideForFacility,
   facilitiesOfDoctor,
@@ -16,11 +17,15 @@ import {
   type Decision,
 } from './decide';
 import type { Grantee } from './grantees';
+import { scopeFor, type Reader } from './present-access';
 import type { Entry, Standing } from './standing';
 
 export interface Plan {
   entry: Entry;
-  /** False when the entry already said this. */
+  /**
+   * False when the entry already said this. A guardian's grant to a doctor always counts, or its
+   * line in the log would show whether it had cleared `includePrivate`.
+   */
   rewritten: boolean;
   /** The grants of a revoked facility's doctors, as they become. */
   withdrawn: Entry[];
@@ -42,22 +47,30 @@ export function decideForGrantee(
 }
 
 /** What a choice does. Both the confirmation and the change itself come from here. */
-export function planChange(standing: Standing, grantee: Grantee, choice: ConsentChoice): Plan {
+export function planChange(
+  standing: Standing,
+  grantee: Grantee,
+  choice: ConsentChoice,
+  chooser: Reader,
+): Plan {
   const { personId, now } = standing;
   const before = standing.choices.entry(grantee.type, grantee.id);
   const { isGrant, ...terms } = choice.granted
-    ? planGrant(standing, grantee, choice)
+    ? planGrant(standing, grantee, choice, chooser)
     : planRevocation(standing, before);
+  const mayClearPrivate = chooser === 'guardian' && choice.granted && grantee.type === 'doctor';
   const rewritten =
-    before?.state !== terms.state || before.until !== terms.until || !isSameScope(before, terms);
+    mayClearPrivate ||
+    before?.state !== terms.state ||
+    before.until !== terms.until ||
+    !isSameScope(before, terms);
 
   const entry: Entry = {
-    ...terms,
     personId,
+    ...terms,
     granteeType: grantee.type,
     granteeId: grantee.id,
     grantee,
-    closedSince: null,
     expiryLogged: false,
     version: (before?.version ?? 0) + 1,
     changedAt: rewritten ? now : before.changedAt,
@@ -70,17 +83,23 @@ export function planChange(standing: Standing, grantee: Grantee, choice: Consent
   return { entry, rewritten, withdrawn, replacesSharing, choices };
 }
 
-type Terms = GrantTerms & Pick<Entry, 'state' | 'grantedAt' | 'narrowedAt'> & { isGrant: boolean };
+type Terms = GrantTerms &
+  Pick<Entry, 'state' | 'grantedAt' | 'narrowedAt' | 'closedSince'> & { isGrant: boolean };
 
-function planGrant(standing: Standing, grantee: Grantee, choice: ConsentChoice): Terms {
+function planGrant(
+  standing: Standing,
+  grantee: Grantee,
+  choice: ConsentChoice,
+  chooser: Reader,
+): Terms {
   const { choices, now, choiceTime } = standing;
   const stored = choices.entry(grantee.type, grantee.id);
   const live = stored && isLive(stored, now) ? stored : undefined;
-  const kept = live ?? { ...USUAL_SCOPE, until: null };
+  const kept = { ...scopeFor(chooser, live ?? USUAL_SCOPE), until: live?.until ?? null };
   const includePrivate =
     grantee.type === 'doctor' && (choice.includePrivate ?? kept.includePrivate);
   const terms = {
-    ...scopeOf(choice.parts ?? kept.parts, includePrivate),
+    ...scopeFor(chooser, { parts: choice.parts ?? kept.parts, includePrivate }),
     until: choice.until === undefined ? kept.until : choice.until,
   };
 
@@ -88,11 +107,12 @@ function planGrant(standing: Standing, grantee: Grantee, choice: ConsentChoice):
   const isGrant = !(opens && onlyNarrows(kept, terms));
   const narrows = grantee.type === 'doctor' ? !isGrant : narrowsFacility(standing, grantee, terms);
   return {
-    ...terms,
     state: 'granted',
+    ...terms,
     isGrant,
     grantedAt: isGrant ? choiceTime : (stored?.grantedAt ?? null),
     narrowedAt: narrows ? choiceTime : (stored?.narrowedAt ?? null),
+    closedSince: null,
   };
 }
 
@@ -108,14 +128,15 @@ function narrowsFacility(
 }
 
 /** The parts stay, so that a later grant can be offered as it last was. */
-function planRevocation({ choiceTime }: Standing, before: Entry | undefined): Terms {
+function planRevocation({ now, choiceTime }: Standing, before: Entry | undefined): Terms {
   return {
-    ...scopeOf((before ?? USUAL_SCOPE).parts, false),
     until: null,
+    ...scopeOf((before ?? USUAL_SCOPE).parts, false),
     state: 'revoked',
     isGrant: false,
     grantedAt: null,
     narrowedAt: choiceTime,
+    closedSince: before && !isLive(before, now) ? closesAt(before) : null,
   };
 }
 

@@ -44,9 +44,9 @@ export function presentConsent(standing: Standing, grantee: Grantee, reader: Rea
     presentVisit(standing, decided, reader);
 
   return {
+    id: consentId(key),
     ...key,
     ...access,
-    id: consentId(key),
     granted: own ? own.state === 'granted' : allowed,
     until: own?.until ?? null,
     version: choices.entry(grantee.type, grantee.id)?.version ?? 0,
@@ -66,7 +66,7 @@ export function presentConsent(standing: Standing, grantee: Grantee, reader: Rea
     exceptions: own?.granteeType === 'facility' ? exceptionsTo(standing, own).map(namedDoctor) : [],
     visits: current.map(present),
     earlierVisits: earlier.map(present),
-    onRevoke: revocationEffects(standing, grantee, visits),
+    onRevoke: revocationEffects(standing, grantee, visits, reader),
   };
 }
 
@@ -139,8 +139,9 @@ function revocationEffects(
   standing: Standing,
   grantee: Grantee,
   visits: DecidedVisit[],
+  reader: Reader,
 ): Consent['onRevoke'] {
-  const { choices, withdrawn } = planChange(standing, grantee, { granted: false });
+  const { choices, withdrawn } = planChange(standing, grantee, { granted: false }, reader);
   const closing = visits.filter(
     ({ visit, decision }) => decision.allowed && !decide(visit, choices, standing.now).allowed,
   );
@@ -156,8 +157,8 @@ function presentVisit(
   reader: Reader,
 ): VisitWithAccess {
   return {
-    ...namedVisit(visit),
     end: visit.end.toISOString(),
+    ...namedVisit(visit),
     ...scopeFor(reader, decision),
     allowed: decision.allowed,
     allowedOnDay: decide(visit, choices, onTheDay(visit, now)).allowed,

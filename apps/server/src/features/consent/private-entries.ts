@@ -4,8 +4,9 @@ import type { Context, PatientCaller } from '../../platform/context';
 import { found, Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
 import { actFor, lockPerson, recordOwner } from '../people';
-import { announceToDoctor, openedVisits } from './announce';
+import { announceToDoctor } from './announce';
 import { groupByKeys } from './group-by-keys';
+import { openedVisits } from './opened-visits';
 import { changedParts, entryId, followsPrivacy, privacyOf, type PrivacyMarks } from './privacy';
 import {
   loadMarks,

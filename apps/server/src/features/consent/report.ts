@@ -1,13 +1,14 @@
 import { after, MINUTE_MS } from '@portal/contract';
-import { eq, ne } from 'drizzle-orm';
+import { eq, ne, sql } from 'drizzle-orm';
 import { consents, owedReport } from '../../db/tables';
-import { REPORT_LEASE_MS } from '../../gateways/ehealth';
+import { REPORT_LEASE_MS, type StoredReport } from '../../gateways/ehealth';
 import type { Context } from '../../platform/context';
 import { Rejection } from '../../platform/errors';
 import type { JobPayloads } from '../../platform/jobs/catalogue';
 import type { OwedWork } from '../../platform/jobs/owed-work';
+import type { Tx } from '../../platform/transaction';
 
-/** By then the national system has either stored or dropped a write that we gave up waiting for. */
+/** By then a write that we gave up waiting for is stored or dropped. The feed finds any later one. */
 const LATE_WRITE_MS = 10 * MINUTE_MS;
 
 /**
@@ -31,6 +32,26 @@ export async function reportAgain(
   { reportId }: JobPayloads['consent.reportAgain'],
 ): Promise<void> {
   await db.update(consents).set({ reportAt: new Date() }).where(eq(consents.reportId, reportId));
+}
+
+/**
+ * Reports an entry again where the national system has just stored an earlier state of it. Times
+ * count to the second, which is all that a server need keep of them.
+ */
+export async function replaceOutdatedReports(tx: Tx, stored: StoredReport[]): Promise<void> {
+  if (stored.length === 0) return;
+  await tx.db
+    .update(consents)
+    .set({ reportAt: new Date() })
+    .from(
+      sql`json_to_recordset(${JSON.stringify(stored)})
+        as stored ("reportId" uuid, "changedAt" timestamptz, permits boolean)`,
+    )
+    .where(
+      sql`${consents.reportId} = stored."reportId"
+        and (date_trunc('second', ${consents.changedAt}) > stored."changedAt"
+          or (stored.permits and ${consents.state} <> 'granted'))`,
+    );
 }
 
 const reports: Omit<OwedWork<typeof consents>, 'name'> = {

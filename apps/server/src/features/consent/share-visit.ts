@@ -7,9 +7,10 @@ import {
   type SharingChoice,
   type VisitAccess,
 } from '@portal/contract';
-import { eq } from 'drizzle-orm';
-import type { Db } from '../../db/database';
-import { visits, visitSharings, type VisitRow } from '../../db/tables';
+import { eq, sql } from 'drizzle-orm';
+import { statement, type Db } from '../../db/database';
+import { placeholdersOf } from '../../db/placeholders';
+import { visits, visitSharings, type VisitRow, type VisitSharingRow } from '../../db/tables';
 import type { Context, PatientCaller } from '../../platform/context';
 import { found, Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
@@ -19,13 +20,44 @@ import { actorOf, tellOtherGuardians } from './actor';
 import { announceChange } from './announce';
 import { withSharings } from './choices';
 import { decide, onTheDay, sharingOf } from './decide';
-import { presentAccess, readerOf, scopeFor } from './present-access';
+import { presentAccess, readerOf, scopeFor, type Reader } from './present-access';
 import { loadStanding, type Standing, type StandingVisit } from './standing';
 import { decideForVisit } from './visit-access';
 import { logEvents } from './write-log';
 
+const visitById = statement((db) =>
+  db
+    .select()
+    .from(visits)
+    .where(eq(visits.id, sql.placeholder('visitId')))
+    .prepare('consent_visit'),
+);
+
 export async function readVisitRow(db: Db, visitId: string): Promise<VisitRow> {
-  return found((await db.select().from(visits).where(eq(visits.id, visitId)))[0]);
+  return found((await visitById(db).execute({ visitId }))[0]);
+}
+
+const insertSharing = statement((db) =>
+  db
+    .insert(visitSharings)
+    .values(
+      placeholdersOf(visitSharings, [
+        'personId',
+        'doctorId',
+        'visitId',
+        'parts',
+        'includePrivate',
+        'decidesAlone',
+        'chosenAt',
+      ]),
+    )
+    .returning({ id: visitSharings.id })
+    .prepare('insert_sharing'),
+);
+
+async function addSharing(tx: Tx, sharing: Omit<VisitSharingRow, 'id'>): Promise<VisitSharingRow> {
+  const [added] = await insertSharing(tx.db).execute(sharing);
+  return { ...sharing, ...found(added) };
 }
 
 export async function changeSharing(
@@ -67,7 +99,8 @@ export async function narrowWithRepeat(
   { parts, includePrivate = false, narrowOthers }: SharingChoice,
 ): Promise<void> {
   const chosen = { parts, includePrivate };
-  const seen = await decideForVisit(tx.db, visit, new Date());
+  const decision = await decideForVisit(tx.db, visit, new Date());
+  const seen = scopeFor(readerOf(caller, visit.personId), decision);
   if (!showsMore(seen, chosen)) return;
   await shareVisit(tx, caller, visit, { ...intersectScopes(seen, chosen), narrowOthers });
 }
@@ -87,13 +120,19 @@ export async function limitToFormerAccess(
   const { id: visitId, personId, doctorId } = visit;
   const { choiceTime: chosenAt } = await loadStanding(tx.db, personId);
   const { parts, includePrivate } = seen;
-  await tx.db
-    .insert(visitSharings)
-    .values({ personId, doctorId, visitId, parts, includePrivate, decidesAlone: false, chosenAt });
+  await addSharing(tx, {
+    personId,
+    doctorId,
+    visitId,
+    parts,
+    includePrivate,
+    decidesAlone: false,
+    chosenAt,
+  });
 }
 
 /** Sets what the doctor sees for one visit. The person's row must be locked. */
-export async function shareVisit(
+async function shareVisit(
   tx: Tx,
   caller: PatientCaller,
   { id: visitId, personId, doctorId }: Pick<VisitRow, 'id' | 'personId' | 'doctorId'>,
@@ -102,33 +141,35 @@ export async function shareVisit(
   const actor = await actorOf(tx, caller, personId);
   const reader = readerOf(caller, personId);
   const scope = scopeFor(reader, { parts, includePrivate });
-  const standing = await loadStanding(tx.db, personId, doctorId);
+  const standing = await loadStanding(tx.db, personId, { sharingWith: doctorId });
   const visit = standing.visits.find(({ id }) => id === visitId);
   if (!visit) throw new Refusal('visit_closed');
 
   const { now, choiceTime, choices } = standing;
-  const others = narrowOthers ? narrowedOthers(standing, visit, scope) : [];
+  const others = narrowOthers ? narrowedOthers(standing, visit, scope, reader) : [];
   // The visit's own row comes last, which makes it the latest choice for later bookings.
   const rows = [...others, { ...scope, visitId, decidesAlone: true, chosenAt: choiceTime }];
-  const added = await tx.db
-    .insert(visitSharings)
-    .values(rows.map((row) => ({ ...row, personId, doctorId })))
-    .returning();
-  const sharings = [...added, ...choices.sharingsWith(doctorId)];
+  const sharings = [...choices.sharingsWith(doctorId)];
+  for (const row of rows) sharings.push(await addSharing(tx, { ...row, personId, doctorId }));
   const outcome = { ...standing, choices: withSharings(choices, doctorId, sharings) };
 
   const answered = await closeAnsweredRequests(tx, outcome);
   if (visit.requestStatus === 'open' && !answered.includes(visitId)) {
-    await setRequestStatus(tx, [visitId], 'declined');
+    await setRequestStatus(tx, visitId, 'declined');
   }
-  if (others.length > 0 || !repeatsChoice(standing, outcome, visit, scope)) {
+  // A guardian's repeat is logged too, or the line would show whether it had cleared `includePrivate`.
+  if (
+    reader === 'guardian' ||
+    others.length > 0 ||
+    !repeatsChoice(standing, outcome, visit, scope)
+  ) {
     const { actorPersonId, guardianName } = actor;
     const event = { kind: 'shared', at: now, grantee: visit.doctor, visitId } as const;
     await logEvents(tx, personId, [{ ...event, ...scope, actorPersonId, guardianName }]);
     const params = { grantee: visit.doctor.name, start: visit.start.toISOString() };
     await tellOtherGuardians(tx, personId, actor, 'shared', params);
   }
-  await announceChange(tx, outcome, [visit.doctor]);
+  announceChange(tx, outcome, [visit.doctor]);
   return presentAccess(decide(visit, outcome.choices, onTheDay(visit, now)), reader);
 }
 
@@ -137,9 +178,11 @@ function narrowedOthers(
   { visitsOf, choices, now, choiceTime }: Standing,
   visit: StandingVisit,
   scope: Scope,
+  reader: Reader,
 ): (Scope & { visitId: string; decidesAlone: boolean; chosenAt: Date })[] {
   return visitsOf(visit.doctor)
-    .filter((other) => other !== visit && showsMore(decide(other, choices, now), scope))
+    .filter((other) => other !== visit)
+    .filter((other) => showsMore(scopeFor(reader, decide(other, choices, now)), scope))
     .map((other) => {
       const sharing = sharingOf(other, choices);
       const decidesAlone = sharing?.visitId === other.id && sharing.decidesAlone;

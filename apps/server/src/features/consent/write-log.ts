@@ -1,6 +1,7 @@
 import { after, MINUTE_MS, type Scope } from '@portal/contract';
 import { sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
+import { placeholdersOf } from '../../db/placeholders';
 import { accessLog } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 import type { DoctorsVisit } from './doctors-visit';
@@ -23,10 +24,21 @@ type LogEvent = Pick<
   | 'includePrivate'
 > & { grantee?: Pick<Grantee, 'type' | 'id' | 'name' | 'place'> };
 
+/** A prepared statement needs a value for every column. */
+const UNSET = {
+  actorPersonId: null,
+  guardianName: null,
+  visitId: null,
+  until: null,
+  parts: null,
+  includePrivate: false,
+};
+
 function toRow(personId: string, { grantee, ...event }: LogEvent): NewLine {
   return {
-    ...event,
     personId,
+    ...UNSET,
+    ...event,
     granteeType: grantee?.type,
     granteeId: grantee?.id,
     granteeName: grantee?.name,
@@ -38,9 +50,27 @@ function announce(tx: Tx, personId: string): void {
   tx.publish([`records:${personId}`], { kind: 'access-log', id: personId });
 }
 
+const given = placeholdersOf(accessLog, [
+  'personId',
+  'kind',
+  'at',
+  'granteeType',
+  'granteeId',
+  'granteeName',
+  'facilityName',
+  'visitId',
+  'actorPersonId',
+  'guardianName',
+  'until',
+  'parts',
+  'includePrivate',
+]);
+
+const insertLine = statement((db) => db.insert(accessLog).values(given).prepare('access_log_line'));
+
 /** Writes lines and tells nobody, for those that guardians must not hear of. */
 export async function logQuietly(tx: Tx, personId: string, events: LogEvent[]): Promise<void> {
-  await tx.db.insert(accessLog).values(events.map((event) => toRow(personId, event)));
+  for (const event of events) await insertLine(tx.db).execute(toRow(personId, event));
 }
 
 export async function logEvents(tx: Tx, personId: string, events: LogEvent[]): Promise<void> {
@@ -49,23 +79,10 @@ export async function logEvents(tx: Tx, personId: string, events: LogEvent[]): P
   announce(tx, personId);
 }
 
-const given = {
-  personId: sql.placeholder('personId'),
-  kind: sql.placeholder('kind'),
-  at: sql.placeholder('at'),
-  granteeType: sql.placeholder('granteeType'),
-  granteeId: sql.placeholder('granteeId'),
-  granteeName: sql.placeholder('granteeName'),
-  facilityName: sql.placeholder('facilityName'),
-  visitId: sql.placeholder('visitId'),
-  parts: sql`${sql.placeholder('parts')}::text[]`,
-  includePrivate: sql.placeholder('includePrivate'),
-};
-
 /** The latest recent line that bears on the doctor, if it says the same as the new one. */
 const repeatedLine = sql`(
   select case when kind = ${given.kind} and grantee_id = ${given.granteeId}
-    and parts = ${given.parts} and include_private = ${given.includePrivate} then id end
+    and parts = ${given.parts}::text[] and include_private = ${given.includePrivate} then id end
   from ${accessLog}
   where person_id = ${given.personId} and repeat_of is null and at > ${sql.placeholder('since')}
     and case grantee_type

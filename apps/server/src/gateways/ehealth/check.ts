@@ -25,7 +25,7 @@ export const SEARCHES: [ResourceType, ...Query[]][] = [
   ['Slot', BY_ID, FEED],
   ['Appointment', BY_ID, BY_IDENTIFIER, FEED, { slot: `Slot/${NO_ID}` }],
   ['Invoice', BY_IDENTIFIER],
-  ['Consent', BY_IDENTIFIER, { patient: PATIENT, status: 'active' }],
+  ['Consent', BY_IDENTIFIER, FEED, { patient: PATIENT, status: 'active' }],
   ['AllergyIntolerance', { patient: PATIENT }],
   ['Condition', { subject: PATIENT }],
   ['Encounter', { subject: PATIENT, status: 'finished' }],

@@ -5,6 +5,7 @@ import { Outage } from '../../platform/errors';
 import type { Settings } from '../../platform/config/settings';
 import { readCertificate } from './certificate';
 import { FhirClient } from './client';
+import { changedConsents } from './consent-changes';
 import { changedCovidResults, readCovidTests, readPreviousResult } from './covid';
 import { readDependantIds } from './dependants';
 import { createDirectoryGateway, findPractitioner } from './directory';
@@ -57,6 +58,7 @@ export function createEhealthGateway(
     readCertificate: lookUp(readCertificate),
     ...createDirectoryGateway(client),
     changedPeople: (mark) => changedPeople(client, mark),
+    changedConsents: (mark) => changedConsents(client, mark),
     changedCovidResults: (mark) => changedCovidResults(client, mark),
     ...createReportingGateway(client),
   };

@@ -17,6 +17,8 @@ export interface NationalRefusal extends Denied {
   /** Differs for each Consent, and for each version of it. */
   source: string;
   updatedAt: Date | null;
+  /** The date that the Consent itself gives, which an edit may leave as it was. */
+  madeAt: Date | null;
 }
 
 const EVERYBODY: Denied = { granteeType: 'everybody', granteeId: '' };
@@ -98,7 +100,9 @@ async function refusalsIn(client: FhirClient, consent: Consent): Promise<Nationa
   );
   const updatedAt = instantOf(consent.meta?.lastUpdated);
   const source = [consent.id, updatedAt?.getTime() ?? consent.meta?.versionId].join('@');
-  return parties.flat().map((party) => ({ ...party, source, updatedAt }));
+  const dateTime = recordedTime(consent.dateTime);
+  const madeAt = dateTime ? startOf(dateTime) : null;
+  return parties.flat().map((party) => ({ ...party, source, updatedAt, madeAt }));
 }
 
 /** The refusals in force that were recorded outside the portal, such as at a clinic's desk. */

@@ -12,11 +12,12 @@ import type {
   RefundStatus,
   Relation,
 } from '@portal/contract';
+import type { ConsentNews, StoredReport } from './consent-changes';
 import type { DirectoryGateway, NationalDoctor, NationalFacility } from './directory/types';
 import type { NationalRefusal } from './refusals';
 import type { ReportingGateway } from './reporting/types';
 
-export type { NationalRefusal };
+export type { ConsentNews, NationalRefusal, StoredReport };
 
 /** Always the surviving record, whichever id was asked for. */
 export interface NationalPerson extends Person, RecordOwner {
@@ -143,6 +144,8 @@ export interface EhealthGateway extends DirectoryGateway, ReportingGateway {
   readRecord(owner: RecordOwner): Promise<NationalRecord>;
   /** The privacy Consents that others have recorded, as far as they deny access. */
   readRefusals(owner: RecordOwner): Promise<NationalRefusal[]>;
+  /** Starts from the present when `mark` is null. */
+  changedConsents(mark: string | null): AsyncIterable<Changes<ConsentNews>>;
   readCovidTests(owner: RecordOwner): Promise<CovidTest[]>;
   /** A test's result before its last write, where the national system keeps that. */
   readPreviousResult(testId: string): Promise<CovidResultNews['result'] | null>;
