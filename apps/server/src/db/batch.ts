@@ -7,11 +7,11 @@ const MAX_BATCH = 16;
 
 /**
  * Calls made in one tick of the event loop share one call of `run`, which returns its answers in
- * the same order. Nothing is cached and no call joins a query already sent, so an answer is never
+ * the same order; an Error fails its own call alone. Nothing is cached and no call joins a query already sent, so an answer is never
  * stale.
  */
 export function batched<Asked, Answer>(
-  run: (all: readonly Asked[]) => Promise<Answer[]>,
+  run: (all: readonly Asked[]) => Promise<(Answer | Error)[]>,
 ): (asked: Asked) => Promise<Answer> {
   const loader = new DataLoader(run, {
     cache: false,

@@ -1,6 +1,7 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { oncePer } from './once-per';
+import { PipelinedClient } from './pipeline';
 
 export type Db = NodePgDatabase;
 
@@ -26,6 +27,7 @@ interface PoolOptions {
 
 export function openPostgres(url: string, { size = 16, timeLimitMs }: PoolOptions = {}): Database {
   const pool = new pg.Pool({
+    Client: PipelinedClient,
     connectionString: url,
     max: size,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
@@ -42,7 +44,9 @@ export function openPostgres(url: string, { size = 16, timeLimitMs }: PoolOption
 function closeOverdueConnections(pool: pg.Pool, limitMs: number): void {
   const deadlines = new WeakMap<pg.PoolClient, NodeJS.Timeout>();
   pool.on('acquire', (client) => {
-    deadlines.set(client, setTimeout(() => void client.end(), limitMs).unref());
+    // `client.end()` would wait for the answers that are still to come.
+    const close = (): unknown => client.connection.stream.destroy();
+    deadlines.set(client, setTimeout(close, limitMs).unref());
   });
   pool.on('release', (_error, client) => clearTimeout(deadlines.get(client)));
 }

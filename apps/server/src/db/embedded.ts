@@ -15,6 +15,7 @@ export async function openEmbedded(folder?: string, seed?: Blob): Promise<Databa
   const pool = new pg.Pool({
     ...bridge,
     max: 1,
+    pipeline: true,
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });

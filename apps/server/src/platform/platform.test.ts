@@ -3,6 +3,8 @@ import { useWorld } from '@portal/sandbox/testing/world';
 import { sql } from 'drizzle-orm';
 import Fastify from 'fastify';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { together } from '../db/pipeline';
+import { rootCause } from '../db/root-cause';
 import { callOutside } from '../gateways/http';
 import { createLocalRelay } from './live/relay';
 import { createLog } from './log';
@@ -101,6 +103,26 @@ test('live updates go out when a commit gets no answer, but not after a rollback
   });
   await expect(refused).rejects.toThrow('refused');
   expect(send.mock.calls.map(([{ update }]) => update?.id)).toEqual(['in doubt']);
+});
+
+test('statements sent together run in order, and one that fails takes the others with it', async () => {
+  const { transact } = world.demo.portal.context;
+  await world.db.execute(sql`create table tally (n int)`);
+  onTestFinished(async () => void (await world.db.execute(sql`drop table tally`)));
+  const add = async (tx, n) => void (await tx.db.execute(sql`insert into tally values (${n})`));
+  const count = async (db) => (await db.execute(sql`select from tally`)).rowCount;
+  async function addLate(tx) {
+    await count(tx.db).catch(() => undefined);
+    await add(tx, 3);
+  }
+
+  const steps = (tx) => together([add(tx, 1), count(tx.db), add(tx, 2), count(tx.db)]);
+  expect(await transact(steps)).toEqual([undefined, 1, undefined, 2]);
+  const failed = await transact((tx) => together([add(tx, 3), add(tx, 'x'), addLate(tx)])).catch(
+    (error) => error,
+  );
+  expect(rootCause(failed).code).toBe('22P02');
+  expect(await count(world.db)).toBe(2);
 });
 
 test('a logged database error has its code but not the query’s values', async () => {

@@ -1,4 +1,5 @@
-import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, not, or, sql, type SQL } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { statement, type Db } from '../../db/database';
 import { canPractise } from '../../db/posts';
 import { offerings, posts, schedules, slots, type SlotRow } from '../../db/tables';
@@ -38,33 +39,62 @@ export async function takeSlot(
   return (slot as TakenSlot | undefined) ?? null;
 }
 
-/** A doctor who was fully booked is listed again at once, not at the next refresh. */
-async function listIfFree(tx: Tx, slot: SlotRow | undefined): Promise<void> {
-  if (!slot?.facilityId || slot.taken || slot.status !== 'free' || slot.start <= new Date()) return;
-  await tx.db
-    .update(offerings)
-    .set({ firstFreeAt: slot.start })
-    .where(
-      and(
-        eq(offerings.providerId, slot.providerId),
-        eq(offerings.serviceType, slot.serviceType),
-        eq(offerings.serviceCode, slot.serviceCode ?? ''),
-        eq(offerings.facilityId, slot.facilityId),
-        or(isNull(offerings.firstFreeAt), gt(offerings.firstFreeAt, slot.start)),
-      ),
+/**
+ * One statement that changes a slot and, if that frees it, lists its doctor again. One who was fully
+ * booked would otherwise wait for the next refresh.
+ */
+function changeSlot(
+  name: string,
+  changes: PgUpdateSetSource<typeof slots>,
+  only?: SQL,
+): (db: Db) => {
+  execute(values: { slotId: string; now: Date; status?: string }): Promise<unknown>;
+} {
+  return statement((db) => {
+    const slot = db.$with('slot').as(
+      db
+        .update(slots)
+        .set(changes)
+        .where(and(eq(slots.id, sql.placeholder('slotId')), only))
+        .returning(),
     );
+    return db
+      .with(slot)
+      .update(offerings)
+      .set({ firstFreeAt: sql`${slot.start}` })
+      .from(slot)
+      .where(
+        and(
+          not(slot.taken),
+          eq(slot.status, 'free'),
+          gt(slot.start, sql.placeholder('now')),
+          eq(offerings.providerId, slot.providerId),
+          eq(offerings.serviceType, slot.serviceType),
+          eq(offerings.serviceCode, sql`coalesce(${slot.serviceCode}, '')`),
+          eq(offerings.facilityId, slot.facilityId),
+          or(isNull(offerings.firstFreeAt), gt(offerings.firstFreeAt, slot.start)),
+        ),
+      )
+      .prepare(name);
+  });
 }
+
+const free = changeSlot('free_slot', {
+  taken: false,
+  status: sql`case ${slots.status} when 'busy' then 'free' else ${slots.status} end`,
+});
 
 /** Offers a slot again. If it was busy, that is taken for our own claim, which is being given up. */
 export async function freeSlot(tx: Tx, slotId: string): Promise<void> {
-  const status = sql`case ${slots.status} when 'busy' then 'free' else ${slots.status} end`;
-  const [slot] = await tx.db
-    .update(slots)
-    .set({ taken: false, status })
-    .where(eq(slots.id, slotId))
-    .returning();
-  await listIfFree(tx, slot);
+  await free(tx.db).execute({ slotId, now: new Date() });
 }
+
+const noteStatus = changeSlot(
+  'note_slot_status',
+  { status: sql`${sql.placeholder('status')}`, readAt: sql`${sql.placeholder('now')}` },
+  // Only a reading of the whole slot can settle a doubt about it.
+  sql`(${slots.status} <> 'unclear' or ${sql.placeholder('status')} = 'withdrawn')`,
+);
 
 /** Stores what a report has just read or written in the national system, ahead of the feed. */
 export async function noteSlotStatus(
@@ -72,14 +102,7 @@ export async function noteSlotStatus(
   slotId: string,
   status: 'free' | 'busy' | 'withdrawn',
 ): Promise<void> {
-  // Only a reading of the whole slot can settle a doubt about it.
-  const mayChange = status === 'withdrawn' ? undefined : sql`${slots.status} <> 'unclear'`;
-  const [slot] = await tx.db
-    .update(slots)
-    .set({ status, readAt: new Date() })
-    .where(and(eq(slots.id, slotId), mayChange))
-    .returning();
-  await listIfFree(tx, slot);
+  await noteStatus(tx.db).execute({ slotId, status, now: new Date() });
 }
 
 interface Booking {

@@ -2,4 +2,4 @@ export { causedBy } from './audience';
 export { eraseInbox } from './erase';
 export { createInboxFeature } from './feature';
 export { moveNotices } from './move-notices';
-export { notifyPerson, notifyUser } from './notify';
+export { notifyPerson, notifyUser, type Notice } from './notify';

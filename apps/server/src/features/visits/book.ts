@@ -2,6 +2,7 @@ import { IDEMPOTENCY_HEADER, type api, type Visit } from '@portal/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
+import { together } from '../../db/pipeline';
 import { visits, type VisitRow } from '../../db/tables';
 import type { Context, PatientCaller } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
@@ -48,13 +49,8 @@ async function bookAnew(
       : null;
 
   return context.transact(async (tx) => {
-    const patient = await lockPerson(tx, personId);
-    const now = new Date();
-    const slot = await claimSlot(
-      tx,
-      { patient, slotId, doctorId: doctor.id, facilityId: facility.id },
-      now,
-    );
+    const claim = { personId, slotId, doctorId: doctor.id, facilityId: facility.id };
+    const { slot, patient, now } = await claimSlot(tx, claim);
     if (priceAmd !== undefined && priceAmd !== slot.price) throw new Refusal('price_changed');
 
     const visit: VisitRow = {
@@ -82,8 +78,10 @@ async function bookAnew(
       callTakerUserId,
       closedAt: null,
     };
-    await insertVisit(tx, visit);
-    const invoice = visit.priceAmd > 0 ? await issueInvoice(tx, visit) : null;
+    const [, invoice] = await together([
+      insertVisit(tx, visit),
+      visit.priceAmd > 0 ? issueInvoice(tx, visit) : null,
+    ]);
     await shareWithBooking(tx, caller, visit, consent);
     const view = {
       visit,

@@ -1,4 +1,5 @@
 import type { CancelReason, Visit } from '@portal/contract';
+import { together } from '../../db/pipeline';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
@@ -31,11 +32,13 @@ export async function cancelVisit(
   byUserId?: string,
 ): Promise<void> {
   const { visit } = view;
-  await updateVisit(tx, visit, { status: 'cancelled', cancelReason: reason });
-  // A doctor who cancels cannot see anybody else at that time either.
-  if (reason !== 'doctor') await freeSlot(tx, visit.slotId);
-  if (view.invoice) await voidOrRefundInvoice(tx, visit.id);
-  await tellPatient(tx, view, noticeOf[reason], { exceptUserId: byUserId });
+  await together([
+    updateVisit(tx, view, { status: 'cancelled', cancelReason: reason }),
+    // A doctor who cancels cannot see anybody else at that time either.
+    reason !== 'doctor' && freeSlot(tx, visit.slotId),
+    view.invoice && voidOrRefundInvoice(tx, visit.id),
+    tellPatient(tx, view, noticeOf[reason], { exceptUserId: byUserId }),
+  ]);
 }
 
 export async function cancelOnRequest(

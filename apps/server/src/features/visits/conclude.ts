@@ -1,4 +1,5 @@
 import type { Visit } from '@portal/contract';
+import { together } from '../../db/pipeline';
 import type { Context, DoctorCaller } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
@@ -20,9 +21,12 @@ export async function recordOutcome(tx: Tx, view: VisitView, outcome: Marked): P
   if (refusal) throw new Refusal(refusal);
 
   const missed = outcome === 'no_show';
-  if (missed && refundsNoShow(view)) await voidOrRefundInvoice(tx, visit.id);
-  await tellPatient(tx, view, missed ? 'noShow' : 'completed');
-  return { ...view, visit: await updateVisit(tx, visit, { status: outcome }) };
+  const [marked] = await together([
+    updateVisit(tx, view, { status: outcome }),
+    missed && refundsNoShow(view) && voidOrRefundInvoice(tx, visit.id),
+    tellPatient(tx, view, missed ? 'noShow' : 'completed'),
+  ]);
+  return { ...view, visit: marked };
 }
 
 export async function concludeVisit(

@@ -45,7 +45,7 @@ export function runDue(
     const lapse = lapseOf(view);
     if (lapse && now >= lapse.at) {
       if (lapse.ending !== 'completed') return cancelVisit(tx, view, lapse.ending);
-      await updateVisit(tx, view.visit, { status: 'completed' });
+      await updateVisit(tx, view, { status: 'completed' });
       return tellPatient(tx, view, 'completedByCall');
     }
     // Catches a booking that committed just after its doctor's other visits were cancelled.

@@ -42,7 +42,7 @@ export async function loseSlot(tx: Tx, view: VisitView, heldSlotIds: string[] = 
   if (!former) return cancelVisit(tx, view, 'slot_withdrawn');
 
   const { slotId, facilityId } = former;
-  const returned = await updateVisit(tx, visit, {
+  const returned = await updateVisit(tx, view, {
     slotId,
     facilityId,
     start: new Date(former.start),

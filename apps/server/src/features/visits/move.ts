@@ -1,10 +1,10 @@
 import type { api, Visit } from '@portal/contract';
+import { together } from '../../db/pipeline';
 import type { SlotRow, VisitRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Call } from '../../platform/http/route';
 import { narrowWithRepeat, shareWithBooking } from '../consent';
-import { lockOwner } from '../people';
 import { claimSlot } from './claim-slot';
 import { formerSlotsAfterMove } from './former-slots';
 import { tellPatient } from './notices';
@@ -12,7 +12,7 @@ import { readSlotDetails } from './slot-details';
 import { presentVisit } from './present';
 import { updateVisit } from './save';
 import { isOpenToChange } from './schedule';
-import { readView } from './view';
+import { lockView } from './view';
 import { mayChange, readVisitAs } from './viewer';
 
 export function requireSameService(visit: VisitRow, slot: SlotRow): void {
@@ -34,26 +34,21 @@ export async function moveVisit(
   const details = await readSlotDetails(context.db, slotId);
 
   const result = await context.transact(async (tx) => {
-    const patient = await lockOwner(tx, opened.visit.personId);
-    const before = await readView(tx.db, params.id);
-    const { id, doctorId, status, start } = before.visit;
-    const now = new Date();
+    const before = await lockView(tx, opened.visit);
+    const { id, personId, doctorId, status, start } = before.visit;
     if (status !== 'booked') throw new Refusal('visit_closed');
     if (before.visit.slotId === slotId) {
       if (consent.sharing) await narrowWithRepeat(tx, caller, before.visit, consent.sharing);
       return before;
     }
-    if (!isOpenToChange(start, now)) throw new Refusal('move_closed');
+    if (!isOpenToChange(start, new Date())) throw new Refusal('move_closed');
     requireSameService(before.visit, details.slot);
 
     const formerSlots = await formerSlotsAfterMove(tx, before.visit, slotId);
     const { facility } = details;
     const moved = { id, slotIds: formerSlots.map((former) => former.slotId) };
-    const slot = await claimSlot(
-      tx,
-      { patient, slotId, doctorId, facilityId: facility.id, moved },
-      now,
-    );
+    const claim = { personId, slotId, doctorId, facilityId: facility.id, moved };
+    const { slot, now } = await claimSlot(tx, claim);
     // The national system may have repriced the slot since it was read.
     requireSameService(before.visit, slot);
     const time = {
@@ -64,7 +59,7 @@ export async function moveVisit(
       movedAt: now,
       formerSlots,
     };
-    const view = { ...before, facility, visit: await updateVisit(tx, before.visit, time) };
+    const view = { ...before, facility, visit: await updateVisit(tx, before, time) };
     await shareWithBooking(tx, caller, view.visit, consent);
     await tellPatient(tx, view, 'moved', { exceptUserId: caller.userId });
     return view;

@@ -1,6 +1,7 @@
 import { payDeadline, screens, type texts } from '@portal/contract';
+import { together } from '../../db/pipeline';
 import type { Tx } from '../../platform/transaction';
-import { notifyPerson } from '../inbox';
+import { notifyPerson, type Notice } from '../inbox';
 import { expectedStart } from './schedule';
 import { textPatient } from './sms';
 import type { VisitView } from './view';
@@ -22,23 +23,21 @@ export async function tellPatient(
   { once, exceptUserId }: NoticeOptions = {},
 ): Promise<void> {
   const { visit, doctor } = view;
-  await textPatient(tx, view, notice, { once, exceptUserId });
-  await notifyPerson(
-    tx,
-    visit.personId,
-    {
-      kind: ABOUT_MONEY.includes(notice) ? 'payment' : 'reminder',
-      key: `visitNotices.${notice}`,
-      params: {
-        doctor: doctor.name,
-        start: visit.start.toISOString(),
-        expected: expectedStart(visit).toISOString(),
-        payBy: payDeadline(visit.start).toISOString(),
-        price: visit.priceAmd,
-      },
-      targetRoute: screens.visit(visit.id),
-      once,
+  const forInbox: Notice = {
+    kind: ABOUT_MONEY.includes(notice) ? 'payment' : 'reminder',
+    key: `visitNotices.${notice}`,
+    params: {
+      doctor: doctor.name,
+      start: visit.start.toISOString(),
+      expected: expectedStart(visit).toISOString(),
+      payBy: payDeadline(visit.start).toISOString(),
+      price: visit.priceAmd,
     },
-    { exceptUserId },
-  );
+    targetRoute: screens.visit(visit.id),
+    once,
+  };
+  await together([
+    textPatient(tx, view, notice, { once, exceptUserId }),
+    notifyPerson(tx, visit.personId, forInbox, { exceptUserId }),
+  ]);
 }

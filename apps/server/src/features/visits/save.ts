@@ -1,59 +1,35 @@
-import { after } from '@portal/contract';
 import { eq, sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
+import { placeholdersOf } from '../../db/placeholders';
 import { visits, type VisitRow } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
-import { nextDueOf } from './schedule';
+import { firstDueOf, type BilledVisit } from './schedule';
 
-const value = (name: keyof typeof visits.$inferSelect): ReturnType<typeof sql.placeholder> =>
-  sql.placeholder(name);
+// prettier-ignore
+const INSERTED = [
+  'id', 'personId', 'slotId', 'doctorId', 'facilityId', 'serviceType', 'serviceCode', 'serviceName',
+  'start', 'end', 'status', 'priceAmd', 'bookedByUserId', 'callTakerUserId', 'idempotencyKey',
+  'createdAt', 'reportAt', 'dueAt',
+] as const;
+
+// prettier-ignore
+const CHANGEABLE = [
+  'status', 'cancelReason', 'slotId', 'facilityId', 'formerSlots', 'start', 'end', 'movedAt',
+] as const;
 
 const insert = statement((db) =>
-  db
-    .insert(visits)
-    .values({
-      id: value('id'),
-      personId: value('personId'),
-      slotId: value('slotId'),
-      doctorId: value('doctorId'),
-      facilityId: value('facilityId'),
-      serviceType: value('serviceType'),
-      serviceCode: value('serviceCode'),
-      serviceName: value('serviceName'),
-      start: value('start'),
-      end: value('end'),
-      status: value('status'),
-      priceAmd: value('priceAmd'),
-      bookedByUserId: value('bookedByUserId'),
-      callTakerUserId: value('callTakerUserId'),
-      idempotencyKey: value('idempotencyKey'),
-      createdAt: value('createdAt'),
-      reportAt: value('createdAt'),
-      dueAt: sql`${value('dueAt')}`,
-    })
-    .prepare('insert_visit'),
+  db.insert(visits).values(placeholdersOf(visits, INSERTED)).prepare('insert_visit'),
 );
 
 const update = statement((db) =>
   db
     .update(visits)
     .set({
-      status: sql`${value('status')}`,
-      cancelReason: sql`${value('cancelReason')}`,
-      slotId: sql`${value('slotId')}`,
-      facilityId: sql`${value('facilityId')}`,
-      formerSlots: sql`${value('formerSlots')}`,
+      ...placeholdersOf(visits, [...CHANGEABLE, 'delayMinutes', 'closedAt', 'reportAt', 'dueAt']),
       // A report confirms a visit without taking its person's lock.
-      confirmed: sql`${visits.confirmed} and ${visits.slotId} = ${value('slotId')}`,
-      start: sql`${value('start')}`,
-      end: sql`${value('end')}`,
-      movedAt: sql`${value('movedAt')}`,
-      delayMinutes: sql`${value('delayMinutes')}`,
-      closedAt: sql`${value('closedAt')}`,
-      reportAt: sql`${value('reportAt')}`,
-      dueAt: sql`${value('dueAt')}`,
+      confirmed: sql`${visits.confirmed} and ${visits.slotId} = ${sql.placeholder('slotId')}`,
     })
-    .where(eq(visits.id, value('id')))
+    .where(eq(visits.id, sql.placeholder('id')))
     .prepare('update_visit'),
 );
 
@@ -69,41 +45,27 @@ function announce(tx: Tx, visit: VisitRow): void {
 
 export async function insertVisit(tx: Tx, visit: VisitRow): Promise<void> {
   const invoice = visit.priceAmd > 0 ? ({ status: 'unpaid' } as const) : null;
-  // A reminder that is due at the very moment of booking is still sent.
-  const dueAt = nextDueOf({ visit, invoice }, after(visit.createdAt, -1));
-  await insert(tx.db).execute({ ...visit, dueAt });
+  const dueAt = firstDueOf({ visit, invoice });
+  await insert(tx.db).execute({ ...visit, reportAt: visit.createdAt, dueAt });
   announce(tx, visit);
 }
 
-type Changes = Partial<
-  Pick<
-    VisitRow,
-    | 'status'
-    | 'cancelReason'
-    | 'slotId'
-    | 'facilityId'
-    | 'formerSlots'
-    | 'start'
-    | 'end'
-    | 'movedAt'
-  >
->;
+type Changes = Partial<Pick<VisitRow, (typeof CHANGEABLE)[number]>>;
 
-/** `visit` must have been read under its person's lock. */
-export async function updateVisit(tx: Tx, visit: VisitRow, changes: Changes): Promise<VisitRow> {
+/** Closes or moves a visit that was read under its person's lock. */
+export async function updateVisit(
+  tx: Tx,
+  billed: BilledVisit,
+  changes: Changes,
+): Promise<VisitRow> {
+  const { visit } = billed;
   const now = new Date();
   const changed = { ...visit, ...changes };
   if (changed.status !== visit.status) changed.closedAt = now;
   if (changed.slotId !== visit.slotId)
     Object.assign(changed, { delayMinutes: 0, confirmed: false });
-  // Being due at once has the visit's next moment worked out anew.
-  const dueAt = changed.status === 'booked' ? now : null;
-  await update(tx.db).execute({
-    ...changed,
-    formerSlots: JSON.stringify(changed.formerSlots),
-    reportAt: now,
-    dueAt,
-  });
+  const dueAt = changed.status === 'booked' ? firstDueOf({ ...billed, visit: changed }) : null;
+  await update(tx.db).execute({ ...changed, reportAt: now, dueAt });
   announce(tx, changed);
   tx.publish([`doctor:${visit.doctorId}`], { kind: 'record', id: visit.id });
   return changed;

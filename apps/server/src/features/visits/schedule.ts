@@ -30,9 +30,13 @@ export function isOpenToChange(start: Date, now: Date): boolean {
   return now < after(cancelDeadline(start), SECOND_MS);
 }
 
+function timeChosenAt({ movedAt, createdAt }: VisitRow): Date {
+  return movedAt ?? createdAt;
+}
+
 /** The clinic still cannot see the visit, a minute after its time was chosen. */
 export function isConfirmationLate(visit: VisitRow, now: Date): boolean {
-  const lateFrom = after(visit.movedAt ?? visit.createdAt, MINUTE_MS);
+  const lateFrom = after(timeChosenAt(visit), MINUTE_MS);
   return visit.status === 'booked' && !visit.confirmed && now >= lateFrom;
 }
 
@@ -55,7 +59,7 @@ export function isBlocked(billed: BilledVisit, now: Date): boolean {
 /** Earliest first, without those whose moment had passed when the time was chosen. */
 export function reminderMoments(visit: VisitRow): Date[] {
   if (visit.status !== 'booked') return [];
-  const chosenAt = visit.movedAt ?? visit.createdAt;
+  const chosenAt = timeChosenAt(visit);
   return REMINDER_LEADS_MS.map((lead) => after(visit.start, -lead)).filter((at) => at >= chosenAt);
 }
 
@@ -81,4 +85,9 @@ export function nextDueOf(billed: BilledVisit, since: Date): Date | null {
   const reminders = reminderMoments(visit).flatMap((at) => [after(at, -RECHECK_LEAD_MS), at]);
   const moments = [...reminders, opening, lapseOf(billed)?.at];
   return moments.find((moment) => moment && moment > since) ?? null;
+}
+
+/** For a visit that has just been booked or moved. A reminder due at that very moment is still sent. */
+export function firstDueOf(billed: BilledVisit): Date | null {
+  return nextDueOf(billed, after(timeChosenAt(billed.visit), -1));
 }

@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { statement, type Db } from '../../db/database';
+import { together } from '../../db/pipeline';
 import {
   complaints,
   consultations,
@@ -106,8 +107,8 @@ export async function lockView(
   tx: Tx,
   { id, personId }: Pick<VisitRow, 'id' | 'personId'>,
 ): Promise<VisitView> {
-  const owner = await lockOwner(tx, personId);
-  const view = await readView(tx.db, id);
-  // The undoing of a merge may have given the visit back to somebody else.
-  return view.visit.personId === owner.id ? view : lockView(tx, view.visit);
+  const [owner, view] = await together([lockOwner(tx, personId), readView(tx.db, id)]);
+  // A merge, or the undoing of one, may have given the visit to somebody else.
+  const wasLocked = owner.id === personId && view.visit.personId === personId;
+  return wasLocked ? view : lockView(tx, view.visit);
 }

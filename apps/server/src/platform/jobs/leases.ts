@@ -1,6 +1,7 @@
 import { after } from '@portal/contract';
-import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
-import { batched, hiddenFromPlanner, isAskedFor } from '../../db/batch';
+import { and, eq, lte, sql } from 'drizzle-orm';
+import { hiddenFromPlanner } from '../../db/batch';
+import { amongUnlocked, batchedUpdate } from '../../db/batched-update';
 import type { Db } from '../../db/database';
 import { claimableAt } from '../../db/tables';
 import type { OwedWork } from './owed-work';
@@ -40,55 +41,30 @@ export function claimedOf({ columns }: OwedWork, row: Claimed['row']): Claimed {
 export function createLeases(db: Db, work: OwedWork): Leases {
   const { name, table, columns, only, leaseMs } = work;
   const { key, dueAt, lease, failures, rejection } = columns;
-  const amongUnlocked = (where: SQL | undefined, rest: SQL = sql``): SQL =>
-    sql`${key} = any(array(select ${key} from ${table} where ${where} ${rest}
-      for no key update skip locked))`;
 
   const isDue = and(lte(claimableAt(columns), sql.placeholder('now')), only);
   const oldest = sql`order by ${claimableAt(columns)} limit ${hiddenFromPlanner('limit', 'int')}`;
   const claim = db
     .update(table)
     .set({ [dueAt.name]: null, [lease.name]: sql`${sql.placeholder('lease')}` })
-    .where(amongUnlocked(isDue, oldest))
+    .where(amongUnlocked(key, isDue, oldest))
     .returning()
     .prepare(`claim ${name}`);
 
-  function releasing(
-    variant: string,
-    which: SQL,
-  ): (all: readonly Released[]) => Promise<unknown[]> {
-    const update = db
-      .update(table)
-      .set({
-        // If the row changed during the run, it has a new due time, which must not be lost.
-        [dueAt.name]: sql`least(${dueAt}, outcome."nextAt")`,
-        [lease.name]: null,
-        [failures.name]: sql`outcome.failures`,
-        ...(rejection && { [rejection.name]: sql`outcome.rejection` }),
-      })
-      .from(
-        sql`json_to_recordset(${sql.placeholder('all')}) as outcome
-          (key uuid, lease timestamptz, "nextAt" timestamptz, failures int, rejection text)`,
-      )
-      .where(and(which, eq(key, sql`outcome.key`), eq(lease, sql`outcome.lease`)))
-      .returning({ key })
-      .prepare(`release ${variant} ${name}`);
-    return async (all) => {
-      const rows = await update.execute({
-        all: JSON.stringify(all),
-        keys: all.map((one) => one.key),
-      });
-      return rows.map((row) => row.key);
-    };
-  }
-  // A batch skips locked rows: waiting for one while holding others could deadlock with a user's
-  // transaction. Each skipped row is then released alone, and waits for its lock.
-  const releaseUnlocked = releasing('unlocked', amongUnlocked(isAskedFor(key)));
-  const releaseWaiting = releasing('waiting', isAskedFor(key));
-  const releaseInBatch = batched(async (all: readonly Released[]) => {
-    const keys = await releaseUnlocked(all);
-    return all.map((one) => keys.includes(one.key));
-  });
+  const release = batchedUpdate<Released>({
+    name: `release ${name}`,
+    table,
+    key,
+    fields: sql`lease timestamptz, "nextAt" timestamptz, failures int, rejection text`,
+    set: {
+      // If the row changed during the run, it has a new due time, which must not be lost.
+      [dueAt.name]: sql`least(${dueAt}, change."nextAt")`,
+      [lease.name]: null,
+      [failures.name]: sql`change.failures`,
+      ...(rejection && { [rejection.name]: sql`change.rejection` }),
+    },
+    where: eq(lease, sql`change.lease`),
+  })(db);
 
   return {
     async claim(limit) {
@@ -97,10 +73,8 @@ export function createLeases(db: Db, work: OwedWork): Leases {
       const rows: Claimed['row'][] = await claim.execute({ now, limit, lease: until });
       return rows.map((row) => claimedOf(work, row));
     },
-    async release(claimed, outcome) {
-      const released = { key: claimed.key, lease: claimed.lease, ...outcome };
-      if (!(await releaseInBatch(released))) await releaseWaiting([released]);
-    },
+    release: (claimed, outcome) =>
+      release.inBatch({ key: claimed.key, lease: claimed.lease, ...outcome }),
   };
 }
 

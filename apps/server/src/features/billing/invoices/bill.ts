@@ -2,6 +2,8 @@ import type { InvoiceStatus, RefundStatus } from '@portal/contract';
 import { eq, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { statement, type Db } from '../../../db/database';
+import { together } from '../../../db/pipeline';
+import { placeholdersOf } from '../../../db/placeholders';
 import { bankOrders, invoices, visits } from '../../../db/tables';
 import type { InvoiceRow, OrderRow, VisitRow } from '../../../db/tables';
 import { found } from '../../../platform/errors';
@@ -55,8 +57,9 @@ export async function lockBill(
   tx: Tx,
   { id, personId }: Pick<InvoiceRow, 'id' | 'personId'>,
 ): Promise<Bill> {
-  await lockOwner(tx, personId);
-  return readBill(tx.db, id);
+  const [owner, bill] = await together([lockOwner(tx, personId), readBill(tx.db, id)]);
+  // After a merge, the survivor was locked only after that reading.
+  return owner.id === personId ? bill : readBill(tx.db, id);
 }
 
 function statusOf(invoice: InvoiceRow, orders: OrderRow[], justFailed: boolean): InvoiceStatus {
@@ -73,6 +76,16 @@ function refundOf(orders: OrderRow[]): RefundStatus | null {
   return owed.every((order) => order.refundedAt) ? 'done' : 'pending';
 }
 
+const updateInvoice = statement((db) =>
+  db
+    .update(invoices)
+    .set(
+      placeholdersOf(invoices, ['status', 'refund', 'paidAt', 'failedAt', 'voidedAt', 'reportAt']),
+    )
+    .where(eq(invoices.id, sql.placeholder('id')))
+    .prepare('update_invoice'),
+);
+
 /** The one place that sets an invoice's status and refund: from its orders, after any change to them. */
 export async function saveInvoice(
   tx: Tx,
@@ -84,12 +97,8 @@ export async function saveInvoice(
   const changed =
     status !== invoice.status || refund !== invoice.refund || Object.keys(changes).length > 0;
   if (changed) {
-    const update = { ...changes, status, refund };
-    await tx.db
-      .update(invoices)
-      .set({ ...update, reportAt: new Date() })
-      .where(eq(invoices.id, invoice.id));
-    Object.assign(invoice, update);
+    Object.assign(invoice, changes, { status, refund });
+    await updateInvoice(tx.db).execute({ ...invoice, reportAt: new Date() });
     tx.publish([`person:${invoice.personId}`], { kind: 'visit', id: invoice.visitId });
   }
   // An unpaid visit is blocked, and the doctor's page must show that it no longer is.

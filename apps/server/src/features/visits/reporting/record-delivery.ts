@@ -1,5 +1,9 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import type { VisitStatus } from '@portal/contract';
+import { eq, sql } from 'drizzle-orm';
+import { batchedUpdate } from '../../../db/batched-update';
 import { statement } from '../../../db/database';
+import { together } from '../../../db/pipeline';
+import { placeholdersOf } from '../../../db/placeholders';
 import { visits } from '../../../db/tables';
 import type { SharedSlot, SlotStatus } from '../../../gateways/ehealth';
 import type { Context } from '../../../platform/context';
@@ -11,39 +15,58 @@ import { lockView } from '../view';
 import type { ReportedVisit } from './compare';
 import type { Delivery } from './plan';
 
-/** A visit that has moved on since it was reported stays unconfirmed. */
-const markReported = statement((db) =>
+interface Mark {
+  key: string;
+  status: VisitStatus;
+  appointmentId: string | null;
+  heldSlotId: string | null;
+}
+
+const markReported = batchedUpdate<Mark, typeof visits>({
+  name: 'mark_visit_reported',
+  table: visits,
+  key: visits.id,
+  fields: sql`status text, "appointmentId" text, "heldSlotId" text`,
+  set: {
+    reportedId: sql`coalesce(change."appointmentId", ${visits.reportedId})`,
+    reportedStatus: sql`change.status`,
+    // The overruling has been carried out, and must not cover a later deletion.
+    overruledAt: null,
+    // A visit that has moved on since it was reported stays unconfirmed.
+    confirmed: sql`${visits.confirmed} or coalesce(${visits.slotId} = change."heldSlotId", false)`,
+  },
+});
+
+/** A later visit that waited for a slot to be given back is reported at once. */
+const wakeNextHolder = statement((db) =>
   db
     .update(visits)
-    .set({
-      reportedId: sql`coalesce(${sql.placeholder('appointmentId')}, ${visits.reportedId})`,
-      reportedStatus: sql`${sql.placeholder('status')}`,
-      // The overruling has been carried out, and must not cover a later deletion.
-      overruledAt: null,
-      confirmed: sql`${visits.confirmed} or coalesce(${visits.slotId} = ${sql.placeholder('heldSlotId')}, false)`,
-    })
-    .where(eq(visits.id, sql.placeholder('id')))
-    .prepare('mark_visit_reported'),
-);
-
-/** A later visit that waited for this slot to be given back is reported at once. */
-async function wakeNextHolder(tx: Tx, slotId: string): Promise<void> {
-  await tx.db
-    .update(visits)
-    .set({ reportAt: new Date() })
+    .set(placeholdersOf(visits, ['reportAt']))
     // Worded like the partial index on the slot.
     .where(
-      and(eq(visits.slotId, slotId), ne(visits.status, 'cancelled'), eq(visits.confirmed, false)),
-    );
-}
+      sql`${visits.slotId} = ${sql.placeholder('slotId')} and ${visits.status} <> 'cancelled'
+        and not ${visits.confirmed}`,
+    )
+    .prepare('wake_next_holder'),
+);
+
+const saveFormerSlots = statement((db) =>
+  db
+    .update(visits)
+    .set(placeholdersOf(visits, ['formerSlots']))
+    .where(eq(visits.id, sql.placeholder('id')))
+    .prepare('save_former_slots'),
+);
 
 async function releaseFormerSlots(tx: Tx, reported: ReportedVisit): Promise<void> {
   const { visit } = await lockView(tx, reported);
   const left = new Set(reported.formerSlots.map(({ slotId }) => slotId));
   const released = visit.formerSlots.filter(({ slotId }) => left.has(slotId));
   const formerSlots = visit.formerSlots.filter((one) => !released.includes(one));
-  await tx.db.update(visits).set({ formerSlots }).where(eq(visits.id, visit.id));
-  for (const { slotId } of released) await freeSlot(tx, slotId);
+  await together([
+    saveFormerSlots(tx.db).execute({ id: visit.id, formerSlots }),
+    ...released.map(({ slotId }) => freeSlot(tx, slotId)),
+  ]);
 }
 
 /** A cancellation offers its slot again at once, which is wrong if somebody else turns out to have it. */
@@ -65,22 +88,21 @@ export async function recordDelivery(
   { changes, holdsSlot }: Delivery,
   { appointmentId, slots }: { appointmentId: string | null; slots: SharedSlot[] },
 ): Promise<void> {
-  const { id, status } = visit;
-  const mark = { id, status, appointmentId, heldSlotId: holdsSlot ? visit.slotId : null };
+  const { id: key, status } = visit;
+  const mark = { key, status, appointmentId, heldSlotId: holdsSlot ? visit.slotId : null };
   const givenUp = slots.filter((slot) => slot.id !== mark.heldSlotId);
   const wasLate = isConfirmationLate(visit, new Date());
-  if (givenUp.length === 0 && !wasLate) {
-    await markReported(context.db).execute(mark);
-    return;
-  }
+  if (givenUp.length === 0 && !wasLate) return markReported(context.db).inBatch(mark);
+
+  const freedIds = [...changes.slots].flatMap(([id, written]) => (written === 'free' ? id : []));
   await context.transact(async (tx) => {
     if (visit.formerSlots.length > 0) await releaseFormerSlots(tx, visit);
-    await markReported(tx.db).execute(mark);
     // Visits are locked before their slots, as everywhere else.
-    for (const [slotId, status] of changes.slots) {
-      if (status === 'free') await wakeNextHolder(tx, slotId);
-    }
-    for (const slot of givenUp) await noteGivenUp(tx, slot, changes.slots.get(slot.id));
+    await together([
+      markReported(tx.db).alone(mark),
+      ...freedIds.map((slotId) => wakeNextHolder(tx.db).execute({ slotId, reportAt: new Date() })),
+      ...givenUp.map((slot) => noteGivenUp(tx, slot, changes.slots.get(slot.id))),
+    ]);
     if (wasLate) publishVisit(tx, visit);
   });
 }

@@ -1,0 +1,34 @@
+import pg from 'pg';
+
+/**
+ * A connection that sends all statements started in one tick as one packet, without waiting for
+ * the answers in between. PostgreSQL runs them in that order. A round trip costs the server more
+ * than most statements do.
+ */
+export class PipelinedClient extends pg.Client {
+  constructor(config?: pg.ClientConfig) {
+    super({ ...config, pipeline: true });
+  }
+
+  override query(...call: unknown[]): never {
+    const { stream } = this.connection;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    return Reflect.apply(super.query, this, call) as never;
+  }
+}
+
+/**
+ * `Promise.all` for steps of one transaction, whose first statements then share a round trip. It
+ * lets all steps end before it fails, so that none goes on after the rollback, and it throws the
+ * earliest step's error, of which the others may be mere effects.
+ */
+export async function together<const Steps extends readonly unknown[]>(
+  steps: Steps,
+): Promise<{ [Place in keyof Steps]: Awaited<Steps[Place]> }> {
+  const results = await Promise.allSettled(steps);
+  return results.map((result) => {
+    if (result.status === 'rejected') throw result.reason;
+    return result.value;
+  }) as never;
+}
