@@ -34,7 +34,7 @@ export function capabilityStatement(): CapabilityStatement {
       {
         mode: 'server',
         resource: STORED_TYPES.map(describe),
-        interaction: [{ code: 'transaction' }],
+        interaction: [{ code: 'transaction' }, { code: 'batch' }],
         searchParam: [
           { name: '_sort', type: 'string' },
           { name: '_count', type: 'number' },

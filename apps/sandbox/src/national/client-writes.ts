@@ -12,6 +12,19 @@ import type { Bundle, BundleEntry } from '@medplum/fhirtypes';
 import { callFhir } from './fhir-http';
 import type { Store } from './store';
 
+const MAX_ENTRIES_WITH_CONDITION = 8;
+
+/** Throws what Medplum would answer to a transaction as a whole. */
+function checkTogether(entries: BundleEntry[]): void {
+  const urls = entries.flatMap(({ request }) => (request?.method === 'PUT' ? request.url : []));
+  if (new Set(urls).size < urls.length) {
+    throw new OperationOutcomeError(badRequest('A resource is updated twice'));
+  }
+  if (entries.length > MAX_ENTRIES_WITH_CONDITION && urls.some((url) => url.includes('?'))) {
+    throw new OperationOutcomeError(badRequest('Too many entries beside a conditional update'));
+  }
+}
+
 /** Throws what a real server would answer to an ordinary client's write. */
 async function check(store: Store, { request, resource }: BundleEntry): Promise<void> {
   if (!request || !resource || !['PUT', 'POST'].includes(request.method)) {
@@ -39,6 +52,7 @@ async function checked(
   write: () => Promise<FhirResponse>,
 ): Promise<FhirResponse> {
   try {
+    checkTogether(entries);
     for (const entry of entries) await check(store, entry);
   } catch (error) {
     return [normalizeOperationOutcome(error)];

@@ -2,11 +2,12 @@ import { allOk, unauthorized } from '@medplum/core';
 import type { Resource } from '@medplum/fhirtypes';
 import type { Settings } from '@portal/server/platform/config/settings';
 import type { FastifyInstance } from 'fastify';
+import { runBatch } from './batch';
 import { capabilityStatement } from './capabilities';
 import { writeAsClient } from './client-writes';
 import { acceptFhirJson, callFhir, sendFhir } from './fhir-http';
 import { NATIONAL_ID_SYSTEM } from './identities';
-import { searchPage, type SearchRoute } from './search-page';
+import { searchPage, urlOf } from './search-page';
 import type { Store } from './store';
 import { throttle } from './throttle';
 import { LOGIN, TOKEN_PATH, tokenEndpoint } from './token-endpoint';
@@ -42,11 +43,11 @@ export async function fhirApi(app: FastifyInstance, store: Store, hooks: ApiHook
     );
     throttle(fhir, hooks.isOverQuota);
 
-    type Search = SearchRoute & { Querystring: { identifier?: unknown } };
+    type Search = { Params: { type: string }; Querystring: { identifier?: unknown } };
     fhir.get<Search>(`${FHIR_PATH}:type`, async (request, reply) => {
       const nationalId = String(request.query.identifier).split('|')[1];
       if (request.params.type === 'Patient' && nationalId) await hooks.onLookUp(nationalId);
-      return sendFhir(reply, await searchPage(store, request));
+      return sendFhir(reply, await searchPage(store, urlOf(request)));
     });
 
     for (const path of [':type/:id', ':type/:id/_history']) {
@@ -63,7 +64,10 @@ export async function fhirApi(app: FastifyInstance, store: Store, hooks: ApiHook
       fhir.route<{ Body?: Resource }>({
         method,
         url: `${FHIR_PATH}*`,
-        async handler({ url, headers, body }, reply) {
+        async handler({ url, host, headers, body }, reply) {
+          if (url === FHIR_PATH && body?.resourceType === 'Bundle' && body.type === 'batch') {
+            return sendFhir(reply, [allOk, await runBatch(store, urlOf({ url, host }), body)]);
+          }
           const request = {
             method,
             url: url.slice(FHIR_PATH.length),

@@ -9,7 +9,7 @@ import { acceptFhirJson, sendFhir } from './fhir-http';
 import { inventor } from './identities';
 import { loadRecords } from './load-records';
 import { createRegistry } from './registry';
-import { searchPage, type SearchRoute } from './search-page';
+import { searchPage, urlOf } from './search-page';
 import { Store } from './store';
 import type { NationalSystem } from './types';
 
@@ -43,8 +43,8 @@ export async function createNationalSystem(folder: string | undefined): Promise<
       app.post('/sandbox/records', { bodyLimit: MAX_BUNDLE_BYTES }, async ({ body }, reply) =>
         sendFhir(reply, await loadRecords(store, body)),
       );
-      app.get<SearchRoute>('/sandbox/records/:type', async (request, reply) =>
-        sendFhir(reply, await searchPage(store, request)),
+      app.get('/sandbox/records/:type', async (request, reply) =>
+        sendFhir(reply, await searchPage(store, urlOf(request))),
       );
     },
     keepDemoStocked: stock.keepStocked,

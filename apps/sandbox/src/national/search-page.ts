@@ -7,20 +7,18 @@ import type { Store } from './store';
 const DEFAULT_PAGE_SIZE = 20;
 const MAX_PAGE_SIZE = 1000;
 
-export type SearchRoute = { Params: { type: string } };
+export function urlOf({ url, host }: Pick<FastifyRequest, 'url' | 'host'>): URL {
+  return new URL(url, `http://${host}`);
+}
 
 /** Like a real server, it pages by absolute links and tells no total. */
-export async function searchPage(
-  store: Store,
-  request: FastifyRequest<SearchRoute>,
-): Promise<FhirResponse> {
-  const url = new URL(request.url, `http://${request.host}`);
+export async function searchPage(store: Store, url: URL): Promise<FhirResponse> {
   const query = url.searchParams;
   const count = Math.min(Number(query.get('_count') ?? DEFAULT_PAGE_SIZE), MAX_PAGE_SIZE);
   const nextOffset = Number(query.get('_offset')) + count;
   query.set('_count', String(count));
   const meta = { lastUpdated: new Date().toISOString() };
-  const type = encodeURIComponent(request.params.type);
+  const type = url.pathname.split('/').at(-1);
   const [outcome, found] = await callFhir(store, 'GET', `${type}?${query}`);
   if (!found) return [outcome];
   const { total = 0, ...bundle } = found as Bundle;

@@ -47,18 +47,23 @@ async function exchange(
   const formType = body instanceof URLSearchParams && {
     'content-type': 'application/x-www-form-urlencoded; charset=utf-8',
   };
+  // `AbortSignal.timeout` would keep its timer, and build an error, long after the call has ended.
+  const overdue = new AbortController();
+  const timer = setTimeout(() => overdue.abort(), timeoutMs);
   try {
     const reply = await request(url, {
       dispatcher: clientCertificate ? agentShowing(clientCertificate) : plainAgent,
       method,
       headers: { ...formType, ...headers },
       body: body?.toString(),
-      signal: AbortSignal.timeout(timeoutMs),
+      signal: overdue.signal,
     });
     return { status: reply.statusCode, headers: reply.headers, text: await reply.body.text() };
   } catch (error) {
-    const timedOut = error instanceof Error && error.name === 'TimeoutError';
-    throw new Outage(system, `no answer (${timedOut ? 'timed out' : rootCause(error).code})`);
+    const cause = overdue.signal.aborted ? 'timed out' : rootCause(error).code;
+    throw new Outage(system, `no answer (${cause})`);
+  } finally {
+    clearTimeout(timer);
   }
 }
 

@@ -33,15 +33,12 @@ export function token(system: string, code: string): string {
 
 /** FHIR's reads and searches. Each throws an Outage when it gets no usable answer. */
 export class FhirClient {
-  readonly transport: Transport;
-
   constructor(
     readonly settings: Settings['ehealth'],
     readonly log: Logger,
     db?: Db,
-  ) {
-    this.transport = createTransport(settings, db);
-  }
+    readonly transport: Transport = createTransport(settings, db),
+  ) {}
 
   /** Like `idIn`, but null for a resource on another server, whose id may be somebody else's here. */
   localIdIn(reference: Reference | undefined, type: ResourceType): string | null {

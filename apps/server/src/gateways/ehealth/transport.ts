@@ -3,7 +3,7 @@ import { SECOND_MS } from '@portal/contract';
 import type { Db } from '../../db/database';
 import type { Settings } from '../../platform/config/settings';
 import { Outage } from '../../platform/errors';
-import { callOutside, type OutsideCall, type OutsideReply } from '../http';
+import { callOutside, type OutsideReply } from '../http';
 import { accessTokens } from './access-token';
 import { createPause } from './pause';
 
@@ -11,11 +11,10 @@ const TIMEOUT_MS = 10 * SECOND_MS;
 const FHIR_JSON = 'application/fhir+json';
 
 export interface FhirRequest {
-  method: OutsideCall['method'];
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   /** Relative to the base, or absolute on the same origin. Empty for the base itself. */
   address: string;
   resource?: Resource;
-  headers?: Record<string, string>;
 }
 
 export interface Transport {
@@ -31,7 +30,7 @@ export function createTransport(settings: Settings['ehealth'], db?: Db): Transpo
   const accessToken = accessTokens(settings, TIMEOUT_MS);
   const unlessPaused = createPause(db);
 
-  async function send({ method, address, resource, headers }: FhirRequest): Promise<OutsideReply> {
+  async function send({ method, address, resource }: FhirRequest): Promise<OutsideReply> {
     const url = URL.canParse(address, base.href) ? new URL(address, base) : null;
     if (url?.origin !== base.origin) throw new Outage('ehealth', 'a link leads elsewhere');
     const attempt = (bearer: string): Promise<OutsideReply> =>
@@ -42,7 +41,6 @@ export function createTransport(settings: Settings['ehealth'], db?: Db): Transpo
           accept: FHIR_JSON,
           prefer: 'handling=strict',
           ...(resource && { 'content-type': FHIR_JSON }),
-          ...headers,
         },
         body: resource && JSON.stringify(resource),
         timeoutMs: TIMEOUT_MS,
