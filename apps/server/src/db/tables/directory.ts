@@ -58,6 +58,7 @@ export const doctors = pgTable(
   (table) => [
     index().on(table.facilityId),
     index().on(table.name, table.id),
+    index('doctors_search').using('gin', table.searchText.op('gin_trgm_ops')),
     index('doctors_to_review')
       .on(table.reviewAt)
       .where(sql`review_at is not null`),

@@ -1,0 +1,1 @@
+CREATE INDEX "doctors_search" ON "doctors" USING gin ("search_text" gin_trgm_ops);
