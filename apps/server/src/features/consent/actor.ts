@@ -1,5 +1,6 @@
 import { fullName, screens } from '@portal/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { statement } from '../../db/database';
 import { guardianSeesRecords, guardianshipHolds } from '../../db/guardianship';
 import { associations, persons } from '../../db/tables';
 import type { PatientCaller } from '../../platform/context';
@@ -14,22 +15,31 @@ export interface Actor {
   guardianName: string | null;
 }
 
-/** A guardian's right is checked again here, in the transaction that uses it. */
-export async function actorOf(tx: Tx, caller: PatientCaller, personId: string): Promise<Actor> {
-  const { userId, personId: actorPersonId } = caller;
-  if (actorPersonId === personId) return { userId, actorPersonId, guardianName: null };
-  const [guardian] = await tx.db
+const findGuardian = statement((db) =>
+  db
     .select({ firstName: persons.firstName, lastName: persons.lastName })
     .from(associations)
     .innerJoin(persons, eq(persons.id, associations.guardianPersonId))
     .where(
       and(
-        eq(associations.guardianPersonId, actorPersonId),
-        eq(associations.personId, personId),
+        eq(associations.guardianPersonId, sql.placeholder('actorPersonId')),
+        eq(associations.personId, sql.placeholder('personId')),
         guardianSeesRecords,
-        guardianshipHolds(new Date()),
+        guardianshipHolds(sql.placeholder('now')),
       ),
-    );
+    )
+    .prepare('consent_guardian'),
+);
+
+/** A guardian's right is checked again here, in the transaction that uses it. */
+export async function actorOf(tx: Tx, caller: PatientCaller, personId: string): Promise<Actor> {
+  const { userId, personId: actorPersonId } = caller;
+  if (actorPersonId === personId) return { userId, actorPersonId, guardianName: null };
+  const [guardian] = await findGuardian(tx.db).execute({
+    actorPersonId,
+    personId,
+    now: new Date(),
+  });
   if (!guardian) throw new Refusal('records_closed');
   return { userId, actorPersonId, guardianName: fullName(guardian) };
 }

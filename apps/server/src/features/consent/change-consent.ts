@@ -5,8 +5,6 @@ import {
   type ConsentChoice,
   type ConsentKey,
 } from '@portal/contract';
-import { and, eq } from 'drizzle-orm';
-import { visitSharings } from '../../db/tables';
 import type { PatientCaller } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
@@ -21,6 +19,7 @@ import { granteeOf } from './grantees';
 import { decideForGrantee, planChange, type Plan } from './plan-change';
 import { readerOf } from './present-access';
 import { presentConsent } from './present-consent';
+import { dropSharings } from './sharings';
 import { loadStanding, type Entry, type Standing } from './standing';
 import { logEvents } from './write-log';
 
@@ -46,9 +45,7 @@ export async function changeConsent(
   const changed = hasEffect(standing, plan) ? [...plan.withdrawn, plan.entry] : plan.withdrawn;
   await saveEntries(tx, [plan.entry, ...plan.withdrawn], changed);
   if (plan.replacesSharing && standing.choices.sharingsWith(grantee.id).length > 0) {
-    await tx.db
-      .delete(visitSharings)
-      .where(and(eq(visitSharings.personId, personId), eq(visitSharings.doctorId, grantee.id)));
+    await dropSharings(tx, personId, grantee.id);
   }
 
   const outcome = { ...standing, choices: plan.choices };

@@ -8,10 +8,6 @@ export { readerOf, scopeFor } from './present-access';
 export { followsPrivacy, listedEntries, PRIVACY_KINDS, withoutPrivate } from './privacy';
 export { loadMarks } from './privacy-marks';
 export { returnConsents } from './return-consents';
-export {
-  limitToFormerAccess,
-  narrowWithRepeat,
-  readVisitRow,
-  shareWithBooking,
-} from './share-visit';
+export { limitToFormerAccess, narrowWithRepeat, shareWithBooking } from './share-with-booking';
 export { accessForVisit, decideForVisit, type VisitLike } from './visit-access';
+export { readVisitRow } from './visit-row';

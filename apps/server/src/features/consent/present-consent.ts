@@ -104,24 +104,25 @@ function widestAccess(visits: DecidedVisit[], byEntry: Decision | undefined): De
   return decisions.findLast(({ reason }) => reason !== 'none') ?? byEntry ?? refusal('none');
 }
 
-function refusalTime({ choices, visitsOf }: Standing, grantee: Grantee): string | null {
-  const bookedAt = visitsOf(grantee).map(({ facilityId }) => facilityId);
+/** The doctor's facilities, and those at which their visits with this patient were booked. */
+function facilitiesAround({ choices, visitsOf }: Standing, doctor: Grantee): string[] {
+  const bookedAt = visitsOf(doctor).map(({ facilityId }) => facilityId);
+  return [...facilitiesOfDoctor(doctor, choices), ...bookedAt];
+}
+
+function refusalTime(standing: Standing, grantee: Grantee): string | null {
   const refusedAt =
     grantee.type === 'doctor'
-      ? outsideRefusalOf(
-          grantee.id,
-          [...facilitiesOfDoctor(grantee, choices), ...bookedAt],
-          choices,
-        )
-      : outsideRefusalOf(null, [grantee.id], choices);
+      ? outsideRefusalOf(grantee.id, facilitiesAround(standing, grantee), standing.choices)
+      : outsideRefusalOf(null, [grantee.id], standing.choices);
   return refusedAt?.toISOString() ?? null;
 }
 
 /** The entry of a doctor's facility, where the doctor's own entry says the opposite. */
-function overriddenFacility({ choices, visitsOf, now }: Standing, own: Entry): Entry | undefined {
+function overriddenFacility(standing: Standing, own: Entry): Entry | undefined {
+  const { choices, now } = standing;
   if (own.granteeType !== 'doctor') return undefined;
-  const bookedAt = visitsOf(own.grantee).map(({ facilityId }) => facilityId);
-  return [...facilitiesOfDoctor(own.grantee, choices), ...bookedAt]
+  return facilitiesAround(standing, own.grantee)
     .map((id) => findEntry(choices, 'facility', id))
     .find((facility) => facility && isLive(facility, now) !== isLive(own, now));
 }

@@ -1,5 +1,4 @@
 import {
-  ALL_PARTS,
   intersectScopes,
   isSameScope,
   showsMore,
@@ -7,12 +6,9 @@ import {
   type SharingChoice,
   type VisitAccess,
 } from '@portal/contract';
-import { eq, sql } from 'drizzle-orm';
-import { statement, type Db } from '../../db/database';
-import { placeholdersOf } from '../../db/placeholders';
-import { visits, visitSharings, type VisitRow, type VisitSharingRow } from '../../db/tables';
+import type { VisitRow } from '../../db/tables';
 import type { Context, PatientCaller } from '../../platform/context';
-import { found, Refusal } from '../../platform/errors';
+import { Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
 import { actFor, lockPerson } from '../people';
 import { closeAnsweredRequests, setRequestStatus } from './access-requests';
@@ -21,44 +17,10 @@ import { announceChange } from './announce';
 import { withSharings } from './choices';
 import { decide, onTheDay, sharingOf } from './decide';
 import { presentAccess, readerOf, scopeFor, type Reader } from './present-access';
+import { addSharing } from './sharings';
 import { loadStanding, type Standing, type StandingVisit } from './standing';
-import { decideForVisit } from './visit-access';
+import { readVisitRow } from './visit-row';
 import { logEvents } from './write-log';
-
-const visitById = statement((db) =>
-  db
-    .select()
-    .from(visits)
-    .where(eq(visits.id, sql.placeholder('visitId')))
-    .prepare('consent_visit'),
-);
-
-export async function readVisitRow(db: Db, visitId: string): Promise<VisitRow> {
-  return found((await visitById(db).execute({ visitId }))[0]);
-}
-
-const insertSharing = statement((db) =>
-  db
-    .insert(visitSharings)
-    .values(
-      placeholdersOf(visitSharings, [
-        'personId',
-        'doctorId',
-        'visitId',
-        'parts',
-        'includePrivate',
-        'decidesAlone',
-        'chosenAt',
-      ]),
-    )
-    .returning({ id: visitSharings.id })
-    .prepare('insert_sharing'),
-);
-
-async function addSharing(tx: Tx, sharing: Omit<VisitSharingRow, 'id'>): Promise<VisitSharingRow> {
-  const [added] = await insertSharing(tx.db).execute(sharing);
-  return { ...sharing, ...found(added) };
-}
 
 export async function changeSharing(
   context: Context,
@@ -74,65 +36,8 @@ export async function changeSharing(
   });
 }
 
-/**
- * Stores the choice made at Confirm, if any. It belongs in the booking's transaction, so that no wider
- * access exists before it and none remains if the booking fails.
- */
-export async function shareWithBooking(
-  tx: Tx,
-  caller: PatientCaller,
-  visit: VisitRow,
-  { sharing, allowAccess }: { sharing?: SharingChoice; allowAccess?: boolean },
-): Promise<void> {
-  const choice = sharing ?? (allowAccess ? { parts: ALL_PARTS } : undefined);
-  if (choice) await shareVisit(tx, caller, visit, choice);
-}
-
-/**
- * After a lost reply, the patient may choose less and confirm again. A repeat only takes away, since
- * a late one must not undo a revocation. The person's row must be locked.
- */
-export async function narrowWithRepeat(
-  tx: Tx,
-  caller: PatientCaller,
-  visit: VisitRow,
-  { parts, includePrivate = false, narrowOthers }: SharingChoice,
-): Promise<void> {
-  const chosen = { parts, includePrivate };
-  const decision = await decideForVisit(tx.db, visit, new Date());
-  const seen = scopeFor(readerOf(caller, visit.personId), decision);
-  if (!showsMore(seen, chosen)) return;
-  await shareVisit(tx, caller, visit, { ...intersectScopes(seen, chosen), narrowOthers });
-}
-
-/**
- * Keeps a visit that changed facility without the patient's act to what its doctor saw before, since
- * facilities can have different parts. The person's row must be locked.
- */
-export async function limitToFormerAccess(
-  tx: Tx,
-  before: VisitRow,
-  visit: VisitRow,
-): Promise<void> {
-  const now = new Date();
-  const seen = await decideForVisit(tx.db, before, now);
-  if (!showsMore(await decideForVisit(tx.db, visit, now), seen)) return;
-  const { id: visitId, personId, doctorId } = visit;
-  const { choiceTime: chosenAt } = await loadStanding(tx.db, personId);
-  const { parts, includePrivate } = seen;
-  await addSharing(tx, {
-    personId,
-    doctorId,
-    visitId,
-    parts,
-    includePrivate,
-    decidesAlone: false,
-    chosenAt,
-  });
-}
-
 /** Sets what the doctor sees for one visit. The person's row must be locked. */
-async function shareVisit(
+export async function shareVisit(
   tx: Tx,
   caller: PatientCaller,
   { id: visitId, personId, doctorId }: Pick<VisitRow, 'id' | 'personId' | 'doctorId'>,

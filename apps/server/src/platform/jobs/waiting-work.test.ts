@@ -65,6 +65,10 @@ test.each(savedSamples.filter(({ waiting }) => waiting))(
     ]);
     expect(await holders()).toEqual([]);
     expect(
+      await rowsOf(sql`select end_due_at = '2099-05-07T05:00:00Z' as warns from consents
+        where until = '2099-05-10'`),
+    ).toEqual([{ warns: true }]);
+    expect(
       await rowsOf(
         sql`select task_identifier from graphile_worker.jobs where run_at < ${new Date()}`,
       ),
