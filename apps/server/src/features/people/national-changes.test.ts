@@ -6,9 +6,10 @@ import { storedNotices } from '@portal/sandbox/testing/stored-notices';
 import { useWorld } from '@portal/sandbox/testing/world';
 import { eq } from 'drizzle-orm';
 import { afterEach, expect, test, vi } from 'vitest';
-import { visits } from '../../db/tables';
+import { persons, visits } from '../../db/tables';
 import { createEhealthGateway } from '../../gateways/ehealth';
 import { Outage } from '../../platform/errors';
+import { refreshCopy } from './refresh';
 
 const world = useWorld();
 afterEach(() => vi.restoreAllMocks());
@@ -67,6 +68,27 @@ test.each(['a mistyped address', 'a deleted record'])(
     expect(await outcome()).toEqual([null, [5000]]);
   },
 );
+
+test('a refresh that finds nothing new only marks the copy fresh, and a relative’s change is saved', async () => {
+  const { parent, childId } = await family();
+  const { context } = world.demo.portal;
+  const transact = vi.fn(context.transact);
+  const refresh = () => refreshCopy({ ...context, transact }, parent.personId);
+  const before = new Date();
+  await refresh();
+  expect(transact).not.toHaveBeenCalled();
+  const [copy] = await world.db.select().from(persons).where(eq(persons.id, parent.personId));
+  expect(+copy!.refreshedAt).toBeGreaterThanOrEqual(+before);
+
+  await edit(childId, { name: [{ given: ['Renamed'] }] });
+  await refresh();
+  await world.national.associate(parent, childId, 'other');
+  expect((await parent.call(api.getMe)).associations).toMatchObject([
+    { relation: 'child', person: { firstName: 'Renamed' } },
+  ]);
+  await refresh();
+  expect((await parent.call(api.getMe)).associations).toMatchObject([{ relation: 'other' }]);
+});
 
 test('a relative who cannot be read stays while recorded, and the others are still read', async () => {
   const { parent, childId, childIds } = await family();

@@ -1,13 +1,11 @@
 import { MINUTE_MS, SECOND_MS } from '@portal/contract';
-import { eq, inArray } from 'drizzle-orm';
-import { isDeepStrictEqual } from 'node:util';
-import { personRefreshes, persons, users, type PersonRow } from '../../db/tables';
+import { personRefreshes } from '../../db/tables';
 import type { NationalPerson } from '../../gateways/ehealth';
 import type { Context } from '../../platform/context';
 import type { OwedWork } from '../../platform/jobs/owed-work';
 import { logFailure } from '../../platform/log';
-import { detailsOf } from './copy-row';
 import { saveCopy, saveDetails } from './save-copy';
+import { confirmUnchanged, isSameHolder, readStoredCopy } from './stored-copy';
 
 /** How long a request waits for a refresh before it uses the stored copy. */
 const PATIENCE_MS = 1.5 * SECOND_MS;
@@ -35,30 +33,22 @@ function refreshesOf(context: Context): Refreshes {
   return refreshes;
 }
 
-function matches(copy: PersonRow, person: NationalPerson): boolean {
-  return isDeepStrictEqual(
-    [copy.id, copy.phones, detailsOf(copy)],
-    [person.id, person.phones, detailsOf(person)],
-  );
-}
-
 async function readAndSave(context: Context, personId: string): Promise<NationalPerson> {
   const { db, ehealth, transact } = context;
   const askedAt = new Date();
   const person = await ehealth.readPerson(personId);
-  const [holder] = await db
-    .select({ copy: persons })
-    .from(persons)
-    .innerJoin(users, eq(users.personId, persons.id))
-    .where(inArray(persons.id, [person.id, ...person.formerIds]));
+  const stored = await readStoredCopy(db, person);
   // Saved first, so that no trouble with the relatives keeps a removed phone or a closed record open.
-  if (!holder || person.formerIds.length > 0 || !matches(holder.copy, person)) {
-    await transact((tx) => saveDetails(context, tx, { person, askedAt }, { hasAccount: !!holder }));
+  if (!stored || !isSameHolder(stored, person)) {
+    await transact((tx) => saveDetails(context, tx, { person, askedAt }, { hasAccount: !!stored }));
   }
-  if (!holder) return person;
+  if (!stored) return person;
   const { active, nationalId } = person;
   const associations = active && nationalId ? await ehealth.readAssociations(nationalId) : [];
-  await transact((tx) => saveCopy(context, tx, { person, associations, askedAt }, 'refresh'));
+  const reading = { person, associations, askedAt };
+  if (!(await confirmUnchanged(db, stored, reading))) {
+    await transact((tx) => saveCopy(context, tx, reading, 'refresh'));
+  }
   return person;
 }
 
