@@ -15,7 +15,7 @@ async function answer(args: string[]): Promise<string> {
   const { settings, databaseUrl } = readEnvironment(process.env);
   const database = openPostgres(databaseUrl);
   const log = createLog('warn', process.stderr);
-  const { context, relay } = createContext({ settings, database, log });
+  const { context, broadcaster } = createContext({ settings, database, log });
   try {
     await database.pool.query('select 1').catch((error: Error) => {
       throw new OperatorMistake(whyUnreachable(error));
@@ -23,7 +23,7 @@ async function answer(args: string[]): Promise<string> {
     await claimDatabase(database, 'production');
     return await command.run(supportBy(command.operator, context, owedWorkOf(features)));
   } finally {
-    await relay.close();
+    await broadcaster.close();
     await database.close();
   }
 }

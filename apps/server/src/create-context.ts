@@ -6,13 +6,13 @@ import { createEhealthGateway } from './gateways/ehealth';
 import { createSmsGateway } from './gateways/sms';
 import type { Settings } from './platform/config/settings';
 import type { Context } from './platform/context';
-import { createLocalRelay, type Relay } from './platform/live/relay';
-import { createPostgresRelay } from './platform/live/postgres-relay';
+import { createLocalBroadcaster, type Broadcaster } from './platform/live/broadcaster';
+import { createPostgresBroadcaster } from './platform/live/postgres-broadcaster';
 import { createTransact } from './platform/transaction';
 
 export interface ContextOptions {
   settings: Settings;
-  /** Already migrated. The caller closes it, after the relay. */
+  /** Already migrated. The caller closes it, after the broadcaster. */
   database: Database;
   log: Logger;
 }
@@ -20,13 +20,13 @@ export interface ContextOptions {
 /** All that operations need, with no HTTP server. Their live updates reach the servers that run. */
 export function createContext({ settings, database, log }: ContextOptions): {
   context: Context;
-  relay: Relay;
+  broadcaster: Broadcaster;
 } {
   const { pool, url } = database;
-  const relay = url ? createPostgresRelay(url, pool, log) : createLocalRelay();
+  const broadcaster = url ? createPostgresBroadcaster(url, pool, log) : createLocalBroadcaster();
   const context: Context = {
     db: dbOn(pool),
-    transact: createTransact(pool, relay),
+    transact: createTransact(pool, broadcaster),
     ehealth: createEhealthGateway(settings.ehealth, log, dbOn(pool)),
     bank: createBankGateway(settings.bank),
     sms: createSmsGateway(settings.sms),
@@ -34,5 +34,5 @@ export function createContext({ settings, database, log }: ContextOptions): {
     log,
     merging,
   };
-  return { context, relay };
+  return { context, broadcaster };
 }

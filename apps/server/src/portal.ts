@@ -54,7 +54,7 @@ export interface Portal {
 /** Wires the portal together. The caller makes it listen and starts its worker. */
 export async function createPortal(options: PortalOptions): Promise<Portal> {
   const { settings, database, log, webFolder, certificate } = options;
-  const { context, relay } = createContext(options);
+  const { context, broadcaster } = createContext(options);
   const worker = createWorker(context, database.pool, features);
   const app = await createHttpServer(settings, context.db, log, certificate);
 
@@ -63,7 +63,7 @@ export async function createPortal(options: PortalOptions): Promise<Portal> {
   for (const feature of features) feature.pages?.(app, context);
   serveHealth(app, database.pool);
   await serveWebApp(app, webFolder);
-  await serveSockets(app, settings, relay, async (arrival, token) => {
+  await serveSockets(app, settings, broadcaster, async (arrival, token) => {
     const caller = await callerOf(context, arrival, token);
     return caller && { rooms: await roomsOf(context, caller), until: caller.tokenExpiresAt };
   });
@@ -72,7 +72,7 @@ export async function createPortal(options: PortalOptions): Promise<Portal> {
     // Calls end first, since one may start work that outlasts it: Pay starts a card's charge.
     await app.close();
     await worker.stop();
-    await relay.close();
+    await broadcaster.close();
   }
   return { app, context, worker, close };
 }

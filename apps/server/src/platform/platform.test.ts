@@ -6,7 +6,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { together } from '../db/pipeline';
 import { rootCause } from '../db/root-cause';
 import { callOutside } from '../gateways/http';
-import { createLocalRelay } from './live/relay';
+import { createLocalBroadcaster } from './live/broadcaster';
 import { createLog } from './log';
 import { createTransact } from './transaction';
 
@@ -87,12 +87,12 @@ test('a job is kept only if its transaction commits', async () => {
 });
 
 test('live updates go out when a commit gets no answer, but not after a rollback', async () => {
-  const relay = createLocalRelay();
-  const send = vi.spyOn(relay, 'send');
+  const broadcaster = createLocalBroadcaster();
+  const send = vi.spyOn(broadcaster, 'send');
   const query = async (text) => text === 'commit' && Promise.reject(new Error('no answer'));
   const transact = createTransact(
     { connect: async () => ({ query, release() {} }) } as never,
-    relay,
+    broadcaster,
   );
   const publish = (tx, id) => tx.publish(['doctor:1'], { kind: 'record', id });
 

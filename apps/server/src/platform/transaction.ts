@@ -3,7 +3,7 @@ import type pg from 'pg';
 import { dbOn, type Db } from '../db/database';
 import type { JobName, JobPayloads } from './jobs/catalogue';
 import { addJob, type JobOptions } from './jobs/enqueue';
-import type { Broadcast, Relay, Room } from './live/relay';
+import type { Broadcast, Broadcaster, Room } from './live/broadcaster';
 
 /** One database transaction. Its jobs commit with it; its live updates go out after the commit. */
 export interface Tx {
@@ -16,7 +16,7 @@ export interface Tx {
 
 export type Transact = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
 
-export function createTransact(pool: pg.Pool, relay: Relay): Transact {
+export function createTransact(pool: pg.Pool, broadcaster: Broadcaster): Transact {
   return async (work) => {
     const jobs: [JobName, object, JobOptions?][] = [];
     const broadcasts: Broadcast[] = [];
@@ -34,7 +34,8 @@ export function createTransact(pool: pg.Pool, relay: Relay): Transact {
       // while a missing one would leave a revoked record on a doctor's screen.
       await client.query('commit').finally(() => {
         // socket.io would take an empty list of rooms to mean everybody.
-        for (const broadcast of broadcasts) if (broadcast.rooms.length > 0) relay.send(broadcast);
+        for (const broadcast of broadcasts)
+          if (broadcast.rooms.length > 0) broadcaster.send(broadcast);
       });
       return result;
     } catch (error) {

@@ -1,5 +1,5 @@
 import type { Caller, Context } from '../../platform/context';
-import type { Room } from '../../platform/live/relay';
+import type { Room } from '../../platform/live/broadcaster';
 import { allows, associatesOf } from '../people';
 import { isLinked } from './account';
 

@@ -186,6 +186,9 @@ function jointProblems(given: Variables): string[] {
   if (!(given.TLS_CERT_FILE ?? given.TLS_KEY_FILE ?? given.TLS_PROXY)) {
     problems.push('TLS_CERT_FILE and TLS_KEY_FILE, or else TLS_PROXY, must be set');
   }
+  if (!given.TURN_URLS !== !given.TURN_SECRET) {
+    problems.push('TURN_URLS and TURN_SECRET must be set together');
+  }
   return problems;
 }
 
@@ -207,11 +210,6 @@ function trimmed(variables: Variables): Variables {
   );
 }
 
-function relayProblems({ TURN_URLS, TURN_SECRET }: Variables): string[] {
-  const isPair = !TURN_URLS?.trim() === !TURN_SECRET?.trim();
-  return isPair ? [] : ['TURN_URLS and TURN_SECRET must be set together'];
-}
-
 /** Names every problem at once, and never quotes a value, which may be a secret. */
 function parse<Shape>(shape: z.ZodType<Shape>, given: Variables, more: string[] = []): Shape {
   const result = shape.safeParse(given);
@@ -229,7 +227,7 @@ export function readDatabaseUrl(variables: Variables): string {
 
 export function readEnvironment(variables: Variables): Environment {
   const given = trimmed(variables);
-  const env = parse(schema, given, [...jointProblems(given), ...relayProblems(given)]);
+  const env = parse(schema, given, jointProblems(given));
   return {
     databaseUrl: env.DATABASE_URL,
     poolSize: env.DATABASE_POOL_SIZE,

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
 import type { Settings } from '../config/settings';
 import { Refusal } from '../errors';
-import type { Relay, Room } from '../live/relay';
+import type { Broadcaster, Room } from '../live/broadcaster';
 import type { Arrival } from './limits';
 import { admitSockets } from './socket-admission';
 
@@ -27,7 +27,7 @@ const HEARTBEAT = { pingInterval: 10_000, pingTimeout: 8000 };
 export async function serveSockets(
   app: FastifyInstance,
   settings: Settings,
-  relay: Relay,
+  broadcaster: Broadcaster,
   admit: Admit,
 ): Promise<void> {
   const io = new Server(app.server, {
@@ -43,7 +43,7 @@ export async function serveSockets(
     const recheck = (): ReturnType<Admit> => admit(arrival, String(socket.handshake.auth.token));
     const pass = await recheck();
     if (!pass) throw new Refusal('unauthorized');
-    if (!relay.isListening()) throw new Refusal('busy');
+    if (!broadcaster.isListening()) throw new Refusal('busy');
     socket.data = { ...pass, recheck } satisfies Admitted;
   });
   io.on('connection', (socket) => {
@@ -58,7 +58,7 @@ export async function serveSockets(
     socket.on('disconnect', () => clearTimeout(expiry));
   });
 
-  await relay.subscribe({
+  await broadcaster.subscribe({
     apply({ rooms, update }) {
       if (update) io.to(rooms).emit(LIVE_EVENT, update);
       else io.in(rooms).disconnectSockets(true);

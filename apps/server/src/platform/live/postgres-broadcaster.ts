@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type pg from 'pg';
 import type { Logger } from 'pino';
-import type { Broadcast, Relay, Subscriber } from './relay';
+import type { Broadcast, Broadcaster, Subscriber } from './broadcaster';
 import { listen, type Listener } from './listener';
 
 const CHANNEL = 'portal_live';
@@ -56,10 +56,10 @@ function takeOneMessage(waiting: Broadcast[]): Broadcast[] {
 }
 
 /**
- * Relays through PostgreSQL's NOTIFY. A missed NOTIFY is never repeated, so the subscriber is told
+ * Broadcasts through PostgreSQL's NOTIFY. A missed NOTIFY is never repeated, so the subscriber is told
  * of any gap.
  */
-export function createPostgresRelay(url: string, pool: pg.Pool, log: Logger): Relay {
+export function createPostgresBroadcaster(url: string, pool: pg.Pool, log: Logger): Broadcaster {
   const sender = randomUUID();
   const waiting: Broadcast[] = [];
   const senders = watchSenders(() => local?.onGap());
@@ -82,11 +82,11 @@ export function createPostgresRelay(url: string, pool: pg.Pool, log: Logger): Re
       };
       await pool
         .query({
-          name: 'relay',
+          name: 'broadcaster',
           text: 'select pg_notify($1, $2)',
           values: [CHANNEL, JSON.stringify(message)],
         })
-        .catch((err: unknown) => log.warn({ err }, 'live updates could not be relayed'));
+        .catch((err: unknown) => log.warn({ err }, 'live updates could not be broadcast'));
     } while (waiting.length > 0);
     sending = null;
   }

@@ -20,7 +20,7 @@ export interface Subscriber {
 }
 
 /** Carries broadcasts from the process that causes them to the sockets of every server. */
-export interface Relay {
+export interface Broadcaster {
   send(broadcast: Broadcast): void;
   subscribe(subscriber: Subscriber): Promise<void>;
   /** False while broadcasts caused by other servers cannot be heard. */
@@ -29,7 +29,7 @@ export interface Relay {
 }
 
 /** For the embedded database, which only one process can use. */
-export function createLocalRelay(): Relay {
+export function createLocalBroadcaster(): Broadcaster {
   let local: Subscriber | undefined;
   return {
     send: (broadcast) => local?.apply(broadcast),
