@@ -8,13 +8,15 @@ import {
   mkdirSync,
   readdirSync,
   readFileSync,
+  renameSync,
   rmSync,
   statSync,
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, gzipSync } from 'node:zlib';
 
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));
 
@@ -95,18 +97,37 @@ async function buildServer() {
   replaceFolder('dist/server/migrations', 'apps/server/migrations');
 }
 
-function buildWebApp() {
+/**
+ * Browsers keep a script for a year, by its name. Expo's hash leaves out the names of the parts that
+ * the script fetches, so a kept script would go on asking for parts that a new release has replaced.
+ */
+function renamePageScripts(folder) {
+  const page = join(folder, 'index.html');
+  const html = readFileSync(page, 'utf8').replace(/(?<=<script src=")[^"]+/g, (path) => {
+    const hash = createHash('md5').update(readFileSync(join(folder, path)));
+    const renamed = path.replace(/\w+\.js$/, `${hash.digest('hex')}.js`);
+    renameSync(join(folder, path), join(folder, renamed));
+    return renamed;
+  });
+  writeFileSync(page, html);
+}
+
+async function precompress(file) {
+  const content = readFileSync(file);
+  writeFileSync(`${file}.br`, await promisify(brotliCompress)(content));
+  writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
+}
+
+async function buildWebApp() {
   say('Building the web app. This takes about a minute.');
   // The web app talks to the server that serves it, whatever address a phone build was given.
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' };
   delete env.EXPO_PUBLIC_API_URL;
   run('npx expo export --platform web --output-dir dist/web', { cwd: 'apps/mobile', env });
   replaceFolder('dist/web', 'apps/mobile/dist/web');
-  for (const name of readdirSync('dist/web', { recursive: true })) {
-    const file = join('dist/web', name);
-    if (/\.(js|css|ttf)$/.test(name))
-      writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
-  }
+  renamePageScripts('dist/web');
+  const files = filesIn('dist/web').filter((file) => /\.(js|css|ttf)$/.test(file));
+  await Promise.all(files.map(precompress));
 }
 
 install();

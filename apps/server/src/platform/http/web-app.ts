@@ -4,6 +4,9 @@ import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../errors';
 import { limitCall } from './limits';
 
+/** Two releases' pages can have the same size and file time, so neither may validate a kept one. */
+const PAGE_CACHING = { immutable: false, maxAge: 0, etag: false, lastModified: false };
+
 /**
  * Serves the web build, if there is one. Every page URL gets the same HTML, and the app does the
  * routing.
@@ -16,7 +19,8 @@ export async function serveWebApp(app: FastifyInstance, folder?: string): Promis
       index: false,
       preCompressed: true,
       schemaHide: true,
-      // Every file but the page itself has its content's hash in its name.
+      // The page is served below. Scripts, styles and fonts have their content's hash in their names.
+      globIgnore: ['index.html'],
       immutable: true,
       maxAge: '1y',
     });
@@ -26,7 +30,7 @@ export async function serveWebApp(app: FastifyInstance, folder?: string): Promis
       request.method === 'GET' &&
       !request.url.startsWith(`${API_PREFIX}/`) &&
       (request.url === '/' || request.headers.accept?.includes('text/html'));
-    if (folder && isPage) return reply.sendFile('index.html', { immutable: false, maxAge: 0 });
+    if (folder && isPage) return reply.sendFile('index.html', PAGE_CACHING);
     limitCall(request);
     throw new Refusal('not_found');
   });
