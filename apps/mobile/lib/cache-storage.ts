@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
+import { createQueue } from './queue';
 import { eraseSecret, readSecret, writeSecret } from './secrets';
 
 export interface CacheStorage {
@@ -8,14 +9,8 @@ export interface CacheStorage {
   removeItem(name: string): Promise<void>;
 }
 
-let lastTask: Promise<unknown> = Promise.resolve();
-
-/** Tasks run in order, so that a slow write cannot land after the wipe that followed it. */
-function inOrder<Result>(task: () => Promise<Result>): Promise<Result> {
-  const result = lastTask.then(task);
-  lastTask = result.catch(() => undefined);
-  return result;
-}
+/** A slow write must not land after the wipe that followed it. */
+const inOrder = createQueue();
 
 async function readKey(): Promise<AESEncryptionKey | null> {
   const encoded = readSecret('cache-key');

@@ -1,3 +1,4 @@
+import { createQueue } from './queue';
 import { createSignal, type Signal } from './signal';
 import { canCapture, closeTrack, openTrack } from './webrtc';
 
@@ -54,7 +55,7 @@ export function openLocalMedia(): LocalMedia {
   const refused = new Set<keyof Devices>();
   let facing: Facing | null = null;
   // A phone shows one permission dialog at a time.
-  let queue = Promise.resolve();
+  const inOrder = createQueue();
 
   function replace(name: keyof Devices, device: Device): void {
     const { track } = devices.get()[name];
@@ -66,7 +67,7 @@ export function openLocalMedia(): LocalMedia {
     wanted[name] = constraints;
     replace(name, {});
     if (!constraints) return;
-    queue = queue.then(async () => {
+    void inOrder(async () => {
       if (wanted[name] !== constraints) return;
       const device: Device = refused.has(name) ? { problem: 'refused' } : await open(constraints);
       if (device.problem === 'refused') refused.add(name);

@@ -1,4 +1,5 @@
 import { MAX_CANDIDATES, type IceCandidate, type Negotiation, type Room } from '@portal/contract';
+import { createQueue } from './queue';
 import { closeTrack, PeerConnection } from './webrtc';
 
 type Kind = 'audio' | 'video';
@@ -58,12 +59,12 @@ export function openConnection(
   let remote: Tracks = {};
   let candidatesTaken = 0;
   let closed = false;
-  let queue = Promise.resolve();
+  const inOrder = createQueue();
 
   function enqueue(step: () => Promise<void>): void {
-    queue = queue
-      .then(() => (closed ? undefined : step()))
-      .catch(() => void (closed || events.onState('failed')));
+    inOrder(async () => (closed ? undefined : step())).catch(
+      () => void (closed || events.onState('failed')),
+    );
   }
 
   function tellDescription(): void {

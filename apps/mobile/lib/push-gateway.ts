@@ -3,6 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { i18n } from './i18n';
 import { LOCAL_TOKEN, type PushGateway, type PushTarget } from './push-types';
+import { createQueue } from './queue';
 
 const CHANNEL = 'reminders';
 
@@ -22,13 +23,12 @@ function targetOf({ content }: Notifications.NotificationRequest): PushTarget {
   };
 }
 
-let lastChange: Promise<void> = Promise.resolve();
+const enqueue = createQueue();
 
 /** Changes run in order, so that a sign-out cannot be overtaken by the scheduling before it. */
 function inOrder(change: () => Promise<void>): Promise<void> {
   // The inbox has every reminder, also one that the phone refuses to schedule.
-  lastChange = lastChange.then(change).catch(() => undefined);
-  return lastChange;
+  return enqueue(change).catch(() => undefined);
 }
 
 async function cancel(isUnwanted: (personId: string) => boolean): Promise<void> {

@@ -4,13 +4,7 @@ import {
   type Certificate,
   type Consent,
   type ConsentList,
-  type CovidTest,
-  type Doctor,
-  type DoctorAtFacility,
-  type Facility,
-  type Me,
   type Page,
-  type Person,
   type Scope,
   type Visit,
   type VisitDetail,
@@ -26,45 +20,14 @@ function filled<Shape>(stored: Shape, added: NoInfer<Partial<Shape>>): Shape {
   return { ...added, ...stored };
 }
 
-function person(stored: Person): Person {
-  return filled(stored, {});
-}
-
-function facility(stored: Facility): Facility {
-  return filled(stored, {});
-}
-
-function doctor(stored: Doctor): Doctor {
-  return filled(stored, {});
-}
-
-function physician(stored: DoctorAtFacility | null): DoctorAtFacility | null {
-  return (
-    stored && filled({ ...stored, ...doctor(stored), facility: facility(stored.facility) }, {})
-  );
-}
-
-function me(stored: Me): Me {
-  return {
-    ...filled(stored, {}),
-    person: stored.person && person(stored.person),
-    associations: stored.associations.map((it) => ({ ...it, person: person(it.person) })),
-    doctor: stored.doctor && doctor(stored.doctor),
-  };
-}
-
 function visit(stored: Visit): Visit {
-  return {
-    ...filled(stored, {
-      expectedStart: stored.start,
-      closedAt: null,
-      consultation: null,
-      confirmed: true,
-      confirmationLate: false,
-    }),
-    doctor: doctor(stored.doctor),
-    facility: facility(stored.facility),
-  };
+  return filled(stored, {
+    expectedStart: stored.start,
+    closedAt: null,
+    consultation: null,
+    confirmed: true,
+    confirmationLate: false,
+  });
 }
 
 /** Before a record had parts, access was to all of them. */
@@ -108,13 +71,9 @@ function consentList(stored: ConsentList): ConsentList {
   };
 }
 
-function covidTest(stored: CovidTest): CovidTest {
-  return filled(stored, {});
-}
-
 function certificate(stored: Certificate): Certificate {
   const doses = stored.doses.map((dose) => filled(dose, { number: null, subpotent: false }));
-  return filled({ ...stored, doses }, {});
+  return { ...stored, doses };
 }
 
 type Upgrade<Shape> = (stored: Shape) => Shape;
@@ -132,9 +91,7 @@ const UPGRADES: Record<string, (stored: never) => unknown> = {
   visits: pages(visit),
   upcomingVisits: page(visit),
   visit: visitDetail,
-  physician,
   consents: consentList,
-  covidTests: pages(covidTest),
   certificate,
 };
 
@@ -142,13 +99,13 @@ const UPGRADES: Record<string, (stored: never) => unknown> = {
 export type StoredState = Partial<Pick<RootState, 'account' | 'savedReplies'>>;
 
 /** Brings a cache of any release to today's shape. One that has it already is left as it is. */
-export function upgradeCache({ account, savedReplies = {} }: StoredState): StoredState {
-  const replies = Object.entries(savedReplies).map(([key, reply]) => {
+export function upgradeCache(stored: StoredState): StoredState {
+  const replies = Object.entries(stored.savedReplies ?? {}).map(([key, reply]) => {
     const upgrade = UPGRADES[reply.endpointName];
     return [key, upgrade ? { ...reply, data: upgrade(reply.data as never) } : reply];
   });
   return {
-    ...(account && { account: { ...account, me: account.me && me(account.me) } }),
+    ...stored,
     savedReplies: Object.fromEntries(replies),
   };
 }
