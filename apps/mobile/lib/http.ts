@@ -7,6 +7,7 @@ import {
   type ReplyOf,
 } from '@portal/contract';
 import { AxiosError, create, isAxiosError } from 'axios';
+import { z } from 'zod';
 import { apiOrigin } from './api-address';
 import { noteReachable } from './connection';
 import { ownFailure, type Failure } from './failure';
@@ -25,11 +26,19 @@ export const httpClient = create({
   transitional: { clarifyTimeoutError: true },
 });
 
+/** An installed app can be older than the server, and so lack a code. The server's words still hold. */
+const Refusal = ApiError.extend({
+  code: z
+    .string()
+    .regex(/^[a-z_]+$/)
+    .pipe(ApiError.shape.code.catch('internal')),
+});
+
 function toFailure(error: unknown): Failure {
   if (!isAxiosError(error)) return ownFailure('internal');
   if (error.code === AxiosError.ETIMEDOUT) return ownFailure('timeout');
   // A reply in any other shape comes from a proxy or a captive portal, not from the server.
-  return ApiError.safeParse(error.response?.data).data ?? ownFailure('offline');
+  return Refusal.safeParse(error.response?.data).data ?? ownFailure('offline');
 }
 
 /** One call to the API. It rejects with a `Failure` and nothing else. */
