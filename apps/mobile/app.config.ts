@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
 const APP_ID = 'am.ehealth.patient';
 /** Drawn by assets/draw-icon.mjs. */
@@ -48,6 +49,21 @@ const UNUSED_ON_ANDROID = [
   'WRITE_EXTERNAL_STORAGE',
 ];
 
+/** Gives the service of lib/call-service.android.ts its type, and ends it when the app is closed. */
+const withCallService: ConfigPlugin = (base) =>
+  withAndroidManifest(base, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    const name = 'com.asterinet.react.bgactions.RNBackgroundActionsTask';
+    const attributes = {
+      'android:name': name,
+      'android:foregroundServiceType': 'microphone',
+      'android:stopWithTask': 'true',
+    };
+    const others = application.service?.filter(({ $ }) => $['android:name'] !== name) ?? [];
+    application.service = [...others, { $: attributes }];
+    return mod;
+  });
+
 const config: ExpoConfig = {
   name: 'Patient Health',
   slug: 'national-patient-health',
@@ -77,7 +93,10 @@ const config: ExpoConfig = {
     package: APP_ID,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: ICON },
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    permissions: [
+      'android.permission.FOREGROUND_SERVICE_MICROPHONE',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
     blockedPermissions: UNUSED_ON_ANDROID.map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: ICON },
@@ -94,4 +113,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withCallService(config);

@@ -13,6 +13,9 @@ const ANDROID_PERMISSIONS = [
   'CAMERA',
   // expo-screen-capture crashes without it on Android 14.
   'DETECT_SCREEN_CAPTURE',
+  // For a call that goes on in the background.
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_MICROPHONE',
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS',
   'POST_NOTIFICATIONS',
@@ -79,6 +82,17 @@ test('iOS declares the listed permissions, each explained in three languages', (
   for (const language of ['en', 'hy', 'ru'])
     expect(Object.keys(config.locales[language].ios).sort()).toEqual(IOS_PERMISSIONS);
   expect(ios.infoPlist).toMatchObject(config.locales.en.ios);
+});
+
+test('the call’s foreground service is declared for the microphone', () => {
+  const [{ service }] = android.manifest.manifest.application;
+  expect(service.map(({ $ }) => $)).toEqual([
+    {
+      'android:name': 'com.asterinet.react.bgactions.RNBackgroundActionsTask',
+      'android:foregroundServiceType': 'microphone',
+      'android:stopWithTask': 'true',
+    },
+  ]);
 });
 
 test('notifications have an icon, and the launch a splash screen', () => {

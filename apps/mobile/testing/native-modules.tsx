@@ -33,6 +33,9 @@ jest.mock('react-native-incall-manager', () => ({
   stop: jest.fn(),
   setForceSpeakerphoneOn: jest.fn(),
 }));
+jest.mock('react-native-background-actions/src/RNBackgroundActionsModule', () =>
+  require('./android-service'),
+);
 jest.mock('socket.io-client', () => require('./live'));
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,

@@ -2,6 +2,7 @@
 import { SECOND_MS, type CallSignal, type Negotiation, type Role } from '@portal/contract';
 import { AppState } from 'react-native';
 import { holdCallAudio, setLoudspeaker } from '@/lib/call-audio';
+import { createCallService } from '@/lib/call-service';
 import { isLiveConnected, lastUpdate } from '@/lib/live';
 import { openLocalMedia, type Devices, type Facing } from '@/lib/local-media';
 import {
@@ -77,6 +78,7 @@ export function startCall(
   let sentSignal = '';
 
   const media = openLocalMedia();
+  const service = createCallService();
   const seat = takeSeat(visitId, {
     readSignal,
     onRoom: (room) => dispatch({ type: 'room', room }),
@@ -104,6 +106,7 @@ export function startCall(
     media.setCamera(choices.camera && !inBackground && !isSoundOnly(view) ? choices.facing : null);
     const [audio, video] = [view.devices.microphone.track, view.devices.camera.track];
     if (audio) audio.enabled = !choices.muted;
+    if (audio && !inBackground) service.start();
     connection?.send({ audio, video });
     const signal = JSON.stringify(readSignal());
     if (signal !== sentSignal) seat.sync();
@@ -169,6 +172,7 @@ export function startCall(
     lastUpdate.subscribe(() => lastUpdate.get()?.id === visitId && seat.sync()),
     holdCallAudio(),
     media.close,
+    service.stop,
     seat.leave,
   ];
   update();

@@ -4,6 +4,10 @@ export const call = {
   join: 'Join',
   late: '{{minutes}} minutes late',
   local: { time: '{{local, time}} your time', dayTime: '{{local, dayMonthTime}} your time' },
+  service: {
+    title: 'Online consultation',
+    body: 'The call goes on while you use other apps. Tap to return.',
+  },
   sentence: {
     ahead:
       'The doctor starts the video call at <b>{{at, time}}</b>. The waiting room opens 15 minutes before.',
