@@ -137,6 +137,7 @@ test('cards can be made the default and removed', async ({ world, device }) => {
   await inspect(page, 'billing-cards');
   for (const brand of ['Mastercard', 'Visa']) {
     await button(page, `Remove: ${brand}`).click();
+    await inspect(page, 'billing-remove-card');
     await button(page, 'Remove card').click();
     await expect(page.getByText(brand)).toHaveCount(0);
   }

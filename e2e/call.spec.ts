@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
-import { api, MINUTE_MS, screens } from '@portal/contract';
+import { after, api, MINUTE_MS, screens, texts } from '@portal/contract';
 import type { CheckSetUp } from '@portal/sandbox/control/scene';
-import { paidConsultation } from '@portal/server/features/consultation/testing/scenes';
+import {
+  enter,
+  guardiansConsultation,
+  paidConsultation,
+} from '@portal/server/features/consultation/testing/scenes';
 import { about, fromNow } from '@portal/server/features/visits/testing/bookings';
 import {
   expectDevicesClosed,
@@ -54,6 +58,7 @@ test('a patient books, pays, waits and is called, and a revocation leaves the ca
 
   const doctors = await open(doctor, '/doctor');
   await button(doctors, 'Running late').click();
+  await inspect(doctors, 'call-running-late');
   await button(doctors, '15 minutes late').click();
   await button(doctors, 'Done').click();
   await expect(shown(theirs, '15 minutes late')).toBeVisible();
@@ -65,6 +70,10 @@ test('a patient books, pays, waits and is called, and a revocation leaves the ca
   await expectFlowing([theirs, doctors]);
   await inspect(theirs, 'call-patient');
   await inspect(doctors, 'call-doctor');
+  await button(theirs, texts.en.call.sharing).click();
+  await expect(theirs.getByRole('switch', { name: 'Allergies' })).toBeVisible();
+  await inspect(theirs, 'call-sharing');
+  await theirs.keyboard.press('Escape');
   await exactly(doctors, 'Record').click();
   await expect(shown(doctors, /penicillin/i)).toBeVisible();
   await inspect(doctors, 'call-doctor-record');
@@ -172,4 +181,24 @@ test('the camera closes on Back, on a cancellation that names the refund, and on
   await expect(shown(theirs, 'Your camera and microphone work.')).toBeVisible();
   await other.patient.call(api.signOutOthers);
   await expectDevicesClosed(theirs);
+});
+
+test('a guardian keeps the seat that another asks for, and then stops waiting', async ({
+  world,
+  open,
+}) => {
+  const { seat, stop } = texts.en.call;
+  const { booker, other, visit } = await guardiansConsultation(world, 'child');
+  await world.advanceTo(after(visit.start, 20 * MINUTE_MS));
+  const page = await open(booker, screens.room(visit.id));
+  await expect(shown(page, 'Your camera and microphone work.')).toBeVisible();
+  await enter(other, visit);
+  await expect(button(page, seat.stay)).toBeVisible();
+  await inspect(page, 'call-seat-request');
+  await button(page, seat.stay).click();
+  await button(page, stop.free.action).click();
+  await inspect(page, 'call-stop-waiting');
+  await button(page.getByRole('dialog'), stop.confirm).click();
+  await expect(shown(page, texts.en.call.room.closed)).toBeVisible();
+  await expectDevicesClosed(page);
 });

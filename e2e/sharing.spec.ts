@@ -110,6 +110,7 @@ test('a private entry leaves the open page with its visit, and returns only when
   await inspect(phone, 'sharing-private');
 
   await toggle(phone, 'HIV infection').click();
+  await inspect(phone, 'sharing-reveal');
   await tap(button(sheet(phone), 'Keep it private'), button(phone, 'Back').last());
   await tap(
     button(phone, `Choose parts: ${doctor.name}`),
@@ -152,6 +153,7 @@ test('a first read is told; Activity filters, saves as a PDF, and revokes and re
     expect(text.replace(/\s+/g, ' ')).toContain(words);
   }
   await button(phone, /^Show:/).click();
+  await inspect(phone, 'sharing-activity-filter');
   await phone.getByRole('radio', { name: refused.name }).click();
   await expect(phone.getByText('recorded outside this app')).toBeVisible();
   await expect(phone.getByText('opened your record')).toBeHidden();

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { lastCode } from '@portal/sandbox/signed-in-client';
 import { setUpCheck } from './support/checks';
-import { expect, inspect, test } from './support/fixtures';
+import { enlargeText, expect, inspect, test } from './support/fixtures';
+import { SMALL } from './support/inspect';
 import { button } from './support/locators';
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name });
@@ -60,6 +61,11 @@ test('a newcomer to the demo gets from the intro to Home with any number', async
   await button(page, 'Continue').click();
   await expect(page.getByText('Use this code')).toBeVisible();
   await inspect(page, 'sign-in-code');
+  await page.setViewportSize(SMALL);
+  await enlargeText(page);
+  await page.getByRole('textbox').fill('000000');
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+  await inspect(page, 'sign-in-wrong-code');
   await page.getByText('Use this code').click();
   await page.getByText('Fill in these details').click();
   await button(page, 'Continue').click();

@@ -106,6 +106,7 @@ test('the block lifts for patient and doctor, who then calls and completes', asy
   await doctors.keyboard.press('Escape');
   await button(doctors, 'Completed').click();
   await expect(text(doctors, /has not started yet/)).toBeVisible();
+  await inspect(doctors, 'visits-doctor-complete');
   await button(doctors, 'Mark completed').click();
   await expect(text(theirs, 'This visit has taken place.')).toBeVisible();
 });
@@ -129,6 +130,7 @@ test('the doctor’s day fills live, and a no-show needs a confirmation', async 
   await world.advance(5 * MINUTE_MS);
   await text(page, patient.name).click();
   await button(page, 'No-show').click();
+  await inspect(page, 'visits-doctor-no-show');
   await button(page, 'Mark no-show').click();
   await expect(button(page, 'Completed')).toHaveCount(0);
   const { items } = await patient.call(api.listVisits, { query: { status: 'no_show' } });

@@ -1,4 +1,4 @@
-const { colors, MAX_CONTENT_WIDTH, radii } = require('./components/ui/theme.ts');
+const { colors, COLUMN_WIDTH, radii } = require('./components/ui/theme.ts');
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
@@ -12,7 +12,7 @@ module.exports = {
       borderRadius: Object.fromEntries(
         Object.entries(radii).map(([name, radius]) => [name, `${radius}px`]),
       ),
-      maxWidth: { content: `${MAX_CONTENT_WIDTH}px` },
+      maxWidth: { column: `${COLUMN_WIDTH}px` },
     },
   },
 };

@@ -11,7 +11,7 @@ import { resolve } from 'node:path';
 import { repeatEveryTap } from './double-taps';
 import { signInBrowser } from './sign-in';
 
-export { inspect } from './inspect';
+export { enlargeText, inspect } from './inspect';
 export { expect };
 
 interface DeviceOptions extends BrowserContextOptions {
@@ -62,28 +62,6 @@ export const test = base.extend<Fixtures, { world: World }>({
     expect(troubles).toEqual([]);
   },
 });
-
-/** Doubles every text, as a phone's largest text setting does, and leaves the rest its size. */
-export async function enlargeText(page: Page) {
-  await page.evaluate(() => {
-    const enlarged = new WeakSet<Element>();
-    const enlarge = () => {
-      const fresh = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')]
-        .filter((element) => !enlarged.has(element) && !element.closest('[aria-hidden="true"]'))
-        .map((element) => {
-          const { fontSize, lineHeight } = getComputedStyle(element);
-          return { element, size: parseFloat(fontSize), line: parseFloat(lineHeight) };
-        });
-      for (const { element, size, line } of fresh) {
-        enlarged.add(element);
-        element.style.fontSize = `${size * 2}px`;
-        if (line) element.style.lineHeight = `${line * 2}px`;
-      }
-    };
-    enlarge();
-    new MutationObserver(enlarge).observe(document.body, { childList: true, subtree: true });
-  });
-}
 
 /** Presses Tab until `target` has the focus, and then Enter. */
 export async function pressByKeyboard(page: Page, target: ReturnType<Page['locator']>) {

@@ -1,15 +1,40 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { findLayoutFaults } from './layout-faults';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const STILL_FRAMES = 4;
 
-const LANGUAGES = ['hy', 'ru', 'en'];
-const SIZES = [
-  { width: 320, height: 640 },
-  { width: 390, height: 844 },
-  { width: 1280, height: 800 },
+export const SMALL = { width: 320, height: 640 };
+const USUAL = { width: 390, height: 844 };
+const WIDE = { width: 1280, height: 800 };
+
+const VARIANTS = [
+  ...['hy', 'ru', 'en'].flatMap((language) => [
+    { language, size: USUAL, fontScale: 1 },
+    { language, size: SMALL, fontScale: 1 },
+    { language, size: SMALL, fontScale: 2 },
+  ]),
+  { language: 'en', size: WIDE, fontScale: 1 },
 ];
+
+const fontScales = new WeakMap<Page, number>();
+
+/** Changes the browser's own font size setting, which the app follows as it does a phone's. */
+async function setFontScale(page: Page, scale: number) {
+  if (scale === (fontScales.get(page) ?? 1)) return;
+  const standard = 16 * scale;
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.setFontSizes', { fontSizes: { standard } });
+  // Chromium applies the setting to an open page only when it next works out the styles.
+  await page.evaluate((size) => (document.body.style.fontSize = `${size}px`), standard);
+  fontScales.set(page, scale);
+}
+
+/** Doubles the text, as a phone's largest setting does. */
+export function enlargeText(page: Page) {
+  return setFontScale(page, 2);
+}
 
 export function setDeviceLanguage(page: Page, language: string) {
   return page.evaluate((tag) => {
@@ -35,24 +60,36 @@ export function untilStill(page: Page) {
   }, STILL_FRAMES);
 }
 
-/** The same state in each language and size. The page is left as it was. */
-async function captureVariants(page: Page, name: string) {
-  const [ownSize, ownLanguage] = [
-    page.viewportSize()!,
-    await page.evaluate(() => navigator.language),
-  ];
-  for (const size of SIZES) {
-    await page.setViewportSize(size);
-    for (const language of LANGUAGES) {
-      await setDeviceLanguage(page, language);
-      // An open sheet slides to its new height.
-      await untilStill(page);
-      await page.screenshot({ path: `screenshots/${language}-${size.width}/${name}.png` });
-    }
-  }
-  await setDeviceLanguage(page, ownLanguage);
-  await page.setViewportSize(ownSize);
+async function expectSoundLayout(page: Page, name: string) {
+  expect.soft(await page.evaluate(findLayoutFaults), `layout of ${name}`).toEqual([]);
+}
+
+async function show(page: Page, { language, size, fontScale }: (typeof VARIANTS)[number]) {
+  await page.setViewportSize(size);
+  await setFontScale(page, fontScale);
+  await setDeviceLanguage(page, language);
+  // An open sheet slides to its new height.
   await untilStill(page);
+}
+
+/** The same state in each language, width and text size. The page is left as it was. */
+async function inspectVariants(page: Page, name: string) {
+  const own = {
+    language: await page.evaluate(() => navigator.language),
+    size: page.viewportSize()!,
+    fontScale: fontScales.get(page) ?? 1,
+  };
+  // The doctor's three panes are another page, which would close the sheet.
+  const staysNarrow =
+    page.url().includes('/doctor') && (await page.getByRole('dialog').isVisible());
+  for (const variant of VARIANTS.filter(({ size }) => size !== WIDE || !staysNarrow)) {
+    const { language, size, fontScale } = variant;
+    const folder = `${language}-${size.width}${fontScale > 1 ? '-large' : ''}`;
+    await show(page, variant);
+    await page.screenshot({ path: `screenshots/${folder}/${name}.png` });
+    await expectSoundLayout(page, `${folder}/${name}`);
+  }
+  await show(page, own);
 }
 
 /** Holds the screen to WCAG 2.2 AA, and under `npm run screenshots` also saves it. */
@@ -69,5 +106,5 @@ export async function inspect(page: Page, name: string) {
   );
   expect.soft(found, `accessibility of ${name}`).toEqual([]);
   if (process.env.SCREENSHOTS) await page.screenshot({ path: `screenshots/${name}.png` });
-  if (process.env.SCREENSHOTS === 'all') await captureVariants(page, name);
+  if (process.env.SCREENSHOTS === 'all') await inspectVariants(page, name);
 }

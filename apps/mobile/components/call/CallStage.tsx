@@ -3,7 +3,7 @@ import type { ParseKeys } from 'i18next';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Chip, ErrorNotice, Icon, Panel, Text, useAnnounce } from '@/components/ui';
+import { Avatar, Beside, Chip, ErrorNotice, Icon, Panel, Text, useAnnounce } from '@/components/ui';
 import { Controls } from './Controls';
 import { DeviceAdvice } from './DeviceAdvice';
 import { Picture, Sound } from './Media';
@@ -41,14 +41,13 @@ export function CallStage({ call, name, action, children }: Props): ReactElement
 
   return (
     <View className="flex-1">
-      <View className="flex-row items-center gap-3 px-4 py-3">
-        <View className="flex-1">
-          <Text variant="title" color="white" heading={1} numberOfLines={2}>
+      <View className="gap-1 px-4 py-3">
+        <Beside room={112} trailing={action}>
+          <Text variant="section" color="white" heading={1} maxFontSizeMultiplier={1.4}>
             {name}
           </Text>
-          <Assurance since={state.link?.since} />
-        </View>
-        {action}
+        </Beside>
+        <Assurance since={state.link?.since} />
       </View>
       <View className="flex-1 items-center justify-center">
         {remote.audio && <Sound track={remote.audio} />}
@@ -99,7 +98,7 @@ function Assurance({ since }: { since: number | null | undefined }): ReactElemen
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon name="lock" size={12} color="stage-text" />
-      <Text variant="caption" color="stage-text">
+      <Text variant="caption" color="stage-text" maxFontSizeMultiplier={1.4}>
         {t('call.stage.encrypted') + (since ? ` · ${elapsed.join(':')}` : '')}
       </Text>
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Pressable, Text, type IconName } from '@/components/ui';
+import { Icon, Pressable, Text, useLabelScale, type IconName } from '@/components/ui';
 import { hasSpeakerChoice } from '@/lib/call-audio';
 import { isSoundOnly } from './start-call';
 import type { Call } from './use-call';
@@ -20,6 +20,7 @@ interface ControlProps {
 
 export function Control(props: ControlProps): ReactElement {
   const { icon, label, checked, look = 'plain', disabled } = props;
+  const maxScale = useLabelScale();
   return (
     <Pressable
       role={checked === undefined ? 'button' : 'switch'}
@@ -32,7 +33,7 @@ export function Control(props: ControlProps): ReactElement {
       <View className={`h-14 w-14 items-center justify-center rounded-full ${DISCS[look]}`}>
         <Icon name={icon} size={22} color={look === 'lit' ? 'stage' : 'white'} />
       </View>
-      <Text variant="small" color="white" maxFontSizeMultiplier={1.4}>
+      <Text variant="small" color="white" maxFontSizeMultiplier={maxScale}>
         {label}
       </Text>
     </Pressable>
@@ -46,7 +47,7 @@ export function Controls({ call, children }: { call: Call; children?: ReactNode 
   const showsPicture = choices.camera && !isSoundOnly(call) && !devices.camera.problem;
   const otherFacing = choices.facing === 'user' ? 'environment' : 'user';
   return (
-    <View className="flex-row flex-wrap justify-center gap-x-4 gap-y-2 px-2 py-3">
+    <View className="flex-row flex-wrap justify-center gap-x-3 gap-y-2 px-1 py-3">
       <Control
         icon={choices.muted ? 'mic-off' : 'mic'}
         label={t('call.controls.mute')}

@@ -42,7 +42,7 @@ export function DoctorDay(): ReactElement {
           </Pane>
         }
       >
-        <View className="w-full max-w-[480px] flex-1 justify-center self-center p-4">
+        <View className="w-full max-w-column flex-1 justify-center self-center p-4">
           <EmptyState icon="clipboard" title={t('doctor.day.choose')}>
             {start}
           </EmptyState>

@@ -22,10 +22,12 @@ export function DoctorHeader(): ReactElement {
 
   return (
     <>
-      <View className="flex-row items-center gap-3 border-b border-line bg-card px-4 py-3">
+      <View className="flex-row items-center gap-1 border-b border-line bg-card px-4 py-3">
         <View className="flex-1">
-          <Text variant="caption">{greeting}</Text>
-          <Text variant="title" heading={1}>
+          <Text variant="caption" maxFontSizeMultiplier={1.4}>
+            {greeting}
+          </Text>
+          <Text variant="title" heading={1} maxFontSizeMultiplier={1.2}>
             {doctor?.name}
           </Text>
         </View>

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDirectoryWords } from '@/components/directory/directory-words';
-import { Card, Chip, Text, useWhen } from '@/components/ui';
+import { Beside, Card, Chip, Text, useIsCramped, useWhen } from '@/components/ui';
 import { DelayChip } from '@/components/visits/DelayChip';
 import { VisitStatusChip } from '@/components/visits/VisitStatusChip';
 import { useNow } from '@/lib/clock';
@@ -46,6 +46,7 @@ export function DoctorVisitRow({ visit, openVisitId }: Props): ReactElement {
   const when = useWhen();
   const words = useDirectoryWords();
   const presence = presenceOf(visit, useNow(), t);
+  const isCramped = useIsCramped();
   const isOpen = visit.id === openVisitId;
 
   function open(): void {
@@ -59,19 +60,18 @@ export function DoctorVisitRow({ visit, openVisitId }: Props): ReactElement {
       highlighted={visit.consultation?.patientInRoom}
       tone={isOpen ? 'info' : undefined}
     >
-      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+      <View className={isCramped ? '' : 'flex-row items-center gap-3'}>
         <Text variant="subtitle" heading={false}>
           {when.date(visit.start, 'time')}
         </Text>
-        <View className="min-w-28 flex-1">
+        <Beside trailing={<AttentionChip visit={visit} />} className="shrink grow">
           <Text variant="subtitle" heading={false}>
             {patientNameAndAge(visit, t)}
           </Text>
           <Text variant="caption">
             {[words.service(visit), presence].filter(Boolean).join(' · ')}
           </Text>
-        </View>
-        <AttentionChip visit={visit} />
+        </Beside>
       </View>
     </Card>
   );

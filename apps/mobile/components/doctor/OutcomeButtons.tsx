@@ -56,7 +56,7 @@ export function OutcomeButtons({ visitId, actions }: Props): ReactElement {
         />
       </ButtonRow>
       {noShowRefusal && (
-        <Text variant="caption" className="text-center">
+        <Text variant="caption" className="text-center" maxFontSizeMultiplier={1.3}>
           {noShowRefusal === 'too_early' ? whyTooEarly() : t(`errors.${noShowRefusal}`)}
         </Text>
       )}

@@ -17,7 +17,7 @@ export function Column({ children }: { children: ReactNode }): ReactElement {
   return (
     <View className="flex-1 bg-line">
       <View
-        className={`w-full flex-1 self-center overflow-hidden bg-page ${isDesk ? 'max-w-[1600px]' : 'max-w-[480px]'}`}
+        className={`w-full flex-1 self-center overflow-hidden bg-page ${isDesk ? 'max-w-[1600px]' : 'max-w-column'}`}
       >
         {children}
       </View>

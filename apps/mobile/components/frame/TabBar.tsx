@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Icon, Pressable, Text } from '@/components/ui';
+import { Badge, Icon, Pressable, Text, useLabelScale } from '@/components/ui';
 
 export const TABS = [
   { name: 'index', icon: 'home' },
@@ -17,6 +17,7 @@ type Props = BottomTabBarProps & { unread: number };
 /** Tabs are as wide as their words need: five equal ones cut labels short on a small phone. */
 export function TabBar({ state, navigation, insets, unread }: Props): ReactElement {
   const { t } = useTranslation();
+  const maxScale = useLabelScale();
   return (
     <View
       role="tablist"
@@ -50,7 +51,7 @@ export function TabBar({ state, navigation, insets, unread }: Props): ReactEleme
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={maxScale}
             >
               {label}
             </Text>

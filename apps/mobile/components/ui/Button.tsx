@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { useIsCramped } from './room';
 import { Pressable } from './taps';
 import { Text } from './Text';
 import { colors, shadows, type ColorName } from './theme';
@@ -45,6 +46,7 @@ export function Button(props: ButtonProps): ReactElement {
     className = '',
   } = props;
   const { box, color } = disabled && !busy ? UNAVAILABLE : VARIANTS[variant];
+  const isCramped = useIsCramped();
   const size = large ? 'min-h-14 rounded-card' : 'min-h-12 rounded-panel';
   return (
     <Pressable
@@ -53,13 +55,13 @@ export function Button(props: ButtonProps): ReactElement {
       aria-busy={busy}
       disabled={disabled}
       onPress={busy ? undefined : props.onPress}
-      className={`flex-row items-center justify-center gap-2 border px-3 py-2 active:opacity-70 ${size} ${box} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 border px-3 py-2 active:opacity-70 ${size} ${box} ${className}`}
       style={large && variant === 'success' && !disabled ? { boxShadow: shadows.glow } : undefined}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        icon && <Icon name={icon} size={18} color={color} />
+        icon && !isCramped && <Icon name={icon} size={18} color={color} />
       )}
       <Text
         variant={large ? 'section' : 'subtitle'}
@@ -103,7 +105,7 @@ export function TextLink(
       aria-label={props.accessibilityLabel ?? label}
       disabled={disabled}
       onPress={props.onPress}
-      className={`min-h-11 min-w-11 max-w-full justify-center active:opacity-60 ${className}`}
+      className={`min-h-11 min-w-11 max-w-full justify-center py-3 active:opacity-60 ${className}`}
     >
       <Text
         weight="semibold"

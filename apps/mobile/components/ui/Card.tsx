@@ -1,6 +1,8 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { Beside } from './Beside';
 import { Icon, IconDisc, type IconName } from './Icon';
+import { useIsCramped } from './room';
 import { Pressable } from './taps';
 import { Text } from './Text';
 import { colors, shadows, type Tone } from './theme';
@@ -77,9 +79,6 @@ interface ItemProps {
   className?: string;
 }
 
-/** In points of normal-sized text. On less, a long word needs the room of the disc or avatar. */
-const MIN_WIDTH_FOR_PICTURE = 240;
-
 /** A titled line. What trails it moves below the title when there is no room beside it. */
 export function Item({
   leading,
@@ -90,19 +89,16 @@ export function Item({
   large,
   className = '',
 }: ItemProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const isCramped = useIsCramped();
   return (
     <View className={`flex-row items-center gap-3 ${className}`}>
-      {width / fontScale >= MIN_WIDTH_FOR_PICTURE && leading}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <View className="grow basis-32">
-          <Text variant={large ? 'title' : 'subtitle'} heading={false}>
-            {title}
-          </Text>
-          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-        </View>
-        {trailing}
-      </View>
+      {!isCramped && leading}
+      <Beside trailing={trailing} className="flex-1">
+        <Text variant={large ? 'title' : 'subtitle'} heading={false}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </Beside>
       {chevron && <Icon name="chevron-right" color="faint" />}
     </View>
   );

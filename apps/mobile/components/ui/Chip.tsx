@@ -15,10 +15,10 @@ interface ChipProps {
 export function Chip({ label, tone = 'neutral', icon, className = '' }: ChipProps): ReactElement {
   return (
     <View
-      className={`max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1 ${className}`}
+      className={`max-w-full flex-row items-center gap-1 rounded-card px-2.5 py-1 ${className}`}
       style={tintColor(tone)}
     >
-      {icon && <Icon name={icon} size={12} color={`${tone}-text`} />}
+      {icon && <Icon inline name={icon} size={12} color={`${tone}-text`} />}
       <Text variant="small" weight="semibold" color={`${tone}-text`}>
         {label}
       </Text>

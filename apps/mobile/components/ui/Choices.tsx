@@ -74,7 +74,7 @@ export function Pills<const Value>({
         onLayout={({ nativeEvent: { layout } }) =>
           setMiddles((known) => ({ ...known, [String(option.value)]: layout.x + layout.width / 2 }))
         }
-        className={`min-h-11 justify-center rounded-full border px-4 active:opacity-70 ${selected ? 'border-primary bg-primary' : 'border-outline bg-card'}`}
+        className={`min-h-11 max-w-full justify-center rounded-full border px-4 py-1 active:opacity-70 ${selected ? 'border-primary bg-primary' : 'border-outline bg-card'}`}
       >
         <Text weight="semibold" color={selected ? 'white' : 'body'}>
           {option.label}
@@ -121,8 +121,8 @@ export function Option({
 }: OptionProps): ReactElement {
   const role = props.role ?? (selected === undefined ? 'button' : 'radio');
   const box = selected
-    ? 'border-2 border-primary bg-info-panel px-1 py-1'
-    : 'border border-outline bg-card p-[5px]';
+    ? 'border-2 border-primary bg-info-panel px-px py-1'
+    : 'border border-outline bg-card px-0.5 py-[5px]';
   const color = selected ? 'info-text' : 'body';
   return (
     <Pressable
@@ -134,11 +134,11 @@ export function Option({
       className={`min-h-11 grow items-center justify-center rounded-panel active:opacity-70 ${box} ${disabled ? 'opacity-50' : ''} ${className}`}
     >
       {children}
-      <Text weight="semibold" color={color} className="text-center" style={{ fontSize: 14 }}>
+      <Text variant="option" color={color} className="text-center">
         {label}
       </Text>
       {detail ? (
-        <Text variant="small" color={color} className="text-center">
+        <Text variant="small" color={color} className="px-1 text-center">
           {detail}
         </Text>
       ) : null}
@@ -184,7 +184,12 @@ export function DayStrip({
             onPress={() => onChange(day)}
             className={days.length < DAYS_TO_FILL ? 'min-w-[72px] grow-0' : 'min-w-[60px]'}
           >
-            <Text variant="small" weight="semibold" color={day === value ? 'info-text' : 'body'}>
+            <Text
+              variant="small"
+              weight="semibold"
+              className="px-1"
+              color={day === value ? 'info-text' : 'body'}
+            >
               {when.date(day, 'shortWeekday')}
             </Text>
           </Option>

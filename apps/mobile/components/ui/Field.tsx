@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { useAnnounce } from './announce';
 import { IconButton } from './Button';
+import { useFontZoom } from './font-scale';
 import { useFont } from './fonts';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -33,6 +34,7 @@ export function Field({
   const [focused, setFocused] = useState(false);
   const noteId = useId();
   const font = useFont('regular');
+  const fontSize = 16 * useFontZoom();
   const note = error || hint;
   const outline = focused ? 'border-2 border-primary' : 'border border-faint p-px';
   useAnnounce(Platform.OS !== 'web' && error);
@@ -69,7 +71,7 @@ export function Field({
             input.onBlur?.(event);
           }}
           className="min-h-11 min-w-0 flex-1 px-3 py-2.5 web:outline-none"
-          style={[font, { fontSize: 16, color: colors.heading }, input.style]}
+          style={[font, { fontSize, color: colors.heading }, input.style]}
         />
         {trailing}
       </View>

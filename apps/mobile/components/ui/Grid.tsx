@@ -1,5 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useFontScale } from './font-scale';
 
 interface GridProps {
   columns: number;
@@ -9,10 +10,13 @@ interface GridProps {
   children: ReactNode;
 }
 
+/** A column has some room to spare, so slightly larger text costs none. */
+const SLACK = 0.4;
+
 /** Equal columns, and fewer of them when the phone's text is large. */
 export function Grid({ columns, stretch, className = '', children }: GridProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const fitting = Math.max(1, Math.round(columns / Math.max(1, fontScale)));
+  const fontScale = useFontScale();
+  const fitting = Math.max(1, Math.floor(columns / Math.max(1, fontScale) + SLACK));
   // Shares that add up to exactly 100% can round past it on a phone, and wrap the last column.
   const width = `${99.99 / fitting}%` as const;
   return (

@@ -1,6 +1,7 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFontScale } from './font-scale';
 import { Text } from './Text';
 import { colors, type ColorName, type Tone } from './theme';
 import { tintColor } from './tones';
@@ -11,14 +12,26 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
+  /** It stands in a line of text, and grows with it. */
+  inline?: boolean;
   className?: string;
 }
 
+const MAX_INLINE_SCALE = 1.5;
+
 /** Decoration: what it means is always said in words too. */
-export function Icon({ name, size = 20, color = 'body', className }: IconProps): ReactElement {
+export function Icon({
+  name,
+  size = 20,
+  color = 'body',
+  inline,
+  className,
+}: IconProps): ReactElement {
+  const fontScale = useFontScale();
+  const scale = inline ? Math.min(fontScale, MAX_INLINE_SCALE) : 1;
   return (
     <View aria-hidden className={className}>
-      <Feather name={name} size={size} color={colors[color]} />
+      <Feather name={name} size={size * scale} color={colors[color]} />
     </View>
   );
 }

@@ -4,7 +4,9 @@ import { Platform, View } from 'react-native';
 import { failureOf } from '@/lib/failure';
 import { useAnnounce } from './announce';
 import { TextLink } from './Button';
+import { useFontScale } from './font-scale';
 import { Icon, type IconName } from './Icon';
+import { useRevealed } from './reveal';
 import { Text } from './Text';
 import { colors, type ColorName, type Tone } from './theme';
 import { panelColors, tintColor } from './tones';
@@ -32,9 +34,12 @@ export function DetailLine({
   className = '',
   children,
 }: LineProps): ReactElement {
+  const lineHeight = 20 * useFontScale();
   return (
     <View className={`flex-row gap-2 ${className}`}>
-      <Icon name={icon} size={16} color={color} className="pt-0.5" />
+      <View className="justify-center" style={{ height: lineHeight }}>
+        <Icon inline name={icon} size={16} color={color} />
+      </View>
       <View className="flex-1">
         {title ? (
           <Text weight="bold" color={color}>
@@ -101,8 +106,10 @@ export function Notice({
   );
   // In a browser the role does the announcing.
   useAnnounce(Platform.OS !== 'web' && words.join(' '));
+  const revealed = useRevealed(tone === 'danger');
   return (
     <View
+      {...revealed}
       role={tone === 'danger' || tone === 'warning' ? 'alert' : 'status'}
       className={`rounded-lg border-l-4 p-3 ${className}`}
       style={[tintColor(tone), { borderColor: colors[`${tone}-text`] }]}

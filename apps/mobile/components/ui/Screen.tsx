@@ -8,6 +8,7 @@ import { loadLaterParts } from '@/lib/later';
 import { IconButton } from './Button';
 import { ForWhom } from './ForWhom';
 import { usePull } from './refresh';
+import { RevealContext, useRevealer } from './reveal';
 import { Text } from './Text';
 
 interface ScreenProps {
@@ -52,12 +53,7 @@ function Bar({ title, hideTitle, tab, back = !tab, actions }: ScreenProps): Reac
       <View className="flex-1 flex-row flex-wrap items-center gap-x-1">
         <View className="grow basis-28">
           {!hideTitle && (
-            <Text
-              variant={back ? 'section' : 'title'}
-              heading={1}
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.4}
-            >
+            <Text variant={back ? 'section' : 'title'} heading={1} maxFontSizeMultiplier={1.4}>
               {title}
             </Text>
           )}
@@ -75,6 +71,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const frame = useSafeAreaFrame();
   const pull = usePull(onRefresh);
   const scroller = useRef<ScrollView>(null);
+  const { reveal, content, handlers } = useRevealer(scroller);
   const bottom = tab ? 0 : insets.bottom;
   useEffect(() => void loadLaterParts(), []);
 
@@ -88,6 +85,7 @@ export function Screen(props: ScreenProps): ReactElement {
         {scroll ? (
           <ScrollView
             ref={scroller}
+            {...handlers}
             // A keyboard can scroll only what it can focus.
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
@@ -95,8 +93,12 @@ export function Screen(props: ScreenProps): ReactElement {
             refreshControl={onRefresh && <RefreshControl {...pull} />}
             onContentSizeChange={() => props.followEnd && scroller.current?.scrollToEnd()}
           >
-            <View className="grow gap-3 p-4" style={{ marginBottom: footer ? 0 : bottom }}>
-              {children}
+            <View
+              ref={content}
+              className="grow gap-3 p-4"
+              style={{ marginBottom: footer ? 0 : bottom }}
+            >
+              <RevealContext value={props.followEnd ? null : reveal}>{children}</RevealContext>
             </View>
           </ScrollView>
         ) : (

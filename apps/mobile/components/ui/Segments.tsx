@@ -27,7 +27,7 @@ export function Segments<const Value>(props: SegmentsProps<Value>): ReactElement
             role="radio"
             aria-checked={selected}
             onPress={() => props.onChange(value)}
-            className={`min-h-11 grow items-center justify-center rounded-[10px] px-3 active:opacity-70 ${selected ? 'bg-card' : ''}`}
+            className={`min-h-11 grow items-center justify-center rounded-[10px] px-1.5 py-1 active:opacity-70 ${selected ? 'bg-card' : ''}`}
             style={[
               { minWidth: `${99 / props.options.length}%` },
               selected && { boxShadow: shadows.card },

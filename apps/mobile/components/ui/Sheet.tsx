@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './Button';
 import { ForWhom } from './ForWhom';
 import { ErrorNotice } from './Panel';
+import { RevealContext } from './reveal';
+import { useIsCramped } from './room';
 import { SheetPanel } from './SheetPanel';
 import { Modal, Pressable } from './taps';
 import { Text } from './Text';
@@ -26,19 +28,35 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-/** The modal around it keeps the focus inside, and hears Escape and Android's back button. */
-export function Sheet({
-  open,
-  onClose,
-  title,
-  subtitle,
-  namesPatient,
-  leading,
-  locked,
-  footer,
-  children,
-}: SheetProps): ReactElement | null {
+function Heading({ title, subtitle, namesPatient, leading, onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
+  return (
+    <View className="flex-row items-center gap-3">
+      {!isCramped && leading}
+      <View className="flex-1">
+        <View className="flex-row items-start gap-1">
+          <Text variant="title" className="flex-1">
+            {title}
+          </Text>
+          <IconButton
+            icon="x"
+            color="faint"
+            label={t('common.close')}
+            onPress={onClose}
+            className="-my-2 -mr-2"
+          />
+        </View>
+        {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+        {!namesPatient && <ForWhom />}
+      </View>
+    </View>
+  );
+}
+
+/** The modal around it keeps the focus inside, and hears Escape and Android's back button. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const { open, onClose, title, locked, footer, children } = props;
   const insets = useSafeAreaInsets();
   // A modal would stay above the screen that a tapped reminder or a link opens.
   const isFocused = useIsFocused();
@@ -47,52 +65,42 @@ export function Sheet({
   const close = (): void => void (locked || onClose());
 
   return (
-    <Modal visible={isFocused} transparent aria-label={title} onRequestClose={close}>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: '#00000080' }}>
-        <View className="w-full max-w-[480px] flex-1 self-center overflow-hidden">
-          <SheetPanel
-            backdrop={
-              <Pressable
-                aria-hidden
-                tabIndex={-1}
-                style={StyleSheet.absoluteFill}
-                onPress={close}
-              />
-            }
-            topInset={insets.top + GUTTER}
-            locked={locked}
-            onClose={onClose}
-          >
-            <View className="gap-3 px-4" style={{ paddingBottom: footer ? 0 : bottom }}>
-              <View className="flex-row items-center gap-3">
-                {leading}
-                <View className="flex-1">
-                  <Text variant="title">{title}</Text>
-                  {subtitle ? <Text color="muted">{subtitle}</Text> : null}
-                  {!namesPatient && <ForWhom />}
-                </View>
-                <IconButton
-                  icon="x"
-                  color="faint"
-                  label={t('common.close')}
+    <RevealContext value={null}>
+      {' '}
+      <Modal visible={isFocused} transparent aria-label={title} onRequestClose={close}>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: '#00000080' }}>
+          {/* A browser scrolls what is merely hidden, to show a field that takes the focus. */}
+          <View className="w-full max-w-column flex-1 self-center overflow-hidden web:overflow-clip">
+            <SheetPanel
+              backdrop={
+                <Pressable
+                  aria-hidden
+                  tabIndex={-1}
+                  style={StyleSheet.absoluteFill}
                   onPress={close}
-                  className="-ml-2 -mr-2 -mt-2 self-start"
                 />
+              }
+              topInset={insets.top + GUTTER}
+              locked={locked}
+              onClose={onClose}
+            >
+              <View className="gap-3 px-4" style={{ paddingBottom: footer ? 0 : bottom }}>
+                <Heading {...props} onClose={close} />
+                {children}
               </View>
-              {children}
-            </View>
-          </SheetPanel>
-        </View>
-        {footer ? (
-          <View
-            className="w-full max-w-[480px] gap-3 self-center bg-card px-4 pt-3"
-            style={{ paddingBottom: bottom }}
-          >
-            {footer}
+            </SheetPanel>
           </View>
-        ) : null}
-      </KeyboardAvoidingView>
-    </Modal>
+          {footer ? (
+            <View
+              className="w-full max-w-column gap-3 self-center bg-card px-4 pt-3"
+              style={{ paddingBottom: bottom }}
+            >
+              {footer}
+            </View>
+          ) : null}
+        </KeyboardAvoidingView>
+      </Modal>
+    </RevealContext>
   );
 }
 

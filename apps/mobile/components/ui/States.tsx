@@ -60,7 +60,7 @@ export function UpdatedLabel({ at }: { at: Moment }): ReactElement {
   const when = useWhen();
   return (
     <View className="flex-row items-center gap-1.5">
-      <Icon name="clock" size={12} color="muted" />
+      <Icon inline name="clock" size={12} color="muted" />
       <Text variant="small">{t('common.updated', { when: when.inline(at) })}</Text>
     </View>
   );

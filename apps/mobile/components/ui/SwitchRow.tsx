@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconDisc, type IconName } from './Icon';
+import { useIsCramped } from './room';
 import { Pressable } from './taps';
 import { Text } from './Text';
 import { colors, type Tone } from './theme';
@@ -18,6 +19,7 @@ interface SwitchRowProps {
 /** The whole row is the switch, so it is an easy target and one stop for a screen reader. */
 export function SwitchRow(props: SwitchRowProps): ReactElement {
   const { title, subtitle, icon, tone, value, onChange, disabled } = props;
+  const isCramped = useIsCramped();
   return (
     <Pressable
       role="switch"
@@ -27,7 +29,7 @@ export function SwitchRow(props: SwitchRowProps): ReactElement {
       onPress={() => onChange(!value)}
       className="min-h-14 flex-row items-center gap-3 py-1.5 active:opacity-70"
     >
-      {icon && <IconDisc icon={icon} tone={tone} />}
+      {icon && !isCramped && <IconDisc icon={icon} tone={tone} />}
       <View className="flex-1">
         <Text variant="lead" weight="semibold" color="heading">
           {title}

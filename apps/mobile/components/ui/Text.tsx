@@ -1,9 +1,12 @@
 import type { ParseKeys } from 'i18next';
-import type { ReactElement, ReactNode } from 'react';
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useLanguage } from '@/lib/i18n';
+import { useFontScale, useFontZoom } from './font-scale';
 import { useFont, type Weight } from './fonts';
+import { hyphenate, SOFT_HYPHEN } from './hyphenate';
+import { useNarrowestText } from './room';
 import { colors, type ColorName } from './theme';
 
 interface Look {
@@ -11,28 +14,32 @@ interface Look {
   weight: Weight;
   color: ColorName;
   heading?: 1 | 2;
+  /** Headings are large already; at twice their size one word would fill a small screen. */
+  maxScale?: number;
 }
 
 const VARIANTS = {
-  display: { size: 34, weight: 'bold', color: 'heading' },
-  hero: { size: 26, weight: 'bold', color: 'heading', heading: 1 },
-  title: { size: 21, weight: 'bold', color: 'heading', heading: 2 },
-  section: { size: 18, weight: 'bold', color: 'heading', heading: 2 },
+  display: { size: 34, weight: 'bold', color: 'heading', maxScale: 1.2 },
+  hero: { size: 26, weight: 'bold', color: 'heading', heading: 1, maxScale: 1.4 },
+  title: { size: 21, weight: 'bold', color: 'heading', heading: 2, maxScale: 1.55 },
+  section: { size: 18, weight: 'bold', color: 'heading', heading: 2, maxScale: 1.8 },
   subtitle: { size: 16, weight: 'bold', color: 'heading' },
   lead: { size: 16, weight: 'regular', color: 'body' },
   body: { size: 15, weight: 'regular', color: 'body' },
+  option: { size: 14, weight: 'semibold', color: 'body' },
   caption: { size: 13, weight: 'regular', color: 'muted' },
   small: { size: 12, weight: 'regular', color: 'muted' },
   label: { size: 12, weight: 'semibold', color: 'faint' },
 } satisfies Record<string, Look>;
 
 const LINE_HEIGHT = 1.35;
-/** Headings are large already; at twice their size one word would fill a small screen. */
-const MAX_HEADING_SCALE = 1.5;
+/** An Armenian or Cyrillic letter's width, as a share of the font size. */
+const LETTER_WIDTH = 0.6;
 
-/** Armenian nouns can be wider than a card. A soft hyphen lets one break before its last syllables. */
-function withBreakPoints(text: string): string {
-  return text.replace(/(\p{L}{8})(\p{L}ությ)/gu, '$1\u00ad$2');
+function withBreaks(part: ReactNode, maxLetters: number): ReactNode {
+  if (isValidElement<{ children: string }>(part) && part.type === Strong)
+    return <Strong>{hyphenate(part.props.children, maxLetters)}</Strong>;
+  return typeof part === 'string' ? hyphenate(part, maxLetters) : part;
 }
 
 interface TextProps extends NativeTextProps {
@@ -53,20 +60,27 @@ export function Text({
 }: TextProps): ReactElement {
   const look: Look = VARIANTS[variant];
   const font = useFont(weight ?? look.weight);
-  const isArmenian = useLanguage() === 'hy';
-  const isCapitals = !isArmenian && variant === 'label';
+  const isCapitals = useLanguage() !== 'hy' && variant === 'label';
   const level = heading ?? look.heading;
+  const maxScale =
+    props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? look.maxScale);
+  const size = look.size * useFontZoom(maxScale);
+  const shownSize = look.size * Math.min(useFontScale(), maxScale ?? Infinity);
+  const maxLetters = useNarrowestText(Boolean(level)) / (shownSize * LETTER_WIDTH);
+  const parts = Children.map(children, (child) => withBreaks(child, maxLetters));
+  const hasBreaks = parts?.some((part) => typeof part === 'string' && part.includes(SOFT_HYPHEN));
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      maxFontSizeMultiplier={look.size > 20 ? MAX_HEADING_SCALE : undefined}
-      android_hyphenationFrequency={isArmenian ? 'normal' : undefined}
+      maxFontSizeMultiplier={maxScale}
+      // Android otherwise ignores soft hyphens.
+      android_hyphenationFrequency={hasBreaks ? 'normal' : undefined}
       {...props}
       style={[
         font,
         {
-          fontSize: look.size,
-          lineHeight: Math.round(look.size * LINE_HEIGHT),
+          fontSize: size,
+          lineHeight: Math.round(size * LINE_HEIGHT),
           color: colors[color ?? look.color],
         },
         { flexShrink: 1, maxWidth: '100%' },
@@ -74,7 +88,7 @@ export function Text({
         style,
       ]}
     >
-      {isArmenian && typeof children === 'string' ? withBreakPoints(children) : children}
+      {parts}
     </NativeText>
   );
 }

@@ -1,5 +1,6 @@
 // PagedList is left out, so that the web app's first screen does not wait for its library.
 export { useAnnounce } from './announce';
+export { Beside } from './Beside';
 export { Button, ButtonRow, IconButton, TextLink } from './Button';
 export { Card, Divider, Item, Row, Rows } from './Card';
 export { Badge, Chip } from './Chip';
@@ -11,6 +12,7 @@ export { DependantName } from './ForWhom';
 export { Grid } from './Grid';
 export { Avatar, Icon, IconDisc, type IconName } from './Icon';
 export { DetailLine, ErrorNotice, Notice, Panel } from './Panel';
+export { useIsCramped, useLabelScale } from './room';
 export { Screen } from './Screen';
 export { Segments } from './Segments';
 export { ConfirmSheet, Sheet } from './Sheet';

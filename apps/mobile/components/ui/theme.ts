@@ -60,7 +60,7 @@ export const radii = { card: 16, panel: 12, sheet: 24 } as const;
 
 export const GUTTER = 16;
 /** On a tablet or in a browser, content keeps a phone's proportions. */
-export const MAX_CONTENT_WIDTH = 640;
+export const COLUMN_WIDTH = 480;
 
 export const shadows = {
   card: '0 2px 8px rgba(17, 24, 39, 0.05)',

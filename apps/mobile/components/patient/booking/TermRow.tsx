@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Text, TextLink, type IconName } from '@/components/ui';
+import { Beside, Icon, Text, TextLink, type IconName } from '@/components/ui';
 
 interface TermRowProps {
   icon: IconName;
@@ -16,23 +16,22 @@ interface TermRowProps {
 export function TermRow({ icon, title, detail, warns, onChange }: TermRowProps): ReactElement {
   const { t } = useTranslation();
   const label = t('booking.confirm.change');
+  const change = onChange && (
+    <TextLink
+      label={label}
+      accessibilityLabel={t('consent.actions.named', { action: label, name: title })}
+      onPress={onChange}
+    />
+  );
   return (
     <View className="min-h-14 flex-row items-center gap-3 border-b border-neutral-line py-2">
-      <Icon name={icon} size={18} color={warns ? 'warning-text' : 'body'} />
-      <View className="flex-1">
+      <Icon inline name={icon} size={18} color={warns ? 'warning-text' : 'body'} />
+      <Beside room={128} trailing={change} className="flex-1">
         <Text weight="semibold" color={warns ? 'warning-text' : 'heading'}>
           {title}
         </Text>
         {detail ? <Text variant="caption">{detail}</Text> : null}
-      </View>
-      {onChange && (
-        <TextLink
-          label={label}
-          accessibilityLabel={t('consent.actions.named', { action: label, name: title })}
-          className="max-w-[35%]"
-          onPress={onChange}
-        />
-      )}
+      </Beside>
     </View>
   );
 }

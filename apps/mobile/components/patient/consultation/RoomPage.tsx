@@ -110,7 +110,7 @@ function ClosedRoom({ visit }: { visit: VisitDetail }): ReactElement {
         tone={isCompleted ? 'good' : 'neutral'}
         title={t('call.room.closed')}
       >
-        <VisitSentence visit={visit} />
+        <VisitSentence visit={visit} className="text-center" />
         {visit.invoice?.refund && (
           <Panel tone="good" icon="rotate-ccw">
             {t('visits.cancel.refund', { price: visit.priceAmd })}

@@ -8,9 +8,11 @@ import { sentenceOf } from './sentence';
 export function VisitSentence({
   visit,
   isInRoom,
+  className,
 }: {
   visit: Visit;
   isInRoom?: boolean;
+  className?: string;
 }): ReactElement {
   const rich = useRich();
   const now = useNow();
@@ -18,7 +20,11 @@ export function VisitSentence({
   const isAhead = visit.status === 'booked' && now < new Date(visit.expectedStart);
   return (
     <>
-      {sentence && <Text aria-live="polite">{rich(sentence.key, { at: sentence.at })}</Text>}
+      {sentence && (
+        <Text aria-live="polite" className={className}>
+          {rich(sentence.key, { at: sentence.at })}
+        </Text>
+      )}
       {isAhead && <LocalTime at={visit.expectedStart} />}
     </>
   );

@@ -45,9 +45,11 @@ export function TimelineCard({ invoice }: { invoice: Invoice }): ReactElement {
 
   return (
     <Card>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-3">
         <GroupLabel>{when.amd(invoice.amountAmd)}</GroupLabel>
-        {invoice.paidAt && <TextLink label={t('payments.receipt.title')} onPress={shareReceipt} />}
+        {invoice.paidAt && (
+          <TextLink label={t('payments.receipt.title')} onPress={shareReceipt} className="-my-3" />
+        )}
       </View>
       {receiptFailed && <Notice>{t('payments.receipt.failed')}</Notice>}
       {invoice.timeline.map((event, position) => (
