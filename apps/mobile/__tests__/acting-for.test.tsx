@@ -1,6 +1,7 @@
 import { api } from '@portal/contract';
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { Modal } from '@/components/ui';
 import { renderApp, server, settle } from '@/testing/app';
 import { anahit, davit, guardianMe } from '@/testing/people';
 import { consultation } from '@/testing/visits';
@@ -44,6 +45,14 @@ test('the parent’s own visit acts for the parent under the child’s profile',
   await open('/consents');
   expect(consentsAskedFor()).toBe(anahit.id);
   expect(screen.queryByText('For Davit Sargsyan')).toBeNull();
+});
+
+test('the sheet that cancels a child’s visit names the child once', async () => {
+  const patient = { ...consultation.patient, name: 'Davit Sargsyan' };
+  server.on(api.readVisit, { ...childsVisit, patient });
+  await renderApp('/visits/visit-1', { me: guardianMe });
+  await press('Cancel visit');
+  expect(within(screen.UNSAFE_getByType(Modal)).getAllByText(/Davit Sargsyan/)).toHaveLength(1);
 });
 
 test('an address that names a stranger acts for nobody', async () => {

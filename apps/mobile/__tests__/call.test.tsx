@@ -234,6 +234,7 @@ describe('the patient', () => {
     await beCalled();
     await press('Sharing');
     expect(screen.getByRole('switch', { name: /Diagnoses/ })).toBeOnTheScreen();
+    expect(screen.queryByText('Choose what is private')).toBeNull();
     expect(connection().connectionState).toBe('connected');
   });
 

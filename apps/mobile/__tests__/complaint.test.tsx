@@ -44,6 +44,15 @@ test('check 10: the chat saves its three answers, and only the terms that were p
   expect(screen).toHavePathname('/visits/visit');
 });
 
+test('a new chat says that the visit is booked, unless it is blocked', async () => {
+  server.on(api.readVisit, consultation);
+  await openChat();
+  expect(screen.getByText('The visit is booked')).toBeOnTheScreen();
+  server.on(api.readVisit, { ...consultation, blocked: true });
+  await restartApp('/visits/visit/complaint');
+  expect(screen.queryByText('The visit is booked')).toBeNull();
+});
+
 test('severity 9 offers the emergency call, and a failed save loses nothing', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await openChat(saved);

@@ -101,7 +101,7 @@ const list = (...items: Consent[]) => ({
 });
 const sent = () => server.calls(api.updateConsent).map(({ body }) => body);
 
-async function press(name: string, role = 'button') {
+async function press(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await settle();
 }
@@ -216,6 +216,23 @@ describe('the patient', () => {
     expect(screen.getByText('Now: Access was revoked on 6 January 2027.')).toBeVisible();
     await press('Allow');
     expect(sent()).toMatchObject([{ version: 0 }, { version: 1 }]);
+  });
+
+  test('a report about a line of Activity keeps its text when the sheet is closed', async () => {
+    const { name, granteeType, granteeId } = implicit;
+    const who = { actorName: name, granteeName: name, granteeType, granteeId, facilityName: null };
+    const read = { id: 'line-1', kind: 'read', at: NOW, lastAt: NOW, count: 1, until: null };
+    const line = { ...read, ...who, ...USUAL_SCOPE, byCaller: false };
+    server.on(api.listAccessLog, { items: [line], next: null });
+    server.on(api.readConsent, implicit);
+    await renderApp('/consents/activity');
+    await press(/^I don’t recognise this/);
+    await press('Only report it');
+    fireEvent.changeText(screen.getByLabelText('What went wrong?'), 'I never met him.');
+    await press('Close');
+    await press(/^I don’t recognise this/);
+    await press('Only report it');
+    expect(screen.getByDisplayValue('I never met him.')).toBeOnTheScreen();
   });
 
   test('offline, the list stays and no change can be made', async () => {

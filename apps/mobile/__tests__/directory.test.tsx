@@ -190,6 +190,20 @@ test('looking at the parts and changing nothing sends no sharing', async () => {
   expect(bookings()[0]?.body).not.toHaveProperty('sharing');
 });
 
+test('a part that was switched off stays off after a look at Private entries', async () => {
+  await openSheet();
+  await press('Change: The doctor sees the record');
+  fireEvent.press(screen.getByRole('switch', { name: /^Recent visits/ }));
+  await press('Choose what is private');
+  expect(screen).toHavePathname('/consents/private');
+  await press('Back');
+  await press('Save');
+  await press('Confirm');
+  expect(bookings()).toMatchObject([
+    { body: { sharing: { parts: ['allergies', 'diagnoses', 'complaint'] } } },
+  ]);
+});
+
 test('the call can be given to a guardian at Confirm, and without a relay it is by phone', async () => {
   const own = { personId: anahit.id, name: 'Anahit Sargsyan', isPatient: true };
   const guardian = { personId: 'person-armen', name: 'Armen Sargsyan', isPatient: false };

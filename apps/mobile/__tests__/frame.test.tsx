@@ -136,6 +136,17 @@ describe('identification', () => {
     expect(screen).toHavePathname('/');
   });
 
+  test('Enter sends the form from its last field, and not from the first', async () => {
+    await renderApp('/', { me: unidentifiedMe });
+    await type('National ID', '5503850011');
+    fireEvent(screen.getByLabelText('National ID'), 'submitEditing');
+    expect(screen.queryByRole('alert')).toBeNull();
+    await type('Date of birth', '05031985');
+    fireEvent(screen.getByLabelText('Date of birth'), 'submitEditing');
+    await settle();
+    expect(server.calls(api.identify)).toHaveLength(1);
+  });
+
   test('check 2: Wrong identification details are rejected and eventually locked', async () => {
     await renderApp('/', { me: unidentifiedMe });
     const lockedUntil = '2027-01-06T06:30:00.000Z';

@@ -40,6 +40,17 @@ describe('a patient’s visit', () => {
     expect(screen.getByText(/until 2 hours before it starts/)).toBeOnTheScreen();
   });
 
+  test('an address that names its city is not given the city again', async () => {
+    const facility = {
+      ...consultation.facility,
+      address: '8 Apricot Street, Yerevan',
+      city: 'Yerevan',
+    };
+    server.on(api.readVisit, { ...consultation, serviceType: 'primary', facility });
+    await renderApp('/visits/visit-1');
+    expect(screen.getByText('8 Apricot Street, Yerevan')).toBeOnTheScreen();
+  });
+
   test('states the refund before cancelling, and shows a refusal', async () => {
     server.on(api.readVisit, priced('paid'));
     server.on(api.cancelVisit, () => refuse('cancel_closed'));

@@ -1,6 +1,7 @@
 import { addToDay, DayInput, describeIssue, formatDate, NationalIdInput } from '@portal/contract';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { Help } from '@/components/account/Help';
 import { DateField, ErrorNotice, Field, Notice, Panel, Screen, useRich } from '@/components/ui';
 import { useMe } from '@/context/session';
@@ -44,6 +45,7 @@ export function IdentificationForm({ onLeave }: { onLeave?: () => void }): React
   const [showProblems, setShowProblems] = useState(false);
   const [identify, { isLoading, error }] = useIdentifyMutation();
   const failure = failureOf(error);
+  const birthDateField = useRef<TextInput>(null);
 
   const nationalId = NationalIdInput.safeParse(typed.nationalId);
   const birthDate = DayInput.refine((day) => day < today, 'birthDateNotPast').safeParse(
@@ -84,9 +86,11 @@ export function IdentificationForm({ onLeave }: { onLeave?: () => void }): React
         hint={t('signIn.identify.nationalIdHint')}
         inputMode="numeric"
         autoComplete="off"
-        onSubmitEditing={submit}
+        enterKeyHint="next"
+        onSubmitEditing={() => birthDateField.current?.focus()}
       />
       <DateField
+        ref={birthDateField}
         label={t('profile.birthDate')}
         value={typed.birthDate}
         onChangeText={(text) => setTyped({ ...typed, birthDate: text })}
@@ -95,6 +99,8 @@ export function IdentificationForm({ onLeave }: { onLeave?: () => void }): React
         min="1900-01-01"
         max={addToDay(today, -1, 'day')}
         opensAt={addToDay(today, -TYPICAL_AGE, 'year')}
+        enterKeyHint="done"
+        onSubmitEditing={submit}
       />
       <Panel tone="info" icon="info">
         {t('signIn.identify.phoneOnFile')}

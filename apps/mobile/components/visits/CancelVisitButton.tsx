@@ -46,6 +46,7 @@ export function CancelVisitButton({ visit }: { visit: Visit }): ReactElement {
         onClose={() => setAsking(false)}
         title={t('visits.cancel.title')}
         subtitle={`${when.long(visit.start)} · ${visit.patient.name}`}
+        namesPatient
         confirmLabel={t('visits.cancel.confirm')}
         cancelLabel={t('visits.cancel.keep')}
         onConfirm={() => void cancel({ params: { id: visit.id } })}

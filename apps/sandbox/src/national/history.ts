@@ -73,13 +73,14 @@ export function medicalHistory(personId: string, identity: Identity): Resource[]
       serviceProvider: { display: CLINIC },
     })),
     ...TESTS.map((test) => covidTest(personId, test)),
-    ...DOSES.map(({ date, lot }): Resource => ({
+    ...DOSES.map(({ date, lot }, index): Resource => ({
       resourceType: 'Immunization',
       patient,
       status: 'completed',
       vaccineCode: concept(SYSTEM.cvx, '207', 'Spikevax (Moderna)'),
       occurrenceDateTime: date,
       lotNumber: lot,
+      protocolApplied: [{ doseNumberPositiveInt: index + 1 }],
     })),
     demoCertificate(personId, identity, LAST_DOSE.date),
   ];

@@ -46,7 +46,7 @@ export function ActivityList({ header }: { header: ReactElement }): ReactElement
   const when = useWhen();
   const { personId, relation } = useProfile();
   const [doctorId, setDoctorId] = useState<string>();
-  const [questioned, setQuestioned] = useState<AccessLogEntry | null>(null);
+  const [questioned, setQuestioned] = useState<{ entry: AccessLogEntry; open: boolean }>();
   const everything = useAccessLogInfiniteQuery({ query: { personId } });
   const query = useAccessLogInfiniteQuery({ query: { personId, doctorId } });
   const { currentData } = query;
@@ -71,7 +71,7 @@ export function ActivityList({ header }: { header: ReactElement }): ReactElement
             label={label}
             accessibilityLabel={t('consent.actions.named', { action: label, name: title(entry) })}
             className="-mt-3 ml-11 self-start"
-            onPress={() => setQuestioned(entry)}
+            onPress={() => setQuestioned({ entry, open: true })}
           />
         )}
       </View>
@@ -104,9 +104,10 @@ export function ActivityList({ header }: { header: ReactElement }): ReactElement
       />
       {questioned && (
         <UnrecognisedSheet
-          entry={questioned}
-          sentence={`${title(questioned)} · ${when.long(questioned.at)}`}
-          onClose={() => setQuestioned(null)}
+          key={questioned.entry.id}
+          {...questioned}
+          sentence={`${title(questioned.entry)} · ${when.long(questioned.entry.at)}`}
+          onClose={() => setQuestioned({ ...questioned, open: false })}
         />
       )}
     </>

@@ -1,10 +1,4 @@
-import {
-  isSameScope,
-  lastSharingDay,
-  type CallTaker,
-  type Slot,
-  type Visit,
-} from '@portal/contract';
+import { isSameScope, type CallTaker, type Slot, type Visit } from '@portal/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -153,22 +147,19 @@ export function BookingSheet({ choice, moving, onChange }: Props): ReactElement 
       setChoosingParts(false);
     };
     return (
-      <Sheet
-        key="sharing"
-        open
-        title={t('sharing.title', { name: doctor.name })}
-        subtitle={t('sharing.forVisit', { lastDay: lastSharingDay(terms.slot) })}
+      <SharingEditor
+        visit={{
+          id: moving?.id,
+          end: terms.slot.end,
+          personId: patient.id,
+          doctorId: doctor.id,
+          doctorName: doctor.name,
+        }}
+        current={access}
+        initial={sharing ?? offeredScope(access)}
+        onSave={keep}
         onClose={() => setChoosingParts(false)}
-      >
-        <SharingEditor
-          personId={patient.id}
-          doctorId={doctor.id}
-          visitId={moving?.id}
-          current={access}
-          initial={sharing ?? offeredScope(access)}
-          onSave={keep}
-        />
-      </Sheet>
+      />
     );
   }
   return (

@@ -1,7 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { screens, type Complaint, type ComplaintAnswers } from '@portal/contract';
 import { router, useNavigation } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, ErrorNotice, Panel, Screen, TextLink } from '@/components/ui';
 import { useOnline } from '@/lib/connection';
@@ -16,14 +16,15 @@ import { useTerms } from './use-terms';
 
 type Answers = Partial<Omit<ComplaintAnswers, 'icdCodes'>>;
 
-/** Three questions, one at a time. Each answer can be changed, and nothing is saved before Send. */
-export function ComplaintChat({
-  visitId,
-  saved,
-}: {
+interface Props {
   visitId: string;
   saved: Complaint | null;
-}): ReactElement {
+  /** Shown above the chat. */
+  children?: ReactNode;
+}
+
+/** Three questions, one at a time. Each answer can be changed, and nothing is saved before Send. */
+export function ComplaintChat({ visitId, saved, children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
@@ -71,6 +72,7 @@ export function ComplaintChat({
       footer={send}
       followEnd
     >
+      {children}
       <Panel tone="info" icon="info">
         {t('complaint.notLive')}
       </Panel>

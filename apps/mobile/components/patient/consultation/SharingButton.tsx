@@ -20,6 +20,7 @@ export function SharingButton({ visit }: { visit: VisitDetail }): ReactElement |
       />
       {open && (
         <SharingSheet
+          inCall
           visit={{ ...visit, doctorName: visit.doctor.name }}
           current={access}
           initial={offeredScope(access)}

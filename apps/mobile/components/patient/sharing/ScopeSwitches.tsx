@@ -19,9 +19,12 @@ interface ScopeSwitchesProps {
   onChange: (scope: Scope) => void;
   /** Private entries never reach a doctor through a facility. */
   forFacility?: boolean;
+  /** Leaves out the link to Private entries, since opening that screen would hang up. */
+  inCall?: boolean;
 }
 
-export function ScopeSwitches({ scope, onChange, forFacility }: ScopeSwitchesProps): ReactElement {
+export function ScopeSwitches(props: ScopeSwitchesProps): ReactElement {
+  const { scope, onChange, forFacility, inCall } = props;
   const { t } = useTranslation();
   const isPatient = useProfile().relation === 'self';
   const entries = usePrivateEntriesQuery({ query: {} }, { skip: !isPatient }).currentData?.items;
@@ -71,11 +74,13 @@ export function ScopeSwitches({ scope, onChange, forFacility }: ScopeSwitchesPro
               onChange={(included) => onChange(scopeOf(parts, included))}
             />
           )}
-          <TextLink
-            label={t('sharing.choosePrivate')}
-            className={forFacility ? 'self-start' : '-mb-1 -mt-3 ml-14 self-start'}
-            onPress={() => router.push('/consents/private')}
-          />
+          {!inCall && (
+            <TextLink
+              label={t('sharing.choosePrivate')}
+              className={forFacility ? 'self-start' : '-mb-1 -mt-3 ml-14 self-start'}
+              onPress={() => router.push('/consents/private')}
+            />
+          )}
         </>
       )}
     </View>

@@ -1,5 +1,6 @@
 import {
   consentId,
+  lastSharingDay,
   showsMore,
   USUAL_SCOPE,
   type Scope,
@@ -12,8 +13,10 @@ import {
   Button,
   ButtonRow,
   DetailLine,
+  ErrorNotice,
   Notice,
   Panel,
+  Sheet,
   SwitchRow,
   Text,
   useWhen,
@@ -31,23 +34,37 @@ export function offeredScope(access: VisitAccess): Scope {
   return access.allowed || access.reason === 'not_shared' ? access : USUAL_SCOPE;
 }
 
-interface SharingEditorProps {
+export interface SharedVisit {
+  /** Undefined for a visit that is not booked yet. */
+  id: string | undefined;
+  end: string;
   personId: string;
   doctorId: string;
-  /** Undefined for a visit that is not booked yet. */
-  visitId: string | undefined;
+  doctorName: string;
+}
+
+interface SharingEditorProps {
+  visit: SharedVisit;
   /** What the doctor sees if nothing is saved. */
   current: Scope;
   initial: ChosenSharing;
   onSave: (sharing: ChosenSharing) => void;
+  onClose: () => void;
   busy?: boolean;
-  /** Shown above the buttons. */
+  error?: unknown;
+  /** Leaves out the link to another screen, which would hang up. */
+  inCall?: boolean;
+  /** Shown below the buttons. */
   children?: ReactNode;
 }
 
-/** Chooses what a doctor sees for one visit. It is the content of a sheet. */
+/**
+ * The sheet that chooses what a doctor sees for one visit. The choice is held above the sheet,
+ * whose content is dropped while another screen, such as Private entries, is in front.
+ */
 export function SharingEditor(props: SharingEditorProps): ReactElement {
-  const { personId, doctorId, visitId, current, initial, onSave, busy, children } = props;
+  const { current, initial, onSave, onClose, busy, error, inCall, children } = props;
+  const { id: visitId, personId, doctorId, doctorName } = props.visit;
   const { t } = useTranslation();
   const when = useWhen();
   const [scope, setScope] = useState<Scope>(initial);
@@ -59,10 +76,17 @@ export function SharingEditor(props: SharingEditorProps): ReactElement {
     (visit) => visit.id !== visitId && showsMore(visit, scope),
   );
   const widens = showsMore(scope, current);
+  const sheet = {
+    open: true,
+    locked: busy,
+    onClose,
+    title: t('sharing.title', { name: doctorName }),
+    subtitle: t('sharing.forVisit', { lastDay: lastSharingDay(props.visit) }),
+  };
 
   if (previewing) {
     return (
-      <>
+      <Sheet {...sheet}>
         <RecordPreview
           personId={personId}
           visitId={visitId}
@@ -70,12 +94,12 @@ export function SharingEditor(props: SharingEditorProps): ReactElement {
           caption={t('consent.preview.ifSaved')}
         />
         <Button variant="outline" label={t('common.back')} onPress={() => setPreviewing(false)} />
-      </>
+      </Sheet>
     );
   }
   return (
-    <>
-      <ScopeSwitches scope={scope} onChange={setScope} />
+    <Sheet {...sheet}>
+      <ScopeSwitches scope={scope} onChange={setScope} inCall={inCall} />
       {wider.length > 0 && (
         <Panel tone="warning">
           <Text weight="semibold" color="warning-text">
@@ -99,7 +123,7 @@ export function SharingEditor(props: SharingEditorProps): ReactElement {
         </Notice>
       )}
       <Text variant="caption">{t('sharing.inThisApp')}</Text>
-      {children}
+      <ErrorNotice error={error} />
       <ButtonRow>
         <Button
           variant="outline"
@@ -116,6 +140,7 @@ export function SharingEditor(props: SharingEditorProps): ReactElement {
           }}
         />
       </ButtonRow>
-    </>
+      {children}
+    </Sheet>
   );
 }

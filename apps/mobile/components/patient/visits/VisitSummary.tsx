@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { addressOf } from '@/components/patient/booking/use-booking-words';
 import { VisitAccessPanel } from '@/components/patient/consents/VisitAccessPanel';
 import {
   Avatar,
@@ -62,9 +63,7 @@ export function VisitSummary({ visit }: { visit: VisitDetail }): ReactElement {
           subtitle={`${words.specialty(doctor)} · ${facility.name}`}
         />
         {visit.serviceType !== 'consultation' && (
-          <DetailLine icon="map-pin">
-            {[facility.address, facility.city].filter(Boolean).join(', ')}
-          </DetailLine>
+          <DetailLine icon="map-pin">{addressOf(facility)}</DetailLine>
         )}
       </Panel>
       <WhoTakesCall visit={visit} />

@@ -1,6 +1,7 @@
 export const complaint = {
   title: 'Your complaint',
   skip: 'Skip',
+  booked: 'The visit is booked',
   notLive:
     'Nobody reads this chat live. The answers are saved to the visit, for the doctor to read with the medical record.',
   askText: 'What is the main complaint?',

@@ -6,7 +6,8 @@ export const covid = {
   certificate: 'Vaccination certificate',
   documentTitle: 'COVID-19 vaccination certificate',
   noCertificate: 'No vaccination certificate',
-  noCertificateHint: 'If you were vaccinated, ask the clinic to add it to the national record.',
+  noCertificateHint:
+    'If a vaccination is missing, ask the clinic to add it to the national record.',
   notIssued:
     'The doses are on record, but no certificate has been issued. The clinic that gave them can request one.',
   qrLabel: 'QR code of the vaccination certificate',
