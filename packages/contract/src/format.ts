@@ -12,6 +12,7 @@ const patterns = {
   shortDayMonth: 'D MMM',
   dayMonthTime: 'D MMMM, HH:mm',
   date: 'D MMMM YYYY',
+  dateTime: 'D MMMM YYYY, HH:mm',
   shortDate: 'D MMM YYYY',
   numericDate: 'DD.MM.YYYY',
   dayNumber: 'D',

@@ -1,26 +1,23 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { EmptyState, Screen, SearchField, useWhen } from '@/components/ui';
 import { PagedList } from '@/components/ui/PagedList';
+import { useSearch } from '@/components/ui/use-search';
 import { useDoctorVisitsInfiniteQuery } from '@/store/visits';
 import { DoctorVisitRow } from './DoctorVisitRow';
-
-const TYPING_PAUSE_MS = 250;
 
 /** The doctor's past visits by day, and a search by the patient's name among all of their own. */
 export function EarlierVisits(): ReactElement {
   const { t } = useTranslation();
   const when = useWhen();
-  const [typed, setTyped] = useState('');
-  const [q] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
+  const { field, q } = useSearch();
   const query = useDoctorVisitsInfiniteQuery({ query: q ? { q } : { when: 'past' } });
   const empty = q ? 'noMatch' : 'none';
   return (
     <Screen title={t('record.earlier.title')} back="/doctor" scroll={false}>
       <View className="px-4 pt-4">
-        <SearchField label={t('record.earlier.search')} value={typed} onChangeText={setTyped} />
+        <SearchField label={t('record.earlier.search')} {...field} />
       </View>
       <PagedList
         query={query}

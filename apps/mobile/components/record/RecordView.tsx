@@ -10,10 +10,11 @@ import {
   EmptyState,
   GroupLabel,
   Text,
-  useWhen,
   type Tone,
 } from '@/components/ui';
-import { onsetWords, recordedDay } from './record-words';
+import { useLanguage } from '@/lib/i18n';
+import { onsetWords } from './record-words';
+import { recordedDate } from './recorded-date';
 
 interface RecordViewProps {
   record: MedicalRecord;
@@ -26,7 +27,7 @@ interface RecordViewProps {
 /** The record as the doctor sees it. The patient's preview is this same view. */
 export function RecordView({ record, ofVisit, besideWithheld }: RecordViewProps): ReactElement {
   const { t } = useTranslation();
-  const when = useWhen();
+  const language = useLanguage();
   const { allergies, noKnownAllergies, diagnoses, recentVisits } = record;
   const section = (part: RecordPart): Omit<SectionProps, 'children'> => ({
     label: t(`record.${part}`),
@@ -62,8 +63,9 @@ export function RecordView({ record, ofVisit, besideWithheld }: RecordViewProps)
         <Section {...section('recentVisits')}>
           {recentVisits?.map(({ date, title, facility }, position) => (
             <DetailLine key={position} icon="calendar">
-              {[date && recordedDay(date, when), title, facility].filter(Boolean).join(' · ') ||
-                t('record.unnamed.visit')}
+              {[recordedDate(date, language, 'shortDate'), title, facility]
+                .filter(Boolean)
+                .join(' · ') || t('record.unnamed.visit')}
             </DetailLine>
           ))}
         </Section>

@@ -1,13 +1,5 @@
 import type { Diagnosis } from '@portal/contract';
 import type { TFunction } from 'i18next';
-import type { When } from '@/components/ui';
-
-/** A day, or a month or year where the record is no more precise. */
-export function recordedDay(date: string, when: When): string {
-  return date.length === 'YYYY-MM-DD'.length
-    ? when.date(date, 'shortDate')
-    : date.split('-').reverse().join('.');
-}
 
 /** When a diagnosis began, in whichever form the record gives it, or else when it was entered. */
 export function onsetWords(diagnosis: Diagnosis, t: TFunction): string | null {

@@ -16,8 +16,7 @@ export function activityDocument(
   t: TFunction,
   language: Language,
 ): Printable {
-  const moment = (at: string | Date): string =>
-    `${formatDate(at, 'date', language)}, ${formatDate(at, 'time', language)}`;
+  const moment = (at: string | Date): string => formatDate(at, 'dateTime', language);
   const lines = entries.map((entry) => {
     const words = [titleOf(t, { ...entry, byCaller: false }, false), ...detailsOf(t, entry)];
     return [moment(entry.at), words.join(' · ')] as const;

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { Button, EmptyState, Pills, Screen, SearchField } from '@/components/ui';
 import { PagedList } from '@/components/ui/PagedList';
+import { useSearch } from '@/components/ui/use-search';
 import { useDirectoryWords } from '@/components/directory/directory-words';
 import { useProvidersInfiniteQuery } from '@/store/directory';
 import { itemsOf } from '@/store/endpoints';
@@ -18,8 +18,6 @@ import { ProviderCard } from './ProviderCard';
 import { ANY_SPECIALTY, SpecialtyFilter } from './SpecialtyFilter';
 import { ZoneNote } from './ZoneNote';
 
-const TYPING_PAUSE_MS = 250;
-const MAX_SEARCH_LENGTH = 100;
 const DIAGNOSTICS = ['lab', 'instrumental'] as const;
 
 function keyOf({ id, facilityId, service }: Provider): string {
@@ -30,10 +28,9 @@ function keyOf({ id, facilityId, service }: Provider): string {
 export function ProviderSearch({ serviceType }: { serviceType: ServiceType }): ReactElement {
   const { t } = useTranslation();
   const words = useDirectoryWords();
-  const [typed, setTyped] = useState('');
+  const { field, q } = useSearch();
   const [chosenSpecialty, setSpecialty] = useState<string>();
   const [choice, setChoice] = useState<ChosenSlot | null>(null);
-  const [q] = useDebounce(typed.trim().slice(0, MAX_SEARCH_LENGTH), TYPING_PAUSE_MS);
   const isConsultation = serviceType === 'consultation';
   const forChild = useIsChild() && isConsultation;
   const query = { serviceType, q: q || undefined, forChild: forChild || undefined };
@@ -49,7 +46,7 @@ export function ProviderSearch({ serviceType }: { serviceType: ServiceType }): R
   const hasEarliest = !providers.hasNextPage || (!q && (specialty !== ANY_SPECIALTY || !forChild));
 
   function showAll(): void {
-    setTyped('');
+    field.onChangeText('');
     setSpecialty(ANY_SPECIALTY);
   }
 
@@ -57,8 +54,7 @@ export function ProviderSearch({ serviceType }: { serviceType: ServiceType }): R
     <View className="gap-3">
       <SearchField
         label={t(isConsultation ? 'booking.find.searchDoctors' : 'booking.find.searchTests')}
-        value={typed}
-        onChangeText={setTyped}
+        {...field}
       />
       {isConsultation ? (
         <>

@@ -39,7 +39,7 @@ export function ConsentsScreen({ opensOn = 'access' }: { opensOn?: Tab }): React
             label={t('consent.activity.savePdf')}
             className="max-w-[40%]"
             disabled={pdf.busy}
-            onPress={pdf.save}
+            onPress={pdf.share}
           />
         }
       >

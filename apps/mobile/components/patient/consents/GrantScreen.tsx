@@ -2,7 +2,6 @@ import { MAX_GRANTEE_MATCHES, screens, type Consent, type GranteeMatch } from '@
 import { router } from 'expo-router';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 import {
   Card,
   EmptyState,
@@ -13,6 +12,7 @@ import {
   SearchField,
   Text,
 } from '@/components/ui';
+import { useSearch } from '@/components/ui/use-search';
 import { useProfile } from '@/context/profile';
 import { useGranteesQuery } from '@/store/consents';
 import { describeGrantee, savedMark } from './consent-words';
@@ -20,13 +20,10 @@ import { ConsentSheet } from './ConsentSheet';
 import { ConsentsClosed } from './ConsentsScreen';
 import { ConsentChip, GranteeMark } from './Grantee';
 
-const TYPING_PAUSE_MS = 250;
-
 export function GrantScreen(): ReactElement {
   const { t } = useTranslation();
   const { personId, canSeeRecords } = useProfile();
-  const [typed, setTyped] = useState('');
-  const [q] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
+  const { field, q } = useSearch();
   const [picked, setPicked] = useState<Consent | null>(null);
   const query = useGranteesQuery({ query: { personId, q } }, { skip: !canSeeRecords });
   if (!canSeeRecords) return <ConsentsClosed />;
@@ -38,7 +35,7 @@ export function GrantScreen(): ReactElement {
 
   return (
     <Screen title={t('consent.actions.grant')} back={screens.consents}>
-      <SearchField label={t('consent.search.label')} value={typed} onChangeText={setTyped} />
+      <SearchField label={t('consent.search.label')} {...field} />
       <QueryState query={query}>
         {({ items }) => <Matches matches={items} onPick={setPicked} />}
       </QueryState>

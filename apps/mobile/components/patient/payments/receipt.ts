@@ -5,8 +5,7 @@ import type { Printable } from '@/lib/shared-files';
 import { billedService, eventDetails, eventTitle, standingOf } from './words';
 
 export function receiptOf(invoice: Invoice, t: TFunction, language: Language): Printable {
-  const moment = (at: string): string =>
-    `${formatDate(at, 'date', language)}, ${formatDate(at, 'time', language)}`;
+  const moment = (at: string): string => formatDate(at, 'dateTime', language);
   const details = detailsTable([
     [t('payments.receipt.number'), invoice.id],
     [t('payments.receipt.status'), t(`payments.status.${standingOf(invoice)}`)],

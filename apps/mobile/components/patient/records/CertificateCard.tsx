@@ -1,14 +1,14 @@
 import { fullName, type Certificate } from '@portal/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShareDocument } from '@/components/documents/use-share-document';
 import { Button, Card, IconDisc, Item, Notice, Panel, Text } from '@/components/ui';
 import { useProfile } from '@/context/profile';
 import { useLanguage } from '@/lib/i18n';
-import { shareDocument } from '@/lib/share-document';
 import { certificateDocument } from './certificate-document';
 import { CertificateQr } from './CertificateQr';
 import { doseWords } from './dose-words';
-import { recordedDate } from './recorded-date';
+import { recordedDate } from '@/components/record/recorded-date';
 
 export function CertificateCard({ certificate }: { certificate: Certificate }): ReactElement {
   const { t } = useTranslation();
@@ -71,22 +71,11 @@ function ShareButton({ certificate }: { certificate: Certificate }): ReactElemen
   const { t } = useTranslation();
   const language = useLanguage();
   const { person } = useProfile();
-  const [state, setState] = useState<'idle' | 'busy' | 'failed'>('idle');
-
-  async function share(): Promise<void> {
-    setState('busy');
-    try {
-      await shareDocument(certificateDocument(certificate, person, t, language));
-      setState('idle');
-    } catch {
-      setState('failed');
-    }
-  }
-
+  const pdf = useShareDocument(() => certificateDocument(certificate, person, t, language));
   return (
     <>
-      {state === 'failed' && <Notice>{t('covid.shareFailed')}</Notice>}
-      <Button label={t('covid.share')} icon="share" busy={state === 'busy'} onPress={share} />
+      {pdf.error !== undefined && <Notice>{t('covid.shareFailed')}</Notice>}
+      <Button label={t('covid.share')} icon="share" busy={pdf.busy} onPress={pdf.share} />
     </>
   );
 }

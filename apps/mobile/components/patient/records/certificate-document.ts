@@ -4,7 +4,7 @@ import { create } from 'qrcode';
 import { detailsTable, html, type Html, printable } from '@/components/documents/html-document';
 import type { Printable } from '@/lib/shared-files';
 import { doseWords } from './dose-words';
-import { recordedDate } from './recorded-date';
+import { recordedDate } from '@/components/record/recorded-date';
 
 /** Scanners need a blank border this many modules wide. */
 const QUIET_MODULES = 4;

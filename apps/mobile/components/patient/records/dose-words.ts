@@ -1,6 +1,6 @@
 import type { Certificate, Language } from '@portal/contract';
 import type { TFunction } from 'i18next';
-import { recordedDate } from './recorded-date';
+import { recordedDate } from '@/components/record/recorded-date';
 
 /** A dose as the card and the PDF both word it. */
 export function doseWords(

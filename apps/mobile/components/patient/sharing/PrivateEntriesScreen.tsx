@@ -1,9 +1,9 @@
-import { screens, type PrivateEntry } from '@portal/contract';
+import { screens, type Language, type PrivateEntry } from '@portal/contract';
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { recordedDay } from '@/components/record/record-words';
+import { recordedDate } from '@/components/record/recorded-date';
 import {
   ConfirmSheet,
   EmptyState,
@@ -16,11 +16,10 @@ import {
   SwitchRow,
   Text,
   TextLink,
-  useWhen,
-  type When,
 } from '@/components/ui';
 import { useProfile } from '@/context/profile';
 import { useOnline } from '@/lib/connection';
+import { useLanguage } from '@/lib/i18n';
 import { useCaptureBlocked } from '@/lib/screen-capture';
 import { usePrivateEntriesQuery, useSetPrivateEntryMutation } from '@/store/consents';
 
@@ -106,7 +105,7 @@ interface EntryGroupProps {
 
 function EntryGroup({ label, entries, onChange }: EntryGroupProps): ReactElement {
   const { t } = useTranslation();
-  const when = useWhen();
+  const language = useLanguage();
   const isOnline = useOnline();
   const [shown, setShown] = useState(ROWS_AT_ONCE);
   return (
@@ -120,7 +119,7 @@ function EntryGroup({ label, entries, onChange }: EntryGroupProps): ReactElement
         <SwitchRow
           key={entry.id}
           title={nameOf(t, entry)}
-          subtitle={detailsOf(t, when, entry)}
+          subtitle={detailsOf(t, language, entry)}
           value={entry.private}
           disabled={!isOnline || entry.fixedBy !== null}
           onChange={(isPrivate) => onChange(entry, isPrivate)}
@@ -140,11 +139,11 @@ function nameOf(t: TFunction, { name, kind }: PrivateEntry): string {
   return name || t(`record.unnamed.${kind}`);
 }
 
-function detailsOf(t: TFunction, when: When, entry: PrivateEntry): string {
+function detailsOf(t: TFunction, language: Language, entry: PrivateEntry): string {
   const { kind, date, linkedVisits: count, fixedBy } = entry;
-  const dated = (day: string): string =>
+  const dated = (day: string): string | null =>
     kind === 'visit'
-      ? recordedDay(day, when)
+      ? recordedDate(day, language, 'shortDate')
       : t('sharing.private.since', { year: day.slice(0, 4) });
   return [
     date && dated(date),
