@@ -1,4 +1,6 @@
 import '@/global.css';
+// Routes are run only when opened, and the web app must know of its later screens before that.
+import '@/components/frame/later-screen';
 import type { Store } from '@reduxjs/toolkit';
 import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
