@@ -6,10 +6,13 @@ import {
   YEREVAN_OFFSET_MS,
   type DoctorDays,
 } from '@portal/contract';
-import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { hiddenFromPlanner } from '../../db/batch';
 import { statement } from '../../db/database';
-import { visits } from '../../db/tables';
+import { jsonRow, jsonRows } from '../../db/json-rows';
+import { visits, type VisitRow } from '../../db/tables';
 import type { Context, DoctorCaller } from '../../platform/context';
+import { found } from '../../platform/errors';
 
 /** Far enough back to mark a visit that was left open over a weekend. */
 const DAYS_BACK = 7;
@@ -19,35 +22,30 @@ const ofDoctor = eq(visits.doctorId, sql.placeholder('doctorId'));
 const yerevanDay = sql<string>`to_char(${visits.start} at time zone 'UTC'
   + interval '${sql.raw(String(YEREVAN_OFFSET_MS))} milliseconds', 'YYYY-MM-DD')`;
 
-const countDays = statement((db) =>
-  db
-    .select({
-      day: yerevanDay,
-      booked: sql<number>`count(*) filter (where ${visits.status} = 'booked')::int`,
-      completed: sql<number>`count(*) filter (where ${visits.status} = 'completed')::int`,
-    })
-    .from(visits)
-    .where(
-      and(
-        ofDoctor,
-        gte(visits.start, sql.placeholder('from')),
-        lt(visits.start, sql.placeholder('to')),
-        inArray(visits.status, ['booked', 'completed', 'no_show']),
-      ),
-    )
-    .groupBy(yerevanDay)
-    .orderBy(yerevanDay)
-    .prepare('count_doctor_days'),
+const countsByDay = jsonRows(
+  {
+    day: yerevanDay,
+    booked: sql<number>`count(*) filter (where status = 'booked')`,
+    completed: sql<number>`count(*) filter (where status = 'completed')`,
+  },
+  sql`from ${visits} where ${ofDoctor} and status <> 'cancelled'
+    and start >= ${hiddenFromPlanner('from', 'timestamptz')}
+    and start < ${hiddenFromPlanner('to', 'timestamptz')}
+    group by ${yerevanDay} order by ${yerevanDay}`,
 );
 
-const findNext = statement((db) =>
+const nextVisit: SQL<Pick<VisitRow, 'id' | 'start'> | null> = jsonRow(
+  { id: visits.id, start: visits.start },
+  sql`from ${visits} where ${ofDoctor} and status = 'booked'
+    and start >= ${hiddenFromPlanner('nextFrom', 'timestamptz')}
+    order by start limit 1`,
+);
+
+const findDays = statement((db) =>
   db
-    .select({ id: visits.id, start: visits.start })
-    .from(visits)
-    .where(and(ofDoctor, gte(visits.start, sql.placeholder('from')), eq(visits.status, 'booked')))
-    .orderBy(visits.start)
-    .limit(1)
-    .prepare('find_doctor_next_visit'),
+    .select({ days: countsByDay, next: nextVisit })
+    .from(sql`(select) as one_row`)
+    .prepare('read_doctor_days'),
 );
 
 export async function readDoctorDays(
@@ -56,11 +54,12 @@ export async function readDoctorDays(
   day: string | undefined,
 ): Promise<DoctorDays> {
   const today = dayOf(Date.now());
-  const days = await countDays(db).execute({
+  const [row] = await findDays(db).execute({
     doctorId,
     from: startOfDay(addToDay(today, -DAYS_BACK, 'day')),
     to: endOfDay(addToDay(today, DAYS_AHEAD, 'day')),
+    nextFrom: endOfDay(day ?? today),
   });
-  const [next] = await findNext(db).execute({ doctorId, from: endOfDay(day ?? today) });
-  return { today, days, nextVisit: next ? { id: next.id, start: next.start.toISOString() } : null };
+  const { days, next } = found(row);
+  return { today, days, nextVisit: next && { id: next.id, start: next.start.toISOString() } };
 }

@@ -311,3 +311,19 @@ test('the national system ends at the latest state after an outage', async () =>
   await world.advance(2 * MINUTE_MS);
   expect(await reported()).toBe('cancelled');
 });
+
+test('visits that are read at once each reach their own patient, in either case of the id', async () => {
+  const [one, other] = [await bookedVisit(world), await bookedVisit(world)];
+  const answers = await Promise.all([
+    one.patient.send(api.readVisit, about(one.visit)),
+    one.patient.send(api.readVisit, about(other.visit)),
+    other.patient.send(api.readVisit, about({ id: other.visit.id.toUpperCase() })),
+    other.patient.send(api.readVisit, about({ id: crypto.randomUUID() })),
+  ]);
+  expect(answers).toMatchObject([
+    { status: 200, body: { id: one.visit.id } },
+    refusal(404, 'not_found'),
+    { status: 200, body: { id: other.visit.id } },
+    refusal(404, 'not_found'),
+  ]);
+});

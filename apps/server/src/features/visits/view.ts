@@ -1,5 +1,7 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { isAskedFor, lookUp } from '../../db/batch';
 import { statement, type Db } from '../../db/database';
+import { jsonRow } from '../../db/json-rows';
 import { together } from '../../db/pipeline';
 import {
   complaints,
@@ -48,6 +50,32 @@ export const facilityColumns = {
   address: facilities.address,
 };
 
+const { firstName, lastName, birthDate, sex } = persons;
+const { status, paidAt, failedAt, voidedAt, refund } = invoices;
+
+/** Subqueries, unlike joins, leave the planner no choice that could read more than the page. */
+const viewFields = {
+  visit: jsonRow(getTableColumns(visits)),
+  patient: jsonRow(
+    { firstName, lastName, birthDate, sex },
+    sql`from ${persons} where ${persons.id} = ${visits.personId}`,
+  ),
+  doctor: jsonRow(doctorColumns, sql`from ${doctors} where ${doctors.id} = ${visits.doctorId}`),
+  facility: jsonRow(
+    facilityColumns,
+    sql`from ${facilities} where ${facilities.id} = ${visits.facilityId}`,
+  ),
+  invoice: jsonRow(
+    { id: invoices.id, status, paidAt, failedAt, voidedAt, refund },
+    sql`from ${invoices} where ${invoices.visitId} = ${visits.id}`,
+  ),
+  complaintId: sql<string | null>`(select id from ${complaints} where visit_id = visits.id)`,
+  consultation: jsonRow(
+    getTableColumns(consultations),
+    sql`from ${consultations} where ${consultations.visitId} = ${visits.id}`,
+  ),
+};
+
 export interface ViewStatement {
   execute(values: Record<string, unknown>): Promise<VisitView[]>;
 }
@@ -58,36 +86,7 @@ export function viewStatement(
   narrow: (query: PgSelect) => unknown,
 ): (db: Db) => ViewStatement {
   return statement((db) => {
-    const query = db
-      .select({
-        visit: visits,
-        patient: {
-          firstName: persons.firstName,
-          lastName: persons.lastName,
-          birthDate: persons.birthDate,
-          sex: persons.sex,
-        },
-        doctor: doctorColumns,
-        facility: facilityColumns,
-        invoice: {
-          id: invoices.id,
-          status: invoices.status,
-          paidAt: invoices.paidAt,
-          failedAt: invoices.failedAt,
-          voidedAt: invoices.voidedAt,
-          refund: invoices.refund,
-        },
-        complaintId: complaints.id,
-        consultation: consultations,
-      })
-      .from(visits)
-      .innerJoin(persons, eq(persons.id, visits.personId))
-      .innerJoin(doctors, eq(doctors.id, visits.doctorId))
-      .innerJoin(facilities, eq(facilities.id, visits.facilityId))
-      .leftJoin(invoices, eq(invoices.visitId, visits.id))
-      .leftJoin(complaints, eq(complaints.visitId, visits.id))
-      .leftJoin(consultations, eq(consultations.visitId, visits.id))
-      .$dynamic();
+    const query = db.select(viewFields).from(visits).$dynamic();
     narrow(query);
     return query.prepare(name);
   });
@@ -100,6 +99,16 @@ const viewById = viewStatement('view_visit', (query) =>
 export async function readView(db: Db, visitId: string): Promise<VisitView> {
   const [view] = await viewById(db).execute({ visitId });
   return found(view);
+}
+
+const viewsById = lookUp(
+  viewStatement('view_visits', (query) => query.where(isAskedFor(visits.id))),
+  ({ visit }) => visit.id,
+);
+
+/** `readView` for the start of a request: those that arrive together share a query. */
+export async function lookUpView(db: Db, visitId: string): Promise<VisitView> {
+  return found(await viewsById(db, visitId.toLowerCase()));
 }
 
 /** Reads a visit again under its person's lock, which keeps it and its invoice as they are. */

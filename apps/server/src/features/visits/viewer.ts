@@ -2,7 +2,7 @@ import type { VisitRow } from '../../db/tables';
 import type { Context, DoctorCaller, PatientCaller } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { authorityOver } from '../people';
-import { readView, type VisitView } from './view';
+import { lookUpView, type VisitView } from './view';
 
 /** Who is looking at a visit. A `helper` is an `other` guardian, who may book and pay and no more. */
 export interface Viewer {
@@ -34,7 +34,7 @@ export async function readVisitAs(
   caller: Party,
   visitId: string,
 ): Promise<{ view: VisitView; viewer: Viewer }> {
-  const view = await readView(context.db, visitId);
+  const view = await lookUpView(context.db, visitId);
   if (caller.role === 'patient') {
     return { view, viewer: await viewerFor(context, caller, view.visit.personId) };
   }

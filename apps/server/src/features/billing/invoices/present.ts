@@ -15,7 +15,7 @@ export interface InvoiceView {
 }
 
 function eventAt(at: Date | null, event: Omit<InvoiceEvent, 'at'>): InvoiceEvent[] {
-  return at ? [{ ...event, at: at.toISOString() }] : [];
+  return at ? [{ at: at.toISOString(), ...event }] : [];
 }
 
 /** Only the payer sees which card was used, and why it was declined. */

@@ -1,9 +1,9 @@
 import { type api, type Invoice, type Page, type ParsedRequestOf } from '@portal/contract';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { hiddenFromPlanner } from '../../../db/batch';
 import { statement, type Db } from '../../../db/database';
+import { jsonRow, jsonRows } from '../../../db/json-rows';
 import { bankOrders, doctors, facilities, invoices, persons, visits } from '../../../db/tables';
-import type { OrderRow } from '../../../db/tables/billing';
 import type { Context, PatientCaller } from '../../../platform/context';
 import { found } from '../../../platform/errors';
 import {
@@ -16,8 +16,7 @@ import {
 import { actedForIds, actFor } from '../../people';
 import { presentInvoice, type InvoiceView } from './present';
 
-type ViewRow = Omit<InvoiceView, 'orders'> & { order: OrderRow | null };
-type ViewQuery = (db: Db) => { execute(values: Record<string, unknown>): Promise<ViewRow[]> };
+type ViewQuery = (db: Db) => { execute(values: Record<string, unknown>): Promise<InvoiceView[]> };
 
 const newestFirst = keyset('desc', invoices.createdAt, invoices.id);
 
@@ -26,21 +25,24 @@ function viewQuery(name: string, which: SQL): ViewQuery {
   return statement((db) =>
     db
       .select({
-        invoice: invoices,
-        visit: { serviceType, serviceCode, serviceName, start, end },
-        patient: { firstName: persons.firstName, lastName: persons.lastName },
+        invoice: jsonRow(getTableColumns(invoices)),
+        visit: jsonRow({ serviceType, serviceCode, serviceName, start, end }),
+        patient: jsonRow({ firstName: persons.firstName, lastName: persons.lastName }),
         doctorName: doctors.name,
         facilityName: facilities.name,
-        order: bankOrders,
+        orders: jsonRows(
+          getTableColumns(bankOrders),
+          sql`from ${bankOrders} where ${bankOrders.invoiceId} = ${invoices.id}
+            order by ${bankOrders.createdAt}`,
+        ),
       })
       .from(invoices)
       .innerJoin(visits, eq(visits.id, invoices.visitId))
       .innerJoin(persons, eq(persons.id, invoices.personId))
       .innerJoin(doctors, eq(doctors.id, visits.doctorId))
       .innerJoin(facilities, eq(facilities.id, visits.facilityId))
-      .leftJoin(bankOrders, eq(bankOrders.invoiceId, invoices.id))
       .where(which)
-      .orderBy(...newestFirst.order, bankOrders.createdAt)
+      .orderBy(...newestFirst.order)
       .prepare(name),
   );
 }
@@ -66,18 +68,9 @@ const findPage = {
   paid: pageQuery('paid', sql`status = 'paid'`),
 };
 
-function toViews(rows: ViewRow[]): InvoiceView[] {
-  const views = new Map<string, InvoiceView>();
-  for (const { order, ...row } of rows) {
-    const view = views.get(row.invoice.id) ?? { ...row, orders: [] };
-    views.set(row.invoice.id, view);
-    if (order) view.orders.push(order);
-  }
-  return [...views.values()];
-}
-
 export async function readInvoice(db: Db, id: string): Promise<InvoiceView> {
-  return found(toViews(await findInvoice(db).execute({ id }))[0]);
+  const [view] = await findInvoice(db).execute({ id });
+  return found(view);
 }
 
 /** An invoice of the caller, or of someone they act for. */
@@ -114,7 +107,7 @@ export async function listInvoices(
     key: InstantAndId,
     first: ['infinity', LOWEST_ID],
     keyOf: ({ invoice }: InvoiceView) => [invoice.createdAt, invoice.id],
-    read: async (page) => toViews(await query.execute({ personIds, ...page })),
+    read: (page) => query.execute({ personIds, ...page }),
     present: (view) => presentInvoice(view, caller, now),
   });
 }
