@@ -9,6 +9,7 @@ import {
   LONGEST_VISIT_MS,
 } from '@portal/contract';
 import { and, eq, gte, lt, not, sql } from 'drizzle-orm';
+import { hiddenFromPlanner } from '../../db/batch';
 import type { Db } from '../../db/database';
 import { visits } from '../../db/tables';
 import type { Context } from '../../platform/context';
@@ -41,11 +42,11 @@ function pageStatement(
       return query
         .where(
           and(
-            eq(visits[owner], value('ownerId')),
+            eq(visits[owner], hiddenFromPlanner('ownerId', 'text')),
             status && eq(visits.status, value('status')),
             q ? sql`${visits.personId} = any(${value('patientIds')}::text[])` : undefined,
             // The near bound comes as the cursor: given both, the scan may begin at the wrong one.
-            (ascending ? lt : gte)(visits.start, value('farBound')),
+            (ascending ? lt : gte)(visits.start, hiddenFromPlanner('farBound', 'timestamptz')),
             when && (when === 'upcoming' ? isUpcoming : not(isUpcoming)),
             beyondCursor,
           ),

@@ -24,7 +24,9 @@ export function keyset(
   direction: 'asc' | 'desc',
   ...columns: Column[]
 ): { beyondCursor: SQL; order: SQL[] } {
-  const key = columns.map((_, position) => sql.placeholder(`key${position}`));
+  const key = columns.map((column, position) =>
+    hiddenFromPlanner(`key${position}`, column.getSQLType()),
+  );
   return {
     beyondCursor: direction === 'asc' ? sql`${columns} > ${key}` : sql`${columns} < ${key}`,
     order: columns.map(direction === 'asc' ? asc : desc),
