@@ -1,11 +1,11 @@
-import {
+import type {
   Language,
-  type Doctor,
-  type DoctorAtFacility,
-  type Facility,
-  type Service,
-  type ServiceType,
-  type Slot,
+  Doctor,
+  DoctorAtFacility,
+  Facility,
+  Service,
+  ServiceType,
+  Slot,
 } from '@portal/contract';
 import type { SlotRow } from '../../db/tables';
 
@@ -51,12 +51,16 @@ export function presentSlot(row: SlotRow): Slot {
 
 const LANGUAGE_CODE = /^[a-z]{2,3}$/;
 
-const languageNames = new Map(
-  Language.options.map((reader) => [reader, new Intl.DisplayNames(reader, { type: 'language' })]),
-);
+/** Intl takes microseconds for each name, so the few that occur are kept. */
+const languageNames = new Map<string, string>();
 
 function nameOfLanguage(code: string, reader: Language): string {
-  return (LANGUAGE_CODE.test(code) && languageNames.get(reader)?.of(code)) || code;
+  if (!LANGUAGE_CODE.test(code)) return code;
+  const key = `${code} ${reader}`;
+  const name =
+    languageNames.get(key) ?? new Intl.DisplayNames(reader, { type: 'language' }).of(code) ?? code;
+  languageNames.set(key, name);
+  return name;
 }
 
 /** Named here, because the phone's JavaScript engine knows no names of languages. */

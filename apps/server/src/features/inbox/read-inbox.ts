@@ -1,6 +1,7 @@
 import { MAX_UNREAD_COUNT, type api, type Notification, type Page } from '@portal/contract';
-import { and, count, eq, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
+import { jsonRow } from '../../db/json-rows';
 import { associations, notifications, persons } from '../../db/tables';
 import type { Context, PatientCaller } from '../../platform/context';
 import { translatorFor } from '../../platform/language';
@@ -42,7 +43,7 @@ const isForCaller = and(
 const findPage = statement((db) =>
   db
     .select({
-      notice: notifications,
+      notice: jsonRow(getTableColumns(notifications)),
       patient: sql<string | null>`trim(${persons.firstName} || ' ' || ${persons.lastName})`,
     })
     .from(notifications)
@@ -76,15 +77,15 @@ export async function listNotifications(
     keyOf: ({ notice }) => [notice.createdAt, notice.id],
     present: ({ notice, patient }) => {
       const key = notice.key as NoticeKey;
-      const params = Object.entries(notice.params).map(([name, value]) => [
-        name,
-        typeof value === 'string' ? respell(value) : value,
-      ]);
-      const values: Record<string, unknown> = { ...Object.fromEntries(params), patient };
+      const replace: Record<string, unknown> = {};
+      for (const [name, value] of Object.entries(notice.params)) {
+        replace[name] = typeof value === 'string' ? respell(value) : value;
+      }
+      replace.patient = patient;
       return {
+        title: t(`${key}.title`, { replace }),
+        body: t(`${key}.body`, { replace }),
         ...notice,
-        title: t(`${key}.title`, values),
-        body: t(`${key}.body`, values),
         createdAt: notice.createdAt.toISOString(),
       };
     },
