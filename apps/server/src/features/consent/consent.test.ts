@@ -1,4 +1,4 @@
-import { after, ALL_PARTS, api, DAY_MS, MINUTE_MS } from '@portal/contract';
+import { after, ALL_PARTS, api, DAY_MS, MAX_GRANTEE_MATCHES, MINUTE_MS } from '@portal/contract';
 import {
   activity,
   bookFree,
@@ -370,4 +370,19 @@ test('the list’s work grows with its entries, not with their square', async ()
   }
   // Linear is 10 and square is 100. Processor time is used, so that a busy machine changes little.
   expect((await timeWith(2000)) / (await timeWith(200))).toBeLessThan(40);
+});
+
+test.each([
+  ['Rareword', 40],
+  ['Commonword', 400],
+])('a search for %s, which %i doctors have, gives the first page by name', async (q, count) => {
+  const { facilityId } = await doctorAtNewFacility(world);
+  await world.db.execute(sql`
+    insert into doctors (id, name, specialty, facility_id, active, phones, search_text)
+    select ${q} || n, 'Dr ' || 2000 - n, '', ${facilityId}, n < ${count}, '{}', ${` ${q.toLowerCase()} `}
+    from generate_series(1, ${count}::int) n`);
+  const { items } = await (await world.patient()).call(api.searchGrantees, { query: { q } });
+  expect(items.map(({ granteeId }) => granteeId)).toEqual(
+    Array.from({ length: MAX_GRANTEE_MATCHES }, (_, place) => `${q}${count - 1 - place}`),
+  );
 });

@@ -1,14 +1,17 @@
 import { MAX_GRANTEE_MATCHES, type GranteeMatch, type Page } from '@portal/contract';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { statement, type Db } from '../../db/database';
+import { jsonRow } from '../../db/json-rows';
 import { consents, doctors, facilities, persons, visits } from '../../db/tables';
-import { searchPatterns } from '../directory';
-import { doctorWords, granteeColumns, grantees, granteeWith } from './grantees';
+import { longestPattern, searchPatterns } from '../directory';
+import { doctorWords, granteeColumns, grantees, granteeWith, type Grantee } from './grantees';
 import type { Reader } from './present-access';
 import { presentConsent } from './present-consent';
 import { loadStanding } from './standing';
 
 const RECENT_VISITS = 50;
+/** With more matches than this, walking the names finds a page sooner than sorting the matches. */
+const MOST_TO_SORT = 300;
 
 const personId = sql.placeholder('personId');
 
@@ -16,7 +19,7 @@ const personId = sql.placeholder('personId');
 const own = sql`
   select mine.*, true from (
     (select doctor_id, facility_id from ${visits} where person_id = ${personId}
-     order by start desc limit ${sql.raw(String(RECENT_VISITS))})
+     order by start desc, id desc limit ${sql.raw(String(RECENT_VISITS))})
     union
     select id, facility_id from ${doctors}
     where id = (select enrolled_physician_id from ${persons} where id = ${personId})
@@ -33,25 +36,41 @@ const matches = (words: SQLWrapper): SQL =>
 
 const most = sql.raw(String(MAX_GRANTEE_MATCHES));
 
-const firstWord = sql`(${sql.placeholder('patterns')}::text[])[1]`;
+const longest = sql.placeholder('longest');
 
-/** Every match meets this cheaper test, which saves looking up the facility of each other doctor. */
-const hasFirstWord = sql`coalesce(${doctors.searchText} like ${firstWord}
-  or ${doctors.facilityId} in (select id from ${facilities} where search_text like ${firstWord}), true)`;
+/** Every match meets this test, which indexes serve and which needs no join. */
+const hasLongestWord = sql`(${doctors.searchText} like ${longest}
+  or ${doctors.facilityId} = any(array(select id from ${facilities} where search_text like ${longest})))`;
 
-/** Walks the doctors in the order of their names, and stops at a page of matches. */
-const firstByName = sql`
-  (select 'doctor', ${doctors.id}, false from ${doctors}
-   join ${facilities} on ${facilities.id} = ${doctors.facilityId}
-   where ${doctors.active} and ${hasFirstWord} and ${matches(doctorWords)}
-   order by ${doctors.name}, ${doctors.id} limit ${most})
+const firstDoctors = (source: SQLWrapper, condition: SQL): SQL => sql`(
+  select 'doctor', ${doctors.id}, false from ${source} as doctors
+  join ${facilities} on ${facilities.id} = ${doctors.facilityId}
+  where ${doctors.active} and ${condition} and ${matches(doctorWords)}
+  order by ${doctors.name}, ${doctors.id} limit ${most})`;
+
+const isRare = sql`${longest}::text is not null
+  and (select count(*) from with_word) <= ${sql.raw(String(MOST_TO_SORT))}`;
+
+/** A rare word is looked up. For a common one, or none, the doctors are walked by name. */
+const firstByName = sql`(
+  with with_word as materialized (
+    select id, name, facility_id, active, search_text from ${doctors}
+    where ${hasLongestWord} limit ${sql.raw(String(MOST_TO_SORT + 1))})
+  ${firstDoctors(sql`with_word`, isRare)}
+  union all
+  ${firstDoctors(doctors, sql`not (${isRare}) and coalesce(${hasLongestWord}, true)`)}
   union all
   (select 'facility', id, false from ${facilities}
-   where name <> '' and ${matches(facilities.searchText)} order by name, id limit ${most})`;
+   where name <> '' and ${matches(facilities.searchText)} order by name, id limit ${most}))`;
+
+interface Match {
+  grantee: Grantee;
+  own: boolean;
+}
 
 const findMatches = statement((db) =>
   db
-    .select({ grantee: granteeColumns, own: sql<boolean>`candidate.own` })
+    .select({ grantee: jsonRow(granteeColumns), own: sql<boolean>`candidate.own` })
     .from(
       sql`(select type, id, bool_or(own) as own
           from (${own} union all ${firstByName}) as named (type, id, own) group by type, id) as candidate,
@@ -71,16 +90,18 @@ export async function searchGrantees(
   reader: Reader,
 ): Promise<Page<GranteeMatch>> {
   const { exact, near } = searchPatterns(search);
-  const values = { personId, now: new Date() };
-  const [standing, spelledSo] = await Promise.all([
-    loadStanding(db, personId),
-    findMatches(db).execute({ ...values, patterns: exact }),
-  ]);
-  const rows =
-    spelledSo.length > 0 ? spelledSo : await findMatches(db).execute({ ...values, patterns: near });
-  const items = rows.map((row) => ({
-    ...presentConsent(standing, row.grantee, reader),
-    own: row.own,
+  const find = (patterns: string[]): Promise<Match[]> =>
+    findMatches(db).execute({
+      personId,
+      patterns,
+      longest: longestPattern(patterns) ?? null,
+      now: new Date(),
+    });
+  const [standing, spelledSo] = await Promise.all([loadStanding(db, personId), find(exact)]);
+  const rows = spelledSo.length > 0 ? spelledSo : await find(near);
+  const items = rows.map(({ grantee, own }) => ({
+    own,
+    ...presentConsent(standing, grantee, reader),
   }));
   return { items, next: null };
 }

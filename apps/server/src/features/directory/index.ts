@@ -1,7 +1,7 @@
 export { directoryFeature } from './feature';
 export { presentDoctor, presentService, presentSlot } from './present';
 export { matcherFor } from './search/matcher';
-export { searchPatterns } from './search/search-text';
+export { longestPattern, searchPatterns } from './search/search-text';
 export {
   freeSlot,
   hasLostDoctor,

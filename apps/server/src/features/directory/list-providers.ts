@@ -21,6 +21,7 @@ import { CursorInstant, keyset, pageLimit, readPage } from '../../platform/http/
 import { doctorIsFree, earliestSlots, freeInOffering } from './free-slots';
 import { presentFreeSlot, presentLanguages, presentService, type FreeSlot } from './present';
 import { lastResortOf, ranksOf, type Rank } from './search/ranks';
+import { longestPattern } from './search/search-text';
 
 const FIRST_SLOTS = 3;
 /** The last part is the rank. */
@@ -92,7 +93,6 @@ function prepare(db: Db, name: string, ...filters: SQL[]): Prepared {
 }
 
 const ofSpecialty = eq(offerings.specialtyKey, sql.placeholder('specialty'));
-/** The trigram index serves `like`, and not `like all`. */
 const withWords = sql`${like(offerings.searchText, sql.placeholder('longest'))}
   and ${offerings.searchText} like all (${sql.placeholder('patterns')})`;
 
@@ -108,7 +108,7 @@ const statements = statement((db) => ({
 }));
 
 function readRank(db: Db, { specialty, patterns }: Rank, values: Values): Promise<Row[]> {
-  const [longest] = patterns.toSorted((one, other) => other.length - one.length);
+  const longest = longestPattern(patterns);
   const finder = statements(db)[longest ? 'search' : 'browse'][specialty ? 'specialty' : 'all'];
   return finder.execute({ ...values, specialty, patterns, longest });
 }
@@ -122,7 +122,7 @@ async function readRanks(db: Db, ranks: Rank[], values: Values): Promise<RankedR
     const from = place === values.key4 ? {} : START_OF_RANK;
     const earlier = JSON.stringify(ranks.slice(0, place));
     const found = await readRank(db, rank, { ...values, ...from, earlier, limit });
-    rows.push(...found.map((row) => ({ ...row, rank: place })));
+    rows.push(...found.map((row) => ({ rank: place, ...row })));
   }
   return rows;
 }
@@ -176,9 +176,9 @@ function presentProvider(
   const cancellable = (later ?? first).find(({ start }) => new Date(start) > cancellableAfter);
   const present = (slot: FreeSlot): Slot => presentFreeSlot(slot, doctor.id, serviceType);
   return {
+    serviceType,
     ...doctor,
     languages: presentLanguages(doctor.languages, language),
-    serviceType,
     service: presentService(row.serviceCode, row.serviceName),
     price: first[0].price,
     slots: first.map(present),

@@ -70,3 +70,8 @@ export function searchPatterns(search: string): Record<'exact' | 'near', string[
     near: words.map((word) => nearPattern(word)),
   };
 }
+
+/** The pattern to give a trigram index, which serves `like` and not `like all`. */
+export function longestPattern(patterns: string[]): string | undefined {
+  return patterns.toSorted((one, other) => other.length - one.length)[0];
+}
