@@ -1,6 +1,7 @@
 import { after, DAY_MS, type ErrorCode, type OwnProblem, type Problem } from '@portal/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { statement } from '../../db/database';
 import { accessLog, problems, visits, type ProblemRow, type VisitRow } from '../../db/tables';
 import type { Context, PatientCaller } from '../../platform/context';
 import { found, Refusal } from '../../platform/errors';
@@ -17,6 +18,38 @@ interface Subject {
   refusal: ErrorCode | null;
 }
 
+const findVisit = statement((db) =>
+  db
+    .select({ personId: visits.personId, status: visits.status, end: visits.end })
+    .from(visits)
+    .where(eq(visits.id, sql.placeholder('visitId')))
+    .prepare('problem_visit'),
+);
+
+const findLogLine = statement((db) =>
+  db
+    .select({ personId: accessLog.personId, kind: accessLog.kind })
+    .from(accessLog)
+    .where(eq(accessLog.id, sql.placeholder('accessLogId')))
+    .prepare('problem_log_line'),
+);
+
+const findOwnProblem = statement((db) =>
+  db
+    .select()
+    .from(problems)
+    .where(
+      and(
+        eq(problems.userId, sql.placeholder('userId')),
+        or(
+          eq(problems.visitId, sql.placeholder('visitId')),
+          eq(problems.accessLogId, sql.placeholder('accessLogId')),
+        ),
+      ),
+    )
+    .prepare('own_problem'),
+);
+
 /** A visit that was cancelled or marked is over, even while its slot is not. */
 function refusalFor({ status, end }: Pick<VisitRow, 'status' | 'end'>): ErrorCode | null {
   const now = new Date();
@@ -29,10 +62,7 @@ export async function visitSubject(
   caller: PatientCaller,
   visitId: string,
 ): Promise<Subject> {
-  const [visit] = await context.db
-    .select({ personId: visits.personId, status: visits.status, end: visits.end })
-    .from(visits)
-    .where(eq(visits.id, visitId));
+  const [visit] = await findVisit(context.db).execute({ visitId });
   await actFor(context, caller, found(visit).personId, 'visits');
   return { key: { visitId }, refusal: refusalFor(found(visit)) };
 }
@@ -43,10 +73,7 @@ export async function logLineSubject(
   lineId: string,
 ): Promise<Subject> {
   const accessLogId = Number(lineId);
-  const [line] = await context.db
-    .select({ personId: accessLog.personId, kind: accessLog.kind })
-    .from(accessLog)
-    .where(eq(accessLog.id, accessLogId));
+  const [line] = await findLogLine(context.db).execute({ accessLogId });
   const { personId, kind } = found(line);
   await actFor(context, caller, personId, 'records');
   if (personId !== caller.personId && PRIVACY_KINDS.includes(kind)) throw new Refusal('not_found');
@@ -62,14 +89,12 @@ export async function readOwnProblem(
   userId: string,
   { key, refusal }: Subject,
 ): Promise<OwnProblem> {
-  const about =
-    'visitId' in key
-      ? eq(problems.visitId, key.visitId)
-      : eq(problems.accessLogId, key.accessLogId);
-  const [row] = await db
-    .select()
-    .from(problems)
-    .where(and(eq(problems.userId, userId), about));
+  const [row] = await findOwnProblem(db).execute({
+    userId,
+    visitId: null,
+    accessLogId: null,
+    ...key,
+  });
   return { problem: row ? presentProblem(row) : null, canSend: !row && !refusal };
 }
 
