@@ -74,7 +74,7 @@ test('a patient books, pays, waits and is called, and a revocation leaves the ca
   await expect(theirs.getByRole('switch', { name: 'Allergies' })).toBeVisible();
   await inspect(theirs, 'call-sharing');
   await theirs.keyboard.press('Escape');
-  await exactly(doctors, 'Record').click();
+  await exactly(doctors, 'Medical record').click();
   await expect(shown(doctors, /penicillin/i)).toBeVisible();
   await inspect(doctors, 'call-doctor-record');
 

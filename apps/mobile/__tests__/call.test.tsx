@@ -7,7 +7,7 @@ import {
 } from '@portal/contract';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, Dimensions, type AppStateStatus } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { live, refuse, renderApp, server, settle } from '@/testing/app';
 import { doctorMe, NOW } from '@/testing/people';
@@ -310,6 +310,25 @@ describe('the doctor', () => {
     await press('Running late');
     await press('30 minutes late');
     expect(server.calls(api.announceDelay)).toMatchObject([{ body: { minutes: 30 } }]);
+  });
+
+  test('is asked at the desk before another visit ends the call', async () => {
+    const window = Dimensions.get('window');
+    act(() => Dimensions.set({ window: { ...window, width: 1280, fontScale: 1 } }));
+    try {
+      await press('Start with Anahit Sargsyan');
+      await roomBecomes(roomWith('Anahit Sargsyan'));
+      await connect();
+      await press(/Narek Minasyan/);
+      await press('Stay in the call');
+      expect(connection().connectionState).toBe('connected');
+      await press(/Narek Minasyan/);
+      await press('End the call');
+      expect(screen).toHavePathname('/doctor/visits/next');
+      expect(phone.heldDevices()).toEqual([]);
+    } finally {
+      act(() => Dimensions.set({ window }));
+    }
   });
 
   test('is in the call in one tap, and goes from Completed to the next patient', async () => {

@@ -32,6 +32,8 @@ export function serviceName(t: TFunction, { serviceType, service }: Booked): str
 
 interface DirectoryWords {
   specialty(doctor: Specialist): string;
+  /** "Cardiology · Heart Centre" */
+  practice(doctor: Specialist, facility: { name: string }): string;
   service(booked: Booked): string;
   serviceType(type: ServiceType): string;
 }
@@ -40,6 +42,7 @@ export function useDirectoryWords(): DirectoryWords {
   const { t } = useTranslation();
   return {
     specialty: (doctor) => specialtyName(t, doctor),
+    practice: (doctor, { name }) => [specialtyName(t, doctor), name].filter(Boolean).join(' · '),
     service: (booked) => serviceName(t, booked),
     serviceType: (serviceType) => serviceName(t, { serviceType, service: null }),
   };

@@ -20,10 +20,12 @@ function stripDays(today: string, chosen: string, counted: DoctorDays['days']): 
 interface Props {
   /** The visit that is open beside the list, whose day it starts on. */
   openVisit?: { id: string; start: string };
+  /** Takes the place of opening the visit on top. */
+  onChoose?: (visitId: string) => void;
 }
 
 /** The strip of days, and the chosen day's visits. */
-export function DayList({ openVisit }: Props): ReactElement {
+export function DayList({ openVisit, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const when = useWhen();
   const [picked, setPicked] = useState<string>();
@@ -70,7 +72,12 @@ export function DayList({ openVisit }: Props): ReactElement {
       <QueryState query={query}>
         {() =>
           visits.length > 0 ? (
-            <DayVisits visits={visits} isToday={day === today} openVisitId={openVisit?.id} />
+            <DayVisits
+              visits={visits}
+              isToday={day === today}
+              openVisitId={openVisit?.id}
+              onChoose={onChoose}
+            />
           ) : (
             empty
           )

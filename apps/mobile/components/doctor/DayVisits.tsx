@@ -11,17 +11,23 @@ interface Props {
   visits: Visit[];
   isToday: boolean;
   openVisitId?: string;
+  onChoose?: (visitId: string) => void;
 }
 
 /** Today opens at now: what lies behind is folded away, with a count of what is still to close. */
-export function DayVisits({ visits, isToday, openVisitId }: Props): ReactElement {
+export function DayVisits({ visits, isToday, openVisitId, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const [unfolded, setUnfolded] = useState(false);
   const earlier = isToday ? visits.filter((visit) => isEarlier(visit, now)) : [];
   const toClose = earlier.filter(({ status }) => status === 'booked').length;
   const row = (visit: Visit): ReactElement => (
-    <DoctorVisitRow key={visit.id} visit={visit} openVisitId={openVisitId} />
+    <DoctorVisitRow
+      key={visit.id}
+      visit={visit}
+      isOpen={visit.id === openVisitId}
+      onChoose={onChoose}
+    />
   );
 
   return (

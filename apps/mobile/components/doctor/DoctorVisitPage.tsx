@@ -7,7 +7,7 @@ import { ErrorNotice, QueryState, Screen, shownData } from '@/components/ui';
 import { CallTimeline } from '@/components/visits/CallTimeline';
 import { CancelVisitButton } from '@/components/visits/CancelVisitButton';
 import { followClock, useDoctorVisitQuery } from '@/store/visits';
-import { DayList } from './DayList';
+import { DayBesideVisit } from './DayBesideVisit';
 import { Desk, Pane } from './Desk';
 import { DoctorCall } from './DoctorCall';
 import { OutcomeButtons } from './OutcomeButtons';
@@ -57,7 +57,7 @@ export function DoctorVisitPage({ visitId, wantsCall }: Props): ReactElement {
         title={title}
         day={
           <Pane>
-            <DayList openVisit={visit} />
+            <DayBesideVisit visit={visit} isTalking={call.state.link !== null} />
           </Pane>
         }
         record={<Pane footer={outcome}>{record}</Pane>}

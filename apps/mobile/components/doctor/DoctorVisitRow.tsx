@@ -15,9 +15,12 @@ import { visitLink } from './visit-link';
 
 interface Props {
   visit: Visit;
-  /** The visit that is open beside the list, which this one would replace. */
-  openVisitId?: string;
+  /** It is open beside the list. */
+  isOpen?: boolean;
+  onChoose?: (visitId: string) => void;
 }
+
+const openOnTop = (visitId: string): void => router.push(visitLink(visitId));
 
 function presenceOf({ consultation }: Visit, now: Date, t: TFunction): string | null {
   if (!consultation?.patientInRoom || !consultation.patientEnteredAt) return null;
@@ -41,22 +44,16 @@ export function AttentionChip({ visit }: { visit: Visit }): ReactElement {
   return <Chip tone="warning" icon="alert-circle" label={t('doctor.day.open')} />;
 }
 
-export function DoctorVisitRow({ visit, openVisitId }: Props): ReactElement {
+export function DoctorVisitRow({ visit, isOpen, onChoose = openOnTop }: Props): ReactElement {
   const { t } = useTranslation();
   const when = useWhen();
   const words = useDirectoryWords();
   const presence = presenceOf(visit, useNow(), t);
   const isCramped = useIsCramped();
-  const isOpen = visit.id === openVisitId;
-
-  function open(): void {
-    if (!openVisitId) router.push(visitLink(visit.id));
-    else if (!isOpen) router.replace(visitLink(visit.id));
-  }
 
   return (
     <Card
-      onPress={open}
+      onPress={() => onChoose(visit.id)}
       highlighted={visit.consultation?.patientInRoom}
       tone={isOpen ? 'info' : undefined}
     >

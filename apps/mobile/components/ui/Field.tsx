@@ -89,7 +89,8 @@ export function Field({
   );
 }
 
-const MAX_SEARCH_LENGTH = 100;
+/** The server refuses a longer search. */
+export const MAX_SEARCH_LENGTH = 100;
 
 export function SearchField(props: FieldProps): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
+import { MAX_SEARCH_LENGTH } from './Field';
 
 const TYPING_PAUSE_MS = 250;
-/** The server refuses a longer search. */
-const MAX_LENGTH = 100;
 
 interface Search {
   /** For a `SearchField`. */
@@ -14,6 +13,6 @@ interface Search {
 
 export function useSearch(): Search {
   const [value, onChangeText] = useState('');
-  const [q] = useDebounce(value.trim().slice(0, MAX_LENGTH), TYPING_PAUSE_MS);
+  const [q] = useDebounce(value.trim().slice(0, MAX_SEARCH_LENGTH), TYPING_PAUSE_MS);
   return { field: { value, onChangeText }, q };
 }

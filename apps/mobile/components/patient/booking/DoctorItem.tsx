@@ -1,7 +1,8 @@
 import type { DoctorAtFacility } from '@portal/contract';
 import type { ReactElement, ReactNode } from 'react';
+import { useDirectoryWords } from '@/components/directory/directory-words';
 import { Avatar, Item } from '@/components/ui';
-import { joinFilled, useBookingWords } from './use-booking-words';
+import { joinFilled } from './use-booking-words';
 
 interface Props {
   doctor: DoctorAtFacility;
@@ -11,12 +12,12 @@ interface Props {
 }
 
 export function DoctorItem({ doctor, detail = '', trailing }: Props): ReactElement {
-  const words = useBookingWords();
+  const words = useDirectoryWords();
   return (
     <Item
       leading={<Avatar name={doctor.name} />}
       title={doctor.name}
-      subtitle={joinFilled([words.practice(doctor), detail], '\n')}
+      subtitle={joinFilled([words.practice(doctor, doctor.facility), detail], '\n')}
       trailing={trailing}
     />
   );

@@ -1,12 +1,9 @@
-import type { DoctorAtFacility, Facility } from '@portal/contract';
+import type { Facility } from '@portal/contract';
 import { useTranslation } from 'react-i18next';
 import { useWhen } from '@/components/ui';
-import { specialtyName } from '@/components/directory/directory-words';
 
 interface BookingWords {
   price(amount: number): string;
-  /** "Cardiology · Heart Centre" */
-  practice(doctor: DoctorAtFacility): string;
 }
 
 export function useBookingWords(): BookingWords {
@@ -14,7 +11,6 @@ export function useBookingWords(): BookingWords {
   const when = useWhen();
   return {
     price: (amount) => (amount === 0 ? t('common.free') : when.amd(amount)),
-    practice: (doctor) => joinFilled([specialtyName(t, doctor), doctor.facility.name], ' · '),
   };
 }
 

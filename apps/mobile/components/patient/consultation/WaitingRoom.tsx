@@ -47,7 +47,7 @@ export function WaitingRoom({ visit, call }: { visit: VisitDetail; call: Call })
         <Item
           leading={<Avatar name={doctor.name} tone="info" />}
           title={doctor.name}
-          subtitle={`${words.specialty(doctor)} · ${facility.name}`}
+          subtitle={words.practice(doctor, facility)}
         />
         <VisitSentence visit={visit} isInRoom={call.phase === 'waiting' && !failure} />
         {visit.callTaker && (

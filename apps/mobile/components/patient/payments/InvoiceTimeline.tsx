@@ -1,7 +1,8 @@
 import type { Invoice, InvoiceEvent } from '@portal/contract';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useShareDocument } from '@/components/documents/use-share-document';
 import {
   Card,
   GroupLabel,
@@ -13,7 +14,6 @@ import {
   useWhen,
 } from '@/components/ui';
 import { useLanguage } from '@/lib/i18n';
-import { shareDocument } from '@/lib/share-document';
 import { receiptOf } from './receipt';
 import { useInvoice } from './use-invoice';
 import { eventDetails, eventTitle } from './words';
@@ -36,22 +36,17 @@ export function TimelineCard({ invoice }: { invoice: Invoice }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const when = useWhen();
-  const [receiptFailed, setReceiptFailed] = useState(false);
-
-  function shareReceipt(): void {
-    setReceiptFailed(false);
-    shareDocument(receiptOf(invoice, t, language)).catch(() => setReceiptFailed(true));
-  }
+  const receipt = useShareDocument(() => receiptOf(invoice, t, language));
 
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-3">
         <GroupLabel>{when.amd(invoice.amountAmd)}</GroupLabel>
         {invoice.paidAt && (
-          <TextLink label={t('payments.receipt.title')} onPress={shareReceipt} className="-my-3" />
+          <TextLink label={t('payments.receipt.title')} onPress={receipt.share} className="-my-3" />
         )}
       </View>
-      {receiptFailed && <Notice>{t('payments.receipt.failed')}</Notice>}
+      {receipt.error !== undefined && <Notice>{t('payments.receipt.failed')}</Notice>}
       {invoice.timeline.map((event, position) => (
         <Item
           key={invoice.timeline.length - position}

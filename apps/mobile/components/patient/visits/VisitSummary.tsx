@@ -60,7 +60,7 @@ export function VisitSummary({ visit }: { visit: VisitDetail }): ReactElement {
         <Item
           leading={<Avatar name={doctor.name} tone="info" />}
           title={doctor.name}
-          subtitle={`${words.specialty(doctor)} · ${facility.name}`}
+          subtitle={words.practice(doctor, facility)}
         />
         {visit.serviceType !== 'consultation' && (
           <DetailLine icon="map-pin">{addressOf(facility)}</DetailLine>

@@ -31,7 +31,7 @@ export const doctor = {
     call: 'Call patient',
     startCall: 'Start video call',
     roomOpens: 'The room opens 15 minutes before the start.',
-    record: 'Record',
+    record: 'Medical record',
     guardianFor: '{{name}}, for {{patient}}',
     completedAndNext: 'Completed, and next patient',
     dial: 'Call {{phone}}',
@@ -41,6 +41,12 @@ export const doctor = {
     blocked: 'The visit is not paid. It can take place as soon as it is.',
     bothFrom: 'Completed works from {{complete}}, No-show from {{noShow, time}}',
     noShowFrom: 'No-show works from {{noShow, time}}',
+  },
+  hangUp: {
+    title: 'End the call?',
+    message: 'Opening another visit ends this call.',
+    confirm: 'End the call',
+    stay: 'Stay in the call',
   },
   late: {
     title: 'Running late',

@@ -42,6 +42,12 @@ export const doctor = {
     bothFrom: '«Ավարտված»՝ սկսած {{complete}}, «Չներկայացած»՝ {{noShow, time}}',
     noShowFrom: '«Չներկայացած»՝ սկսած {{noShow, time}}',
   },
+  hangUp: {
+    title: 'Ավարտե՞լ զանգը',
+    message: 'Այլ այց բացելիս այս զանգը կավարտվի։',
+    confirm: 'Ավարտել զանգը',
+    stay: 'Շարունակել զանգը',
+  },
   late: {
     title: 'Ուշանում եմ',
     message:

@@ -46,6 +46,12 @@ export const doctor = {
     bothFrom: '«Завершён» откроется {{complete}}, «Неявка» — в {{noShow, time}}',
     noShowFrom: '«Неявка» откроется в {{noShow, time}}',
   },
+  hangUp: {
+    title: 'Завершить звонок?',
+    message: 'Если открыть другой визит, этот звонок завершится.',
+    confirm: 'Завершить звонок',
+    stay: 'Продолжить разговор',
+  },
   late: {
     title: 'Задерживаюсь',
     message:
