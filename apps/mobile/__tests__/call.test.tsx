@@ -328,6 +328,7 @@ describe('the doctor', () => {
       expect(phone.heldDevices()).toEqual([]);
     } finally {
       act(() => Dimensions.set({ window }));
+      await settle();
     }
   });
 
