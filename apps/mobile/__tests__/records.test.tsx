@@ -61,6 +61,20 @@ test('a failed load of the tests is not an empty list, and leaves the certificat
   server.on(api.listCovidTests, refuse('ehealth_unavailable'));
   await renderApp('/records');
   expect(screen.queryByText('No COVID tests found.')).toBeNull();
+  expect(screen.getByText('Could not be read')).toBeTruthy();
+  expect(screen.getByText('Share as PDF')).toBeTruthy();
+});
+
+test('doses that could not be read are not "none", and can be tried again', async () => {
+  server.on(api.getCertificate, refuse('ehealth_unavailable'));
+  await renderApp('/records');
+  expect(screen.getByText('Could not be read')).toBeTruthy();
+  expect(screen.getByText(/^This does not mean that there are none\./)).toBeTruthy();
+  expect(screen.queryByText('No vaccination certificate')).toBeNull();
+
+  server.on(api.getCertificate, certificate);
+  fireEvent.press(screen.getByText('Retry'));
+  await settle();
   expect(screen.getByText('Share as PDF')).toBeTruthy();
 });
 

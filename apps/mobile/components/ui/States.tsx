@@ -75,8 +75,14 @@ export interface Query<Data> {
   refetch(): unknown;
 }
 
+interface AwaitingProps<Data> {
+  query: Query<Data>;
+  /** What to say of a failure, in place of the general title and before its cause. */
+  ifFailed?: { title: string; hint: string };
+}
+
 /** What stands in for data that has not come. A failure is never shown as an empty list. */
-export function Awaiting({ query }: { query: Query<unknown> }): ReactElement {
+export function Awaiting({ query, ifFailed }: AwaitingProps<unknown>): ReactElement {
   const { t } = useTranslation();
   const failure = failureOf(query.error);
   if (!failure || query.isFetching) return <Loading />;
@@ -85,8 +91,8 @@ export function Awaiting({ query }: { query: Query<unknown> }): ReactElement {
       <EmptyState
         icon={failure.code === 'offline' ? 'wifi-off' : 'alert-circle'}
         tone="warning"
-        title={t('common.notLoaded')}
-        message={failure.message}
+        title={ifFailed?.title ?? t('common.notLoaded')}
+        message={ifFailed ? `${ifFailed.hint} ${failure.message}` : failure.message}
       >
         <Button
           variant="outline"
@@ -124,19 +130,19 @@ export function shownData<Data>({ currentData, error }: Query<Data>): Data | und
   return code === 'not_found' || code === 'records_closed' ? undefined : currentData;
 }
 
-interface QueryStateProps<Data> {
-  query: Query<Data>;
+interface QueryStateProps<Data> extends AwaitingProps<Data> {
   alwaysShowUpdated?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 export function QueryState<Data>({
   query,
+  ifFailed,
   alwaysShowUpdated,
   children,
 }: QueryStateProps<Data>): ReactElement {
   const data = shownData(query);
-  if (data === undefined) return <Awaiting query={query} />;
+  if (data === undefined) return <Awaiting query={query} ifFailed={ifFailed} />;
   return (
     <>
       <Staleness query={query} always={alwaysShowUpdated} />

@@ -31,6 +31,7 @@ function OpenRecords(): ReactElement {
   const { t } = useTranslation();
   const certificate = useCertificateQuery({ query: { personId } });
   const tests = useCovidTestsInfiniteQuery({ query: { personId } });
+  const unreadable = { title: t('record.unreadable'), hint: t('record.unreadableHint') };
   return (
     <Screen
       tab
@@ -40,11 +41,11 @@ function OpenRecords(): ReactElement {
       <ProfileSwitcher />
       {relation !== 'self' && <Text variant="subtitle">{fullName(person)}</Text>}
       <GroupLabel>{t('covid.certificate')}</GroupLabel>
-      <QueryState query={certificate} alwaysShowUpdated>
+      <QueryState query={certificate} ifFailed={unreadable} alwaysShowUpdated>
         {(data) => <CertificateCard certificate={data} />}
       </QueryState>
       <GroupLabel>{t('covid.tests')}</GroupLabel>
-      <QueryState query={tests}>
+      <QueryState query={tests} ifFailed={unreadable}>
         {(data) =>
           itemsOf(data).length > 0 ? (
             itemsOf(data).map((test) => <TestCard key={test.id} test={test} />)
