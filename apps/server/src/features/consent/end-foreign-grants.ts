@@ -3,6 +3,7 @@ import { and, eq, gte } from 'drizzle-orm';
 import { visitSharings, type ConsentRow } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 import { announceChange } from './announce';
+import { isLive } from './decide';
 import { saveEntries } from './entries';
 import { loadStanding } from './standing';
 
@@ -27,14 +28,15 @@ export async function endForeignGrants(
 ): Promise<void> {
   const restored = await loadStanding(tx.db, restoredId);
   const standing = await loadStanding(tx.db, survivorId);
-  const foreign = standing.entries.filter(({ state, granteeType, granteeId, grantedAt }) => {
-    if (state !== 'granted' || !grantedAt) return false;
+  const isForeign = ({ granteeType, granteeId, grantedAt }: ConsentRow): boolean => {
+    if (!grantedAt) return false;
     const brought = restored.choices.entry(granteeType, granteeId)?.grantedAt;
-    return (
-      grantedAt.getTime() === brought?.getTime() || (foreignSince && grantedAt >= foreignSince)
-    );
-  });
-  const entries = foreign.map((grant) => ended(grant, standing.now));
+    if (grantedAt.getTime() === brought?.getTime()) return true;
+    return foreignSince !== null && grantedAt >= foreignSince;
+  };
+  const entries = standing.entries
+    .filter((entry) => isLive(entry, standing.now) && isForeign(entry))
+    .map((grant) => ended(grant, standing.now));
   await saveEntries(tx, entries, entries);
   if (foreignSince) {
     await tx.db
