@@ -1,6 +1,6 @@
 import html from 'html-template-tag';
 
-interface Action {
+export interface Action {
   id: string;
   label: string;
   path: string;

@@ -5,7 +5,7 @@ import type { Demo } from '../demo';
 import type { Faults } from '../faults';
 import type { Credentials } from '../national';
 import type { Sms } from '../sms-centre';
-import { button } from './button';
+import { button, type Action } from './button';
 import { CHECKS, type Check } from './checks';
 import { CONSULTATION_NOW } from './consultation';
 import { deskPanel } from './desk-panel';
@@ -54,35 +54,36 @@ function cast({ patients, doctors, children }: CheckSetUp): string {
   </ul>`;
 }
 
-function checkCard({ title, steps }: Check, n: string, setUp?: CheckSetUp): string {
-  const label = setUp ? 'Set up again' : 'Set up';
-  const action = { id: `set-up-${n}`, label, path: `checks/${n}`, spoken: `${label}: check ${n}` };
-  return html`<article class="card" id="check-${n}" data-live>
+function setUpCard(
+  id: string,
+  check: Check,
+  setUp: CheckSetUp | undefined,
+  action: Action,
+  disc = '',
+): string {
+  return html`<article class="card" id="${id}" data-live>
     <header>
-      <span class="disc">${n}</span>
-      <h3>${title}</h3>
+      $${disc}
+      <h3>${check.title}</h3>
       $${button(action)}
     </header>
     <ol>
-      ${steps.map((step) => html`<li>${step}</li>`)}
+      ${check.steps.map((step) => html`<li>${step}</li>`)}
     </ol>
     $${setUp ? cast(setUp) : ''}
   </article>`;
 }
 
+function checkCard(check: Check, n: string, setUp?: CheckSetUp): string {
+  const label = setUp ? 'Set up again' : 'Set up';
+  const action = { id: `set-up-${n}`, label, path: `checks/${n}`, spoken: `${label}: check ${n}` };
+  return setUpCard(`check-${n}`, check, setUp, action, html`<span class="disc">${n}</span>`);
+}
+
 function consultationCard(setUp?: CheckSetUp): string {
-  const { title, steps } = CONSULTATION_NOW;
   const label = setUp ? 'Start another' : 'Start a consultation';
-  return html`<article class="card" id="consultation" data-live>
-    <header>
-      <h3>${title}</h3>
-      $${button({ id: 'start-consultation', label, path: 'consultation' })}
-    </header>
-    <ol>
-      ${steps.map((step) => html`<li>${step}</li>`)}
-    </ol>
-    $${setUp ? cast(setUp) : ''}
-  </article>`;
+  const action = { id: 'start-consultation', label, path: 'consultation' };
+  return setUpCard('consultation', CONSULTATION_NOW, setUp, action);
 }
 
 function demoPeople({ standIns, patientOrigin, doctorOrigin }: Demo): string {

@@ -1,5 +1,5 @@
 import type { Appointment, Bundle, BundleEntry, Consent, Resource, Slot } from '@medplum/fhirtypes';
-import { SYSTEM } from '@portal/server/gateways/ehealth/codes';
+import { SYSTEM, TERMINOLOGY } from '@portal/server/gateways/ehealth/codes';
 import { concept } from '@portal/server/gateways/ehealth/reporting/resources';
 import { updateEntry } from '@portal/server/gateways/ehealth/reporting/writes';
 
@@ -26,8 +26,6 @@ export interface ClinicDesk {
   refuseConsent(personId: string, doctorId?: string): Promise<boolean>;
   liveAppointments(slotId: string): Promise<Stored<Appointment>[]>;
 }
-
-const TERMINOLOGY = 'http://terminology.hl7.org/CodeSystem';
 
 function create(resource: Resource): BundleEntry {
   return { resource, request: { method: 'POST', url: resource.resourceType } };

@@ -1,12 +1,16 @@
 import type { Observation, Resource } from '@medplum/fhirtypes';
 import { addToDay, dayOf } from '@portal/contract';
-import { COVID_RESULTS, COVID_TESTS, SYSTEM } from '@portal/server/gateways/ehealth/codes';
+import {
+  COVID_RESULTS,
+  COVID_TESTS,
+  SYSTEM,
+  TERMINOLOGY,
+} from '@portal/server/gateways/ehealth/codes';
 import { concept } from '@portal/server/gateways/ehealth/reporting/resources';
 import { demoCertificate } from './certificate';
 import type { Identity } from './identities';
 import type { NewCovidTest } from './types';
 
-const TERMINOLOGY = 'http://terminology.hl7.org/CodeSystem';
 const CLINIC = 'Polyclinic No. 8';
 
 const DIAGNOSES = [

@@ -1,12 +1,10 @@
 import type { Condition, Consent, ConsentProvision, Encounter, Resource } from '@medplum/fhirtypes';
 import { addToDay, ALL_PARTS, api, dayOf, type SharingChoice } from '@portal/contract';
-import { SYSTEM } from '@portal/server/gateways/ehealth/codes';
+import { SYSTEM, TERMINOLOGY } from '@portal/server/gateways/ehealth/codes';
 import { concept } from '@portal/server/gateways/ehealth/reporting/resources';
 import { randomUUID } from 'node:crypto';
 import type { SignedInClient } from '../signed-in-client';
 import { readRecord } from './consenting';
-
-const TERMINOLOGY = 'http://terminology.hl7.org/CodeSystem';
 
 /** Writes resources into the national system as its administrator. */
 export async function putResources(origin: string, resources: Resource[]) {

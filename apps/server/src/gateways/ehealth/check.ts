@@ -17,7 +17,7 @@ const CODE = 'http://loinc.org|94500-6';
 /** Each kind of search that the portal makes, with values that match nothing. A test holds it complete. */
 export const SEARCHES: [ResourceType, ...Query[]][] = [
   ['Patient', BY_ID, BY_IDENTIFIER, FEED, { link: PATIENT }],
-  ['RelatedPerson', BY_IDENTIFIER, { patient: PATIENT }],
+  ['RelatedPerson', BY_IDENTIFIER],
   ['Organization', BY_ID, FEED],
   ['Practitioner', BY_ID, BY_IDENTIFIER, FEED],
   ['PractitionerRole', BY_ID, FEED, { practitioner: `Practitioner/${NO_ID}` }],

@@ -1,13 +1,16 @@
 import type { CovidTest, Relation } from '@portal/contract';
 
+/** Where HL7's own code systems stand. */
+export const TERMINOLOGY = 'http://terminology.hl7.org/CodeSystem';
+
 export const SYSTEM = {
   loinc: 'http://loinc.org',
   snomed: 'http://snomed.info/sct',
   cvx: 'http://hl7.org/fhir/sid/cvx',
   icd10: 'http://hl7.org/fhir/sid/icd-10',
-  roleCode: 'http://terminology.hl7.org/CodeSystem/v3-RoleCode',
-  actCode: 'http://terminology.hl7.org/CodeSystem/v3-ActCode',
-  actReason: 'http://terminology.hl7.org/CodeSystem/v3-ActReason',
+  roleCode: `${TERMINOLOGY}/v3-RoleCode`,
+  actCode: `${TERMINOLOGY}/v3-ActCode`,
+  actReason: `${TERMINOLOGY}/v3-ActReason`,
   serviceType: 'urn:national-patient-health:service-type',
 } as const;
 

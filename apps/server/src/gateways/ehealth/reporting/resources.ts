@@ -1,10 +1,8 @@
 import type { CodeableConcept, Coding, Consent, Invoice } from '@medplum/fhirtypes';
 import type { RecordPart } from '@portal/contract';
-import { EXTENSION, SYSTEM } from '../codes';
+import { EXTENSION, SYSTEM, TERMINOLOGY } from '../codes';
 import { reportIdentifier } from './own-reports';
 import type { ConsentReport, InvoiceReport } from '../types';
-
-const TERMINOLOGY = 'http://terminology.hl7.org/CodeSystem';
 
 const RESOURCE_TYPES = 'http://hl7.org/fhir/resource-types';
 
