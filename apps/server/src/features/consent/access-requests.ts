@@ -1,6 +1,7 @@
 import { ALL_PARTS, screens, type AccessRequestState } from '@portal/contract';
 import { eq, sql } from 'drizzle-orm';
 import { statement, type Db } from '../../db/database';
+import { together } from '../../db/pipeline';
 import { placeholdersOf } from '../../db/placeholders';
 import { accessRequests, visits } from '../../db/tables';
 import type { Context, DoctorCaller, PatientCaller } from '../../platform/context';
@@ -75,23 +76,28 @@ export async function requestAccess(
 ): Promise<AccessRequestState> {
   const { personId } = (await readDoctorsVisit(context.db, doctorId, visitId)).visit;
   return context.transact(async (tx) => {
-    await lockPerson(tx, personId);
-    const { visit, doctor } = await readDoctorsVisit(tx.db, doctorId, visitId);
+    const [, { visit, doctor }, status] = await together([
+      lockPerson(tx, personId),
+      readDoctorsVisit(tx.db, doctorId, visitId),
+      statusOf(tx.db, visitId),
+    ]);
     const at = new Date();
     if (isOver(visit, at)) throw new Refusal('visit_closed');
-    if (await statusOf(tx.db, visitId)) throw new Refusal('already_requested');
+    if (status) throw new Refusal('already_requested');
     const seen = await decideForVisit(tx.db, visit, at);
     const parts = ALL_PARTS.filter((part) => !seen.parts.includes(part));
     if (parts.length === 0) throw new Refusal('has_access');
 
-    await insertRequest(tx.db).execute({ visitId, personId, status: 'open', parts });
-    await logEvents(tx, personId, [{ kind: 'requested', at, grantee: doctor, visitId, parts }]);
-    await notifyPerson(tx, personId, {
-      kind: 'consent',
-      key: 'consentNotices.requested',
-      params: { doctor: doctor.name, start: visit.start.toISOString() },
-      targetRoute: screens.consents,
-    });
+    await together([
+      insertRequest(tx.db).execute({ visitId, personId, status: 'open', parts }),
+      logEvents(tx, personId, [{ kind: 'requested', at, grantee: doctor, visitId, parts }]),
+      notifyPerson(tx, personId, {
+        kind: 'consent',
+        key: 'consentNotices.requested',
+        params: { doctor: doctor.name, start: visit.start.toISOString() },
+        targetRoute: screens.consents,
+      }),
+    ]);
     announceToPatient(tx, personId);
     return { state: 'asked' };
   });
@@ -123,16 +129,20 @@ export async function declineRequest(
   await actFor(context, caller, personId, 'records');
 
   await context.transact(async (tx) => {
-    await lockPerson(tx, personId);
+    const [, status, grantee] = await together([
+      lockPerson(tx, personId),
+      statusOf(tx.db, visitId),
+      readGrantee(tx.db, { type: 'doctor', id: doctorId }),
+    ]);
     const { actorPersonId, guardianName } = await actorOf(tx, caller, personId);
-    const status = await statusOf(tx.db, visitId);
     if (status === 'declined') return;
     if (status === 'allowed') throw new Refusal('consent_stale');
 
-    await setRequestStatus(tx, visitId, 'declined');
-    const grantee = await readGrantee(tx.db, { type: 'doctor', id: doctorId });
-    await logEvents(tx, personId, [
-      { kind: 'declined', at: new Date(), grantee, actorPersonId, guardianName },
+    await together([
+      setRequestStatus(tx, visitId, 'declined'),
+      logEvents(tx, personId, [
+        { kind: 'declined', at: new Date(), grantee, actorPersonId, guardianName },
+      ]),
     ]);
     announceToPatient(tx, personId);
   });

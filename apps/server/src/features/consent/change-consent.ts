@@ -5,9 +5,11 @@ import {
   type ConsentChoice,
   type ConsentKey,
 } from '@portal/contract';
-import type { PatientCaller } from '../../platform/context';
+import { together } from '../../db/pipeline';
+import type { Context, PatientCaller } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
+import { actFor, lockPerson } from '../people';
 import { closeAnsweredRequests } from './access-requests';
 import { actorOf, tellOtherGuardians, type Actor } from './actor';
 import { announceChange } from './announce';
@@ -23,7 +25,17 @@ import { dropSharings } from './sharings';
 import { loadStanding, type Entry, type Standing } from './standing';
 import { logEvents } from './write-log';
 
-/** Grants, revokes, or changes the parts or the end date. The person's row must be locked. */
+/** Grants, revokes, or changes the parts or the end date. */
+export async function setConsent(
+  context: Context,
+  caller: PatientCaller,
+  key: ConsentKey,
+  choice: ConsentChoice,
+): Promise<Consent> {
+  const personId = await actFor(context, caller, key.personId, 'records');
+  return context.transact((tx) => changeConsent(tx, caller, { ...key, personId }, choice));
+}
+
 export async function changeConsent(
   tx: Tx,
   caller: PatientCaller,
@@ -31,29 +43,39 @@ export async function changeConsent(
   choice: ConsentChoice,
 ): Promise<Consent> {
   const { personId } = key;
-  const actor = await actorOf(tx, caller, personId);
   const reader = readerOf(caller, personId);
   const about = granteeOf(key);
-  const standing = await loadStanding(tx.db, personId, { about });
+  const [, standing] = await together([
+    lockPerson(tx, personId),
+    loadStanding(tx.db, personId, { about }),
+  ]);
+  const actor = await actorOf(tx, caller, personId);
   const grantee = standing.grantee(about);
   const before = standing.choices.entry(grantee.type, grantee.id);
   if (choice.granted) checkGrant(choice, before, standing.now);
-  // A renewal can come before the expiry's own job, which would then find nothing to log.
+  // A renewal can come before the expiry's own work, which would then find nothing to log.
   if (before) await logExpiry(tx, before, standing.now);
 
   const plan = planChange(standing, grantee, choice, reader);
-  const changed = hasEffect(standing, plan) ? [...plan.withdrawn, plan.entry] : plan.withdrawn;
-  await saveEntries(tx, [plan.entry, ...plan.withdrawn], changed);
-  if (plan.replacesSharing && standing.choices.sharingsWith(grantee.id).length > 0) {
-    await dropSharings(tx, personId, grantee.id);
-  }
+  return presentConsent(await applyPlan(tx, standing, plan, actor), grantee, reader);
+}
 
-  const outcome = { ...standing, choices: plan.choices };
-  await closeAnsweredRequests(tx, outcome);
-  await logChanges(tx, outcome, changed, actor);
-  if (changed.length > 0) await tellOfEntry(tx, plan.entry, actor);
+/** Stores, logs and announces a change. Gives the standing that results. */
+async function applyPlan(tx: Tx, standing: Standing, plan: Plan, actor: Actor): Promise<Standing> {
+  const { entry, withdrawn, choices } = plan;
+  const { personId, grantee } = entry;
+  const changed = hasEffect(standing, plan) ? [...withdrawn, entry] : withdrawn;
+  const dropsSharing = plan.replacesSharing && standing.choices.sharingsWith(grantee.id).length > 0;
+  const outcome = { ...standing, choices };
+  await together([
+    saveEntries(tx, [entry, ...withdrawn], changed),
+    dropsSharing && dropSharings(tx, personId, grantee.id),
+    closeAnsweredRequests(tx, outcome),
+    logChanges(tx, outcome, changed, actor),
+    changed.length > 0 && tellOfEntry(tx, entry, actor),
+  ]);
   announceChange(tx, outcome, [grantee]);
-  return presentConsent(outcome, grantee, reader);
+  return outcome;
 }
 
 /** Only a grant can be refused: whoever wants less access gets it, whatever they last saw. */

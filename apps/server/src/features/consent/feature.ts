@@ -1,18 +1,11 @@
-import {
-  api,
-  parseConsentId,
-  type Consent,
-  type ConsentChoice,
-  type ConsentKey,
-} from '@portal/contract';
-import type { Context, PatientCaller } from '../../platform/context';
+import { api, parseConsentId } from '@portal/contract';
 import { found } from '../../platform/errors';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import { actFor, lockPerson } from '../people';
+import { actFor } from '../people';
 import { declineRequest, readRequestState, requestAccess } from './access-requests';
 import { announceVisitEnd } from './attempt-read';
-import { changeConsent } from './change-consent';
+import { setConsent } from './change-consent';
 import { checkRecord } from './check-record';
 import { consentFeed } from './consent-feed';
 import { endingConsents } from './end-dates';
@@ -25,19 +18,6 @@ import { listPrivateEntries, setPrivateEntry } from './private-entries';
 import { consentReports, reportAgain } from './report';
 import { searchGrantees } from './search-grantees';
 import { changeSharing } from './share-visit';
-
-async function setConsent(
-  context: Context,
-  caller: PatientCaller,
-  key: ConsentKey,
-  choice: ConsentChoice,
-): Promise<Consent> {
-  const personId = await actFor(context, caller, key.personId, 'records');
-  return context.transact(async (tx) => {
-    await lockPerson(tx, personId);
-    return changeConsent(tx, caller, { ...key, personId }, choice);
-  });
-}
 
 export const consentFeature: Feature = {
   routes: [

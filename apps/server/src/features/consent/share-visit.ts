@@ -6,6 +6,7 @@ import {
   type SharingChoice,
   type VisitAccess,
 } from '@portal/contract';
+import { together } from '../../db/pipeline';
 import type { VisitRow } from '../../db/tables';
 import type { Context, PatientCaller } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
@@ -31,8 +32,11 @@ export async function changeSharing(
   const visit = await readVisitRow(context.db, visitId);
   await actFor(context, caller, visit.personId, 'records');
   return context.transact(async (tx) => {
-    await lockPerson(tx, visit.personId);
-    return shareVisit(tx, caller, visit, choice);
+    const [, access] = await together([
+      lockPerson(tx, visit.personId),
+      shareVisit(tx, caller, visit, choice),
+    ]);
+    return access;
   });
 }
 
@@ -43,10 +47,10 @@ export async function shareVisit(
   { id: visitId, personId, doctorId }: Pick<VisitRow, 'id' | 'personId' | 'doctorId'>,
   { parts, includePrivate = false, narrowOthers }: SharingChoice,
 ): Promise<VisitAccess> {
+  const standing = await loadStanding(tx.db, personId, { sharingWith: doctorId });
   const actor = await actorOf(tx, caller, personId);
   const reader = readerOf(caller, personId);
   const scope = scopeFor(reader, { parts, includePrivate });
-  const standing = await loadStanding(tx.db, personId, { sharingWith: doctorId });
   const visit = standing.visits.find(({ id }) => id === visitId);
   if (!visit) throw new Refusal('visit_closed');
 
@@ -54,8 +58,8 @@ export async function shareVisit(
   const others = narrowOthers ? narrowedOthers(standing, visit, scope, reader) : [];
   // The visit's own row comes last, which makes it the latest choice for later bookings.
   const rows = [...others, { ...scope, visitId, decidesAlone: true, chosenAt: choiceTime }];
-  const sharings = [...choices.sharingsWith(doctorId)];
-  for (const row of rows) sharings.push(await addSharing(tx, { ...row, personId, doctorId }));
+  const added = await together(rows.map((row) => addSharing(tx, { personId, doctorId, ...row })));
+  const sharings = [...added, ...choices.sharingsWith(doctorId)];
   const outcome = { ...standing, choices: withSharings(choices, doctorId, sharings) };
 
   const answered = await closeAnsweredRequests(tx, outcome);

@@ -28,7 +28,7 @@ export async function addSharing(
   sharing: Omit<VisitSharingRow, 'id'>,
 ): Promise<VisitSharingRow> {
   const [added] = await insertSharing(tx.db).execute(sharing);
-  return { ...sharing, ...found(added) };
+  return { id: found(added).id, ...sharing };
 }
 
 const deleteWithDoctor = statement((db) =>

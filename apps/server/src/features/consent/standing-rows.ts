@@ -152,9 +152,9 @@ const rowsOfPerson = statement((db) =>
 export async function readStandingRows(
   db: Db,
   personId: string,
-  now: Date,
   { about, sharingWith = '' }: Focus,
 ): Promise<StandingRows> {
+  const now = new Date();
   const endsAfter = after(now, -ACCESS_AFTER_VISIT_MS);
   const [rows] = await rowsOfPerson(db).execute({
     personId,

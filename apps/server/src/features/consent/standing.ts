@@ -38,8 +38,9 @@ export interface Standing {
 }
 
 export async function loadStanding(db: Db, personId: string, focus: Focus = {}): Promise<Standing> {
+  const stored = await readStandingRows(db, personId, focus);
+  // Taken after the read, which may have waited for the person's lock.
   const now = new Date();
-  const stored = await readStandingRows(db, personId, now, focus);
   const grantees = new Map(stored.grantees.map((one) => [granteeKey(one.type, one.id), one]));
   const known = (type: string, id: string): Grantee | undefined =>
     grantees.get(granteeKey(type, id));
