@@ -58,8 +58,9 @@ export async function lockBill(
   { id, personId }: Pick<InvoiceRow, 'id' | 'personId'>,
 ): Promise<Bill> {
   const [owner, bill] = await together([lockOwner(tx, personId), readBill(tx.db, id)]);
-  // After a merge, the survivor was locked only after that reading.
-  return owner.id === personId ? bill : readBill(tx.db, id);
+  // A merge, or the undoing of one, may have given the invoice to somebody else.
+  const wasLocked = owner.id === personId && bill.invoice.personId === personId;
+  return wasLocked ? bill : lockBill(tx, bill.invoice);
 }
 
 function statusOf(invoice: InvoiceRow, orders: OrderRow[], justFailed: boolean): InvoiceStatus {
