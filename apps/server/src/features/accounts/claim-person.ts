@@ -2,6 +2,7 @@ import { DAY_MS } from '@portal/contract';
 import { eq, or, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { statement } from '../../db/database';
+import { together } from '../../db/pipeline';
 import { accessTokens, devices, users, type UserRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
@@ -88,9 +89,11 @@ const identifyDevice = statement((db) =>
 
 async function markIdentified(tx: Tx, device: DeviceKey): Promise<void> {
   const { userId, deviceId } = device;
-  await identifyDevice(tx.db).execute({ userId, deviceId });
-  await recordProof(tx, userId);
-  await recordUse(tx, device);
+  await together([
+    identifyDevice(tx.db).execute({ userId, deviceId }),
+    recordProof(tx, userId),
+    recordUse(tx, device),
+  ]);
   tx.publish([`user:${userId}`, `device:${deviceId}`], { kind: 'me', id: userId });
   tx.disconnect([`device:${deviceId}`]);
 }
@@ -107,10 +110,12 @@ export async function claimPerson(
 ): Promise<Refusal | { isFirstLink: boolean }> {
   const { deviceId } = caller;
   await storeMatch(context, tx, match);
-  const user = await lockUser(tx, caller.userId);
-  const device = await findDevice(tx, caller);
+  const [user, device, holderId] = await together([
+    lockUser(tx, caller.userId),
+    findDevice(tx, caller),
+    lockHolder(tx, match),
+  ]);
   if (!user || !device) throw new Refusal('unauthorized');
-  const holderId = await lockHolder(tx, match);
   const linkedWithoutPhone = match.role === 'patient' && !match.byPhone;
 
   if (!isRecentProof(device.signedInAt)) {

@@ -1,6 +1,7 @@
 import { after } from '@portal/contract';
 import { and, eq, lte, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { statement } from '../../db/database';
+import { together } from '../../db/pipeline';
 import { placeholdersOf } from '../../db/placeholders';
 import { associations, devices, users } from '../../db/tables';
 import type { Settings } from '../../platform/config/settings';
@@ -45,8 +46,11 @@ export async function startDevice(
 ): Promise<Tokens> {
   const signedInAt = new Date();
   const expiresAt = after(signedInAt, REFRESH_LIFE_MS);
-  await insertDevice(tx.db).execute({ ...device, signedInAt, expiresAt });
-  return issueTokens(tx, settings, device.id);
+  const [, tokens] = await together([
+    insertDevice(tx.db).execute({ signedInAt, expiresAt, ...device }),
+    issueTokens(tx, settings, device.id),
+  ]);
+  return tokens;
 }
 
 /** Narrows an account's devices. With no field given, it means all of them. */

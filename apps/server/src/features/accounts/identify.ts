@@ -1,5 +1,6 @@
 import { ADULT_AGE, ageOn, dayOf, type Person } from '@portal/contract';
 import { lockKey } from '../../db/lock-key';
+import { together } from '../../db/pipeline';
 import type { Caller, Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { refreshCopyForSignIn } from '../people';
@@ -41,7 +42,7 @@ export async function identify(
 
   // A refusal that is returned keeps what the transaction wrote: a failure's count, or a notice.
   const outcome = await context.transact(async (tx) => {
-    for (const { key } of counters) await lockKey(tx.db, key);
+    await together(counters.map(({ key }) => lockKey(tx.db, key)));
     // Again, because attempts made in parallel all passed the first check.
     const earlier = await failuresUnlessLocked(tx.db, counters);
     if (!match) return countFailure(tx, counters, earlier);

@@ -1,6 +1,7 @@
 import { after, DAY_MS } from '@portal/contract';
 import { eq, sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
+import { together } from '../../db/pipeline';
 import { devices, smsOutbox, users, type UserRow } from '../../db/tables';
 import type { Caller, Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
@@ -41,8 +42,7 @@ export async function lockUser(tx: Tx, userId: string): Promise<UserRow | undefi
 
 /** Locks the account of a caller whose device is still signed in and identified. */
 export async function lockCallersAccount(tx: Tx, caller: Caller): Promise<UserRow> {
-  const user = await lockUser(tx, caller.userId);
-  const device = await findDevice(tx, caller);
+  const [user, device] = await together([lockUser(tx, caller.userId), findDevice(tx, caller)]);
   if (!user || !device) throw new Refusal('unauthorized');
   if (!device.identified || !isLinked(caller)) throw new Refusal('not_identified');
   return user;

@@ -2,6 +2,7 @@ import { after, SECOND_MS } from '@portal/contract';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { isAskedFor, lookUp } from '../../db/batch';
 import { statement } from '../../db/database';
+import { together } from '../../db/pipeline';
 import { placeholdersOf } from '../../db/placeholders';
 import { devices, refreshTokens } from '../../db/tables';
 import type { Context } from '../../platform/context';
@@ -61,15 +62,17 @@ export async function refresh(context: Context, device: DeviceKey, token: string
   const { settings } = context;
   const { deviceId, userId } = device;
   await reviewedAccount(context, userId);
+  const successorHash = keyedHash(settings, 'refresh', successorOf(settings, token));
 
   const signIn = await context.transact(async (tx) => {
     const now = new Date();
-    await recordUse(tx, device);
-    const [renewed] = await renewDevice(tx.db).execute({
-      ...device,
-      expiresAt: after(now, REFRESH_LIFE_MS),
-      successorHash: keyedHash(settings, 'refresh', successorOf(settings, token)),
-    });
+    const expiresAt = after(now, REFRESH_LIFE_MS);
+    const [, [renewed], account] = await together([
+      recordUse(tx, device),
+      renewDevice(tx.db).execute({ deviceId, userId, expiresAt, successorHash }),
+      // Read while the device is locked, so that the link is the one for which it is identified.
+      readAccount(tx.db, userId),
+    ]);
     if (!renewed) return null;
     if (renewed.supersededAt && after(renewed.supersededAt, OVERLAP_MS) < now) {
       // Two parties hold this device's tokens, and nothing says which is the thief.
@@ -78,8 +81,7 @@ export async function refresh(context: Context, device: DeviceKey, token: string
     }
 
     const tokens = await issueTokens(tx, settings, deviceId, token);
-    // Read while the device is locked, so that the link is the one for which it is identified.
-    return { ...tokens, user: presentUser(settings, await readAccount(tx.db, userId), renewed) };
+    return { ...tokens, user: presentUser(settings, account, renewed) };
   });
   if (!signIn) throw new Refusal('unauthorized');
   return signIn;

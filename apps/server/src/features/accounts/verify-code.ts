@@ -2,6 +2,7 @@ import { after, type DeviceKind, type Language, type User } from '@portal/contra
 import { and, desc, eq, gt, lt, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { statement } from '../../db/database';
+import { together } from '../../db/pipeline';
 import { placeholdersOf } from '../../db/placeholders';
 import { signInCodes, users } from '../../db/tables';
 import type { Settings } from '../../platform/config/settings';
@@ -91,9 +92,12 @@ async function signInDevice(
   const identified = linkStands(settings, account) && isRecentProof(account.user.provedAt);
   const trustedUntil = identified ? await recordProof(tx, userId) : null;
   const device = { id: randomUUID(), userId, kind, identified, trustedUntil };
-  const tokens = await startDevice(tx, settings, device);
-  await recordUse(tx, { userId, deviceId: device.id });
-  if (isLinked(account.user)) await announceSignIn(tx, { userId, deviceId: device.id });
+  const key = { userId, deviceId: device.id };
+  const [tokens] = await together([
+    startDevice(tx, settings, device),
+    recordUse(tx, key),
+    isLinked(account.user) && announceSignIn(tx, key),
+  ]);
   return { ...tokens, user: presentUser(settings, account, device) };
 }
 
@@ -111,11 +115,12 @@ export async function verifyCode(
   if (known) await reviewedAccount(context, known.id, refreshCopyForSignIn);
 
   return transact(async (tx) => {
-    const spent = await spendCodes(tx.db).execute({ phoneHash });
-    if (!spent.some(({ id }) => id === codeId)) throw new Refusal('code_expired');
-
     const account = { id: randomUUID(), phone, language, lastSeenAt: new Date() };
-    const [user] = await createOrLockUser(tx.db).execute(account);
+    const [spent, [user]] = await together([
+      spendCodes(tx.db).execute({ phoneHash }),
+      createOrLockUser(tx.db).execute(account),
+    ]);
+    if (!spent.some(({ id }) => id === codeId)) throw new Refusal('code_expired');
     return signInDevice(tx, settings, found(user).id, kind);
   });
 }

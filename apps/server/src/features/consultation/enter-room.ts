@@ -8,6 +8,7 @@ import {
 } from '@portal/contract';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { together } from '../../db/pipeline';
 import type { ConsultationRow, SeatRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
@@ -101,8 +102,7 @@ async function sitDown(
 
   const seat = nextSeat(own, entry, name, now);
   const [before, progress] = [progressOf(view), nextProgress(view, seat, now)];
-  await saveSeat(tx, seat);
-  await saveProgress(tx, progress);
+  await together([saveSeat(tx, seat), saveProgress(tx, progress)]);
 
   const isOtherPresent = other !== undefined && isPresent(progress, other.side, now);
   const isReplacement = own?.id !== seat.id;

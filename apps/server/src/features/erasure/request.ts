@@ -1,5 +1,8 @@
 import { erasureDeadline, type User } from '@portal/contract';
 import { and, eq, inArray } from 'drizzle-orm';
+import { statement } from '../../db/database';
+import { together } from '../../db/pipeline';
+import { placeholdersOf } from '../../db/placeholders';
 import { erasures, type MergeRow } from '../../db/tables';
 import type { Caller, Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
@@ -15,6 +18,13 @@ import {
 import { cancelUnreachableConsultations } from '../visits';
 import { lockHousehold } from './household';
 
+const insertErasure = statement((db) =>
+  db
+    .insert(erasures)
+    .values(placeholdersOf(erasures, ['userId', 'personId', 'requestedAt', 'dueAt']))
+    .prepare('insert_erasure'),
+);
+
 export function requestDeletion(context: Context, caller: Caller): Promise<User> {
   const { userId, personId } = caller;
   return context.transact(async (tx) => {
@@ -22,13 +32,14 @@ export function requestDeletion(context: Context, caller: Caller): Promise<User>
     const user = await lockCallersAccount(tx, caller);
     if (user.deletionRequestedAt) throw new Refusal('deletion_pending');
     const requestedAt = new Date();
-    await markForDeletion(tx, userId, requestedAt);
-
-    await endDevices(tx, userId);
-    for (const id of household) await cancelUnreachableConsultations(tx, id);
-    // The person is named here, since the account may be unlinked by the time it is erased.
     const dueAt = erasureDeadline(requestedAt);
-    await tx.db.insert(erasures).values({ userId, personId, requestedAt, dueAt });
+    await together([
+      markForDeletion(tx, userId, requestedAt),
+      endDevices(tx, userId),
+      // The person is named here, since the account may be unlinked by the time it is erased.
+      insertErasure(tx.db).execute({ userId, personId, requestedAt, dueAt }),
+    ]);
+    for (const id of household) await cancelUnreachableConsultations(tx, id);
     return presentUser(context.settings, await readAccount(tx.db, userId), { identified: true });
   });
 }
