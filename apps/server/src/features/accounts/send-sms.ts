@@ -3,7 +3,6 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { ParseKeys } from 'i18next';
 import { smsOutbox, type SmsRow } from '../../db/tables';
 import { SmsRefused } from '../../gateways/sms';
-import { Throttled } from '../../gateways/throttled';
 import type { Context } from '../../platform/context';
 import { translatorFor } from '../../platform/language';
 import { storedAssociates } from '../people';
@@ -58,8 +57,7 @@ export async function sendQueuedSms(
   try {
     await context.sms.send(phone, text, minutesLeft);
   } catch (error) {
-    const refused = error instanceof SmsRefused || error instanceof Throttled;
-    if (refused) await db.update(smsOutbox).set({ sentAt: null }).where(isThis);
+    if (error instanceof SmsRefused) await db.update(smsOutbox).set({ sentAt: null }).where(isThis);
     throw error;
   }
 }

@@ -2,11 +2,13 @@ import { SECOND_MS } from '@portal/contract';
 import { Outage } from '../../platform/errors';
 import type { Settings } from '../../platform/config/settings';
 import { callOutside } from '../http';
+import { Throttled } from '../throttled';
 
 const TIMEOUT_MS = 10 * SECOND_MS;
 const ACCEPTED = 202;
 /** Kannel's answer to a valid login that names no receiver. */
 const NO_RECEIVER = 400;
+const TOO_MANY_REQUESTS = 429;
 const UCS2 = { coding: '2', charset: 'UTF-8' };
 
 /** The gateway answered that it did not take the request, so nothing was sent. */
@@ -29,7 +31,10 @@ export function createSmsGateway(settings: Settings['sms']): SmsGateway {
     const url = new URL(settings.url);
     const { userName: username, password, sender: from } = settings;
     url.search = new URLSearchParams({ username, password, from, ...fields }).toString();
-    const { status } = await callOutside('sms', url, { method: 'GET', timeoutMs: TIMEOUT_MS });
+    const request = { method: 'GET', timeoutMs: TIMEOUT_MS };
+    const { status } = await callOutside('sms', url, request).catch((error: unknown) => {
+      throw error instanceof Throttled ? new SmsRefused(TOO_MANY_REQUESTS) : error;
+    });
     if (status !== expected) throw new SmsRefused(status);
   }
 
