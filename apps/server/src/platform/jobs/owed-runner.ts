@@ -13,7 +13,7 @@ const LONGEST_RETRY_DELAY_MS = MINUTE_MS;
 const leasesOn = oncePer((db: Db) => oncePer((work: OwedWork) => createLeases(db, work)));
 
 /** What `runLeased` has started and not finished. The worker waits for it like its own work. */
-export const leasedRunsOf = oncePer((_: Context) => new Set<Promise<unknown>>());
+export const leasedRunsOf = oncePer<Context, Set<Promise<unknown>>>(() => new Set());
 
 async function attempt(context: Context, work: OwedWork, claimed: Claimed): Promise<Outcome> {
   try {
