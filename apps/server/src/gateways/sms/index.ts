@@ -31,7 +31,7 @@ export function createSmsGateway(settings: Settings['sms']): SmsGateway {
     const url = new URL(settings.url);
     const { userName: username, password, sender: from } = settings;
     url.search = new URLSearchParams({ username, password, from, ...fields }).toString();
-    const request = { method: 'GET', timeoutMs: TIMEOUT_MS };
+    const request = { method: 'GET', timeoutMs: TIMEOUT_MS } as const;
     const { status } = await callOutside('sms', url, request).catch((error: unknown) => {
       throw error instanceof Throttled ? new SmsRefused(TOO_MANY_REQUESTS) : error;
     });
