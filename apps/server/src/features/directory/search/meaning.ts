@@ -98,6 +98,7 @@ function suitedTo({ doctors, subjects, complaints }: Matches, forChild: boolean)
 export function meaningOf(words: string[], forChild: boolean): Meaning | null {
   // Many surnames begin with an everyday word, as Հազարյան does with «հազ», a cough.
   const common = words.filter((word) => !isSurname(word));
+  if (common.length === 0) return null;
   for (const reading of READINGS) {
     const { lists } = reading;
     const text = common.map(lists.spell).join(' ');
