@@ -40,7 +40,7 @@ export function jsonRows<Selected extends Fields>(
 }
 
 /**
- * The same for one row, which costs the server a quarter of what its separate columns would. Where
+ * The same for one row, which the server decodes much faster than its separate columns. Where
  * `rest` may find no row, the value may be null, and the caller's type must say so.
  */
 export function jsonRow<Selected extends Fields>(
