@@ -9,7 +9,7 @@ import { tellPatient, type VisitNotice } from './notices';
 import { presentVisit } from './present';
 import { updateVisit } from './save';
 import { isOpenToChange } from './schedule';
-import { lockView, readView, type VisitView } from './view';
+import { lockView, type VisitView } from './view';
 import { mayChange, readVisitAs, type Party } from './viewer';
 
 const noticeOf: Record<CancelReason, VisitNotice> = {
@@ -30,15 +30,16 @@ export async function cancelVisit(
   view: VisitView,
   reason: CancelReason,
   byUserId?: string,
-): Promise<void> {
-  const { visit } = view;
-  await together([
+): Promise<VisitView> {
+  const { id, slotId } = view.visit;
+  const [visit, , invoice] = await together([
     updateVisit(tx, view, { status: 'cancelled', cancelReason: reason }),
     // A doctor who cancels cannot see anybody else at that time either.
-    reason !== 'doctor' && freeSlot(tx, visit.slotId),
-    view.invoice && voidOrRefundInvoice(tx, visit.id),
+    reason !== 'doctor' && freeSlot(tx, slotId),
+    view.invoice && voidOrRefundInvoice(tx, id),
     tellPatient(tx, view, noticeOf[reason], { exceptUserId: byUserId }),
   ]);
+  return { ...view, visit, invoice };
 }
 
 export async function cancelOnRequest(
@@ -57,8 +58,7 @@ export async function cancelOnRequest(
     if (caller.role === 'patient' && !isOpenToChange(start, new Date())) {
       throw new Refusal('cancel_closed');
     }
-    await cancelVisit(tx, view, caller.role, caller.userId);
-    return readView(tx.db, visitId);
+    return cancelVisit(tx, view, caller.role, caller.userId);
   });
   return presentVisit(cancelled, opened.viewer);
 }

@@ -44,13 +44,13 @@ export function runDue(
     const now = new Date();
     const lapse = lapseOf(view);
     if (lapse && now >= lapse.at) {
-      if (lapse.ending !== 'completed') return cancelVisit(tx, view, lapse.ending);
+      if (lapse.ending !== 'completed') return void (await cancelVisit(tx, view, lapse.ending));
       await updateVisit(tx, view, { status: 'completed' });
       return tellPatient(tx, view, 'completedByCall');
     }
     // Catches a booking that committed just after its doctor's other visits were cancelled.
     if (!view.doctor.active && now < view.visit.end) {
-      return cancelVisit(tx, view, 'doctor_inactive');
+      return void (await cancelVisit(tx, view, 'doctor_inactive'));
     }
 
     // The national system's lane reads the record, so that no reminder ever waits for it.

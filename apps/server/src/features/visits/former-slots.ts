@@ -39,7 +39,7 @@ export async function loseSlot(tx: Tx, view: VisitView, heldSlotIds: string[] = 
   const now = new Date();
   const open = visit.formerSlots.filter(({ lost, start }) => !lost && new Date(start) > now);
   const former = open.find(({ slotId }) => heldSlotIds.includes(slotId)) ?? open[0];
-  if (!former) return cancelVisit(tx, view, 'slot_withdrawn');
+  if (!former) return void (await cancelVisit(tx, view, 'slot_withdrawn'));
 
   const { slotId, facilityId } = former;
   const returned = await updateVisit(tx, view, {

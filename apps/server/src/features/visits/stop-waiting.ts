@@ -6,7 +6,7 @@ import { cancelVisit } from './cancel';
 import { outcomeRefusal } from './outcome';
 import { presentVisit } from './present';
 import { mayStopWaiting } from './room';
-import { lockView, readView } from './view';
+import { lockView } from './view';
 import { readVisitAs } from './viewer';
 
 /** Ends a consultation to which the doctor has not come, with a full refund. A repeat changes nothing. */
@@ -21,8 +21,7 @@ export async function stopWaiting(
     if (view.visit.cancelReason === 'doctor_late') return view;
     const refusal = outcomeRefusal(view, 'doctor_late', new Date());
     if (refusal) throw new Refusal(refusal);
-    await cancelVisit(tx, view, 'doctor_late', caller.userId);
-    return readView(tx.db, params.id);
+    return cancelVisit(tx, view, 'doctor_late', caller.userId);
   });
   return presentVisit(ended, viewer);
 }

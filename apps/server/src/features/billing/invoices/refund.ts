@@ -1,3 +1,4 @@
+import type { InvoiceRow } from '../../../db/tables';
 import type { Tx } from '../../../platform/transaction';
 import { applyEvent, dropAttempts } from '../orders/apply-event';
 import { findBillOfVisit, lockBill, saveInvoice, type Bill } from './bill';
@@ -13,17 +14,18 @@ async function refundPayment(tx: Tx, bill: Bill): Promise<boolean> {
 
 /**
  * Voids the visit's invoice if it is unpaid, and otherwise starts a full refund. The caller holds
- * the person's lock. A second call, or a free visit, changes nothing.
+ * the person's lock. A second call, or a free visit, changes nothing. Returns the invoice as it is now.
  */
-export async function voidOrRefundInvoice(tx: Tx, visitId: string): Promise<void> {
+export async function voidOrRefundInvoice(tx: Tx, visitId: string): Promise<InvoiceRow | null> {
   const bill = await findBillOfVisit(tx.db, visitId);
-  if (!bill) return;
+  if (!bill) return null;
   if (isDue(bill.invoice)) {
     await saveInvoice(tx, bill, { voidedAt: new Date() });
     await dropAttempts(tx, bill, bill.orders);
   } else {
     await refundPayment(tx, bill);
   }
+  return bill.invoice;
 }
 
 /** Starts a full refund without cancelling the visit. False when there is nothing to refund. */

@@ -17,7 +17,7 @@ import { conflict } from './conflicts';
 function ifUnchanged(
   context: Context,
   read: ReportedVisit,
-  change: (tx: Tx, view: VisitView) => Promise<void>,
+  change: (tx: Tx, view: VisitView) => Promise<unknown>,
 ): Promise<void> {
   return context.transact(async (tx) => {
     const view = await lockView(tx, read);
