@@ -32,6 +32,8 @@ export interface When {
   /** A date that stands by itself, and so starts with a capital in every language. */
   title(value: Moment, style: DateStyle): string;
   amd(amount: number): string;
+  /** An amount, or "Free" */
+  price(amount: number): string;
 }
 
 function capitalized(text: string): string {
@@ -84,5 +86,6 @@ export function useWhen(): When {
     date,
     title: (value, style) => capitalized(date(value, style)),
     amd: (amount) => formatAmd(amount, language),
+    price: (amount) => (amount === 0 ? t('common.free') : formatAmd(amount, language)),
   };
 }

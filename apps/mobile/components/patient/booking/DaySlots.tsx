@@ -15,7 +15,6 @@ import {
 import { useSlotsInfiniteQuery } from '@/store/directory';
 import { itemsOf } from '@/store/endpoints';
 import type { SlotFilter } from './chosen-slot';
-import { useBookingWords } from './use-booking-words';
 
 const PARTS_OF_DAY = ['night', 'morning', 'afternoon', 'evening'] as const;
 const HOURS_IN_PART = 24 / PARTS_OF_DAY.length;
@@ -33,7 +32,6 @@ interface Props {
 export function DaySlots({ offer, day, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const when = useWhen();
-  const words = useBookingWords();
   const query = useSlotsInfiniteQuery({
     query: { ...offer, from: day, to: day, limit: MAX_PAGE_SIZE },
   });
@@ -49,7 +47,7 @@ export function DaySlots({ offer, day, onChoose }: Props): ReactElement {
         </Text>
         {hasOnePrice && (
           <Text weight="bold" color="price">
-            {words.price(price)}
+            {when.price(price)}
           </Text>
         )}
       </View>
@@ -71,7 +69,7 @@ export function DaySlots({ offer, day, onChoose }: Props): ReactElement {
                         <Option
                           key={slot.id}
                           label={when.date(slot.start, 'time')}
-                          detail={hasOnePrice ? undefined : words.price(slot.price)}
+                          detail={hasOnePrice ? undefined : when.price(slot.price)}
                           onPress={() => onChoose(slot)}
                         />
                       ))}

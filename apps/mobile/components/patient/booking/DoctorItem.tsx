@@ -2,7 +2,7 @@ import type { DoctorAtFacility } from '@portal/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useDirectoryWords } from '@/components/directory/directory-words';
 import { Avatar, Item } from '@/components/ui';
-import { joinFilled } from './use-booking-words';
+import { joinFilled } from './booking-words';
 
 interface Props {
   doctor: DoctorAtFacility;

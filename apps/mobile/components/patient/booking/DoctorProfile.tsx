@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useDirectoryWords } from '@/components/directory/directory-words';
 import { Card, DetailLine, type IconName } from '@/components/ui';
 import { DoctorItem } from './DoctorItem';
-import { addressOf } from './use-booking-words';
+import { addressOf } from './booking-words';
 
 interface Props {
   doctor: DoctorAtFacility & Partial<ProviderCalendar>;

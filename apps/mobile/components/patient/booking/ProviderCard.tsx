@@ -6,7 +6,7 @@ import { Card, Grid, IconDisc, Item, Option, Text, useWhen } from '@/components/
 import { useDirectoryWords } from '@/components/directory/directory-words';
 import { DoctorItem } from './DoctorItem';
 import type { ChosenSlot } from './chosen-slot';
-import { joinFilled, useBookingWords } from './use-booking-words';
+import { joinFilled } from './booking-words';
 
 interface Props {
   provider: Provider;
@@ -22,7 +22,6 @@ function quickTimes({ slots: [first, second], firstCancellable }: Provider): Slo
 export function ProviderCard({ provider, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const when = useWhen();
-  const words = useBookingWords();
   const service = useDirectoryWords().service(provider);
   const { id, serviceType, facility, facilityId } = provider;
   const serviceCode = provider.service?.code;
@@ -30,7 +29,7 @@ export function ProviderCard({ provider, onChoose }: Props): ReactElement {
   const name = provider.service ? `${service}, ${facility.name}` : provider.name;
   const price = (
     <Text weight="bold" color="price">
-      {words.price(provider.price)}
+      {when.price(provider.price)}
     </Text>
   );
 
@@ -51,7 +50,7 @@ export function ProviderCard({ provider, onChoose }: Props): ReactElement {
           <Option
             key={slot.id}
             label={when.short(slot.start)}
-            detail={slot.price === provider.price ? undefined : words.price(slot.price)}
+            detail={slot.price === provider.price ? undefined : when.price(slot.price)}
             accessibilityLabel={t('booking.find.timeWith', { time: when.short(slot.start), name })}
             onPress={() => onChoose({ offer, slot })}
           />

@@ -6,7 +6,7 @@ import { useDirectoryWords } from '@/components/directory/directory-words';
 import { Panel, Text, useRich, useWhen } from '@/components/ui';
 import { LocalTime } from '@/components/visits/LocalTime';
 import { TermRow } from './TermRow';
-import { addressOf, joinFilled, useBookingWords } from './use-booking-words';
+import { addressOf, joinFilled } from './booking-words';
 
 interface Props {
   terms: BookingTerms;
@@ -28,7 +28,7 @@ export function TermsSummary({ terms }: Pick<Props, 'terms'>): ReactNode {
 /** The price, then one list: how the visit is held, what the doctor sees, and the deadlines. */
 export function Terms({ terms, isMove, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const words = useBookingWords();
+  const when = useWhen();
   return (
     <>
       <LocalTime at={terms.slot.start} />
@@ -37,7 +37,7 @@ export function Terms({ terms, isMove, children }: Props): ReactElement {
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
             <Text color="info-text">{t('booking.confirm.price')}</Text>
             <Text variant="title" color="price" heading={false}>
-              {words.price(terms.slot.price)}
+              {when.price(terms.slot.price)}
             </Text>
           </View>
         </Panel>

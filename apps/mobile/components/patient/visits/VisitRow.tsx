@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useBookingWords } from '@/components/patient/booking/use-booking-words';
 import { InvoiceChip } from '@/components/patient/payments/InvoiceChip';
 import { Card, Chip, DetailLine, IconDisc, Item, Text, useWhen } from '@/components/ui';
 import { VisitStatusChip } from '@/components/visits/VisitStatusChip';
@@ -46,7 +45,7 @@ function Heading({ visit, label }: { visit: Visit; label: string }): ReactElemen
 }
 
 function Details({ visit }: { visit: Visit }): ReactElement {
-  const words = useBookingWords();
+  const when = useWhen();
   return (
     <>
       {visit.serviceType !== 'consultation' && (
@@ -57,7 +56,7 @@ function Details({ visit }: { visit: Visit }): ReactElement {
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <VisitChips visit={visit} />
         <Text weight="bold" color="price">
-          {words.price(visit.priceAmd)}
+          {when.price(visit.priceAmd)}
         </Text>
       </View>
     </>

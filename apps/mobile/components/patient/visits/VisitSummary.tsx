@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { addressOf } from '@/components/patient/booking/use-booking-words';
+import { addressOf } from '@/components/patient/booking/booking-words';
 import { VisitAccessPanel } from '@/components/patient/consents/VisitAccessPanel';
 import {
   Avatar,

@@ -1,18 +1,4 @@
 import type { Facility } from '@portal/contract';
-import { useTranslation } from 'react-i18next';
-import { useWhen } from '@/components/ui';
-
-interface BookingWords {
-  price(amount: number): string;
-}
-
-export function useBookingWords(): BookingWords {
-  const { t } = useTranslation();
-  const when = useWhen();
-  return {
-    price: (amount) => (amount === 0 ? t('common.free') : when.amd(amount)),
-  };
-}
 
 export function joinFilled(parts: string[], separator: string): string {
   return parts.filter(Boolean).join(separator);
