@@ -56,12 +56,12 @@ export async function authenticate(
   if (!holder || holder.expiresAt.getTime() <= Date.now()) return null;
   const identity = identityOf(settings, holder, holder.device);
   return {
-    ...identity,
     deviceId: holder.device.id,
     userId: holder.user.id,
     phone: holder.user.phone,
     personRefreshedAt: identity.personId ? (holder.person?.refreshedAt ?? null) : null,
     tokenExpiresAt: holder.expiresAt,
+    ...identity,
   };
 }
 

@@ -53,15 +53,12 @@ export function listSlots(
 ): Promise<Page<Slot>> {
   const { providerId, serviceType, from, to } = query;
   const earliest = new Date(Math.max(Date.now() + 1, from ? startOfDay(from).getTime() : 0));
-  const filter: Asked = {
-    ...wanted(providerId, query),
-    earliest,
-    before: to ? endOfDay(to) : 'infinity',
-  };
+  const before = to ? endOfDay(to) : 'infinity';
+  const filter = wanted(providerId, query);
   return readPage(query, {
     key: Cursor,
     first: [earliest, ''],
-    read: async (page) => (await findSlots(db)({ ...filter, ...page })).found,
+    read: async (page) => (await findSlots(db)({ earliest, before, ...filter, ...page })).found,
     keyOf: (row) => [row.start, row.id],
     present: (row) => presentFreeSlot(row, providerId, serviceType),
   });

@@ -59,7 +59,7 @@ export async function readPage<Row, Item>(
 ): Promise<Page<Item>> {
   const after = cursor ? readCursor(cursor, key) : first;
   const placed = Object.fromEntries(after.map((value, position) => [`key${position}`, value]));
-  const rows = await read({ ...placed, limit: limit + 1 });
+  const rows = await read({ limit: limit + 1, ...placed });
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map(present),
