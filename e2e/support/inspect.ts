@@ -16,6 +16,7 @@ const VARIANTS = [
     { language, size: SMALL, fontScale: 2 },
   ]),
   { language: 'en', size: WIDE, fontScale: 1 },
+  { language: 'ru', size: WIDE, fontScale: 2 },
 ];
 
 const fontScales = new WeakMap<Page, number>();
@@ -92,7 +93,7 @@ async function inspectVariants(page: Page, name: string) {
   await show(page, own);
 }
 
-/** Holds the screen to WCAG 2.2 AA, and under `npm run screenshots` also saves it. */
+/** Holds the screen to WCAG 2.2 AA and a sound layout, and under `npm run screenshots` also saves it. */
 export async function inspect(page: Page, name: string) {
   await untilStill(page);
   const { violations } = await new AxeBuilder({ page })
@@ -105,6 +106,7 @@ export async function inspect(page: Page, name: string) {
     nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
   );
   expect.soft(found, `accessibility of ${name}`).toEqual([]);
+  await expectSoundLayout(page, name);
   if (process.env.SCREENSHOTS) await page.screenshot({ path: `screenshots/${name}.png` });
   if (process.env.SCREENSHOTS === 'all') await inspectVariants(page, name);
 }

@@ -17,7 +17,7 @@ function Banner(): ReactElement {
     <View role="alert" className="bg-warning-tint" style={{ paddingTop: top }}>
       <View className="flex-row items-center justify-center gap-2 px-4 py-2">
         <Icon name="wifi-off" size={16} color="warning-text" />
-        <Text variant="small" weight="semibold" color="warning-text" className="shrink">
+        <Text variant="small" weight="semibold" color="warning-text" maxFontSizeMultiplier={1.4}>
           {text}
         </Text>
       </View>

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
+  Beside,
   Card,
   Chip,
   DetailLine,
@@ -106,12 +107,11 @@ function Section({ label, withheld, besideWithheld, children }: SectionProps): R
     return (
       <View className="gap-2">
         <GroupLabel>{label}</GroupLabel>
-        <View className="flex-row items-center gap-2">
-          <DetailLine icon="lock" color="muted" className="flex-1">
+        <Beside room={112} trailing={besideWithheld}>
+          <DetailLine icon="lock" color="muted">
             {t('record.withheld')}
           </DetailLine>
-          {besideWithheld}
-        </View>
+        </Beside>
       </View>
     );
   }
@@ -157,14 +157,13 @@ function DiagnosisLine(diagnosis: Diagnosis): ReactElement {
   const { t } = useTranslation();
   const { name, suspected } = diagnosis;
   return (
-    <View className="flex-row flex-wrap items-start gap-x-2 gap-y-1">
-      <DetailLine icon={suspected ? 'help-circle' : 'clipboard'} className="grow basis-44">
+    <Beside room={176} trailing={suspected && <SuspectedChip />}>
+      <DetailLine icon={suspected ? 'help-circle' : 'clipboard'}>
         {[name || t('record.unnamed.diagnosis'), onsetWords(diagnosis, t)]
           .filter(Boolean)
           .join(', ')}
       </DetailLine>
-      {suspected && <SuspectedChip />}
-    </View>
+    </Beside>
   );
 }
 

@@ -62,6 +62,7 @@ export function Pills<const Value>({
   ...strip
 }: PillsProps<Value>): ReactElement {
   const [middles, setMiddles] = useState<Record<string, number>>({});
+  const wraps = options.length <= MAX_WRAPPING;
   const pills = options.map((option) => {
     const selected = option.value === value;
     return (
@@ -74,19 +75,15 @@ export function Pills<const Value>({
         onLayout={({ nativeEvent: { layout } }) =>
           setMiddles((known) => ({ ...known, [String(option.value)]: layout.x + layout.width / 2 }))
         }
-        className={`min-h-11 max-w-full justify-center rounded-full border px-4 py-1 active:opacity-70 ${selected ? 'border-primary bg-primary' : 'border-outline bg-card'}`}
+        className={`min-h-11 min-w-14 max-w-full items-center justify-center rounded-full border py-1 ${wraps ? 'px-3' : 'px-4'} active:opacity-70 ${selected ? 'border-primary bg-primary' : 'border-outline bg-card'}`}
       >
-        <Text weight="semibold" color={selected ? 'white' : 'body'}>
+        <Text weight="semibold" color={selected ? 'white' : 'body'} maxFontSizeMultiplier={1.6}>
           {option.label}
         </Text>
       </Pressable>
     );
   });
-  return options.length > MAX_WRAPPING ? (
-    <Strip {...strip} reveal={middles[String(value)]}>
-      {pills}
-    </Strip>
-  ) : (
+  return wraps ? (
     <View
       role="radiogroup"
       aria-label={strip.label}
@@ -94,6 +91,10 @@ export function Pills<const Value>({
     >
       {pills}
     </View>
+  ) : (
+    <Strip {...strip} reveal={middles[String(value)]}>
+      {pills}
+    </Strip>
   );
 }
 

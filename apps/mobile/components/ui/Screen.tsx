@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { loadLaterParts } from '@/lib/later';
+import { Beside } from './Beside';
 import { IconButton } from './Button';
 import { ForWhom } from './ForWhom';
 import { usePull } from './refresh';
@@ -49,18 +50,14 @@ function Bar({ title, hideTitle, tab, back = !tab, actions }: ScreenProps): Reac
           className="-ml-2.5"
         />
       )}
-      {/* With large text the actions go below the title, which would otherwise be squeezed out. */}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-1">
-        <View className="grow basis-28">
-          {!hideTitle && (
-            <Text variant={back ? 'section' : 'title'} heading={1} maxFontSizeMultiplier={1.4}>
-              {title}
-            </Text>
-          )}
-          <ForWhom />
-        </View>
-        {actions}
-      </View>
+      <Beside room={80} trailing={actions} className="flex-1">
+        {!hideTitle && (
+          <Text variant={back ? 'section' : 'title'} heading={1} maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+        )}
+        <ForWhom />
+      </Beside>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Beside } from './Beside';
 import { IconDisc, type IconName } from './Icon';
 import { useIsCramped } from './room';
 import { Pressable } from './taps';
@@ -20,6 +21,17 @@ interface SwitchRowProps {
 export function SwitchRow(props: SwitchRowProps): ReactElement {
   const { title, subtitle, icon, tone, value, onChange, disabled } = props;
   const isCramped = useIsCramped();
+  const track = (
+    <View
+      className={`h-7 w-12 rounded-full p-0.5 ${value ? 'items-end' : 'items-start'}`}
+      style={{
+        backgroundColor: value ? colors.primary : colors.faint,
+        opacity: disabled ? 0.5 : 1,
+      }}
+    >
+      <View className="h-6 w-6 rounded-full bg-white" />
+    </View>
+  );
   return (
     <Pressable
       role="switch"
@@ -30,21 +42,12 @@ export function SwitchRow(props: SwitchRowProps): ReactElement {
       className="min-h-14 flex-row items-center gap-3 py-1.5 active:opacity-70"
     >
       {icon && !isCramped && <IconDisc icon={icon} tone={tone} />}
-      <View className="flex-1">
+      <Beside room={120} trailing={track} className="flex-1">
         <Text variant="lead" weight="semibold" color="heading">
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-      </View>
-      <View
-        className={`h-7 w-12 rounded-full p-0.5 ${value ? 'items-end' : 'items-start'}`}
-        style={{
-          backgroundColor: value ? colors.primary : colors.faint,
-          opacity: disabled ? 0.5 : 1,
-        }}
-      >
-        <View className="h-6 w-6 rounded-full bg-white" />
-      </View>
+      </Beside>
     </Pressable>
   );
 }

@@ -14,10 +14,10 @@ export function useIsCramped(): boolean {
   return useColumnWidth() / useFontScale() < CRAMPED_WIDTH;
 }
 
-/** The width that text can count on: a tile's, or a card's once its disc is gone. A heading has most of a line. */
+/** The width that text can count on: a tile’s, a card’s once its disc is gone, more for a heading. */
 export function useNarrowestText(isHeading: boolean): number {
-  const share = useIsCramped() ? 0.55 : 0.4;
-  return useColumnWidth() * (isHeading ? 0.65 : share);
+  const share = useIsCramped() ? 0.52 : 0.4;
+  return useColumnWidth() * (isHeading ? 0.6 : share);
 }
 
 const SMALLEST_WIDTH = 320;

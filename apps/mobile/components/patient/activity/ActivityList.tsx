@@ -2,7 +2,7 @@ import { dayOf, type AccessLogEntry, type AccessLogKind, type Page } from '@port
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, Row, Rows, TextLink, useWhen } from '@/components/ui';
+import { EmptyState, Row, Rows, TextLink, useIsCramped, useWhen } from '@/components/ui';
 import { PagedList } from '@/components/ui/PagedList';
 import { useProfile } from '@/context/profile';
 import { useAccessLogInfiniteQuery } from '@/store/consents';
@@ -44,6 +44,7 @@ function byDay(entries: AccessLogEntry[]): Page<DayOfLines> {
 export function ActivityList({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const when = useWhen();
+  const isCramped = useIsCramped();
   const { personId, relation } = useProfile();
   const [doctorId, setDoctorId] = useState<string>();
   const [questioned, setQuestioned] = useState<{ entry: AccessLogEntry; open: boolean }>();
@@ -70,7 +71,7 @@ export function ActivityList({ header }: { header: ReactElement }): ReactElement
           <TextLink
             label={label}
             accessibilityLabel={t('consent.actions.named', { action: label, name: title(entry) })}
-            className="-mt-3 ml-11 self-start"
+            className={`-mt-3 self-start ${isCramped ? '' : 'ml-11'}`}
             onPress={() => setQuestioned({ entry, open: true })}
           />
         )}

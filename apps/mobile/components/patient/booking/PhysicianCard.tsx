@@ -13,15 +13,15 @@ export function PhysicianCard(): ReactElement {
   const online = useOnline();
   const query = usePhysicianQuery({ params: { id: personId } });
   return (
-    <Card>
-      <GroupLabel>
-        {relation === 'self'
-          ? t('booking.physician.label')
-          : t('booking.physician.labelOf', { name: person.firstName })}
-      </GroupLabel>
-      <QueryState query={query}>
-        {(physician) =>
-          physician ? (
+    <QueryState query={query}>
+      {(physician) => (
+        <Card>
+          <GroupLabel>
+            {relation === 'self'
+              ? t('booking.physician.label')
+              : t('booking.physician.labelOf', { name: person.firstName })}
+          </GroupLabel>
+          {physician ? (
             <>
               <DoctorItem doctor={physician} />
               <Button
@@ -34,9 +34,9 @@ export function PhysicianCard(): ReactElement {
             <Panel tone="neutral" icon="info">
               {t('booking.physician.none')}
             </Panel>
-          )
-        }
-      </QueryState>
-    </Card>
+          )}
+        </Card>
+      )}
+    </QueryState>
   );
 }

@@ -35,12 +35,7 @@ export function ConsentsScreen({ opensOn = 'access' }: { opensOn?: Tab }): React
         title={title}
         scroll={false}
         actions={
-          <TextLink
-            label={t('consent.activity.savePdf')}
-            className="max-w-[40%]"
-            disabled={pdf.busy}
-            onPress={pdf.share}
-          />
+          <TextLink label={t('consent.activity.savePdf')} disabled={pdf.busy} onPress={pdf.share} />
         }
       >
         <ActivityList

@@ -13,6 +13,7 @@ import {
   Panel,
   Screen,
   Text,
+  useIsCramped,
   useWhen,
   type IconName,
   type Tone,
@@ -90,6 +91,7 @@ function NoticeCard({ notice, time }: { notice: Notification; time: string }): R
   const openTarget = useOpenTarget();
   const [markRead] = useMarkReadMutation();
   const { icon, tone } = LOOKS[notice.kind];
+  const isCramped = useIsCramped();
   function open(): void {
     if (!notice.read) void markRead({ params: { id: notice.id } });
     openTarget(notice);
@@ -97,11 +99,11 @@ function NoticeCard({ notice, time }: { notice: Notification; time: string }): R
   return (
     <Card tone={notice.read ? undefined : tone} onPress={open}>
       <View className="flex-row gap-3">
-        <IconDisc icon={icon} tone={tone} />
+        {!isCramped && <IconDisc icon={icon} tone={tone} />}
         <View className="flex-1 gap-1">
           <Text variant="subtitle">{notice.title}</Text>
           <Text>{notice.body}</Text>
-          <View className="flex-row items-center gap-2">
+          <View className="flex-row flex-wrap items-center gap-2">
             <Text variant="caption">{time}</Text>
             {!notice.read && <Chip tone={tone} label={t('inbox.unread')} />}
           </View>

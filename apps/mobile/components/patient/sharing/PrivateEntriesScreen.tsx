@@ -110,7 +110,7 @@ function EntryGroup({ label, entries, onChange }: EntryGroupProps): ReactElement
   const [shown, setShown] = useState(ROWS_AT_ONCE);
   return (
     <Rows>
-      <View className="flex-row justify-between gap-3 py-3">
+      <View className="flex-row flex-wrap justify-between gap-x-3 py-3">
         <GroupLabel>{label}</GroupLabel>
         <Text variant="label">{t('sharing.private.column')}</Text>
       </View>

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Divider, Notice, SwitchRow, TextLink } from '@/components/ui';
+import { Divider, Notice, SwitchRow, TextLink, useIsCramped } from '@/components/ui';
 import { useProfile } from '@/context/profile';
 import { usePrivateEntriesQuery } from '@/store/consents';
 
@@ -26,6 +26,7 @@ interface ScopeSwitchesProps {
 export function ScopeSwitches(props: ScopeSwitchesProps): ReactElement {
   const { scope, onChange, forFacility, inCall } = props;
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const isPatient = useProfile().relation === 'self';
   const entries = usePrivateEntriesQuery({ query: {} }, { skip: !isPatient }).currentData?.items;
   const [hadAllergies] = useState(scope.parts.includes('allergies'));
@@ -77,7 +78,7 @@ export function ScopeSwitches(props: ScopeSwitchesProps): ReactElement {
           {!inCall && (
             <TextLink
               label={t('sharing.choosePrivate')}
-              className={forFacility ? 'self-start' : '-mb-1 -mt-3 ml-14 self-start'}
+              className={forFacility || isCramped ? 'self-start' : '-mb-1 -mt-3 ml-14 self-start'}
               onPress={() => router.push('/consents/private')}
             />
           )}
