@@ -21,4 +21,4 @@ export { SwitchRow } from './SwitchRow';
 export { Modal, Pressable, TapShield } from './taps';
 export { GroupLabel, Text, useRich } from './Text';
 export type { Tone } from './theme';
-export { useWhen, type When } from './when';
+export { useWhen } from './when';
