@@ -3,15 +3,15 @@ import { cacheStorage } from '@/lib/cache-storage';
 import { online } from '@/lib/connection';
 import { loadSecrets } from '@/lib/secrets';
 import { renderApp, server, settle } from '@/testing/app';
-import saved from '@/testing/cache-0.1.0.json';
+import { storedCaches } from '@/testing/stored-caches';
 
 async function press(name, role = 'button') {
   fireEvent.press(screen.getAllByRole(role, { name })[0]);
   await settle();
 }
 
-/** Starts without a connection on a phone that last ran release 0.1.0. */
-async function openWithOldCache(url) {
+/** Starts without a connection on a phone that last ran an earlier release. */
+async function openWithOldCache(saved, url) {
   jest.setSystemTime(new Date(saved.account.me.now));
   const parts = Object.entries(saved).map(([name, part]) => [name, JSON.stringify(part)]);
   await loadSecrets();
@@ -26,9 +26,9 @@ function expectShown(text) {
   expect(screen.queryByText('This could not be loaded')).toBeNull();
 }
 
-describe('what release 0.1.0 stored opens offline', () => {
+describe.each(storedCaches)('what release $release stored opens offline', ({ saved }) => {
   test('Home, the visits, the records and the child’s profile', async () => {
-    await openWithOldCache('/');
+    await openWithOldCache(saved, '/');
     expectShown(/Lilit Hakobyan/);
     await press('Records', 'tab');
     expect(screen.getByLabelText(/QR/)).toBeOnTheScreen();
@@ -43,7 +43,7 @@ describe('what release 0.1.0 stored opens offline', () => {
   });
 
   test('the consents', async () => {
-    await openWithOldCache('/consents');
+    await openWithOldCache(saved, '/consents');
     expectShown(/Aram Petrosyan/);
     expectShown(/Lilit Hakobyan/);
   });
