@@ -63,5 +63,9 @@ export function findLayoutFaults(): string[] {
     if (!element.matches(CONTROLS)) checkText(element);
     checkPlace(element);
   }
+  for (const box of document.querySelectorAll('[role=dialog] div')) {
+    if (box.scrollTop > 0 && getComputedStyle(box).overflowY === 'hidden')
+      faults.add('a sheet has scrolled out of place');
+  }
   return [...faults];
 }

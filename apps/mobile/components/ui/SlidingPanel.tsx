@@ -3,9 +3,11 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Handle, panelSurface, type SheetPanelProps } from './sheet-panel-look';
+
+const isWeb = Platform.OS === 'web';
 
 // The library's own background and handle read as sliders to a screen reader.
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
@@ -25,6 +27,9 @@ export function SlidingPanel(props: SheetPanelProps): ReactElement {
         handleComponent={Handle}
         backdropComponent={() => backdrop}
         topInset={topInset}
+        // Attached, it hides its own overflow, which a browser scrolls to show a focused field.
+        detached={isWeb}
+        enableOverDrag={!isWeb}
         enablePanDownToClose={!locked}
         enableContentPanningGesture={false}
         onClose={onClose}
