@@ -91,6 +91,28 @@ test('our own report of a revocation is no outside refusal', async () => {
   expect(await partsSeen(doctor, visit)).toEqual(['allergies']);
 });
 
+test('our report of a grant that a clinic turns into a denial is a refusal, and is not overwritten', async () => {
+  const { patient, doctor, visit } = await patientWithVisit(world);
+  await choose(patient, doctor, { granted: true });
+  await world.settle();
+  const stored = async () =>
+    (await world.national.search<Consent>(`Consent?patient=Patient/${patient.personId}`))[0]!;
+  const grant = await stored();
+  const provision = { ...grant.provision, type: 'deny' } as const;
+  await world.national.put({ ...grant, dateTime: '2020-01-01T00:00:00Z', provision });
+  await world.sync();
+  await world.settle();
+
+  expect((await readRecord(doctor, visit)).status).toBe(403);
+  expect((await entryFor(patient, doctor))?.reason).toBe('refused_elsewhere');
+  expect((await stored()).provision?.type).toBe('deny');
+
+  await choose(patient, doctor, { granted: true });
+  await world.settle();
+  expect(await partsSeen(doctor, visit)).toEqual(ALL_PARTS);
+  expect((await stored()).provision?.type).toBe('permit');
+});
+
 test('without the Consents no record is served, and the list shows them as last read', async () => {
   const { patient, doctor, visit } = await patientWithVisit(world);
   const other = await doctorAtNewFacility(world);

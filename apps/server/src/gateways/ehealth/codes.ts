@@ -19,6 +19,7 @@ export const EXTENSION = {
   price: 'urn:national-patient-health:price',
   paymentState: 'urn:national-patient-health:payment-state',
   appointment: 'urn:national-patient-health:appointment',
+  revokedInPortal: 'urn:national-patient-health:revoked-in-portal',
 } as const;
 
 /** Being related gives no right by itself: only these roles do, the widest first. */

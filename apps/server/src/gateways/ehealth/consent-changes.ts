@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { changedSince, mapChanges, settledMark } from './changes';
 import type { FhirClient } from './client';
 import { instantOf } from './elements';
+import { isOutsideRefusal } from './refusals';
 import { reportIdOf } from './reporting/own-reports';
 import type { Changes } from './types';
 
@@ -17,7 +18,7 @@ export interface StoredReport {
 /** A Consent was written to. */
 export interface ConsentNews {
   personId: string;
-  /** Null for a Consent that somebody else recorded. */
+  /** Null for a Consent that somebody else recorded, or turned into a refusal. */
   report: StoredReport | null;
 }
 
@@ -27,7 +28,7 @@ function toNews(client: FhirClient, consent: Consent): ConsentNews | null {
   const personId = client.localIdIn(consent.patient, 'Patient');
   if (!personId) return null;
   const reportId = ReportId.safeParse(reportIdOf(consent)).data;
-  if (!reportId) return { personId, report: null };
+  if (!reportId || isOutsideRefusal(consent, [personId])) return { personId, report: null };
   const permits = consent.status === 'active' && consent.provision?.type === 'permit';
   return { personId, report: { reportId, changedAt: instantOf(consent.dateTime), permits } };
 }

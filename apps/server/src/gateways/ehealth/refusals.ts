@@ -2,7 +2,7 @@ import type { Consent, ConsentProvision, ConsentProvisionActor } from '@medplum/
 import type { GranteeType } from '@portal/contract';
 import type { FhirClient } from './client';
 import { codesOf, idIn, instantOf, periodEnd, recordedTime, startOf } from './elements';
-import { isOwnConsent } from './reporting/own-reports';
+import { isOwnDenial } from './reporting/own-reports';
 import { searchRecord } from './search-record';
 import type { RecordOwner } from './types';
 
@@ -78,6 +78,11 @@ function denialsOf(consent: Consent): ConsentProvisionActor[][] {
   return denials(provision, denies || modifierExtension.length > 0, []);
 }
 
+export function isOutsideRefusal(consent: Consent, personIds: string[]): boolean {
+  const isInForce = consent.status === 'active' && !areAll(codesOf([consent.scope]), OTHER_SCOPES);
+  return isInForce && !isOwnDenial(consent, personIds) && denialsOf(consent).length > 0;
+}
+
 /** A party that cannot be told apart from any doctor, such as a group, stands for everybody. */
 async function deniedParty(client: FhirClient, actor: ConsentProvisionActor): Promise<Denied[]> {
   const { reference } = actor;
@@ -111,8 +116,6 @@ export async function readRefusals(
   owner: RecordOwner,
 ): Promise<NationalRefusal[]> {
   const consents = await searchRecord(client, 'Consent', owner, { status: 'active' });
-  const outside = consents
-    .filter(({ status, scope }) => status === 'active' && !areAll(codesOf([scope]), OTHER_SCOPES))
-    .filter((consent) => !isOwnConsent(consent, [owner.id, ...owner.formerIds]));
+  const outside = consents.filter((one) => isOutsideRefusal(one, [owner.id, ...owner.formerIds]));
   return (await Promise.all(outside.map((consent) => refusalsIn(client, consent)))).flat();
 }

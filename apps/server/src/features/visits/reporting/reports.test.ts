@@ -7,7 +7,7 @@ import { eq } from 'drizzle-orm';
 import { createHash } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { consents, invoices, visits } from '../../../db/tables';
-import { isOwnConsent } from '../../../gateways/ehealth/reporting/own-reports';
+import { isOwnDenial } from '../../../gateways/ehealth/reporting/own-reports';
 import { about, bookedVisit, read } from '../testing/bookings';
 import { appointmentsOf, rejectionOf, slotStatus } from '../testing/clinic';
 
@@ -43,7 +43,7 @@ test('a booking, a payment and a revocation arrive, and each later report replac
     ],
     consents: [{ status: 'active', provision: { type: 'deny' } }],
   });
-  expect(isOwnConsent(first.consents[0]!, [patient.personId])).toBe(true);
+  expect(isOwnDenial(first.consents[0]!, [patient.personId])).toBe(true);
 
   await choose(patient, doctor, GRANT);
   await patient.call(api.cancelVisit, about(visit));
@@ -121,7 +121,7 @@ describe('what release 0.1.0 left', () => {
 
   test('stays ours at its old ids, and its Slot is claimed', async () => {
     const { patient, visit, held, oldIds, report } = await upgraded({ delivered: true });
-    expect(isOwnConsent((await held()).consents[0]!, [patient.personId])).toBe(true);
+    expect(isOwnDenial((await held()).consents[0]!, [patient.personId])).toBe(true);
     await report();
     expect(await held()).toMatchObject({
       appointments: [{ id: oldIds.Appointment, identifier: [{ value: visit.id }] }],

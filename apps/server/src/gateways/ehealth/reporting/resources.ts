@@ -25,6 +25,7 @@ export function toConsent(consent: ConsentReport): Consent {
   const denied = state === 'revoked';
   return {
     resourceType: 'Consent',
+    extension: denied ? [{ url: EXTENSION.revokedInPortal, valueBoolean: true }] : undefined,
     status: state === 'withdrawn' ? 'inactive' : 'active',
     scope: concept(`${TERMINOLOGY}/consentscope`, 'patient-privacy'),
     category: [concept(SYSTEM.loinc, '59284-0')],
