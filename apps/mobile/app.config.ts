@@ -67,7 +67,7 @@ const withCallService: ConfigPlugin = (base) =>
 const config: ExpoConfig = {
   name: 'Patient Health',
   slug: 'national-patient-health',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'patienthealth',
   orientation: 'portrait',
   userInterfaceStyle: 'light',

@@ -1,4 +1,4 @@
-import { after, api, DAY_MS } from '@portal/contract';
+import { after, api, DAY_MS, MINUTE_MS } from '@portal/contract';
 import type { Database } from '@portal/server/db/database';
 import { migrate } from '@portal/server/db/migrate';
 import { createLog } from '@portal/server/platform/log';
@@ -7,6 +7,7 @@ import { createPortal } from '@portal/server/portal';
 import { runMainJob } from './main-job';
 import type { World } from './open-world';
 import { payInvoice } from './paying';
+import { diagnosis, putResources, setPrivate, share } from './sharing';
 
 /** Makes one of everything that users store, and gives the addresses that read it back. */
 export async function fillWithSample(world: World) {
@@ -24,10 +25,26 @@ export async function fillWithSample(world: World) {
     body: { granteeType: 'facility', granteeId: doctor.facilityId, granted: true, until },
   });
   await doctor.call(api.requestAccess, { params: visit });
+  await share(patient, visit, { parts: ['allergies', 'complaint'] });
+  await putResources(world.origin, [diagnosis(patient.personId, 'Migraine')]);
+  await setPrivate(patient, 'Migraine');
+  const { items: lines } = await patient.call(api.listAccessLog, { query: {} });
+  const line = lines.find(({ kind }) => kind === 'read')!;
+  await patient.call(api.sendAccessProblem, { params: line, body: { text: 'Ո՞վ է սա' } });
+  const colleague = await world.doctor();
+  const soon = { doctorId: colleague.doctorId, start: after(Date.now(), 10 * MINUTE_MS), price: 0 };
+  const called = await patient.call(api.bookVisit, { body: { slotId: await world.slot(soon) } });
+  await patient.call(api.enterRoom, { params: called, body: {} });
+  await colleague.call(api.readCallNumber, { params: called });
   await world.settle();
 
   const lists = ['visits', 'invoices', 'cards', 'consents', 'access-log', 'notifications'];
-  const paths = [...lists, `visits/${visit.id}/complaint`].map((path) => `/api/${path}`);
+  const details = [
+    `visits/${visit.id}`,
+    `visits/${visit.id}/complaint`,
+    `access-log/${line.id}/problem`,
+  ];
+  const paths = [...lists, 'me/devices', ...details].map((path) => `/api/${path}`);
   return { token: patient.accessToken!, paths };
 }
 
