@@ -187,10 +187,15 @@ test('a guardian keeps the seat that another asks for, and then stops waiting', 
   world,
   open,
 }) => {
-  const { seat, stop } = texts.en.call;
+  const { seat, stop, taker } = texts.en.call;
   const { booker, other, visit } = await guardiansConsultation(world, 'child');
   await world.advanceTo(after(visit.start, 20 * MINUTE_MS));
-  const page = await open(booker, screens.room(visit.id));
+  const page = await open(booker, screens.visit(visit.id));
+  await expect(page.getByRole('radiogroup', { name: taker.label }).getByRole('radio')).toHaveCount(
+    2,
+  );
+  await inspect(page, 'call-taker-choice');
+  await page.goto(screens.room(visit.id));
   await expect(shown(page, 'Your camera and microphone work.')).toBeVisible();
   await enter(other, visit);
   await expect(button(page, seat.stay)).toBeVisible();

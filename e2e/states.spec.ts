@@ -108,6 +108,28 @@ test('the doctor’s menu changes the language and signs out', async ({ world, d
   await expect(page).toHaveURL(/sign-in|intro/);
 });
 
+test('a screen that cannot be drawn gives way to a page that tries again', async ({
+  world,
+  device,
+}) => {
+  const { patient, visit } = await bookedVisit(world);
+  const page = await device({ as: patient, path: BEFORE_THE_APP });
+  await page.route(`**/api/visits/${visit.id}`, (route) =>
+    route.fulfill({ json: { id: visit.id } }),
+  );
+  await page.goto(screens.visit(visit.id));
+  await expect(shown(page, frame.crashed.title)).toBeVisible();
+  await inspect(page, 'crashed');
+  await page.getByRole('button', { name: frame.crashed.signOut }).click();
+  await expect(shown(page, frame.crashed.signOutEffect)).toBeVisible();
+  await inspect(page, 'crashed-sign-out');
+
+  await page.keyboard.press('Escape');
+  await page.unrouteAll();
+  await page.getByRole('button', { name: common.retry }).click();
+  await expect(page.getByText(visit.doctor.name).first()).toBeVisible();
+});
+
 test('Home needs no more than two requests in a row', async ({ world, device }) => {
   const { patient, visit } = await bookedVisit(world);
   const page = await device({ as: patient, path: BEFORE_THE_APP });

@@ -41,7 +41,9 @@ export function CallTakerChoice(props: ChoiceProps): ReactElement | null {
   const label = t('call.taker.label');
   return (
     <View className="gap-2">
-      <Text variant="label">{label}</Text>
+      <Text variant="label" color="muted">
+        {label}
+      </Text>
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
         {callTakerOptions.map((option) => (
           <Option
