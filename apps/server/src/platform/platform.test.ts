@@ -122,6 +122,10 @@ test('statements sent together run in order, and one that fails takes the others
     (error) => error,
   );
   expect(rootCause(failed).code).toBe('22P02');
+  const overtaken = await transact((tx) => together([addLate(tx), add(tx, 'x')])).catch(
+    (error) => error,
+  );
+  expect(rootCause(overtaken).code).toBe('22P02');
   expect(await count(world.db)).toBe(2);
 });
 
