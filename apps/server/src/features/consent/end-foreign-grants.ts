@@ -1,6 +1,6 @@
 import { ALL_PARTS } from '@portal/contract';
 import { and, eq, gte } from 'drizzle-orm';
-import { visitSharings, type ConsentRow } from '../../db/tables';
+import { privateEntries, visitSharings, type ConsentRow } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 import { announceChange } from './announce';
 import { isLive } from './decide';
@@ -19,6 +19,7 @@ function ended(grant: ConsentRow, now: Date): ConsentRow {
 /**
  * When a merge is undone, ends the survivor's grants that the other record's holder made: those that
  * the merge brought, and any made from `foreignSince` on. Sharings made since then only limit access.
+ * What that holder may have made visible is private again.
  */
 export async function endForeignGrants(
   tx: Tx,
@@ -45,7 +46,11 @@ export async function endForeignGrants(
       .where(
         and(eq(visitSharings.personId, survivorId), gte(visitSharings.chosenAt, foreignSince)),
       );
+    // A mark has no date, so the survivor's own earlier ones go too.
+    await tx.db
+      .delete(privateEntries)
+      .where(and(eq(privateEntries.personId, survivorId), eq(privateEntries.private, false)));
   }
   const doctors = standing.visits.map(({ doctor }) => doctor);
-  await announceChange(tx, standing, doctors);
+  announceChange(tx, standing, doctors);
 }

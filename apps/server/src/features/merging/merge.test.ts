@@ -287,6 +287,21 @@ test('an account that followed a merge must identify again when it is undone, an
   ]);
 });
 
+test('a restricted entry that such an account made visible is private again', async () => {
+  const [patient, wrong] = [await world.patient(), await world.national.addPatient()];
+  await world.national.setPhone(wrong.personId, patient.phone);
+  await putResources(world.origin, [diagnosis(wrong.personId, 'Restricted', { label: 'R' })]);
+  await link(patient.personId, 'replaced-by', wrong.personId);
+  await world.sync();
+  expect((await setPrivate(patient, 'Restricted', false)).body.private).toBe(false);
+  await unlink(patient.personId);
+  await world.sync();
+
+  await world.national.setPhone(wrong.personId, wrong.phone);
+  const holder = await signInAndIdentify(world.origin, world.sms, wrong);
+  expect((await holder.call(api.listPrivateEntries)).items).toMatchObject([{ private: true }]);
+});
+
 test('a deletion that such an account asks for does not erase the first survivor', async () => {
   const patient = await world.patient();
   const wrongId = await mergeAway(patient);
