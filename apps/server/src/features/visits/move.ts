@@ -1,5 +1,4 @@
 import type { api, Visit } from '@portal/contract';
-import { together } from '../../db/pipeline';
 import type { SlotRow, VisitRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';

@@ -6,7 +6,10 @@ import type { Outage } from '../errors';
  */
 export type Lane = Outage['system'] | 'local';
 
-/** How many rows of owed work one server works on at a time in each lane. */
-export const LANE_WIDTH: Record<Lane, number> = { local: 8, ehealth: 32, bank: 32, sms: 8 };
+/**
+ * How many rows of owed work one server works on at a time in each lane. Reports share their calls,
+ * so their lane needs more rows to stay busy.
+ */
+export const LANE_WIDTH: Record<Lane, number> = { local: 8, ehealth: 96, bank: 32, sms: 8 };
 
 export const LANES = Object.keys(LANE_WIDTH) as Lane[];

@@ -64,14 +64,15 @@ export function createOwedRunner(
   const others = works.filter((work) => !work.urgent);
   const running = new Set<Promise<unknown>>();
   let claiming: Promise<void> | null = null;
-  let moreIsDue = false;
+  /** The kinds of work that have not been found exhausted since the last poll. */
+  const mayBeDue = new Set<OwedWork>();
 
   function start(work: OwedWork, claimed: Claimed): void {
     const task = perform(context, work, claimed).then(({ failures }) => {
       running.delete(task);
       // Claiming again only when half the lane is free keeps the queries few. After a failure the
       // lane waits for the next poll, so that a long backlog does not flood a system that is down.
-      if (moreIsDue && failures === 0 && running.size <= width / 2) void startDue();
+      if (mayBeDue.size > 0 && failures === 0 && running.size <= width / 2) void fill();
     });
     running.add(task);
   }
@@ -79,21 +80,26 @@ export function createOwedRunner(
   async function claimAndStart(): Promise<void> {
     // The kinds of work rotate, so that a backlog of one kind cannot starve the others.
     others.push(...others.splice(0, 1));
-    moreIsDue = false;
     for (const work of [...urgent, ...others]) {
-      if (stopping.aborted) return;
       const room = width - running.size;
-      const rows = room > 0 ? await leasesOn(context.db)(work).claim(room) : [];
+      if (stopping.aborted || room === 0) return;
+      if (!mayBeDue.delete(work)) continue;
+      const rows = await leasesOn(context.db)(work).claim(room);
       for (const claimed of rows) start(work, claimed);
-      moreIsDue ||= rows.length === room;
+      if (rows.length === room) mayBeDue.add(work);
     }
   }
 
-  function startDue(): Promise<void> {
+  function fill(): Promise<void> {
     claiming ??= claimAndStart()
       .catch((err: unknown) => context.log.warn({ err }, 'claiming work failed'))
       .finally(() => (claiming = null));
     return claiming;
+  }
+
+  function startDue(): Promise<void> {
+    for (const work of works) mayBeDue.add(work);
+    return fill();
   }
 
   return { startDue, inProgress: () => (claiming ? [claiming, ...running] : [...running]) };

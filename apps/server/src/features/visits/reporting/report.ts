@@ -23,6 +23,8 @@ import { recordDelivery } from './record-delivery';
 const MAX_TRIES = 2;
 const WAIT_FOR_SLOT_MS = 15 * SECOND_MS;
 
+const VisitIds = z.guid().array();
+
 function queryFor(visit: ReportedVisit): BookingQuery {
   const { id, reportedId, reportFailures, reportRejection, createdAt } = visit;
   // A server that died in the middle of a report leaves no trace but the time that its lease took.
@@ -59,12 +61,9 @@ async function waitsForEarlierVisit(
 ): Promise<boolean> {
   if (visit.status === 'cancelled' && visit.cancelReason !== 'doctor') return false;
   const rivals = slots.find(({ id }) => id === visit.slotId)?.rivals ?? [];
+  if (rivals.length === 0) return false;
   // Release 0.1.0 gave an Appointment its visit's id.
-  const { data: ids } = z
-    .guid()
-    .array()
-    .min(1)
-    .safeParse(rivals.map(({ visitId, id }) => visitId ?? id));
+  const { data: ids } = VisitIds.safeParse(rivals.map(({ visitId, id }) => visitId ?? id));
   if (!ids) return false;
   const { rowCount } = await db
     .update(visits)
