@@ -106,6 +106,8 @@ export interface ConsentReport {
   state: 'granted' | 'revoked' | 'withdrawn';
   until: string | null;
   parts: RecordPart[];
+  /** When the patient last granted or widened it. */
+  grantedAt: Date | null;
   changedAt: Date;
 }
 

@@ -1,8 +1,9 @@
 import { FhirClient } from '../client';
-import { toConsent, toInvoice } from './resources';
 import { changedAppointments, deletedAppointments } from './appointments';
 import { readBooking } from './bookings';
 import { bundling } from './bundling';
+import { reportConsent } from './consents';
+import { toInvoice } from './resources';
 import type { ReportingGateway } from './types';
 import { putReport } from './writes';
 
@@ -17,7 +18,7 @@ export function createReportingGateway(client: FhirClient): ReportingGateway {
     readBooking: (query) => readBooking(bundled, query),
     changedAppointments: (mark) => changedAppointments(client, mark),
     deletedAppointments: (ids) => deletedAppointments(client, ids),
-    reportConsent: (consent) => putReport(bundled, toConsent(consent), consent),
+    reportConsent: (consent) => reportConsent(bundled, consent),
     reportInvoice: (invoice) => putReport(bundled, toInvoice(invoice), invoice),
   };
 }

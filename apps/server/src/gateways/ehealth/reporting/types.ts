@@ -22,6 +22,7 @@ export type SlotStatus = 'free' | 'busy' | 'unavailable';
 
 export interface SharedSlot {
   id: string;
+  /** `unknown` is a slot that cannot be found or read. */
   status: SlotStatus | 'deleted' | 'unknown';
   start: Date | null;
   end: Date | null;
@@ -77,7 +78,7 @@ export interface ReportingGateway {
   changedAppointments(mark: string | null): AsyncIterable<Changes<NationalAppointment>>;
   /** Those of these Appointments whose deletion the system confirms. */
   deletedAppointments(ids: string[]): Promise<string[]>;
-  /** A report replaces the last one about the same object. */
+  /** A report replaces the last one about the same object, unless that now holds a later refusal. */
   reportConsent(consent: ConsentReport & ReportKey): Promise<void>;
   reportInvoice(invoice: InvoiceReport & ReportKey): Promise<void>;
 }
