@@ -16,6 +16,10 @@ const STATUSES = new Map<unknown, Availability>([
   ['entered-in-error', 'withdrawn'],
 ]);
 
+export function availabilityOf({ status }: Stored<'Slot'>): Availability {
+  return STATUSES.get(status) ?? 'unclear';
+}
+
 /** Null for a slot that is not set aside for the portal. A price is never guessed. */
 function toOffer(client: FhirClient, slot: Stored<'Slot'>): NationalSlot['offer'] {
   const [category] = codesOf(slot.serviceCategory, SYSTEM.serviceType);
@@ -43,7 +47,7 @@ export function toSlot(client: FhirClient, id: string, found: Found<'Slot'>): Na
   if (found === 'deleted') return { id, status: 'withdrawn', offer: null };
   if (found === 'unknown') return { id, status: 'unclear', offer: null };
   const [offer = null] = client.readEach([found], (slot) => toOffer(client, slot));
-  const status = STATUSES.get(found.status) ?? 'unclear';
+  const status = availabilityOf(found);
   return { id, status: offer || status === 'withdrawn' ? status : 'unclear', offer };
 }
 

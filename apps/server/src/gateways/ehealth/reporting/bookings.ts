@@ -10,6 +10,8 @@ import type {
   SlotStatus,
 } from './types';
 import { token, type FhirClient, type Stored } from '../client';
+import { availabilityOf } from '../directory/slots';
+import type { Availability } from '../directory/types';
 import { instantOf } from '../elements';
 import { REPORT_SYSTEM, reportIdOf } from './own-reports';
 import { firstReportEntry, updateEntry, writeTogether } from './writes';
@@ -25,16 +27,20 @@ const FHIR_STATUS: Record<SlotStatus, Slot['status']> = {
   unavailable: 'busy-unavailable',
 };
 
-const STATUS: Partial<Record<Slot['status'], SlotStatus>> = {
+const STATUS: Record<Availability, SharedSlot['status']> = {
   free: 'free',
   busy: 'busy',
-  'busy-tentative': 'busy',
+  withdrawn: 'unavailable',
+  unclear: 'unknown',
 };
 
 function toSharedSlot(id: string, slot: FoundSlot, rivals: NationalAppointment[]): SharedSlot {
   if (typeof slot === 'string') return { id, status: slot, start: null, end: null, rivals };
-  const status = STATUS[slot.status] ?? 'unavailable';
-  return { id, status, start: instantOf(slot.start), end: instantOf(slot.end), rivals };
+  const status = STATUS[availabilityOf(slot)];
+  const [start, end] = [instantOf(slot.start), instantOf(slot.end)];
+  // It would pass for a slot that was retimed, which cancels the visit.
+  const lacksTime = status === 'free' && !(start && end);
+  return { id, status: lacksTime ? 'unknown' : status, start, end, rivals };
 }
 
 async function findOwn(
