@@ -85,6 +85,16 @@ test('a 404 counts only where a search works, and a 410 is a deletion', async ()
   expect(await right.lookUp('Patient', 'old')).toBe('deleted');
 });
 
+test('a server without history has no previous version, and one that is down is an outage', async () => {
+  const previousAt = async (status: number) =>
+    (await answering((_url, reply) => reply.code(status).send())).previousVersion(
+      'Observation',
+      'o',
+    );
+  expect([await previousAt(404), await previousAt(501)]).toEqual([null, null]);
+  await expect(previousAt(503)).rejects.toThrow('status 503');
+});
+
 test.each([
   [() => ({}), 30],
   [() => ({ 'retry-after': '90' }), 90],

@@ -18,6 +18,8 @@ const MAX_RESOURCES = 5000;
 const MAX_EMPTY_PAGES_IN_A_ROW = 100;
 /** Keeps a search's address under the 4 kB that some proxies allow. */
 const VALUES_PER_SEARCH = 40;
+/** These say that the server is down, and nothing about what it supports. */
+const UNAVAILABLE = [502, 503, 504];
 
 /** A list of values repeats the parameter, so all must hold. */
 export type Query = Record<string, string | string[]>;
@@ -79,6 +81,7 @@ export class FhirClient {
   ): Promise<Stored<Type> | null> {
     const address = `${type}/${id}/_history?_count=2`;
     const { status, text } = await this.transport.send({ method: 'GET', address });
+    if (UNAVAILABLE.includes(status)) throw new Outage('ehealth', `status ${status}`);
     if (status !== 200) return null;
     const previous: unknown = Object(parseReply('ehealth', text)).entry?.[1]?.resource;
     return isStored(type, previous) && previous.id === id ? previous : null;
