@@ -9,7 +9,7 @@ import {
   slots,
   visits,
 } from '@portal/server/db/tables/index';
-import { reportIdOf } from '@portal/server/gateways/ehealth/reporting/own-reports';
+import { reportIdOf, type Report } from '@portal/server/gateways/ehealth/reporting/own-reports';
 import { eq } from 'drizzle-orm';
 import type { RestlessPatient } from './patient';
 
@@ -135,6 +135,13 @@ async function outdatedReports({ cluster: { db, national }, patients }: Run): Pr
   return outdated;
 }
 
+async function doubledReports({ cluster: { national } }: Run): Promise<number> {
+  const types = ['Appointment', 'Consent', 'Invoice'];
+  const reports = await Promise.all(types.map((type) => national.search<Report>(type)));
+  const ids = reports.flat().map(reportIdOf);
+  return ids.length - new Set(ids).size;
+}
+
 /** How many things break each promise. All are zero once the servers have caught up. */
 export async function audit(run: Run): Promise<Record<string, number>> {
   return {
@@ -144,5 +151,6 @@ export async function audit(run: Run): Promise<Record<string, number>> {
     'Invoices out of balance with the bank': await unbalancedInvoices(run),
     'Reminders missing or repeated': await wrongReminders(run),
     'Reports behind in the national system': await outdatedReports(run),
+    'Reports doubled': await doubledReports(run),
   };
 }

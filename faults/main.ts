@@ -11,6 +11,7 @@ import { RestlessPatient } from './patient';
 import { times } from './times';
 
 const short = process.argv.includes('--short');
+const lanesOnly = process.argv.includes('--lanes');
 const { kills, patientCount } = short
   ? { kills: 5, patientCount: 10 }
   : { kills: 20, patientCount: 30 };
@@ -111,8 +112,8 @@ const postgres = await startPostgres();
 const results: boolean[] = [];
 try {
   // It compares timings, which the short run's busy machine would blur.
-  if (!short) results.push(await lanesStayApart(postgres.url));
-  if (!process.argv.includes('--lanes')) results.push(await losesNothing(postgres));
+  if (lanesOnly || !short) results.push(await lanesStayApart(postgres.url));
+  if (!lanesOnly) results.push(await losesNothing(postgres));
 } finally {
   await postgres.remove();
 }

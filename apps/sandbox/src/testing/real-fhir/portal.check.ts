@@ -157,6 +157,36 @@ test('the main job: book, pay, be read, revoke, move and cancel', async () => {
   expect(await money(visit)).toEqual([5000, -5000]);
 });
 
+test('reports that share their calls each get their own result', async () => {
+  const casts = [await cast(), await cast(), await cast()];
+  const { ehealth: gateway } = world.demo.portal.context;
+  const read = casts.map(async ({ patient, doctorId, slotId }) => {
+    const visitId = randomUUID();
+    const query = { visitId, appointmentId: null, slotIds: [slotId], isFirstTry: true };
+    const { slots, save } = await gateway.readBooking(query);
+    expect(slots).toMatchObject([{ id: slotId, status: 'free', rivals: [] }]);
+    const visit = {
+      personId: patient.personId,
+      doctorId,
+      slotId,
+      serviceType: 'consultation',
+      status: 'booked',
+      start: slots[0]!.start!,
+      end: slots[0]!.end!,
+    } as const;
+    return { visitId, claim: () => save({ visit, slots: new Map([[slotId, 'busy']]) }) };
+  });
+  const [first, second, third] = await Promise.all(read);
+  const storedFor = async ({ visitId }: { visitId: string }) =>
+    (await server.search(`Appointment?${ours(visitId)}`)).map(({ id }) => ({ appointmentId: id }));
+
+  const joined = await Promise.all([first!.claim(), second!.claim()]);
+  expect(joined).toEqual([...(await storedFor(first!)), ...(await storedFor(second!))]);
+  // The first claim is now outdated, and must not take the third down with it.
+  const mixed = await Promise.all([first!.claim(), third!.claim()]);
+  expect(mixed).toEqual(['outdated', ...(await storedFor(third!))]);
+});
+
 describe('the desk', () => {
   test('cannot book after the portal', async () => {
     const { slotId, bookAndPay, read } = await cast();

@@ -20,7 +20,7 @@ export type * from './reporting/types';
 export type * from './directory/types';
 export type * from './types';
 
-/** Longer than all the calls of one report can take together. */
+/** Longer than a booking's three requests can take, even if each is tried in a Bundle and then alone. */
 export const REPORT_LEASE_MS = 1.5 * MINUTE_MS;
 
 /** With `db`, a pause that the national system asks for holds for all servers. */
