@@ -9,6 +9,8 @@ const ACCEPTED = 202;
 /** Kannel's answer to a valid login that names no receiver. */
 const NO_RECEIVER = 400;
 const TOO_MANY_REQUESTS = 429;
+/** A proxy in front of Kannel got no answer from it, so the request may have been taken. */
+const NO_ANSWER_BEHIND_PROXY = [502, 504];
 const UCS2 = { coding: '2', charset: 'UTF-8' };
 
 /** The gateway answered that it did not take the request, so nothing was sent. */
@@ -35,6 +37,7 @@ export function createSmsGateway(settings: Settings['sms']): SmsGateway {
     const { status } = await callOutside('sms', url, request).catch((error: unknown) => {
       throw error instanceof Throttled ? new SmsRefused(TOO_MANY_REQUESTS) : error;
     });
+    if (NO_ANSWER_BEHIND_PROXY.includes(status)) throw new Outage('sms', `status ${status}`);
     if (status !== expected) throw new SmsRefused(status);
   }
 
