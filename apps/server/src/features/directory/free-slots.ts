@@ -24,27 +24,27 @@ const allowsOverlap = sql`${slots.serviceType} in ('lab', 'instrumental')`;
  */
 const isOccupied = sql`(taken or status = 'busy')`;
 
+const longestVisit = sql.raw(`interval '${LONGEST_VISIT_MS / SECOND_MS} seconds'`);
+
 /**
- * The doctor is not booked during the slot in scope, which starts after `moment`. The subquery does
- * not name that slot, so PostgreSQL runs it once for all the slots of a doctor.
+ * `rival` is a slot of the same doctor that overlaps the slot in scope. The last condition only
+ * ends the index scan early.
  */
-export function doctorIsFree(providerId: SQLWrapper, moment: SQLWrapper): SQL {
-  return sql`(${allowsOverlap} or (tstzrange(${slots.start}, ${slots.end}) && (
-    select range_agg(tstzrange(held.start, held.end)) from ${slots} held
-    where ${isOccupied} and held.provider_id = ${providerId} and held.end > ${moment})) is not true)`;
-}
+const rivalOverlaps = sql`rival.provider_id = ${slots.providerId} and rival.start < ${slots.end}
+  and rival.end > ${slots.start} and rival.end < ${slots.end} + ${longestVisit}`;
+
+/** The doctor is not booked during the slot in scope. */
+export const doctorIsFree = sql`(${allowsOverlap} or not exists (
+  select from ${slots} rival where ${isOccupied} and ${rivalOverlaps}))`;
 
 /**
  * The same for a booking. It locks the slot and those that overlap it, in one order, so that of two
  * racing bookings the second sees the first. Other bookings of the doctor do not wait.
  */
 export function doctorIsFreeUnderLock(exceptSlotIds: SQLWrapper): SQL {
-  const longestVisit = sql.raw(`interval '${LONGEST_VISIT_MS / SECOND_MS} seconds'`);
   return sql`(${allowsOverlap} or (
     select bool_or(${isOccupied} and id <> all(${exceptSlotIds})) from (
-      select id, taken, status from ${slots} rival
-      where rival.provider_id = ${slots.providerId} and rival.provider_id <> '' and rival.start < ${slots.end}
-        and rival.end > ${slots.start} and rival.end < ${slots.end} + ${longestVisit}
+      select id, taken, status from ${slots} rival where ${rivalOverlaps} and rival.provider_id <> ''
       order by id for no key update) rivals) is not true)`;
 }
 
@@ -60,13 +60,13 @@ export function freeInOffering(moment: SQLWrapper | Date, ...further: SQL[]): SQ
     and ${slots.start} > ${moment} and ${slotIsFree} and ${isOfOffering}`;
 }
 
-/** The free slots from `moment` that a request asks for. `wanted` gives the values of `valueOf`. */
-export function slotIsWanted(valueOf: (name: keyof Wanted) => SQLWrapper, moment: SQLWrapper): SQL {
+/** The free slots that a request asks for. `wanted` gives the values of `valueOf`. */
+export function slotIsWanted(valueOf: (name: keyof Wanted) => SQLWrapper): SQL {
   const passesFilter = allOf(
     sql`coalesce(${slots.serviceCode} = ${valueOf('serviceCode')}, ${valueOf('serviceCode')}::text is null)`,
     sql`coalesce(${slots.facilityId} = ${valueOf('facilityId')}, true)`,
     sql`coalesce(${slots.price} = ${valueOf('price')}, true)`,
-    doctorIsFree(valueOf('providerId'), moment),
+    doctorIsFree,
   );
   return sql`${slots.providerId} = ${valueOf('providerId')}
     and ${slots.serviceType} = ${valueOf('serviceType')}
@@ -76,14 +76,19 @@ export function slotIsWanted(valueOf: (name: keyof Wanted) => SQLWrapper, moment
 const isoText = (instant: SQLWrapper): SQL =>
   sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-/** The earliest slots that meet a condition, as JSON. Dates would cost the server more than all else. */
+/** For a FROM clause: the earliest slots that meet a condition, in order, under the name `found`. */
+export function foundSlots(condition: SQL, count: SQL | number): SQL {
+  return sql`(select ${slots.id}, ${slots.start}, ${slots.end}, ${slots.price} from ${slots}
+    where ${condition} order by ${slots.start}, ${slots.id}
+    limit ${typeof count === 'number' ? sql.raw(String(count)) : count}) found`;
+}
+
+/** An aggregate of all `found` slots as JSON. Dates would cost the server more than all else. */
+export const foundAsJson = sql`coalesce(json_agg((select slot from (select id,
+  ${isoText(sql`found.start`)} as start, ${isoText(sql`found.end`)} as end, price) slot)), '[]')`;
+
 export function earliestSlots(condition: SQL, count: SQL | number): SQL<FreeSlot[]> {
-  return sql`array_to_json(array(select (select slot from (
-      select id, ${isoText(sql`found.start`)} as start, ${isoText(sql`found.end`)} as end, price) slot)
-    from (
-      select ${slots.id}, ${slots.start}, ${slots.end}, ${slots.price} from ${slots}
-      where ${condition} order by ${slots.start}, ${slots.id}
-      limit ${typeof count === 'number' ? sql.raw(String(count)) : count}) found))`;
+  return sql`(select ${foundAsJson} from ${foundSlots(condition, count)})`;
 }
 
 export interface Wanted {

@@ -18,7 +18,7 @@ import { statement, type Db } from '../../db/database';
 import { canPractise } from '../../db/posts';
 import { offerings } from '../../db/tables';
 import { CursorInstant, keyset, pageLimit, readPage } from '../../platform/http/paging';
-import { doctorIsFree, earliestSlots, freeInOffering } from './free-slots';
+import { doctorIsFree, earliestSlots, foundAsJson, foundSlots, freeInOffering } from './free-slots';
 import { presentFreeSlot, presentLanguages, presentService, type FreeSlot } from './present';
 import { lastResortOf, ranksOf, type Rank } from './search/ranks';
 import { longestPattern } from './search/search-text';
@@ -28,17 +28,13 @@ const FIRST_SLOTS = 3;
 const Cursor = z.tuple([CursorInstant, NationalRef, textInput(200), NationalRef, z.int().min(0)]);
 const START_OF_RANK = { key0: '-infinity', key1: '', key2: '', key3: '' };
 
-const freeAfter = (moment: string): SQL =>
-  freeInOffering(
-    sql.placeholder(moment),
-    doctorIsFree(offerings.providerId, sql.placeholder(moment)),
-  );
+const freeAfter = (moment: string): SQL => freeInOffering(sql.placeholder(moment), doctorIsFree);
 
 /** A second lookup is needed only where none of the first slots can still be cancelled. */
-const times = sql<Row['times']>`(select json_build_object('first', first, 'later',
-    case when (first -> -1 ->> 'start')::timestamptz <= ${sql.placeholder('cancellableAfter')}
+const times = sql<Row['times']>`(select json_build_object('first', ${foundAsJson}, 'later',
+    case when max(found.start) <= ${sql.placeholder('cancellableAfter')}
       then ${earliestSlots(freeAfter('cancellableAfter'), 1)} end)
-  from (select ${earliestSlots(freeAfter('now'), FIRST_SLOTS)} as first offset 0) found)`;
+  from ${foundSlots(freeAfter('now'), FIRST_SLOTS)})`;
 
 const practisingDoctor = sql<Row['doctor']>`(select to_json(found) from (
   select doctors.id, doctors.name, languages, offerings.specialty,

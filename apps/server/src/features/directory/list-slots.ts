@@ -28,7 +28,7 @@ const asked = (name: keyof Asked | 'key0' | 'key1' | 'limit'): SQL =>
   sql`asked.${sql.identifier(name)}`;
 
 const findSlots = statement((db) => {
-  const condition = sql`${slotIsWanted(asked, asked('earliest'))}
+  const condition = sql`${slotIsWanted(asked)}
     and ${canPractise(asked('providerId'), sql.placeholder('now'))}
     and (${slots.start}, ${slots.id}) > (greatest(${asked('key0')}, ${asked('earliest')}),
       case when ${asked('key0')} >= ${asked('earliest')} then ${asked('key1')} else '' end)

@@ -21,7 +21,7 @@ const now = sql.placeholder('now');
 
 function firstStartFrom(moment: SQL): SQL {
   return sql`(select ${slots.start} from ${slots}
-    where ${slotIsWanted(sql.placeholder, now)} and ${slots.start} >= ${moment}
+    where ${slotIsWanted(sql.placeholder)} and ${slots.start} >= ${moment}
     order by ${slots.start} limit 1)`;
 }
 
