@@ -5,7 +5,7 @@ import { together } from '../../db/pipeline';
 import { placeholdersOf } from '../../db/placeholders';
 import { erasures, type MergeRow } from '../../db/tables';
 import type { Caller, Context } from '../../platform/context';
-import { Refusal } from '../../platform/errors';
+import { PersonMerged, Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
 import {
   endDevices,
@@ -30,6 +30,7 @@ export function requestDeletion(context: Context, caller: Caller): Promise<User>
   return context.transact(async (tx) => {
     const household = await lockHousehold(tx, personId);
     const user = await lockCallersAccount(tx, caller);
+    if (user.personId !== personId) throw new PersonMerged();
     if (user.deletionRequestedAt) throw new Refusal('deletion_pending');
     const requestedAt = new Date();
     const dueAt = erasureDeadline(requestedAt);
