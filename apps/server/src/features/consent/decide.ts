@@ -61,7 +61,10 @@ export function decide(visit: VisitFacts, choices: Choices, at: Date): Decision 
 }
 
 /** The visit's own choice or, failing that, the latest one made with its doctor before it was booked. */
-export function sharingOf(visit: VisitFacts, choices: Choices): SharingFacts | undefined {
+export function sharingOf(
+  visit: Pick<VisitFacts, 'id' | 'createdAt'> & { doctor: { id: string } },
+  choices: Choices,
+): SharingFacts | undefined {
   const sharings = choices.sharingsWith(visit.doctor.id);
   return (
     sharings.find(({ visitId }) => visitId === visit.id) ??

@@ -1,17 +1,15 @@
-import { ALL_PARTS } from '@portal/contract';
 import { and, eq, gte } from 'drizzle-orm';
 import { privateEntries, visitSharings, type ConsentRow } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
 import { announceChange } from './announce';
 import { isLive } from './decide';
-import { saveEntries } from './entries';
+import { isLimited, saveEntries } from './entries';
 import { loadStanding } from './standing';
 
 /** A grant that limited a doctor, or lifted a revocation, must not give way to a visit's own access. */
 function ended(grant: ConsentRow, now: Date): ConsentRow {
-  const { until, parts, narrowedAt, version } = grant;
-  const over = { ...grant, until: null, version: version + 1, changedAt: now };
-  return until !== null || parts.length < ALL_PARTS.length || narrowedAt !== null
+  const over = { ...grant, until: null, version: grant.version + 1, changedAt: now };
+  return isLimited(grant) || grant.narrowedAt !== null
     ? { ...over, state: 'revoked', narrowedAt: now }
     : { ...over, state: 'withdrawn' };
 }

@@ -1,4 +1,4 @@
-import { addToDay, after, endOfDay, HOUR_MS, startOfDay } from '@portal/contract';
+import { addToDay, after, ALL_PARTS, endOfDay, HOUR_MS, startOfDay } from '@portal/contract';
 import { sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
 import { placeholdersOf } from '../../db/placeholders';
@@ -18,6 +18,11 @@ export function nextEndStep({ until }: Pick<ConsentRow, 'until'>, now: Date): Da
   if (until === null) return null;
   const warning = warningTime(until);
   return warning > now ? warning : endOfDay(until);
+}
+
+/** Whether a grant gives less than a visit would by itself. */
+export function isLimited({ until, parts }: Pick<ConsentRow, 'until' | 'parts'>): boolean {
+  return until !== null || parts.length < ALL_PARTS.length;
 }
 
 const terms = placeholdersOf(consents, [

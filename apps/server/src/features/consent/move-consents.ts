@@ -5,7 +5,6 @@ import {
   accessRequests,
   consents,
   outsideRefusals,
-  privateEntries,
   visitSharings,
   type ConsentRow,
 } from '../../db/tables';
@@ -18,16 +17,23 @@ import { closesAt } from './decide';
 import { saveEntries } from './entries';
 import { earliest, latest } from './moments';
 import { planWithdrawals } from './plan-change';
+import { copyMarks, readStoredMarks } from './privacy-marks';
+import { addSharing } from './sharings';
 import { loadStanding } from './standing';
 
-/** Files a merged record's choices and log under its survivor. Both people must be locked. */
+/**
+ * Files a merged record's choices and log under its survivor. The former record keeps its sharings
+ * and privacy marks as they are now, for the case that the merge is undone. Both people must be locked.
+ */
 export async function moveConsents(tx: Tx, formerId: string, survivorId: string): Promise<void> {
   await moveEntries(tx, formerId, survivorId);
-  await movePrivacyMarks(tx, formerId, survivorId);
+  await copySharings(tx, formerId, survivorId);
+  await copyMarks(tx.db, await readStoredMarks(tx.db, formerId), survivorId);
   await moveRefusals(tx, formerId, survivorId);
-  for (const table of [visitSharings, accessRequests]) {
-    await tx.db.update(table).set({ personId: survivorId }).where(eq(table.personId, formerId));
-  }
+  await tx.db
+    .update(accessRequests)
+    .set({ personId: survivorId })
+    .where(eq(accessRequests.personId, formerId));
   await tx.db
     .update(accessLog)
     .set({ personId: survivorId, madeFor: sql`coalesce(${accessLog.madeFor}, ${formerId})` })
@@ -99,20 +105,13 @@ async function withdrawUnderRevokedFacilities(tx: Tx, survivorId: string): Promi
   if (once.size > 0) await saveEntries(tx, [...once.values()], []);
 }
 
-/** An entry that is private under either record stays private. */
-async function movePrivacyMarks(tx: Tx, formerId: string, survivorId: string): Promise<void> {
-  const marks = await tx.db
-    .delete(privateEntries)
-    .where(eq(privateEntries.personId, formerId))
-    .returning();
-  if (marks.length === 0) return;
-  await tx.db
-    .insert(privateEntries)
-    .values(marks.map((mark) => ({ ...mark, personId: survivorId })))
-    .onConflictDoUpdate({
-      target: [privateEntries.personId, privateEntries.entryId],
-      set: { private: sql`${privateEntries.private} or excluded.private` },
-    });
+async function copySharings(tx: Tx, formerId: string, survivorId: string): Promise<void> {
+  const sharings = await tx.db
+    .select()
+    .from(visitSharings)
+    .where(eq(visitSharings.personId, formerId))
+    .orderBy(visitSharings.id);
+  for (const sharing of sharings) await addSharing(tx, { ...sharing, personId: survivorId });
 }
 
 async function moveRefusals(tx: Tx, formerId: string, survivorId: string): Promise<void> {

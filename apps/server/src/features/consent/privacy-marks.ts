@@ -94,6 +94,19 @@ export async function loadMarks(db: Db, of: MarkedRecord): Promise<PrivacyMarks>
   return toMarks(stored, copies);
 }
 
+/** Gives a person the marks of another record. An entry that is private under either stays private. */
+export async function copyMarks(db: Db, marks: StoredMark[], personId: string): Promise<void> {
+  if (marks.length === 0) return;
+  await db
+    .insert(privateEntries)
+    .values(marks.map((mark) => ({ ...mark, personId })))
+    .onConflictDoUpdate({
+      target: [privateEntries.personId, privateEntries.entryId],
+      set: { private: true, fingerprints: sql`excluded.fingerprints` },
+      setWhere: sql`excluded.private and not ${privateEntries.private}`,
+    });
+}
+
 /** Without `mark`, the entry is left with none. */
 export async function replaceMark(
   db: Db,

@@ -1,4 +1,4 @@
-import { after, api, DAY_MS, HOUR_MS, MINUTE_MS } from '@portal/contract';
+import { after, ALL_PARTS, api, DAY_MS, HOUR_MS, MINUTE_MS } from '@portal/contract';
 import { signInAndIdentify } from '@portal/sandbox/signed-in-client';
 import {
   activity,
@@ -25,6 +25,9 @@ import { onPostgres, useWorld, type TestPatient } from '@portal/sandbox/testing/
 import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { accessLog, personRefreshes, persons } from '../../db/tables';
+import { PersonMerged } from '../../platform/errors';
+import { authenticate } from '../accounts/authenticate';
+import { requestDeletion } from '../erasure/request';
 import { lockOwner, lockPerson } from '../people';
 
 const world = useWorld();
@@ -152,11 +155,12 @@ test('everything follows a person who does not open the app, and is reported aga
   await world.national.associate(patient, child.personId, 'child');
   await world.sync();
 
-  // What stays: who acted at the time, the withdrawn entry that was reported, and a finished refresh.
+  // What stays: who acted at the time, a finished refresh, and what an undoing would return to.
   expect(await filedUnder(patient.personId)).toEqual([
     'access_log.actor_person_id',
     'consents.person_id',
     'person_refreshes.person_id',
+    'private_entries.person_id',
   ]);
   const reported = (query: string) => world.national.search(`${query}=Patient/${survivorId}`);
   expect(await reported('Appointment?patient')).toHaveLength(2);
@@ -263,6 +267,81 @@ test.each(['undone', 'corrected'])(
     expect(await partsSeen(doctor, visit)).toEqual(['allergies']);
   },
 );
+
+test.each(['sharing', 'grant'])(
+  'a visit that goes back keeps its limit, whatever %s the survivor’s holder made',
+  async (way) => {
+    const { patient, wrong, doctor, visit } = await wronglyMerged();
+    if (way === 'sharing') await share(wrong, visit, { parts: ALL_PARTS });
+    else await choose(wrong, doctor, GRANT);
+    expect(await partsSeen(doctor, visit)).toEqual(ALL_PARTS);
+    await unlink(patient.personId);
+    await world.sync();
+    expect(await partsSeen(doctor, visit)).toEqual(['allergies']);
+  },
+);
+
+test('a private entry that the survivor’s holder made visible is private again', async () => {
+  const { patient, doctor, visit } = await patientWithVisit(world);
+  const wrong = await world.patient();
+  await putResources(world.origin, [diagnosis(patient.personId, 'Hidden')]);
+  await setPrivate(patient, 'Hidden');
+  await link(patient.personId, 'replaced-by', wrong.personId);
+  await world.sync();
+  expect((await setPrivate(wrong, 'Hidden', false)).body.private).toBe(false);
+  await unlink(patient.personId);
+  await world.sync();
+
+  const { status, body } = await readRecord(doctor, visit);
+  expect(status).toBe(200);
+  expect(JSON.stringify(body)).not.toContain('Hidden');
+});
+
+test.each([
+  ['revoked', REVOKE],
+  ['limited', { ...GRANT, parts: ALL_PARTS.slice(0, 1) }],
+])(
+  'a doctor whom the patient %s during a merge is revoked once it is undone',
+  async (_, choice) => {
+    const { patient, doctor, visit } = await patientWithVisit(world);
+    const wrongId = await mergeAway(patient);
+    await world.sync();
+    await choose(patient, doctor, choice, wrongId);
+    await unlink(patient.personId);
+    await world.sync();
+
+    expect((await readRecord(doctor, visit)).body.code).toBe('no_access');
+    expect(
+      await world.national.search(`Consent?patient=Patient/${patient.personId}`),
+    ).toMatchObject([{ status: 'active', provision: { type: 'deny' } }]);
+  },
+);
+
+test('a guardian’s revocations go back with the ward, and the survivor’s own do not', async () => {
+  const { patient, doctor, visit } = await patientWithVisit(world);
+  const [guardian, wrong] = [await addGuardian(world, patient), await world.patient()];
+  const other = await world.doctor();
+  await link(patient.personId, 'replaced-by', wrong.personId);
+  await world.sync();
+  await choose(guardian, doctor, REVOKE, wrong.personId);
+  await choose(wrong, other, REVOKE);
+  await share(wrong, visit, { parts: ALL_PARTS });
+  await unlink(patient.personId);
+  await world.sync();
+
+  expect(await partsSeen(doctor, visit)).toEqual([]);
+  await patient.call(api.identify, { body: patient });
+  expect(await entryFor(patient, other)).toBeUndefined();
+});
+
+test('a deletion that a merge overtakes starts again, so that it names the survivor', async () => {
+  const patient = await world.patient();
+  const { context } = world.demo.portal;
+  const caller = await authenticate(context, patient.accessToken!);
+  await mergeAway(patient);
+  await world.sync();
+  await expect(requestDeletion(context, caller!)).rejects.toThrow(PersonMerged);
+});
 
 test('an account that followed a merge must identify again when it is undone, and finds what it booked', async () => {
   const [patient, doctor] = [await world.patient(), await world.doctor()];

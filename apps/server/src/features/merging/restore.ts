@@ -16,7 +16,7 @@ export async function restore(tx: Tx, restoredId: string, survivorId: string): P
   const visits = await returnVisits(tx, merge, survivorId);
   const visitIds = visits.map(({ id }) => id);
   await returnInvoices(tx, restoredId, visitIds);
-  await returnConsents(tx, restoredId, survivorId, visits);
+  await returnConsents(tx, merge, survivorId, visits);
 
   const keepsAccount = await unlinkUnlessOwn(tx, merge, survivorId);
   await endForeignGrants(tx, restoredId, survivorId, keepsAccount ? null : merge.mergedAt);
