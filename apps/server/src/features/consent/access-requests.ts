@@ -108,14 +108,13 @@ export function isAnswered(visit: StandingVisit, choices: Choices, now: Date): b
   return visit.requested?.some((part) => decide(visit, choices, now).parts.includes(part)) ?? false;
 }
 
-/** Stores the answer, so that a later revocation does not revive the request. Gives the visits' ids. */
+/** Stores the answer, so that a later revocation does not revive the request. */
 export async function closeAnsweredRequests(
   tx: Tx,
   { visits, choices, now }: Standing,
-): Promise<string[]> {
-  const answered = visits.filter((visit) => isAnswered(visit, choices, now)).map(({ id }) => id);
-  for (const visitId of answered) await setRequestStatus(tx, visitId, 'allowed');
-  return answered;
+): Promise<void> {
+  const answered = visits.filter((visit) => isAnswered(visit, choices, now));
+  for (const { id } of answered) await setRequestStatus(tx, id, 'allowed');
 }
 
 /** Changes no consent. A request that was allowed meanwhile is refused, so nobody is misled. */

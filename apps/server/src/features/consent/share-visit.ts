@@ -12,8 +12,8 @@ import type { Context, PatientCaller } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
 import { actFor, lockPerson } from '../people';
-import { closeAnsweredRequests, setRequestStatus } from './access-requests';
-import { actorOf, tellOtherGuardians } from './actor';
+import { closeAnsweredRequests, isAnswered, setRequestStatus } from './access-requests';
+import { actorOf, tellOtherGuardians, type Actor } from './actor';
 import { announceChange } from './announce';
 import { withSharings } from './choices';
 import { decide, onTheDay, sharingOf } from './decide';
@@ -58,28 +58,39 @@ export async function shareVisit(
   const others = narrowOthers ? narrowedOthers(standing, visit, scope, reader) : [];
   // The visit's own row comes last, which makes it the latest choice for later bookings.
   const rows = [...others, { ...scope, visitId, decidesAlone: true, chosenAt: choiceTime }];
-  const added = await together(rows.map((row) => addSharing(tx, { personId, doctorId, ...row })));
-  const sharings = [...added, ...choices.sharingsWith(doctorId)];
-  const outcome = { ...standing, choices: withSharings(choices, doctorId, sharings) };
+  const stored = choices.sharingsWith(doctorId);
+  // An id only orders the choices of one moment, so the writes need not wait for the real ones.
+  const lastId = Math.max(0, ...stored.map(({ id }) => id));
+  const added = rows.map((row, place) => ({ id: lastId + place + 1, personId, doctorId, ...row }));
+  const outcome = { ...standing, choices: withSharings(choices, doctorId, [...added, ...stored]) };
 
-  const answered = await closeAnsweredRequests(tx, outcome);
-  if (visit.requestStatus === 'open' && !answered.includes(visitId)) {
-    await setRequestStatus(tx, visitId, 'declined');
-  }
+  const declines = visit.requestStatus === 'open' && !isAnswered(visit, outcome.choices, now);
   // A guardian's repeat is logged too, or the line would show whether it had cleared `includePrivate`.
-  if (
-    reader === 'guardian' ||
-    others.length > 0 ||
-    !repeatsChoice(standing, outcome, visit, scope)
-  ) {
-    const { actorPersonId, guardianName } = actor;
-    const event = { kind: 'shared', at: now, grantee: visit.doctor, visitId } as const;
-    await logEvents(tx, personId, [{ ...event, ...scope, actorPersonId, guardianName }]);
-    const params = { grantee: visit.doctor.name, start: visit.start.toISOString() };
-    await tellOtherGuardians(tx, personId, actor, 'shared', params);
-  }
+  const isNews =
+    reader === 'guardian' || others.length > 0 || !repeatsChoice(standing, outcome, visit, scope);
+  await together([
+    ...added.map((sharing) => addSharing(tx, sharing)),
+    closeAnsweredRequests(tx, outcome),
+    declines && setRequestStatus(tx, visitId, 'declined'),
+    isNews && logAndTell(tx, standing, visit, scope, actor),
+  ]);
   announceChange(tx, outcome, [visit.doctor]);
   return presentAccess(decide(visit, outcome.choices, onTheDay(visit, now)), reader);
+}
+
+async function logAndTell(
+  tx: Tx,
+  { personId, now }: Standing,
+  { id: visitId, doctor, start }: StandingVisit,
+  scope: Scope,
+  actor: Actor,
+): Promise<void> {
+  const { actorPersonId, guardianName } = actor;
+  await logEvents(tx, personId, [
+    { kind: 'shared', at: now, grantee: doctor, visitId, actorPersonId, guardianName, ...scope },
+  ]);
+  const params = { grantee: doctor.name, start: start.toISOString() };
+  await tellOtherGuardians(tx, personId, actor, 'shared', params);
 }
 
 /** A sharing for each other visit that shows the doctor more. It takes away, and never adds. */

@@ -2,7 +2,6 @@ import { and, eq, sql } from 'drizzle-orm';
 import { statement } from '../../db/database';
 import { placeholdersOf } from '../../db/placeholders';
 import { visitSharings, type VisitSharingRow } from '../../db/tables';
-import { found } from '../../platform/errors';
 import type { Tx } from '../../platform/transaction';
 
 const insertSharing = statement((db) =>
@@ -19,16 +18,11 @@ const insertSharing = statement((db) =>
         'chosenAt',
       ]),
     )
-    .returning({ id: visitSharings.id })
     .prepare('insert_sharing'),
 );
 
-export async function addSharing(
-  tx: Tx,
-  sharing: Omit<VisitSharingRow, 'id'>,
-): Promise<VisitSharingRow> {
-  const [added] = await insertSharing(tx.db).execute(sharing);
-  return { id: found(added).id, ...sharing };
+export async function addSharing(tx: Tx, sharing: Omit<VisitSharingRow, 'id'>): Promise<void> {
+  await insertSharing(tx.db).execute(sharing);
 }
 
 const deleteWithDoctor = statement((db) =>

@@ -1,16 +1,14 @@
-import { eq, sql } from 'drizzle-orm';
-import { statement, type Db } from '../../db/database';
+import { isAskedFor, lookUp } from '../../db/batch';
+import type { Db } from '../../db/database';
 import { visits, type VisitRow } from '../../db/tables';
 import { found } from '../../platform/errors';
 
-const visitById = statement((db) =>
-  db
-    .select()
-    .from(visits)
-    .where(eq(visits.id, sql.placeholder('visitId')))
-    .prepare('consent_visit'),
+const findVisit = lookUp(
+  (db) => db.select().from(visits).where(isAskedFor(visits.id)).prepare('consent_visits'),
+  ({ id }) => id,
 );
 
+/** Requests that arrive together share a query. */
 export async function readVisitRow(db: Db, visitId: string): Promise<VisitRow> {
-  return found((await visitById(db).execute({ visitId }))[0]);
+  return found(await findVisit(db, visitId.toLowerCase()));
 }
