@@ -4,12 +4,12 @@ import {
   accessLog,
   accessRequests,
   consents,
-  users,
   visitSharings,
   type MergeRow,
   type VisitRow,
 } from '../../db/tables';
 import type { Tx } from '../../platform/transaction';
+import { followersOf } from '../people';
 import { announceToDoctor } from './announce';
 import { sharingOf } from './decide';
 import { isLimited, saveEntries } from './entries';
@@ -72,13 +72,10 @@ async function restoreRevocations(tx: Tx, restoredId: string): Promise<void> {
  */
 async function repeatFollowersRevocations(
   tx: Tx,
-  { formerId, mergedAt, followerUserIds }: MergeRow,
+  merge: MergeRow,
   survivorId: string,
 ): Promise<void> {
-  const followers = tx.db
-    .select({ id: users.personId })
-    .from(users)
-    .where(inArray(users.id, followerUserIds));
+  const { formerId, mergedAt } = merge;
   const lines = await tx.db
     .select()
     .from(accessLog)
@@ -88,7 +85,7 @@ async function repeatFollowersRevocations(
         isNull(accessLog.repeatOf),
         gte(accessLog.at, mergedAt),
         inArray(accessLog.kind, ['granted', 'revoked']),
-        inArray(accessLog.actorPersonId, followers),
+        inArray(accessLog.actorPersonId, followersOf(merge)),
       ),
     )
     .orderBy(accessLog.id);

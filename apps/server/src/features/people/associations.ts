@@ -6,7 +6,7 @@ import {
   startOfDay,
   type Relation,
 } from '@portal/contract';
-import { and, eq, inArray, lte } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { associations, persons, users, type MergeRow } from '../../db/tables';
 import type { NationalAssociation, NationalPerson } from '../../gateways/ehealth';
 import type { Context } from '../../platform/context';
@@ -165,21 +165,25 @@ export async function moveAssociations(
   );
 }
 
+/** A subquery for the people who now hold the accounts that came with a merge. */
+export function followersOf({ followerUserIds }: MergeRow): SQL {
+  return sql`(select ${users.personId} from ${users} where ${inArray(users.id, followerUserIds)})`;
+}
+
 /** When a merge is undone, the guardians who came with it stop acting for the survivor at once. */
 export async function endFollowersAssociations(
   tx: Tx,
-  { followerUserIds }: MergeRow,
+  merge: MergeRow,
   survivorId: string,
 ): Promise<void> {
-  const followers = tx.db
-    .select({ id: users.personId })
-    .from(users)
-    .where(inArray(users.id, followerUserIds));
   const ended = await tx.db
     .update(associations)
     .set({ endsAt: new Date() })
     .where(
-      and(eq(associations.personId, survivorId), inArray(associations.guardianPersonId, followers)),
+      and(
+        eq(associations.personId, survivorId),
+        inArray(associations.guardianPersonId, followersOf(merge)),
+      ),
     )
     .returning();
   await requestRefresh(

@@ -7,7 +7,7 @@ export {
   authorityOver,
   storedAssociates,
 } from './acting';
-export { endFollowersAssociations, moveAssociations } from './associations';
+export { endFollowersAssociations, followersOf, moveAssociations } from './associations';
 export { freshPerson, isStale } from './copy';
 export { eraseCopy } from './copy-row';
 export { peopleFeature } from './feature';
