@@ -7,6 +7,9 @@ import { eq } from 'drizzle-orm';
 import { createHash } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { consents } from '../../../db/tables';
+import { FhirClient } from '../client';
+import { createTransport } from '../transport';
+import { reportConsent } from './consents';
 
 const world = useWorld();
 
@@ -62,4 +65,30 @@ describe.each(['this release', 'release 0.1.0'])('a grant reported by %s', (rele
     await choose(REVOKE);
     expect(await stored()).toMatchObject([{ extension: [{ valueBoolean: true }] }]);
   });
+});
+
+test('a denial entered between a report’s read and its write stays', async () => {
+  const { patient, doctor, visit } = await patientWithVisit(world);
+  await choose(patient, doctor, GRANT);
+  await world.advance(SECOND_MS);
+  const [grant] = await world.national.search<Consent>(
+    `Consent?patient=Patient/${patient.personId}`,
+  );
+  const { settings, log } = world.demo.portal.context;
+  const transport = createTransport(settings.ehealth);
+  const client = new FhirClient(settings.ehealth, log, undefined, {
+    base: transport.base,
+    async send(request) {
+      if (request.method !== 'GET')
+        await world.national.put({ ...grant!, provision: { ...grant!.provision, type: 'deny' } });
+      return transport.send(request);
+    },
+  });
+
+  const [entry] = await world.db
+    .select()
+    .from(consents)
+    .where(eq(consents.personId, patient.personId));
+  await expect(reportConsent(client, entry!)).rejects.toThrow('a consent changed');
+  expect(await partsSeen(doctor, visit)).toEqual([]);
 });

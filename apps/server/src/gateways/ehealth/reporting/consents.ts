@@ -1,21 +1,28 @@
-import { literal, type FhirClient } from '../client';
+import { Outage } from '../../../platform/errors';
+import { literal, type FhirClient, type Stored } from '../client';
 import { instantOf } from '../elements';
 import { isOutsideRefusal } from '../refusals';
 import type { ConsentReport } from '../types';
-import { reportIdOf } from './own-reports';
+import { reportIdentifier, reportIdOf } from './own-reports';
 import { toConsent } from './resources';
 import type { ReportKey } from './types';
-import { putReport } from './writes';
+import { putReport, updateEntry, writeTogether } from './writes';
 
-/** Whether a clinic has turned our last report into a denial, and the patient has not granted since. */
-async function isRefusedSince(
+async function findActiveReport(
   client: FhirClient,
-  { personId, reportId, reportedId, state, grantedAt }: ConsentReport & ReportKey,
-): Promise<boolean> {
+  { personId, reportId, reportedId }: ConsentReport & ReportKey,
+): Promise<Stored<'Consent'> | undefined> {
   const patient = `Patient/${literal(personId)}`;
   const active = await client.search('Consent', { patient, status: 'active' });
-  const stored = active.find((one) => reportIdOf(one) === reportId || one.id === reportedId);
-  if (!stored || !isOutsideRefusal(stored, [personId])) return false;
+  return active.find((one) => reportIdOf(one) === reportId || one.id === reportedId);
+}
+
+/** Whether a clinic has turned our last report into a denial, and the patient has not granted since. */
+function isRefusedSince(
+  stored: Stored<'Consent'>,
+  { personId, state, grantedAt }: ConsentReport,
+): boolean {
+  if (!isOutsideRefusal(stored, [personId])) return false;
   const refusedAt = instantOf(stored.meta?.lastUpdated);
   return !(state === 'granted' && grantedAt && refusedAt && grantedAt > refusedAt);
 }
@@ -25,6 +32,18 @@ export async function reportConsent(
   client: FhirClient,
   consent: ConsentReport & ReportKey,
 ): Promise<void> {
-  if (consent.state !== 'revoked' && (await isRefusedSince(client, consent))) return;
-  await putReport(client, toConsent(consent), consent);
+  const report = toConsent(consent);
+  const stored = consent.state === 'revoked' ? undefined : await findActiveReport(client, consent);
+  if (!stored) return putReport(client, report, consent);
+  if (isRefusedSince(stored, consent)) return;
+
+  const { id, meta } = stored;
+  const update = updateEntry({
+    ...report,
+    id,
+    meta,
+    identifier: [reportIdentifier(consent.reportId)],
+  });
+  const ids = await writeTogether(client, [update]);
+  if (!ids) throw new Outage('ehealth', 'a consent changed while it was being reported');
 }
