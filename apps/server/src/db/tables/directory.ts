@@ -4,10 +4,10 @@ import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from 'drizz
 import { instant } from './columns';
 
 /** `unclear`: the national system no longer shows it as active, but has not said that it has ended. */
-type Standing = 'active' | 'unclear' | 'closed';
+export type Standing = 'active' | 'unclear' | 'closed';
 
 /** Maps each of the row's texts, such as its name, to that text's spelling in other languages. */
-type Translations = Record<string, Partial<Record<Language, string>>>;
+export type Translations = Record<string, Partial<Record<Language, string>>>;
 
 const copyColumns = {
   /**

@@ -1,11 +1,8 @@
-import type { Facility, Language, Service, ServiceType } from '@portal/contract';
+import type { Facility, Service, ServiceType } from '@portal/contract';
+import type { Standing, Translations } from '../../../db/tables';
 import type { Changes } from '../types';
 
-/** `unclear`: it does not read plainly, but the national system has not said that it is over. */
-export type Standing = 'active' | 'unclear' | 'closed';
-
-/** By a text as we show it, the same text in the other scripts that the record has. */
-export type Translations = Record<string, Partial<Record<Language, string>>>;
+export type { Standing, Translations };
 
 export interface NationalFacility extends Facility {
   translations: Translations;
