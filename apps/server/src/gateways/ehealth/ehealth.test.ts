@@ -75,9 +75,11 @@ test('a later sync reads only what changed, and takes a malformed slot for uncle
   const { mark } = await drain(gateway.changedSlots(null));
   await put({ resourceType: 'Slot', serviceCategory: 'odd', schedule: 7 });
   await national.addSlot({ doctorId, start: new Date(), price: 10.5 });
+  await national.addSlot({ doctorId, start: new Date(), minutes: 8 * 24 * 60 });
   await national.updateSlot(id, { withdrawn: true });
   const { items } = await drain(gateway.changedSlots(mark));
-  expect(items.map(({ status }) => status).sort()).toEqual(['unclear', 'unclear', 'withdrawn']);
+  const statuses = items.map(({ status }) => status).sort();
+  expect(statuses).toEqual(['unclear', 'unclear', 'unclear', 'withdrawn']);
   expect(items.find(({ status }) => status === 'withdrawn')?.id).toBe(id);
 });
 

@@ -1,4 +1,4 @@
-import { ServiceType } from '@portal/contract';
+import { after, LONGEST_VISIT_MS, ServiceType } from '@portal/contract';
 import { z } from 'zod';
 import type { FhirClient, Stored } from '../client';
 import { EXTENSION, SYSTEM } from '../codes';
@@ -29,6 +29,8 @@ function toOffer(client: FhirClient, slot: Stored<'Slot'>): NationalSlot['offer'
   const start = instantOf(slot.start);
   const end = instantOf(slot.end);
   if (!scheduleId || !start || !end || end <= start) throw new RangeError('Unusable slot');
+  // The check that a doctor is not sold twice would not see a longer one.
+  if (end > after(start, LONGEST_VISIT_MS)) throw new RangeError('Overlong slot');
   const price = slot.extension?.find(({ url }) => url === EXTENSION.price)?.valueMoney;
   const [code] = codesOf(slot.serviceType);
   const isNamed = serviceType === 'lab' || serviceType === 'instrumental';
