@@ -381,6 +381,26 @@ test('a restricted entry that such an account made visible is private again', as
   expect((await holder.call(api.listPrivateEntries)).items).toMatchObject([{ private: true }]);
 });
 
+test.each(['sharing', 'grant'])(
+  'a limit on the survivor’s own visit is not lifted by a %s that such an account made',
+  async (way) => {
+    const { patient: wrong, doctor, visit } = await patientWithVisit(world);
+    await share(wrong, visit, { parts: ['allergies'] });
+    const patient = await world.patient();
+    await world.national.setPhone(wrong.personId, patient.phone);
+    await world.advance(6 * MINUTE_MS);
+    await wrong.send(api.getMe);
+    await link(patient.personId, 'replaced-by', wrong.personId);
+    await world.sync();
+    if (way === 'sharing') await share(patient, visit, { parts: ALL_PARTS });
+    else await choose(patient, doctor, GRANT, wrong.personId);
+    expect(await partsSeen(doctor, visit)).toEqual(ALL_PARTS);
+    await unlink(patient.personId);
+    await world.sync();
+    expect(await partsSeen(doctor, visit)).toEqual([]);
+  },
+);
+
 test('a deletion that such an account asks for does not erase the first survivor', async () => {
   const patient = await world.patient();
   const wrongId = await mergeAway(patient);
