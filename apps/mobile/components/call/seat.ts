@@ -1,6 +1,7 @@
 import { api, type CallSignal, type Room } from '@portal/contract';
 import { randomUUID } from 'expo-crypto';
 import { failureOf, type Failure } from '@/lib/failure';
+import { createQueue } from '@/lib/queue';
 import { callSignedIn } from '@/lib/sign-in';
 
 interface SeatEvents {
@@ -24,7 +25,7 @@ export function takeSeat(visitId: string, events: SeatEvents): Seat {
   let hasLeft = false;
   let isQueued = false;
   let syncedAt = 0;
-  let queue = Promise.resolve();
+  const inOrder = createQueue();
 
   async function exchange(): Promise<void> {
     isQueued = false;
@@ -43,7 +44,7 @@ export function takeSeat(visitId: string, events: SeatEvents): Seat {
   function sync(): void {
     if (isQueued) return;
     isQueued = true;
-    queue = queue.then(exchange);
+    void inOrder(exchange);
   }
 
   return {
@@ -52,9 +53,9 @@ export function takeSeat(visitId: string, events: SeatEvents): Seat {
     leave() {
       hasLeft = true;
       // If this is lost, the presence lapses by itself.
-      queue
-        .then(() => callSignedIn(api.leaveRoom, { params, query: { session } }))
-        .catch(() => undefined);
+      inOrder(() => callSignedIn(api.leaveRoom, { params, query: { session } })).catch(
+        () => undefined,
+      );
     },
   };
 }

@@ -2,13 +2,13 @@ import { fullName, type Certificate } from '@portal/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShareDocument } from '@/components/documents/use-share-document';
+import { recordedDate } from '@/components/record/recorded-date';
 import { Button, Card, IconDisc, Item, Notice, Panel, Text } from '@/components/ui';
 import { useProfile } from '@/context/profile';
 import { useLanguage } from '@/lib/i18n';
 import { certificateDocument } from './certificate-document';
 import { CertificateQr } from './CertificateQr';
 import { doseWords } from './dose-words';
-import { recordedDate } from '@/components/record/recorded-date';
 
 export function CertificateCard({ certificate }: { certificate: Certificate }): ReactElement {
   const { t } = useTranslation();

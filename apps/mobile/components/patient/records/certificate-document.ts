@@ -2,9 +2,9 @@ import { fullName, type Certificate, type Language, type Person } from '@portal/
 import type { TFunction } from 'i18next';
 import { create } from 'qrcode';
 import { detailsTable, html, type Html, printable } from '@/components/documents/html-document';
+import { recordedDate } from '@/components/record/recorded-date';
 import type { Printable } from '@/lib/shared-files';
 import { doseWords } from './dose-words';
-import { recordedDate } from '@/components/record/recorded-date';
 
 /** Scanners need a blank border this many modules wide. */
 const QUIET_MODULES = 4;
