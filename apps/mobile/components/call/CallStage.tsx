@@ -2,7 +2,7 @@ import { SECOND_MS } from '@portal/contract';
 import type { ParseKeys } from 'i18next';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Avatar, Beside, Chip, ErrorNotice, Icon, Panel, Text, useAnnounce } from '@/components/ui';
 import { Controls } from './Controls';
 import { DeviceAdvice } from './DeviceAdvice';
@@ -72,14 +72,18 @@ export function CallStage({ call, name, action, children }: Props): ReactElement
           call={call}
           className="absolute right-4 top-3 h-32 w-24 rounded-panel border-2 border-white"
         />
-        <View className="absolute bottom-3 left-4 right-4 gap-2">
+        {/* With large text, advice can be taller than the picture. */}
+        <ScrollView
+          className="absolute inset-x-0 bottom-0 max-h-full"
+          contentContainerClassName="gap-2 px-4 pb-3"
+        >
           {isPeerMuted && (
             <Chip icon="mic-off" label={t('call.stage.muted')} className="self-center" />
           )}
           <DeviceAdvice call={call} />
           <LinkAdvice call={call} />
           {phase !== 'connected' && <ErrorNotice error={state.failure} />}
-        </View>
+        </ScrollView>
       </View>
       <Controls call={call}>{children}</Controls>
     </View>

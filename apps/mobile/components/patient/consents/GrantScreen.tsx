@@ -58,6 +58,7 @@ interface MatchesProps {
 
 function Matches({ matches, onPick }: MatchesProps): ReactElement {
   const { t } = useTranslation();
+  const own = useProfile().relation === 'self' ? 'own' : 'theirs';
   if (matches.length === 0) {
     return (
       <EmptyState
@@ -72,7 +73,7 @@ function Matches({ matches, onPick }: MatchesProps): ReactElement {
       {matches.map((match, position) => (
         <Fragment key={match.id}>
           {match.own !== matches[position - 1]?.own && (
-            <GroupLabel>{t(match.own ? 'consent.search.own' : 'consent.search.others')}</GroupLabel>
+            <GroupLabel>{t(`consent.search.${match.own ? own : 'others'}`)}</GroupLabel>
           )}
           <Card onPress={() => onPick(match)}>
             <Item

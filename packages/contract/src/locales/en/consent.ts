@@ -109,6 +109,7 @@ export const consent = {
   search: {
     label: 'Doctor, specialty or clinic',
     own: 'Your doctors and clinics',
+    theirs: 'The patient’s doctors and clinics',
     others: 'Other doctors and clinics',
     emptyTitle: 'Nobody found',
     emptyMessage: 'Check the spelling, or type only part of the name.',

@@ -22,7 +22,7 @@ export const record = {
   severe: '{{name}}, ծանր',
   diagnoses: 'Ախտորոշումներ',
   onset: {
-    year: '{{year}} թ.-ից',
+    year: '{{year}} թվականից',
     years: '{{age}} տարեկանից',
     months: '{{age}} ամսականից',
     weeks: '{{age}} շաբաթականից',
