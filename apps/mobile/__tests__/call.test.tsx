@@ -9,8 +9,9 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState, Dimensions, type AppStateStatus } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
-import { live, refuse, renderApp, server, settle } from '@/testing/app';
+import { live, refuse, renderApp, server, setOnline, settle } from '@/testing/app';
 import { doctorMe, NOW } from '@/testing/people';
+import { capture } from '@/testing/screen-capture';
 import { consultation } from '@/testing/visits';
 import { phone } from '@/testing/webrtc';
 
@@ -230,6 +231,15 @@ describe('the patient', () => {
     expect(server.calls(api.answerSeatRequest)).toMatchObject([{ body: { agree: false } }]);
   });
 
+  test('keeps the call’s controls when the portal drops before that is answered', async () => {
+    await beCalled();
+    await roomBecomes({ ...roomWith('Aram Petrosyan'), seatRequest: { name: 'Armen Sargsyan' } });
+    await setOnline(false);
+    expect(screen.queryByText(/asks to take your place/)).toBeNull();
+    await setOnline(true);
+    expect(screen.getByText(/asks to take your place/)).toBeOnTheScreen();
+  });
+
   test('changes what is shared without leaving the call', async () => {
     await beCalled();
     await press('Sharing');
@@ -319,6 +329,8 @@ describe('the doctor', () => {
       await press('Start with Anahit Sargsyan');
       await roomBecomes(roomWith('Anahit Sargsyan'));
       await connect();
+      for (const name of ['Earlier visits', 'Menu'])
+        expect(screen.getByRole('button', { name })).toBeDisabled();
       await press(/Narek Minasyan/);
       await press('Stay in the call');
       expect(connection().connectionState).toBe('connected');
@@ -339,10 +351,17 @@ describe('the doctor', () => {
     await connect();
     expect(screen.getByTestId('remote-picture')).toBeOnTheScreen();
     expect(server.calls(api.readCallNumber)).toEqual([]);
+    // Before the record's sheet opens, since on Android that is when it copies the block.
+    expect(capture.isBlocked).toBe(true);
 
     await press('End');
     expect([phone.heldDevices(), server.calls(api.leaveRoom).length]).toEqual([[], 1]);
     server.on(api.completeVisit, day[2]);
+    // A slow second tap on End lands here.
+    await settle(800);
+    await press('Completed, and next patient');
+    expect(server.calls(api.completeVisit)).toEqual([]);
+    await settle(1000);
     await press('Completed, and next patient');
     expect(screen).toHavePathname('/doctor/visits/next');
   });

@@ -25,6 +25,10 @@ jest.mock('expo-secure-store/build/ExpoSecureStore', () => ({
   __esModule: true,
   default: require('./secure-store').nativeSecureStore,
 }));
+jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => ({
+  __esModule: true,
+  default: require('./screen-capture').nativeScreenCapture,
+}));
 jest.mock('expo-crypto', () => require('./crypto'));
 jest.mock('expo-notifications', () => require('./phone-notifications'));
 jest.mock('react-native-webrtc', () => require('./webrtc'));

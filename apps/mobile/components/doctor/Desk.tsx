@@ -16,13 +16,14 @@ export function Pane({
       <ScrollView contentContainerClassName="grow gap-3 p-4" tabIndex={0}>
         {children}
       </ScrollView>
-      {footer ? <View className="gap-2 px-4 pb-4">{footer}</View> : null}
+      {footer ? <View className="mx-4 gap-2 border-t border-line pb-4 pt-3">{footer}</View> : null}
     </>
   );
 }
 
 interface DeskProps {
   title: string;
+  isTalking?: boolean;
   day: ReactNode;
   record?: ReactNode;
   /** The visit, or its call. */
@@ -30,9 +31,9 @@ interface DeskProps {
 }
 
 /** The doctor's wide window: the day, the visit and the record side by side. */
-export function Desk({ title, day, record, children }: DeskProps): ReactElement {
+export function Desk({ title, isTalking, day, record, children }: DeskProps): ReactElement {
   return (
-    <Screen title={title} header={<DoctorHeader />} scroll={false}>
+    <Screen title={title} header={<DoctorHeader isTalking={isTalking} />} scroll={false}>
       <View className="flex-1 flex-row">
         <View className="w-[28%]">{day}</View>
         <View className="flex-1">{children}</View>

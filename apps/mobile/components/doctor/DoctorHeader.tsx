@@ -9,7 +9,8 @@ import { SignOutRow } from '@/components/account/SignOutRow';
 import { IconButton, Row, Rows, Sheet, Text, useWhen } from '@/components/ui';
 import { useMe } from '@/context/session';
 
-export function DoctorHeader(): ReactElement {
+/** While a patient is on the line it leads to no other screen, since opening one would hang up. */
+export function DoctorHeader({ isTalking }: { isTalking?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { greeting } = useWhen();
   const { doctor } = useMe();
@@ -34,9 +35,15 @@ export function DoctorHeader(): ReactElement {
         <IconButton
           icon="search"
           label={t('record.earlier.title')}
+          disabled={isTalking}
           onPress={() => router.push('/doctor/earlier')}
         />
-        <IconButton icon="menu" label={t('doctor.menu')} onPress={() => setMenuOpen(true)} />
+        <IconButton
+          icon="menu"
+          label={t('doctor.menu')}
+          disabled={isTalking}
+          onPress={() => setMenuOpen(true)}
+        />
         <Sheet open={menuOpen} onClose={() => setMenuOpen(false)} title={t('doctor.menu')}>
           <Rows>
             <LanguageRow />
@@ -57,7 +64,7 @@ export function DoctorHeader(): ReactElement {
           </Rows>
         </Sheet>
       </View>
-      <NewSignIn onOpen={() => go('/doctor/devices')} />
+      {!isTalking && <NewSignIn onOpen={() => go('/doctor/devices')} />}
     </>
   );
 }

@@ -1,11 +1,13 @@
+import { SECOND_MS } from '@portal/contract';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCall } from '@/components/call/use-call';
 import { useIsWide } from '@/components/frame/Column';
 import { ErrorNotice, QueryState, Screen, shownData } from '@/components/ui';
 import { CallTimeline } from '@/components/visits/CallTimeline';
 import { CancelVisitButton } from '@/components/visits/CancelVisitButton';
+import { useCaptureBlocked } from '@/lib/screen-capture';
 import { followClock, useDoctorVisitQuery } from '@/store/visits';
 import { DayBesideVisit } from './DayBesideVisit';
 import { Desk, Pane } from './Desk';
@@ -13,6 +15,12 @@ import { DoctorCall } from './DoctorCall';
 import { OutcomeButtons } from './OutcomeButtons';
 import { PatientCard } from './PatientCard';
 import { RecordPanel } from './RecordPanel';
+
+/**
+ * Completed cannot be undone, and takes the place of End. Hanging up can be slow enough to draw
+ * another tap after the double-tap shield has gone.
+ */
+const PAUSE_AFTER_CALL_MS = 2 * SECOND_MS;
 
 interface Props {
   visitId: string;
@@ -27,6 +35,9 @@ export function DoctorVisitPage({ visitId, wantsCall }: Props): ReactElement {
   const call = useCall(visitId, 'doctor', wantsCall);
   const visit = shownData(query);
   const title = t('visits.page.title');
+  const isTalking = call.state.link !== null;
+  const hasJustHungUp = useJustEnded(wantsCall);
+  useCaptureBlocked();
 
   const startCall = (): void => (wantsCall ? call.rejoin() : router.setParams({ call: 'on' }));
   const endCall = (): void => router.setParams({ call: undefined });
@@ -34,7 +45,7 @@ export function DoctorVisitPage({ visitId, wantsCall }: Props): ReactElement {
     <DoctorCall visitId={visitId} visit={visit} call={call} isPane={isWide} onEnd={endCall} />
   );
   const outcome = visit?.status === 'booked' && visit.doctorActions && (
-    <OutcomeButtons visitId={visitId} actions={visit.doctorActions} />
+    <OutcomeButtons visitId={visitId} actions={visit.doctorActions} disabled={hasJustHungUp} />
   );
   const record = visit && <RecordPanel visitId={visitId} status={visit.status} />;
   const page = (
@@ -55,9 +66,10 @@ export function DoctorVisitPage({ visitId, wantsCall }: Props): ReactElement {
     return (
       <Desk
         title={title}
+        isTalking={isTalking}
         day={
           <Pane>
-            <DayBesideVisit visit={visit} isTalking={call.state.link !== null} />
+            <DayBesideVisit visit={visit} isTalking={isTalking} />
           </Pane>
         }
         record={<Pane footer={outcome}>{record}</Pane>}
@@ -73,4 +85,13 @@ export function DoctorVisitPage({ visitId, wantsCall }: Props): ReactElement {
       </Screen>
     )
   );
+}
+
+function useJustEnded(isInCall: boolean): boolean {
+  const [wasInCall, setWasInCall] = useState(isInCall);
+  useEffect(() => {
+    const timer = setTimeout(() => setWasInCall(isInCall), isInCall ? 0 : PAUSE_AFTER_CALL_MS);
+    return () => clearTimeout(timer);
+  }, [isInCall]);
+  return wasInCall && !isInCall;
 }

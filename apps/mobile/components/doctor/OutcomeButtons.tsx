@@ -11,9 +11,10 @@ import { visitLink } from './visit-link';
 interface Props {
   visitId: string;
   actions: NonNullable<Visit['doctorActions']>;
+  disabled: boolean;
 }
 
-export function OutcomeButtons({ visitId, actions }: Props): ReactElement {
+export function OutcomeButtons({ visitId, actions, disabled }: Props): ReactElement {
   const { t } = useTranslation();
   const when = useWhen();
   const online = useOnline();
@@ -23,7 +24,7 @@ export function OutcomeButtons({ visitId, actions }: Props): ReactElement {
   const [complete, completing] = useCompleteVisitMutation();
   const [markNoShow, marking] = useMarkNoShowMutation();
   const request = { params: { id: visitId } };
-  const unavailable = !online || completing.isSuccess || marking.isSuccess;
+  const unavailable = disabled || !online || completing.isSuccess || marking.isSuccess;
   const { completionDoubt, noShowRefusal } = actions;
 
   async function completeAndGoOn(): Promise<void> {

@@ -13,7 +13,6 @@ import {
   useAnnounce,
 } from '@/components/ui';
 import { useOnline } from '@/lib/connection';
-import { useCaptureBlocked } from '@/lib/screen-capture';
 import { useAccessRequestQuery, useRequestAccessMutation } from '@/store/consents';
 import { useRecord } from './use-record';
 
@@ -28,7 +27,6 @@ export function RecordPanel({ visitId, status }: RecordPanelProps): ReactElement
   const isOnline = useOnline();
   const inFront = useInFront();
   const attempted = useRef<string>(undefined);
-  useCaptureBlocked();
 
   /** Only opening the page is an attempt, and not even that once the doctor has closed the visit. */
   function isAttempt(): boolean {
