@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
-import { after, api, MINUTE_MS, screens, texts } from '@portal/contract';
+import { after, api, dayOf, endOfDay, MINUTE_MS, screens, texts } from '@portal/contract';
 import type { CheckSetUp } from '@portal/sandbox/control/scene';
 import {
   enter,
   guardiansConsultation,
   paidConsultation,
 } from '@portal/server/features/consultation/testing/scenes';
-import { about, fromNow } from '@portal/server/features/visits/testing/bookings';
+import { about, book, fromNow } from '@portal/server/features/visits/testing/bookings';
 import {
   expectDevicesClosed,
   expectFlowing,
@@ -60,6 +60,8 @@ test('a patient books, pays, waits and is called, and a revocation leaves the ca
   await button(doctors, 'Running late').click();
   await inspect(doctors, 'call-running-late');
   await button(doctors, '15 minutes late').click();
+  await expect(button(doctors, 'Done')).toBeVisible();
+  await inspect(doctors, 'call-running-late-told');
   await button(doctors, 'Done').click();
   await expect(shown(theirs, '15 minutes late')).toBeVisible();
   await inspect(theirs, 'call-waiting-room');
@@ -147,11 +149,46 @@ test('the sandbox’s call outlives tokens, reloads, hanging up, the background 
     const second = await open(patients[0]!, room);
     await expect(shown(theirs, 'The consultation continues on another device.')).toBeVisible();
     await expectDevicesClosed(theirs);
+    await inspect(theirs, 'call-seat-lost');
     await expectFlowing([second, doctors]);
     await exactly(second, 'Leave').click();
     await expectDevicesClosed(second);
     await expect(shown(doctors, 'The patient is not in the room')).toBeVisible();
+    await inspect(doctors, 'call-doctor-alone');
   });
+});
+
+test('a patient who refuses the camera is heard, and the desk asks before it hangs up', async ({
+  world,
+  open,
+}) => {
+  // Both visits must fall on one day.
+  await world.advanceTo(endOfDay(dayOf(Date.now())));
+  const { doctor, patient, visit } = await paidConsultation(world);
+  const next = await world.patient();
+  await book(
+    next,
+    await world.slot({ doctorId: doctor.doctorId, start: new Date(visit.end), price: 0 }),
+  );
+  const theirs = await open(patient, screens.visit(visit.id));
+  await theirs.evaluate(() => {
+    const { mediaDevices } = navigator;
+    const openDevice = mediaDevices.getUserMedia;
+    mediaDevices.getUserMedia = (wanted) =>
+      wanted?.video ? Promise.reject(new DOMException('', 'NotAllowedError')) : openDevice(wanted);
+  });
+  await button(theirs, 'Join').click();
+  await expect(shown(theirs, /The camera is not allowed/)).toBeVisible();
+  await inspect(theirs, 'call-room-no-camera');
+
+  const doctors = await open(doctor, '/doctor', { viewport: WIDE });
+  await button(doctors, /^Start with/).click();
+  await expectFlowing([theirs, doctors], ['sound']);
+  await expect(shown(doctors, 'Camera off')).toBeVisible();
+  await inspect(theirs, 'call-patient-no-camera');
+  await button(doctors, next.name).click();
+  await expect(button(doctors, 'Stay in the call')).toBeVisible();
+  await inspect(doctors, 'call-desk-hang-up');
 });
 
 test('the camera closes on Back, on a cancellation that names the refund, and on sign-out', async ({

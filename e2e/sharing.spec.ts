@@ -63,6 +63,7 @@ test('parts are chosen at Confirm, asked for by the doctor, and taken back on th
   await inspect(phone, 'sharing-parts');
   await button(phone, 'See what they see').click();
   await expect(sheet(phone).getByText('Not shared')).toBeVisible();
+  await inspect(phone, 'sharing-preview');
   await tap(button(sheet(phone), 'Back'), button(phone, 'Save'));
   await expect(sheet(phone).getByText(/^Allergies, diagnoses, complaint, until/)).toBeVisible();
   await button(phone, /^Confirm$/).click();
