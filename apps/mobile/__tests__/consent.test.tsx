@@ -240,6 +240,21 @@ describe('the patient', () => {
     expect(screen.getByDisplayValue('I never met him.')).toBeOnTheScreen();
   });
 
+  test('with large text, only the private entries are called private', async () => {
+    const entry = { kind: 'diagnosis', date: '2021', facility: null, suspected: false };
+    const common = { ...entry, resolved: false, linkedVisits: 0, fixedBy: null };
+    const items = [
+      { ...common, id: 'shown', name: 'Hypertension', private: false },
+      { ...common, id: 'hidden', name: 'Depression', private: true },
+    ];
+    server.on(api.listPrivateEntries, { items });
+    // Jest's window has text at 200%.
+    await renderApp('/consents/private');
+    expect(screen.queryByText(/^Private$/i)).toBeNull();
+    expect(screen.getByText('Since 2021')).toBeVisible();
+    expect(screen.getByText('Private · Since 2021')).toBeVisible();
+  });
+
   test('offline, the list stays and no change can be made', async () => {
     await openConsents(implicit);
     await setOnline(false);

@@ -170,6 +170,13 @@ describe('the doctor', () => {
     expect(screen.getByText('Anahit Sargsyan, 41')).toBeOnTheScreen();
   });
 
+  test('is not shown an empty week when the days could not be counted', async () => {
+    server.on(api.readDoctorDays, refuse('internal'));
+    await renderApp('/doctor', { me: doctorMe });
+    expect(screen.getByRole('radio', { name: /Thursday/ })).toBeOnTheScreen();
+    expect(screen.queryAllByText('–')).toEqual([]);
+  });
+
   test('is told from when each button works, and confirms a no-show', async () => {
     server.on(api.readVisit, { ...consultation, doctorActions });
     server.on(api.markNoShow, { ...consultation, status: 'no_show' });

@@ -36,6 +36,7 @@ export function DayList({ openVisit, onChoose }: Props): ReactElement {
   const query = useDoctorVisitsInfiniteQuery({ query: { day, limit: MAX_PAGE_SIZE } }, followClock);
   const visits = itemsOf(query.currentData);
   const counted = days.data?.days ?? [];
+  const counts = counted.map((each) => [each.day, each.booked + each.completed] as const);
   const next = days.currentData?.nextVisit;
 
   const empty = (
@@ -60,7 +61,8 @@ export function DayList({ openVisit, onChoose }: Props): ReactElement {
         value={day}
         // A page that is left open on today then follows it past midnight.
         onChange={(value) => setPicked(value === today && !openVisit ? undefined : value)}
-        counts={Object.fromEntries(counted.map((each) => [each.day, each.booked + each.completed]))}
+        // Days that could not be counted must not look empty.
+        counts={days.data && Object.fromEntries(counts)}
         countLabel={(count) => t('doctor.day.count', { count })}
       />
       <View className="flex-row flex-wrap items-center justify-between gap-2">

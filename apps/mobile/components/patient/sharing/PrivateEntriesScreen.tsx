@@ -16,6 +16,7 @@ import {
   SwitchRow,
   Text,
   TextLink,
+  useIsCramped,
 } from '@/components/ui';
 import { useProfile } from '@/context/profile';
 import { useOnline } from '@/lib/connection';
@@ -108,18 +109,25 @@ function EntryGroup({ label, entries, onChange }: EntryGroupProps): ReactElement
   const language = useLanguage();
   const isOnline = useOnline();
   const [shown, setShown] = useState(ROWS_AT_ONCE);
+  // Wrapped below the group's label, the column's heading would call the whole group private.
+  const hasColumn = !useIsCramped();
+  const privateWord = t('sharing.private.column');
+  const subtitleOf = (entry: PrivateEntry): string =>
+    [!hasColumn && entry.private && privateWord, ...detailsOf(t, language, entry)]
+      .filter(Boolean)
+      .join(' · ');
   return (
     <Rows>
       <View className="flex-row flex-wrap justify-between gap-x-3 py-3">
         <GroupLabel>{label}</GroupLabel>
-        <Text variant="label">{t('sharing.private.column')}</Text>
+        {hasColumn && <Text variant="label">{privateWord}</Text>}
       </View>
       {entries.length === 0 && <Text className="py-3">{t('record.none')}</Text>}
       {entries.slice(0, shown).map((entry) => (
         <SwitchRow
           key={entry.id}
           title={nameOf(t, entry)}
-          subtitle={detailsOf(t, language, entry)}
+          subtitle={subtitleOf(entry)}
           value={entry.private}
           disabled={!isOnline || entry.fixedBy !== null}
           onChange={(isPrivate) => onChange(entry, isPrivate)}
@@ -139,7 +147,11 @@ function nameOf(t: TFunction, { name, kind }: PrivateEntry): string {
   return name || t(`record.unnamed.${kind}`);
 }
 
-function detailsOf(t: TFunction, language: Language, entry: PrivateEntry): string {
+function detailsOf(
+  t: TFunction,
+  language: Language,
+  entry: PrivateEntry,
+): (string | false | null)[] {
   const { kind, date, linkedVisits: count, fixedBy } = entry;
   const dated = (day: string): string | null =>
     kind === 'visit'
@@ -152,7 +164,5 @@ function detailsOf(t: TFunction, language: Language, entry: PrivateEntry): strin
     entry.resolved && t('sharing.private.resolved'),
     entry.private && count > 0 && t('sharing.private.hidesVisits', { count }),
     fixedBy && t(`sharing.private.fixedBy.${fixedBy}`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ];
 }

@@ -28,7 +28,7 @@ export const record = {
     weeks: '{{age}} շաբաթականից',
     days: '{{age}} օրականից',
     words: 'սկիզբը՝ {{words}}',
-    entered: 'գրանցվել է {{year}} թ.-ին',
+    entered: 'գրանցվել է {{year}} թվականին',
   },
   suspected: 'Կասկած',
   noKnown: {
