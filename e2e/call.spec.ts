@@ -186,6 +186,8 @@ test('a patient who refuses the camera is heard, and the desk asks before it han
   await expectFlowing([theirs, doctors], ['sound']);
   await expect(shown(doctors, 'Camera off')).toBeVisible();
   await inspect(theirs, 'call-patient-no-camera');
+  await exactly(theirs, 'Close').click();
+  await expect(shown(theirs, /The camera is not allowed/)).toHaveCount(0);
   await button(doctors, next.name).click();
   await expect(button(doctors, 'Stay in the call')).toBeVisible();
   await inspect(doctors, 'call-desk-hang-up');

@@ -347,6 +347,7 @@ describe('the doctor', () => {
   test('is in the call in one tap, and goes from Completed to the next patient', async () => {
     await press('Start with Anahit Sargsyan');
     expect(sentSignal().negotiation).toMatchObject({ sdp: 'an offer', round: 1 });
+    expect(screen.getAllByText('AS', { includeHiddenElements: true })).toHaveLength(1);
     await roomBecomes(roomWith('Anahit Sargsyan'));
     await connect();
     expect(screen.getByTestId('remote-picture')).toBeOnTheScreen();

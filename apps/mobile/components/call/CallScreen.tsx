@@ -10,7 +10,7 @@ export function CallScreen(props: ComponentProps<typeof CallStage>): ReactElemen
   return (
     <View
       role="main"
-      aria-label={props.name}
+      aria-label={props.title ?? props.name}
       className="flex-1 bg-stage"
       style={{ paddingTop: top, paddingBottom: bottom }}
     >

@@ -15,6 +15,8 @@ interface Props {
   call: Call;
   /** Who is on the other side. */
   name: string;
+  /** Heads the call in the name's place. */
+  title?: string;
   /** A button beside the name. */
   action?: ReactNode;
   /** Further controls, ending with the one that hangs up. */
@@ -32,7 +34,7 @@ function absenceOf(call: Call): ParseKeys | null {
 }
 
 /** The call itself: the other side's picture, one's own in a corner, and the controls. */
-export function CallStage({ call, name, action, children }: Props): ReactElement {
+export function CallStage({ call, name, title = name, action, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { remote, state, phase } = call;
   const absence = absenceOf(call);
@@ -44,7 +46,7 @@ export function CallStage({ call, name, action, children }: Props): ReactElement
       <View className="gap-1 px-4 py-3">
         <Beside room={112} trailing={action}>
           <Text variant="section" color="white" heading={1} maxFontSizeMultiplier={1.4}>
-            {name}
+            {title}
           </Text>
         </Beside>
         <Assurance since={state.link?.since} />
@@ -80,7 +82,7 @@ export function CallStage({ call, name, action, children }: Props): ReactElement
           {isPeerMuted && (
             <Chip icon="mic-off" label={t('call.stage.muted')} className="self-center" />
           )}
-          <DeviceAdvice call={call} />
+          <DeviceAdvice call={call} coversPicture />
           <LinkAdvice call={call} />
           {phase !== 'connected' && <ErrorNotice error={state.failure} />}
         </ScrollView>

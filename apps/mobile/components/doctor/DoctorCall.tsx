@@ -28,7 +28,8 @@ export function DoctorCall({ visitId, visit, call, isPane, onEnd }: Props): Reac
   const patient = visit ? patientNameAndAge(visit, t) : t('visits.page.title');
   const seated = call.state.room?.peer?.name;
   const isGuardian = visit && seated && seated !== visit.patient.name;
-  const name = isGuardian ? t('doctor.visit.guardianFor', { name: seated, patient }) : patient;
+  const title = isGuardian ? t('doctor.visit.guardianFor', { name: seated, patient }) : patient;
+  const name = seated ?? visit?.patient.name ?? '';
   const record = t('doctor.visit.record');
 
   const controls = (
@@ -41,7 +42,7 @@ export function DoctorCall({ visitId, visit, call, isPane, onEnd }: Props): Reac
   if (isPane) {
     return (
       <View className="my-4 flex-1 rounded-card bg-stage">
-        <CallStage call={call} name={name}>
+        <CallStage call={call} name={name} title={title}>
           {controls}
         </CallStage>
       </View>
@@ -52,6 +53,7 @@ export function DoctorCall({ visitId, visit, call, isPane, onEnd }: Props): Reac
       <CallScreen
         call={call}
         name={name}
+        title={title}
         action={<Button icon="clipboard" label={record} onPress={() => setShowsRecord(true)} />}
       >
         {controls}
