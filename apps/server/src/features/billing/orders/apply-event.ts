@@ -1,5 +1,6 @@
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { statement, type Db } from '../../../db/database';
+import { together } from '../../../db/pipeline';
 import { placeholdersOf } from '../../../db/placeholders';
 import { bankOrders, type OrderRow } from '../../../db/tables';
 import type { Context } from '../../../platform/context';
@@ -69,12 +70,14 @@ async function advance(tx: Tx, bill: Bill, order: OrderRow, event: OrderEvent): 
   const { changes, effects = [], call } = transitionIn(bill, order, event, now);
   if (changes) {
     Object.assign(order, changes);
-    await saveState(tx.db).execute(order);
     const has = (type: Effect['type']): boolean => effects.some((effect) => effect.type === type);
-    await saveInvoice(tx, bill, {
-      ...(has('pay_invoice') && { paidAt: now }),
-      ...(has('fail_invoice') && { failedAt: now }),
-    });
+    await together([
+      saveState(tx.db).execute(order),
+      saveInvoice(tx, bill, {
+        ...(has('pay_invoice') && { paidAt: now }),
+        ...(has('fail_invoice') && { failedAt: now }),
+      }),
+    ]);
     for (const effect of effects) await carryOut(tx, bill, order, effect);
   }
   return { bill, order, call };
@@ -84,7 +87,10 @@ const makeDue = statement((db) =>
   db
     .update(bankOrders)
     .set(placeholdersOf(bankOrders, ['nextCheckAt']))
-    .where(and(eq(bankOrders.id, sql.placeholder('orderId')), not(bankOrders.settled)))
+    // With `not settled`, PostgreSQL would walk the index of all unsettled orders to find this one.
+    .where(
+      and(eq(bankOrders.id, sql.placeholder('orderId')), sql`${bankOrders.settled} is not true`),
+    )
     .prepare('check_order_now'),
 );
 
