@@ -1,5 +1,5 @@
 import { ACCESS_AFTER_VISIT_MS, after, LONGEST_VISIT_MS, type RecordPart } from '@portal/contract';
-import { getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { hiddenFromPlanner } from '../../db/batch';
 import { statement, type Db } from '../../db/database';
 import { jsonRows } from '../../db/json-rows';
@@ -47,7 +47,8 @@ export interface Focus {
   sharingWith?: string;
 }
 
-const personId = sql.placeholder('personId');
+const text = (name: string): SQL => hiddenFromPlanner(name, 'text');
+const personId = text('personId');
 
 /** Leaves out the columns of owed work, so that an entry copied to another person takes none along. */
 const entryColumns = {
@@ -102,7 +103,7 @@ const recent = sql`
 const withSharingDoctors = sql`
   select theirs.id from (
     select doctor_id from ${visitSharings} where person_id = ${personId}
-    union select ${sql.placeholder('sharingWith')}::text) as shared,
+    union select ${text('sharingWith')}) as shared,
   lateral (select id from ${visits}
     where ${notCancelled} and doctor_id = shared.doctor_id offset 0) as theirs
   where shared.doctor_id <> ''`;
@@ -115,7 +116,7 @@ const named = sql`
   select grantee_type, grantee_id from ${consents} where person_id = ${personId}
   union select grantee_type, grantee_id from ${outsideRefusals} where person_id = ${personId}
   union select 'doctor', doctor_id from ${visits} where id = any(in_play.ids)
-  union select ${sql.placeholder('aboutType')}::text, ${sql.placeholder('aboutId')}::text`;
+  union select ${text('aboutType')}, ${text('aboutId')}`;
 
 const rowsOfPerson = statement((db) =>
   db
@@ -137,7 +138,7 @@ const rowsOfPerson = statement((db) =>
       ),
       opened: jsonRows(
         { id: visits.id, doctorId: visits.doctorId },
-        sql`from ${visits} where id = any(array(${openedVisitIds(personId, sql.placeholder('now'))}))`,
+        sql`from ${visits} where id = any(array(${openedVisitIds(personId, hiddenFromPlanner('now', 'timestamptz'))}))`,
       ),
       grantees: jsonRows(
         granteeColumns,
