@@ -22,6 +22,7 @@ export function createTransact(pool: pg.Pool, broadcaster: Broadcaster): Transac
     const broadcasts: Broadcast[] = [];
     const client = await pool.connect();
     try {
+      // This waits for its answer: were it to fail, statements sent with it would each commit alone.
       await client.query('begin');
       const result = await work({
         db: dbOn(client),

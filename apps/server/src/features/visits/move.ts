@@ -1,4 +1,5 @@
 import type { api, Visit } from '@portal/contract';
+import { together } from '../../db/pipeline';
 import type { SlotRow, VisitRow } from '../../db/tables';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
@@ -58,10 +59,13 @@ export async function moveVisit(
       movedAt: now,
       formerSlots,
     };
-    const view = { ...before, facility, visit: await updateVisit(tx, before, time) };
-    await shareWithBooking(tx, caller, view.visit, consent);
-    await tellPatient(tx, view, 'moved', { exceptUserId: caller.userId });
-    return view;
+    const planned = { ...before, facility, visit: { ...before.visit, ...time } };
+    const [visit] = await together([
+      updateVisit(tx, before, time),
+      tellPatient(tx, planned, 'moved', { exceptUserId: caller.userId }),
+    ]);
+    await shareWithBooking(tx, caller, visit, consent);
+    return { ...planned, visit };
   });
   return presentVisit(result, viewer);
 }

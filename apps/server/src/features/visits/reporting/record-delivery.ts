@@ -4,7 +4,7 @@ import { batchedUpdate } from '../../../db/batched-update';
 import { statement } from '../../../db/database';
 import { together } from '../../../db/pipeline';
 import { placeholdersOf } from '../../../db/placeholders';
-import { visits } from '../../../db/tables';
+import { visits, type VisitRow } from '../../../db/tables';
 import type { SharedSlot, SlotStatus } from '../../../gateways/ehealth';
 import type { Context } from '../../../platform/context';
 import type { Tx } from '../../../platform/transaction';
@@ -58,8 +58,8 @@ const saveFormerSlots = statement((db) =>
     .prepare('save_former_slots'),
 );
 
-async function releaseFormerSlots(tx: Tx, reported: ReportedVisit): Promise<void> {
-  const { visit } = await lockView(tx, reported);
+/** Frees the slots that had been left by the time of the report. `visit` was read under its lock. */
+async function releaseFormerSlots(tx: Tx, visit: VisitRow, reported: ReportedVisit): Promise<void> {
   const left = new Set(reported.formerSlots.map(({ slotId }) => slotId));
   const released = visit.formerSlots.filter(({ slotId }) => left.has(slotId));
   const formerSlots = visit.formerSlots.filter((one) => !released.includes(one));
@@ -96,9 +96,10 @@ export async function recordDelivery(
 
   const freedIds = [...changes.slots].flatMap(([id, written]) => (written === 'free' ? id : []));
   await context.transact(async (tx) => {
-    if (visit.formerSlots.length > 0) await releaseFormerSlots(tx, visit);
+    const moved = visit.formerSlots.length > 0 && (await lockView(tx, visit));
     // Visits are locked before their slots, as everywhere else.
     await together([
+      moved && releaseFormerSlots(tx, moved.visit, visit),
       markReported(tx.db).alone(mark),
       ...freedIds.map((slotId) => wakeNextHolder(tx.db).execute({ slotId, reportAt: new Date() })),
       ...givenUp.map((slot) => noteGivenUp(tx, slot, changes.slots.get(slot.id))),
