@@ -1,7 +1,7 @@
-import { api, type Card, type Invoice } from '@portal/contract';
+import { api, texts, type Card, type Invoice } from '@portal/contract';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { live, renderApp, server, setOnline, settle } from '@/testing/app';
+import { live, refuse, renderApp, server, setOnline, settle, TIMEOUT } from '@/testing/app';
 import { NOW, patientMe } from '@/testing/people';
 
 const ID = '5b0c1f0e-8a54-4f0b-9d0a-3f1a2b3c4d5e';
@@ -140,4 +140,35 @@ test('Pay waits while somebody else’s charge is on its way', async () => {
   await live.emit({ kind: 'invoice', id: ID });
   expect(screen.getByText('Someone else’s payment is with the bank')).toBeTruthy();
   expect(screen.getByRole('button', { name: 'Waiting for the bank' })).toBeDisabled();
+});
+
+test('a refused Pay is shown, though an earlier attempt is still unfinished', async () => {
+  server.on(api.listCards, { items: [visa], next: null });
+  await openPayment();
+  fireEvent.press(screen.getByRole('radio', { name: /^New card/ }));
+  await press(/^Pay 5,000/);
+  await press('Close the bank’s page');
+
+  server.on(api.payInvoice, () => refuse('card_expired'));
+  fireEvent.press(screen.getByRole('radio', { name: /1111/ }));
+  await press(/^Pay 5,000/);
+  expect(screen.getByText(texts.en.errors.card_expired)).toBeTruthy();
+});
+
+test('when the reply to Pay is lost, the invoice tells of the charge and then of its decline', async () => {
+  server.on(api.listCards, { items: [visa], next: null });
+  await openPayment();
+  server.on(api.payInvoice, () => TIMEOUT);
+  await press(/^Pay 5,000/);
+  const attempt = { id: 'attempt', cardId: visa.id, canReplace: false };
+  invoice = { ...unpaid, status: 'pending', attempt };
+  await settle(20_000);
+  expect(screen.getByText(texts.en.payments.waiting.body)).toBeTruthy();
+
+  invoice = {
+    ...unpaid,
+    timeline: [{ kind: 'failed', reason: 'over_limit', at: NOW }, ...unpaid.timeline],
+  };
+  await settle(2500);
+  expect(screen.getByText('Payment failed: it is over the card’s limit.')).toBeTruthy();
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { apiOrigin } from '@/lib/api-address';
-import { isSafeBankAddress } from '@/components/patient/payments/bank-address';
+import { isSafeBankAddress } from './bank-address';
 
 /** The portal's content security policy holds the frame's later addresses to the same rule. */
 export function mayOpen(address: string): boolean {

@@ -35,12 +35,23 @@ function describeDevice(): PayWith['device'] {
   };
 }
 
+function countDeclines({ timeline }: Invoice): number {
+  return timeline.filter(({ kind }) => kind === 'failed').length;
+}
+
+/** Whether the invoice itself now says what became of a Pay, whose reply may have been lost. */
+function hasNewsSince(before: Invoice, now: Invoice): boolean {
+  const hasNewAttempt = now.attempt !== null && now.attempt.id !== before.attempt?.id;
+  return !now.canPay || hasNewAttempt || countDeclines(now) > countDeclines(before);
+}
+
 export function usePayment(invoice: Invoice): Payment {
   const dispatch = useAppDispatch();
   const saved = useCardsQuery(ALL_CARDS);
   const [send, { isLoading, error }] = usePayInvoiceMutation();
   const [chosen, choose] = useState<string | null>();
   const [followed, setFollowed] = useState<string | null>(null);
+  const [beforePay, setBeforePay] = useState(invoice);
   const { id, attempt, bankPageUrl, paidAt } = invoice;
 
   const cards = saved.data?.items;
@@ -57,6 +68,7 @@ export function usePayment(invoice: Invoice): Payment {
 
   async function pay(): Promise<void> {
     const body = cardId ? { cardId, device: describeDevice() } : { newCard: true };
+    setBeforePay(invoice);
     const { data } = await send({ params: { id }, body });
     setFollowed(data?.attempt?.id ?? null);
   }
@@ -71,8 +83,7 @@ export function usePayment(invoice: Invoice): Payment {
     resumes: sameWay && bankPageUrl !== null,
     waiting: attempt?.canReplace === false || invoice.someoneElseCharging,
     sending: isLoading,
-    // Where only the reply was lost, the invoice itself says what became of the payment.
-    error: attempt || !invoice.canPay ? undefined : error,
+    error: hasNewsSince(beforePay, invoice) ? undefined : error,
     pay: () => void pay(),
     pageUrl: attempt?.id === followed ? bankPageUrl : null,
     closePage: () => setFollowed(null),
