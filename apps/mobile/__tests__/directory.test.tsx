@@ -204,9 +204,10 @@ test('a part that was switched off stays off after a look at Private entries', a
   ]);
 });
 
+const own = { personId: anahit.id, name: 'Anahit Sargsyan', isPatient: true };
+const guardian = { personId: 'person-armen', name: 'Armen Sargsyan', isPatient: false };
+
 test('the call can be given to a guardian at Confirm, and without a relay it is by phone', async () => {
-  const own = { personId: anahit.id, name: 'Anahit Sargsyan', isPatient: true };
-  const guardian = { personId: 'person-armen', name: 'Armen Sargsyan', isPatient: false };
   slots = [slotIn(29, paid)];
   terms = { video: false, callTakerOptions: [own, guardian] };
   await openSheet('/providers/doctor-lilit?serviceType=consultation');
@@ -217,13 +218,18 @@ test('the call can be given to a guardian at Confirm, and without a relay it is 
   expect(bookings()).toMatchObject([{ body: { callTakerId: guardian.personId } }]);
 });
 
-test('after a try with no answer the parts cannot be changed, since the visit may be booked', async () => {
-  await openSheet();
+test('after a try with no answer no choice can be changed, since the visit may be booked', async () => {
+  slots = [slotIn(29, paid)];
+  terms = { callTakerOptions: [own, guardian] };
+  await openSheet('/providers/doctor-lilit?serviceType=consultation');
+  await press('Change: Anahit Sargsyan takes the call');
   server.on(api.bookVisit, TIMEOUT);
   await press('Confirm');
   await settle(30_000);
   expect(screen.getByText(/could not tell whether this went through/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^Change: The doctor sees/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Change/ })).toBeNull();
+  expect(screen.queryByRole('radio', { name: guardian.name })).toBeNull();
+  expect(screen.getByText('Anahit Sargsyan takes the call')).toBeOnTheScreen();
 });
 
 test('the limit of three is told before Confirm', async () => {

@@ -96,7 +96,7 @@ export function BookingSheet({ choice, moving, onChange }: Props): ReactElement 
             <CallRows
               terms={terms}
               chosen={callTaker}
-              onChoose={moving ? undefined : setCallTaker}
+              onChoose={moving || mayBeBooked ? undefined : setCallTaker}
             />
           )}
           {terms.access && (

@@ -9,7 +9,7 @@ import { TermRow } from './TermRow';
 interface Props {
   terms: BookingTerms;
   chosen: CallTaker | undefined;
-  /** Left out for a move, which keeps the visit's own choice. */
+  /** Left out where the visit has its choice already: in a move, or after a try to book. */
   onChoose?: (taker: CallTaker) => void;
 }
 
@@ -21,7 +21,7 @@ export function CallRows({ terms, chosen, onChoose }: Props): ReactElement {
   const { video, callTakerOptions } = terms;
   const taker = chosen ?? terms.callTaker;
   const isOwn = taker?.personId === me.personId;
-  const canChange = onChoose && callTakerOptions.length > 1;
+  const hasOthers = callTakerOptions.length > 1;
   const phone = isOwn
     ? t(video ? 'booking.confirm.orByPhoneOn' : 'booking.confirm.callsNumber', {
         phone: formatPhone(me.phone),
@@ -35,11 +35,11 @@ export function CallRows({ terms, chosen, onChoose }: Props): ReactElement {
         title={t(video ? 'booking.confirm.byVideo' : 'booking.confirm.byPhone')}
         detail={phone || undefined}
       />
-      {taker && (canChange || !isOwn) && (
+      {taker && (hasOthers || !isOwn) && (
         <TermRow
           icon="user"
           title={t('booking.confirm.takesCall', { name: taker.name })}
-          onChange={canChange && !choosing ? () => setChoosing(true) : undefined}
+          onChange={onChoose && hasOthers && !choosing ? () => setChoosing(true) : undefined}
         />
       )}
       {choosing && onChoose && (
