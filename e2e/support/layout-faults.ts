@@ -1,4 +1,4 @@
-/** Runs in the page. Lists text that is cut short, broken within a word, or outside its box. */
+/** Runs in the page. Lists text that is cut short, broken within a word, outside its box or loose. */
 export function findLayoutFaults(): string[] {
   const SLACK = 2;
   const CONTROLS = '[role=button], [role=radio], [role=checkbox], [role=switch], [role=tab]';
@@ -62,6 +62,11 @@ export function findLayoutFaults(): string[] {
     if (element.clientWidth <= 1) continue;
     if (!element.matches(CONTROLS)) checkText(element);
     checkPlace(element);
+  }
+  // A browser shows a string that is in no Text, but on a phone it is an error.
+  for (const view of document.querySelectorAll('#root div, #root ~ div div')) {
+    const loose = [...view.childNodes].find((node) => node instanceof Text);
+    if (loose && !view.closest('[dir=auto]')) faults.add(`outside a Text: "${loose.data}"`);
   }
   for (const box of document.querySelectorAll('[role=dialog] div')) {
     if (box.scrollTop > 0 && getComputedStyle(box).overflowY === 'hidden')

@@ -66,7 +66,6 @@ export function Sheet(props: SheetProps): ReactElement | null {
 
   return (
     <RevealContext value={null}>
-      {' '}
       <Modal visible={isFocused} transparent aria-label={title} onRequestClose={close}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: '#00000080' }}>
           {/* A browser scrolls what is merely hidden, to show a field that takes the focus. */}

@@ -19,13 +19,13 @@ export function SlidingPanel(props: SheetPanelProps): ReactElement {
   const { backdrop, topInset, locked, onClose, children } = props;
   return (
     <GestureHandlerRootView>
+      {backdrop}
       <BottomSheet
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
         backgroundComponent={Background}
         handleComponent={Handle}
-        backdropComponent={() => backdrop}
         topInset={topInset}
         // Attached, it hides its own overflow, which a browser scrolls to show a focused field.
         detached={isWeb}
