@@ -5,6 +5,7 @@ import type { World } from '@portal/sandbox/testing/open-world';
 import { movementsOf, payInvoice } from '@portal/sandbox/testing/paying';
 import { setUpCheck } from './support/checks';
 import { enlargeText, expect, inspect, pressByKeyboard, test } from './support/fixtures';
+import { SMALL } from './support/inspect';
 import { button } from './support/locators';
 
 const payButton = (page: Page) => button(page, /^Pay 5,000/);
@@ -165,4 +166,13 @@ test('Pay is reachable at 200% text, 320 wide, in Armenian and offline', async (
   await pay.scrollIntoViewIfNeeded();
   await expect(pay).toBeInViewport({ ratio: 0.95 });
   await inspect(page, 'billing-large-text-offline');
+});
+
+test('at 200% text, a Pay that gets no answer says so in view', async ({ world, device }) => {
+  const { patient, path } = await unpaid(world);
+  const page = await device({ as: patient, path, viewport: SMALL });
+  await enlargeText(page);
+  await page.route('**/pay', () => undefined);
+  await payButton(page).click();
+  await expect(page.getByText('took too long')).toBeInViewport({ timeout: 30_000 });
 });

@@ -92,12 +92,15 @@ const NOTICE_ICONS = {
 interface NoticeProps extends Omit<PanelProps, 'tone'> {
   tone?: keyof typeof NOTICE_ICONS;
   title?: string;
+  /** An error scrolls into view when it appears. A red notice is one by default. */
+  isError?: boolean;
 }
 
 /** News that stays until it is resolved, and that a screen reader says when it appears. */
 export function Notice({
   tone = 'danger',
   icon = NOTICE_ICONS[tone],
+  isError = tone === 'danger',
   className = '',
   ...line
 }: NoticeProps): ReactElement {
@@ -106,7 +109,7 @@ export function Notice({
   );
   // In a browser the role does the announcing.
   useAnnounce(Platform.OS !== 'web' && words.join(' '));
-  const revealed = useRevealed(tone === 'danger');
+  const revealed = useRevealed(isError);
   return (
     <View
       {...revealed}
@@ -132,6 +135,7 @@ export function ErrorNotice({ error, onRetry, className }: ErrorNoticeProps): Re
   const isConnection = failure.code === 'offline' || failure.code === 'timeout';
   return (
     <Notice
+      isError
       tone={isConnection ? 'warning' : 'danger'}
       icon={isConnection ? 'wifi-off' : undefined}
       action={onRetry && { label: t('common.retry'), onPress: onRetry }}

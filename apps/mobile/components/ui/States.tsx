@@ -8,6 +8,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { ErrorNotice } from './Panel';
+import { RevealContext } from './reveal';
 import { Text } from './Text';
 import { colors, type Tone } from './theme';
 import { useWhen } from './when';
@@ -117,10 +118,11 @@ export function Staleness({
   const { error, fulfilledTimeStamp } = query;
   if (online && !error && !always) return null;
   return (
-    <>
+    // A refresh that fails in the background must not scroll away what is being read.
+    <RevealContext value={null}>
       {online && <ErrorNotice error={error} onRetry={query.refetch} />}
       {fulfilledTimeStamp ? <UpdatedLabel at={fulfilledTimeStamp} /> : null}
-    </>
+    </RevealContext>
   );
 }
 
