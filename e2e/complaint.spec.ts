@@ -1,6 +1,7 @@
-import { screens } from '@portal/contract';
+import { screens, texts } from '@portal/contract';
 import { setUpCheck } from './support/checks';
 import { expect, inspect, test } from './support/fixtures';
+import { SMALL } from './support/inspect';
 
 test('check 10: Complaint reaches the doctor’s visit page', async ({ world, device }) => {
   const { patients, doctors, visitIds } = await setUpCheck(world, 10);
@@ -33,4 +34,15 @@ test('check 10: Complaint reaches the doctor’s visit page', async ({ world, de
 
   await patient.goto(`${screens.visit(visitId)}/complaint`);
   await expect(patient.getByRole('checkbox', { name: 'Headache' })).toBeChecked();
+});
+
+test('on a small phone a new chat opens at the news of the booking', async ({ world, device }) => {
+  const { patients, visitIds } = await setUpCheck(world, 10);
+  const path = `${screens.visit(visitIds[0]!)}/complaint`;
+  const page = await device({ as: patients[0], path, viewport: SMALL, locale: 'hy' });
+  const news = page.getByText(texts.hy.complaint.booked);
+  await expect(news).toBeVisible();
+  // The page scrolls smoothly, which takes a moment to show.
+  await page.waitForTimeout(1000);
+  await expect(news).toBeInViewport({ ratio: 1 });
 });

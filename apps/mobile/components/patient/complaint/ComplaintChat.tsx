@@ -70,7 +70,8 @@ export function ComplaintChat({ visitId, saved, children }: Props): ReactElement
         />
       }
       footer={send}
-      followEnd
+      // A new chat opens at its top, where the booking and the emergency number are.
+      followEnd={draft !== ''}
     >
       {children}
       <Panel tone="info" icon="info">
