@@ -14,6 +14,7 @@ import { about, book, bookedVisit, fromNow } from '@portal/server/features/visit
 import { readFile } from 'node:fs/promises';
 import { setUpCheck } from './support/checks';
 import { expect, inspect, test } from './support/fixtures';
+import { SMALL } from './support/inspect';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -75,6 +76,10 @@ test('a paid visit goes into the calendar, and is cancelled with its refund', as
   await button(page, 'Cancel visit').click();
   await expect(text(page, /5,000.AMD goes back in full/)).toBeVisible();
   await inspect(page, 'visits-cancel-sheet');
+  // This sheet renders every second, and a slow tap outside it must outlast that.
+  await page.mouse.click(20, 20, { delay: 1500 });
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await button(page, 'Cancel visit').click();
   await button(page, 'Yes, cancel it').click();
   await expect(text(page, 'This visit was cancelled.')).toBeVisible();
   await expect(text(page, /Refunded/)).toBeVisible();
@@ -86,9 +91,10 @@ test('the block lifts for patient and doctor, who then calls and completes', asy
   device,
 }) => {
   const { doctor, patient, visit } = await bookedVisit(world, { start: fromNow(10 * MINUTE_MS) });
-  const theirs = await device({ as: patient, path: screens.visit(visit.id) });
+  const theirs = await device({ as: patient, path: screens.visit(visit.id), viewport: SMALL });
   const doctors = await device({ as: doctor, path: `/doctor/visits/${visit.id}` });
   await expect(text(theirs, 'Blocked until paid')).toBeVisible();
+  await expect(button(theirs, /^Pay 5,000/)).toBeInViewport({ ratio: 1 });
   await expect(button(doctors, 'Call patient')).toBeDisabled();
   await expect(button(doctors, 'Completed')).toBeDisabled();
   await inspect(theirs, 'visits-visit-blocked');

@@ -56,6 +56,12 @@ export function VisitSummary({ visit }: { visit: VisitDetail }): ReactElement {
       </View>
       {visit.canJoin && <JoinButton visit={visit} />}
       <StopWaiting visit={visit} />
+      {visit.confirmationLate && (
+        <Notice tone="warning" icon="clock" title={t('visits.page.unconfirmedTitle')}>
+          {t('visits.page.unconfirmed')}
+        </Notice>
+      )}
+      {!isLeftOpen && <PaymentDue visit={visit} />}
       <Panel tone="info">
         <Item
           leading={<Avatar name={doctor.name} tone="info" />}
@@ -70,49 +76,47 @@ export function VisitSummary({ visit }: { visit: VisitDetail }): ReactElement {
       {visit.access && visit.status !== 'cancelled' && !isLeftOpen && (
         <VisitAccessPanel visit={visit} access={visit.access} />
       )}
-      {visit.confirmationLate && (
-        <Notice tone="warning" icon="clock" title={t('visits.page.unconfirmedTitle')}>
-          {t('visits.page.unconfirmed')}
-        </Notice>
-      )}
-      <PaymentWarning visit={visit} />
       {visit.cancelReason === 'slot_withdrawn' && <NextTimes visit={visit} />}
       {!isLeftOpen && <NextAction visit={visit} />}
     </Card>
   );
 }
 
-function PaymentWarning({ visit }: { visit: VisitDetail }): ReactElement | null {
+function PaymentDue({ visit }: { visit: VisitDetail }): ReactElement | null {
   const { t } = useTranslation();
   const rich = useRich();
   const when = useWhen();
-  if (!visit.payBy) return null;
-  return visit.blocked ? (
-    <Notice tone="warning" icon="lock" title={t('visits.page.blockedTitle')}>
-      {t('visits.page.blocked', { end: unpaidDeadline(visit) })}
-    </Notice>
-  ) : (
-    <Panel tone="warning" icon="clock">
-      {rich('visits.page.payBy', { time: when.inline(visit.payBy) })}
-    </Panel>
+  const online = useOnline();
+  const { invoiceId, payBy } = visit;
+  if (!invoiceId || !payBy) return null;
+  return (
+    <>
+      {visit.blocked ? (
+        <Notice tone="warning" icon="lock" title={t('visits.page.blockedTitle')}>
+          {t('visits.page.blocked', { end: unpaidDeadline(visit) })}
+        </Notice>
+      ) : (
+        <Panel tone="warning" icon="clock">
+          {rich('visits.page.payBy', { time: when.inline(payBy) })}
+        </Panel>
+      )}
+      <Button
+        label={t('visits.page.pay', { price: visit.priceAmd })}
+        disabled={!online}
+        onPress={() => router.push(screens.invoice(invoiceId))}
+      />
+    </>
   );
 }
 
 function NextAction({ visit }: { visit: VisitDetail }): ReactElement {
   const { t } = useTranslation();
   const offline = !useOnline();
-  const { invoiceId, payBy, complaintId } = visit;
+  const { payBy, complaintId } = visit;
   const bookAgain = (): void =>
     router.push(visit.serviceType === 'primary' ? '/physician' : providerLink(visit));
   return (
     <>
-      {invoiceId && payBy && (
-        <Button
-          label={t('visits.page.pay', { price: visit.priceAmd })}
-          disabled={offline}
-          onPress={() => router.push(screens.invoice(invoiceId))}
-        />
-      )}
       {visit.canDescribeComplaint && (
         <Button
           variant={payBy || complaintId || visit.canJoin ? 'outline' : 'primary'}
