@@ -72,6 +72,11 @@ test('a newcomer to the demo gets from the intro to Home with any number', async
   await expect(tab(page, 'Home')).toHaveAttribute('aria-selected', 'true');
 });
 
+test('on a small phone the intro shows the languages without scrolling', async ({ device }) => {
+  const page = await device({ viewport: SMALL, locale: 'hy' });
+  await expect(page.getByRole('radio', { name: 'Русский' })).toBeInViewport({ ratio: 1 });
+});
+
 test('a link for someone else switches accounts and leaves nothing behind', async ({
   world,
   device,

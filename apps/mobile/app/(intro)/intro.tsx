@@ -7,7 +7,7 @@ import { LanguagePills } from '@/components/account/LanguagePills';
 import { ContinueButton } from '@/components/sign-in/ContinueButton';
 import { Hero } from '@/components/sign-in/Hero';
 import { IntroPicture } from '@/components/sign-in/IntroPicture';
-import { GroupLabel, IconDisc, Item, Screen, TextLink } from '@/components/ui';
+import { IconDisc, Item, Screen, TextLink, useIsCramped } from '@/components/ui';
 import { markIntroSeen } from '@/lib/preferences';
 
 const PROMISES = [
@@ -23,6 +23,7 @@ function leave(): void {
 
 export default function IntroRoute(): ReactElement {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   return (
     <Screen
       title={t('frame.appName')}
@@ -30,12 +31,15 @@ export default function IntroRoute(): ReactElement {
       plainFooter
       footer={<ContinueButton onPress={leave} />}
     >
-      <View className="-mb-10 z-10 items-end self-end">
+      <View className={`z-10 items-end self-end ${isCramped ? '-mb-4' : '-mb-10'}`}>
         <TextLink label={t('signIn.intro.skip')} onPress={leave} />
       </View>
       <Hero icon={<IntroPicture />} title={t('frame.appName')}>
         {t('signIn.intro.explanation')}
       </Hero>
+      <View className="items-center">
+        <LanguagePills />
+      </View>
       <View className="gap-4 py-4">
         {PROMISES.map(({ name, icon }) => (
           <Item
@@ -45,8 +49,6 @@ export default function IntroRoute(): ReactElement {
           />
         ))}
       </View>
-      <GroupLabel>{t('profile.language')}</GroupLabel>
-      <LanguagePills />
     </Screen>
   );
 }
