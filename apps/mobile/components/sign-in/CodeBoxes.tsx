@@ -21,6 +21,9 @@ interface Props {
 export function CodeBoxes({ code, onChange, invalid }: Props): ReactElement {
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
+  const [border, tint] = invalid
+    ? ['border-danger', 'bg-danger-tint']
+    : ['border-success', 'bg-good-tint'];
   return (
     <View>
       <View aria-hidden className="flex-row gap-2">
@@ -29,9 +32,7 @@ export function CodeBoxes({ code, onChange, invalid }: Props): ReactElement {
           return (
             <View
               key={place}
-              className={`min-h-16 flex-1 items-center justify-center rounded-panel border-2 ${
-                invalid ? 'border-danger' : 'border-success'
-              } ${isNext ? 'bg-good-tint' : 'bg-card'}`}
+              className={`min-h-16 flex-1 items-center justify-center rounded-panel border-2 ${border} ${isNext ? tint : 'bg-card'}`}
             >
               <Text variant="title">{code[place]}</Text>
             </View>

@@ -20,7 +20,7 @@ export function Tile({ icon, title, caption, href, className }: TileProps): Reac
     <Pressable
       role="button"
       onPress={() => router.push(href)}
-      className={`min-h-36 grow justify-between gap-6 overflow-hidden rounded-card py-4 active:opacity-80 ${isNarrow ? 'px-2.5' : 'px-3'} ${className}`}
+      className={`min-h-36 grow gap-11 overflow-hidden rounded-card py-4 active:opacity-80 ${isNarrow ? 'px-2.5' : 'px-3'} ${className}`}
     >
       <View className="absolute -right-6 -top-6 h-24 w-24 rounded-full bg-white/10" />
       <Icon name={icon} size={28} color="white" />

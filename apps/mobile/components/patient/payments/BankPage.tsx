@@ -25,7 +25,7 @@ export function BankPage({ url, onClose }: Props): ReactElement {
           <SafeAreaView className="flex-1 bg-card">
             <View className="flex-row items-center gap-2 border-b border-line py-1 pl-4 pr-2">
               <Icon name="lock" size={18} />
-              <Text variant="section" heading={1} className="flex-1">
+              <Text variant="section" heading={1} maxFontSizeMultiplier={1.4} className="flex-1">
                 {title}
               </Text>
               <IconButton icon="x" label={t('payments.bankPage.close')} onPress={onClose} />
