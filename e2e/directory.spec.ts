@@ -154,6 +154,8 @@ test('a visit moves to another time of the same price', async ({ world, device }
   await inspect(page, 'directory-move');
 
   await button(page, '16:00').click();
+  await expect(button(page, 'Confirm move')).toBeEnabled();
+  await inspect(page, 'directory-confirm-move');
   await button(page, 'Confirm move').click();
   await expect(page).toHaveURL(new RegExp(`/visits/${id}$`));
   expect(await patient.call(api.readVisit, { params: { id } })).toMatchObject({

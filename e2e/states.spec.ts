@@ -68,8 +68,9 @@ for (const { name, user, waitsForRetry, path } of loadedScreens) {
     await expect(shown(page, CLAIMS_EMPTINESS)).toHaveCount(0);
     await inspect(page, `states-${name}-error`);
 
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    // In this order, since a refetch between the two would load the screen.
     await page.context().setOffline(true);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     await expect(shown(page, frame.offlineBanner)).toBeVisible();
     await retry.first().click();
     await expect(shown(page, frame.offline).first()).toBeVisible();
@@ -128,6 +129,19 @@ test('a screen that cannot be drawn gives way to a page that tries again', async
   await page.unrouteAll();
   await page.getByRole('button', { name: common.retry }).click();
   await expect(page.getByText(visit.doctor.name).first()).toBeVisible();
+});
+
+test('a launch with no answer and nothing saved offers Retry', async ({ world, device }) => {
+  const page = await device({ as: await world.patient(), path: BEFORE_THE_APP });
+  await page.route('**/api/{me,auth/refresh}', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal', message: errors.internal } }),
+  );
+  await page.goto(screens.home);
+  await expect(shown(page, frame.cannotOpen)).toBeVisible();
+  await inspect(page, 'states-launch-error');
+  await page.unrouteAll();
+  await page.getByRole('button', { name: common.retry }).click();
+  await expect(shown(page, texts.en.home.need)).toBeVisible();
 });
 
 test('Home needs no more than two requests in a row', async ({ world, device }) => {

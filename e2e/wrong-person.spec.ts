@@ -2,6 +2,7 @@ import { api, DAY_MS, screens } from '@portal/contract';
 import { bookFree, doctorAtNewFacility, readRecord } from '@portal/sandbox/testing/consenting';
 import type { World } from '@portal/sandbox/testing/open-world';
 import { payInvoice } from '@portal/sandbox/testing/paying';
+import { guardiansConsultation } from '@portal/server/features/consultation/testing/scenes';
 import { about, book, fromNow } from '@portal/server/features/visits/testing/bookings';
 import { doubleTap } from './support/double-taps';
 import { enlargeText, expect, inspect, test } from './support/fixtures';
@@ -99,6 +100,27 @@ test('a double tap on a revocation for a child leaves it revoked, and the parent
   await expect(page.getByRole('dialog')).toHaveCount(0);
   expect((await readRecord(second, childs)).status).toBe(403);
   expect((await readRecord(second, own)).status).toBe(200);
+});
+
+test('either parent can be chosen at Confirm to take a child’s call', async ({ world, device }) => {
+  const { doctor, booker, other, visit } = await guardiansConsultation(world, 'child');
+  await world.slot({ doctorId: doctor.doctorId });
+  const page = await device({
+    as: booker,
+    path: `/providers/${doctor.doctorId}?personId=${visit.personId}`,
+  });
+  await button(page, aTime).first().click();
+  await button(page, /^Change: .* takes the call/).click();
+  await page.getByRole('radio', { name: other.name }).last().click();
+  await expect(shown(page, `${other.name} takes the call`)).toBeVisible();
+  await inspect(page, 'confirm-call-taker');
+});
+
+test('an address for somebody else’s dependant offers no booking', async ({ world, device }) => {
+  const { childId } = await guardianOf(world, 'child');
+  const page = await device({ as: await world.patient(), path: `/physician?personId=${childId}` });
+  await expect(shown(page, 'You cannot act for this person now')).toBeVisible();
+  await inspect(page, 'not-your-dependant');
 });
 
 test('the chosen profile is in view among many', async ({ world, device }) => {
