@@ -132,7 +132,7 @@ export function Option({
       aria-label={props.accessibilityLabel}
       disabled={disabled}
       onPress={props.onPress}
-      className={`min-h-11 grow items-center justify-center rounded-panel active:opacity-70 ${box} ${disabled ? 'opacity-50' : ''} ${className}`}
+      className={`min-h-11 max-w-full grow items-center justify-center rounded-panel active:opacity-70 ${box} ${disabled ? 'opacity-50' : ''} ${className}`}
     >
       {children}
       <Text variant="option" color={color} className="text-center">

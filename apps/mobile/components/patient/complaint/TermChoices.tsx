@@ -19,7 +19,7 @@ export function TermChoices({ offered, picked, pick }: Terms): ReactElement | nu
           return (
             <Option
               key={term.code}
-              className="min-w-32 max-w-full"
+              className="min-w-32"
               role="checkbox"
               label={term.name}
               selected={selected}
