@@ -28,7 +28,11 @@ export function VisitAccessPanel({ visit, access }: VisitAccessPanelProps): Reac
   }
 
   function sentence(): string {
-    if (!allowed) return t(reason === 'none' ? 'consent.onVisit.over' : 'consent.onVisit.closed');
+    if (!allowed && reason === 'none') return t('consent.onVisit.over');
+    if (!allowed) {
+      const closed = t('consent.onVisit.closed');
+      return visit.status === 'booked' ? `${closed} ${t('consent.onVisit.staysBooked')}` : closed;
+    }
     const span = lastDay ? t('consent.onVisit.until', { lastDay }) : t('consent.onVisit.endless');
     return t('consent.onVisit.withParts', { span, parts: describeScope(t, access) });
   }

@@ -174,8 +174,8 @@ export const consent = {
   onVisit: {
     until: 'Can see the record until {{lastDay, dayMonth}}.',
     endless: 'Can see the record, with no end date.',
-    closed:
-      'No access: the record and complaint are hidden from this doctor. That does not cancel the visit.',
+    closed: 'No access: the record and complaint are hidden from this doctor.',
+    staysBooked: 'That does not cancel the visit.',
     over: 'This visit no longer gives access to the record.',
     change: 'Change',
     withParts: '{{span}} {{parts}}.',
