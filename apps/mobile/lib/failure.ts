@@ -6,10 +6,14 @@ export interface Failure extends Omit<ApiError, 'code'> {
   code: ErrorCode | 'offline' | 'timeout';
 }
 
+/** The call got no answer, so it may or may not have been carried out. */
+export function isUnanswered(code: Failure['code'] | undefined): code is 'offline' | 'timeout' {
+  return code === 'offline' || code === 'timeout';
+}
+
 /** A failure that the app finds itself, with no reply from the server to word it. */
 export function ownFailure(code: 'offline' | 'timeout' | 'unauthorized' | 'internal'): Failure {
-  const isConnection = code === 'offline' || code === 'timeout';
-  return { code, message: i18n.t(isConnection ? `frame.${code}` : `errors.${code}`) };
+  return { code, message: i18n.t(isUnanswered(code) ? `frame.${code}` : `errors.${code}`) };
 }
 
 function isFailure(error: unknown): error is Failure {

@@ -10,7 +10,7 @@ import { AxiosError, create, isAxiosError } from 'axios';
 import { z } from 'zod';
 import { apiOrigin } from './api-address';
 import { noteReachable } from './connection';
-import { ownFailure, type Failure } from './failure';
+import { isUnanswered, ownFailure, type Failure } from './failure';
 import { i18n } from './i18n';
 
 export interface HttpRequest {
@@ -62,7 +62,7 @@ export async function call<E extends Endpoint>(
     return data;
   } catch (error) {
     const failure = toFailure(error);
-    noteReachable(failure.code !== 'offline' && failure.code !== 'timeout');
+    noteReachable(!isUnanswered(failure.code));
     throw failure;
   }
 }

@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { failureOf } from '@/lib/failure';
+import { failureOf, isUnanswered } from '@/lib/failure';
 import { useAnnounce } from './announce';
 import { TextLink } from './Button';
 import { useFontScale } from './font-scale';
@@ -132,7 +132,7 @@ export function ErrorNotice({ error, onRetry, className }: ErrorNoticeProps): Re
   const { t } = useTranslation();
   const failure = failureOf(error);
   if (!failure) return null;
-  const isConnection = failure.code === 'offline' || failure.code === 'timeout';
+  const isConnection = isUnanswered(failure.code);
   return (
     <Notice
       isError

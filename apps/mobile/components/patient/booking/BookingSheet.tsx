@@ -10,7 +10,7 @@ import { useSeeBookedVisits } from '@/components/patient/visits/see-booked-visit
 import { Button, ErrorNotice, Loading, Notice, Sheet, useWhen } from '@/components/ui';
 import { useProfile } from '@/context/profile';
 import { useOnline } from '@/lib/connection';
-import { failureOf, type Failure } from '@/lib/failure';
+import { failureOf, isUnanswered, type Failure } from '@/lib/failure';
 import { useBookingTermsQuery } from '@/store/visits';
 import { AccessRow } from './AccessRow';
 import { CallRows } from './CallRows';
@@ -26,7 +26,6 @@ const SLOT_REFUSALS: Failure['code'][] = [
   'visit_overlap',
   'move_mismatch',
 ];
-const NO_ANSWER: Failure['code'][] = ['timeout', 'offline'];
 
 interface Props {
   choice: ChosenSlot;
@@ -185,7 +184,7 @@ interface ProblemProps {
 /** What stands in the way of a booking that can still be confirmed. */
 function Problem({ failure, priceChanged }: ProblemProps): ReactElement | null {
   const { t } = useTranslation();
-  if (failure && NO_ANSWER.includes(failure.code)) {
+  if (failure && isUnanswered(failure.code)) {
     return <Notice tone="warning">{t('booking.confirm.unanswered')}</Notice>;
   }
   if (failure ? failure.code === 'price_changed' : priceChanged) {

@@ -5,7 +5,7 @@ import { Button, ConfirmSheet, Notice, Screen, Text, useRich } from '@/component
 import { useMe, useSignOut } from '@/context/session';
 import { useNow } from '@/lib/clock';
 import { useOnline } from '@/lib/connection';
-import { failureOf } from '@/lib/failure';
+import { failureOf, isUnanswered } from '@/lib/failure';
 import { useRequestDeletionMutation } from '@/store/erasure';
 import { useMeQuery } from '@/store/me';
 import { Consequences, DoctorConsequences } from './Consequences';
@@ -24,7 +24,7 @@ export function DeleteAccount(): ReactElement {
   const { refetch: checkSignIn } = useMeQuery(undefined, { refetchOnMountOrArgChange: false });
   const [isChecking, setChecking] = useState(false);
   const code = failureOf(error)?.code;
-  const isUncertain = code === 'offline' || code === 'timeout';
+  const isUncertain = isUnanswered(code);
   const isRefused = code !== undefined && !isUncertain && code !== 'unauthorized';
   useEffect(() => void (isRefused && requestedErasure.set(null)), [isRefused]);
 
