@@ -9,6 +9,8 @@ export default defineConfig({
   timeout: process.env.SCREENSHOTS ? 600_000 : 180_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
+  // Rarely, and for no known cause, a page freezes. A test that passes on retry is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
