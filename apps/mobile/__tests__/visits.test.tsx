@@ -170,6 +170,18 @@ describe('the doctor', () => {
     expect(screen.getByText('Anahit Sargsyan, 41')).toBeOnTheScreen();
   });
 
+  test.each([
+    { at: '00:05', start: '2027-01-06T20:05:00.000Z', buttons: 1 },
+    { at: '09:00', start: '2027-01-07T05:00:00.000Z', buttons: 0 },
+  ])('at 23:50 has $buttons Running late for a visit at $at', async ({ start, buttons }) => {
+    jest.setSystemTime(new Date('2027-01-06T19:50:00.000Z'));
+    const end = new Date(Date.parse(start) + 30 * 60_000).toISOString();
+    const visit = { ...consultation, start, expectedStart: start, end };
+    server.on(api.listVisits, ({ query }) => ({ items: query.day ? [] : [visit], next: null }));
+    await renderApp('/doctor', { me: doctorMe });
+    expect(screen.queryAllByRole('button', { name: 'Running late' })).toHaveLength(buttons);
+  });
+
   test('is not shown an empty week when the days could not be counted', async () => {
     server.on(api.readDoctorDays, refuse('internal'));
     await renderApp('/doctor', { me: doctorMe });

@@ -7,6 +7,7 @@ import { itemsOf } from '@/store/endpoints';
 import { followClock, useDoctorDaysQuery, useDoctorVisitsInfiniteQuery } from '@/store/visits';
 import { DayVisits } from './DayVisits';
 import { RunningLate } from './RunningLate';
+import { useHasVisitToDelay } from './use-booked-visits';
 
 const DAYS_ALWAYS_SHOWN = 7;
 
@@ -38,6 +39,7 @@ export function DayList({ openVisit, onChoose }: Props): ReactElement {
   const counted = days.data?.days ?? [];
   const counts = counted.map((each) => [each.day, each.booked + each.completed] as const);
   const next = days.currentData?.nextVisit;
+  const canRunLate = useHasVisitToDelay() || visits.some(({ status }) => status === 'booked');
 
   const empty = (
     <EmptyState
@@ -69,7 +71,7 @@ export function DayList({ openVisit, onChoose }: Props): ReactElement {
         <Text variant="section" heading={2}>
           {when.zoned(day === today ? t('doctor.day.today') : t('doctor.day.other', { day }))}
         </Text>
-        {day === today && visits.some(({ status }) => status === 'booked') && <RunningLate />}
+        {day === today && canRunLate && <RunningLate />}
       </View>
       <QueryState query={query}>
         {() =>

@@ -11,7 +11,7 @@ import { DayList } from './DayList';
 import { Desk, Pane } from './Desk';
 import { DoctorHeader } from './DoctorHeader';
 import { patientName } from './patient-name';
-import { useNextPatient } from './use-next-patient';
+import { useNextPatient } from './use-booked-visits';
 import { visitLink } from './visit-link';
 
 export function DoctorDay(): ReactElement {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, ConfirmSheet, ErrorNotice, Text, useWhen } from '@/components/ui';
 import { useOnline } from '@/lib/connection';
 import { useCompleteVisitMutation, useMarkNoShowMutation } from '@/store/visits';
-import { useNextPatient } from './use-next-patient';
+import { useNextPatient } from './use-booked-visits';
 import { visitLink } from './visit-link';
 
 interface Props {

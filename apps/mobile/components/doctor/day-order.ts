@@ -1,4 +1,4 @@
-import { dayOf, type Visit } from '@portal/contract';
+import { after, dayOf, DELAY_REACH_MS, type Visit } from '@portal/contract';
 import { expectedEndOf } from '@/components/visits/timing';
 
 const isWaiting = ({ consultation }: Visit): boolean => Boolean(consultation?.patientInRoom);
@@ -17,4 +17,9 @@ export function nextPatientOf(booked: Visit[], now: Date): Visit | undefined {
     booked.find(isWaiting) ??
     booked.find((visit) => !isEarlier(visit, now) && !visit.blocked && isToday(visit))
   );
+}
+
+/** A delay reaches the visits of the next hours, on either side of midnight. */
+export function canBeDelayed(visit: Visit, now: Date): boolean {
+  return !isEarlier(visit, now) && new Date(visit.start) <= after(now, DELAY_REACH_MS);
 }
