@@ -18,7 +18,7 @@ async function signInAs(context: BrowserContext, origin: string, name: string) {
 async function bookAndPay(patient: Page) {
   await button(patient, 'Fill in these details').click();
   await button(patient, 'Continue').click();
-  await expect(button(patient, /^Consultation Earliest/)).toBeVisible();
+  await expect(button(patient, /^Consultation .*Earliest/)).toBeVisible();
   await inspect(patient, 'main-home');
   await button(patient, /^Consultation/).click();
   // The card's last time is hours away, so it cannot pass during the test.
