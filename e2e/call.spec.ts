@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { after, api, dayOf, endOfDay, MINUTE_MS, screens, texts } from '@portal/contract';
+import { after, api, MINUTE_MS, screens, texts } from '@portal/contract';
 import type { CheckSetUp } from '@portal/sandbox/control/scene';
 import {
   enter,
@@ -162,8 +162,6 @@ test('a patient who refuses the camera is heard, and the desk asks before it han
   world,
   open,
 }) => {
-  // Both visits must fall on one day.
-  await world.advanceTo(endOfDay(dayOf(Date.now())));
   const { doctor, patient, visit } = await paidConsultation(world);
   const next = await world.patient();
   await book(

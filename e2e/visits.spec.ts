@@ -121,7 +121,6 @@ test('the doctor’s day fills live, and a no-show needs a confirmation', async 
   world,
   device,
 }) => {
-  await world.advanceTo(after(startOfDay(addToDay(dayOf(Date.now()), 1, 'day')), 600 * MINUTE_MS));
   const { doctor, patient } = await bookedVisit(world);
   const page = await device({ as: doctor, path: '/doctor' });
   await expect(button(page, /^Next visit/)).toBeVisible();

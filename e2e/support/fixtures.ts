@@ -41,6 +41,7 @@ export const test = base.extend<Fixtures, { world: World }>({
   device: async ({ browser, world }, provide) => {
     const contexts: BrowserContext[] = [];
     const troubles: string[] = [];
+    await world.skipToWorkingMorning();
 
     await provide(async ({ as, path = '/', ...options } = {}) => {
       const context = await browser.newContext({ baseURL: world.origin, ...options });

@@ -13,8 +13,8 @@ const MAX_RUNS_IN_FAULT = 6;
 export interface JobDriver {
   /** Waits until no work is running or due. */
   settle(): Promise<void>;
-  /** Runs the schedules once, and the work that they cause. */
-  sync(): Promise<void>;
+  /** Runs the named schedules once, by default all, and the work that they cause. */
+  sync(schedules?: string[]): Promise<void>;
   /** Moves the clock to each moment at which work falls due, up to `moment`, and then syncs. */
   advanceTo(moment: Date): Promise<void>;
   /** Moves the clock as if no server ran meanwhile: all that falls due runs at `moment`. */
@@ -79,9 +79,9 @@ export function driveJobs({ portal, clock, beforeSync, hasFault }: DriverOptions
 
   const settle = (): Promise<void> => runUntil(() => new Date());
 
-  async function sync(): Promise<void> {
+  async function sync(schedules?: string[]): Promise<void> {
     await beforeSync();
-    await worker.runSchedules();
+    await worker.runSchedules(schedules);
     await settle();
   }
 
@@ -113,7 +113,7 @@ export function driveJobs({ portal, clock, beforeSync, hasFault }: DriverOptions
 
   return {
     settle,
-    sync: () => queued(sync),
+    sync: (schedules) => queued(() => sync(schedules)),
     advanceTo: (moment) => moveClock(moment, () => runUntil(() => moment)),
     skipTo: (moment) => moveClock(moment, settle),
     async stop() {

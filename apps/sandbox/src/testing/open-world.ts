@@ -1,4 +1,4 @@
-import { after, DAY_MS, HOUR_MS } from '@portal/contract';
+import { after, DAY_MS, dayOf, HOUR_MS, startOfDay, wallClock } from '@portal/contract';
 import { createLog } from '@portal/server/platform/log';
 import { ApiClient } from '../api-client';
 import { startDemo, type Demo, type DemoOptions } from '../demo';
@@ -6,11 +6,33 @@ import type { NewDoctor, NewPatient, NewSlot } from '../national';
 import { signIn, signInAndIdentify } from '../signed-in-client';
 
 const ERROR_LEVEL = 50;
+// Running every schedule for each new doctor and slot would be a large part of the tests' time.
+const POST_SCHEDULES = ['directory.sync.facilities', 'directory.sync.posts'];
+const SLOT_SCHEDULES = [
+  'directory.sync.schedules',
+  'directory.sync.slots',
+  'directory.refreshOfferings',
+];
+
+/** The next Monday to Friday at 09:00 in Yerevan, or today's until noon. */
+function workingMorning(): Date {
+  let morning = after(startOfDay(dayOf(Date.now())), 9 * HOUR_MS);
+  const isOver = () => after(morning, 3 * HOUR_MS) <= new Date();
+  while (isOver() || [0, 6].includes(wallClock(morning).day())) morning = after(morning, DAY_MS);
+  return morning;
+}
 
 function describeWorld(demo: Demo, logLines: string[]) {
   const { national, sms, bank, faults } = demo.standIns;
   const origin = demo.doctorOrigin;
   const startsGiven = new Map<string, number>();
+  const syncedPosts = new Set<string>();
+
+  /** A post has the id of its schedule, and a doctor's first post that of the doctor. */
+  async function syncPostOnce(postId: string) {
+    if (!syncedPosts.has(postId)) await demo.jobs.sync(POST_SCHEDULES);
+    syncedPosts.add(postId);
+  }
 
   /** In two days, and an hour later each time: a doctor cannot be booked twice at once. */
   function nextStartOf(doctorId: string): Date {
@@ -30,9 +52,14 @@ function describeWorld(demo: Demo, logLines: string[]) {
     db: demo.portal.context.db,
     anonymous: new ApiClient(origin),
     settle: demo.jobs.settle,
-    sync: demo.jobs.sync,
+    sync: () => demo.jobs.sync(),
     advanceTo: demo.jobs.advanceTo,
     advance: (ms: number) => demo.jobs.advanceTo(after(Date.now(), ms)),
+    /** So that no test depends on when it runs: one about midnight moves the clock there. */
+    async skipToWorkingMorning() {
+      const morning = workingMorning();
+      if (morning > new Date()) await demo.jobs.skipTo(morning);
+    },
     signIn: (phone: string) => signIn(origin, sms, phone),
 
     /** A new person in the national system, signed in and identified. */
@@ -42,7 +69,7 @@ function describeWorld(demo: Demo, logLines: string[]) {
     },
     async doctor(details?: NewDoctor) {
       const doctor = await national.addDoctor(details);
-      await demo.jobs.sync();
+      await syncPostOnce(doctor.doctorId);
       return Object.assign(await signInAndIdentify(origin, sms, doctor), doctor);
     },
     /** A free slot that the portal knows, by default a paid consultation in two days. */
@@ -51,7 +78,8 @@ function describeWorld(demo: Demo, logLines: string[]) {
         ...slot,
         start: slot.start ?? nextStartOf(slot.doctorId),
       });
-      await demo.jobs.sync();
+      await syncPostOnce(slot.scheduleId ?? slot.doctorId);
+      await demo.jobs.sync(SLOT_SCHEDULES);
       return id;
     },
   };

@@ -1,4 +1,9 @@
 import { PGlite } from '@electric-sql/pglite';
+import { openEmbedded } from '@portal/server/db/embedded';
+import { migrate } from '@portal/server/db/migrate';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { afterAll, afterEach, beforeAll } from 'vitest';
 import type { DemoOptions } from '../demo';
 import { noFaults } from '../faults';
@@ -9,16 +14,21 @@ export type { TestDoctor, TestPatient, World } from './open-world';
 export { onPostgres };
 
 /** Shared by the test files that one process runs. */
-let emptyCluster: Promise<Blob> | undefined;
+let emptyDatabase: Promise<Blob> | undefined;
 
-async function dumpEmptyCluster() {
-  const engine = await PGlite.create();
-  return engine.dumpDataDir('none').finally(() => engine.close());
+async function dumpEmptyDatabase() {
+  const folder = mkdtempSync(join(tmpdir(), 'portal-seed-'));
+  const database = await openEmbedded(folder);
+  await migrate(database).finally(database.close);
+  const engine = await PGlite.create(folder);
+  const dump = await engine.dumpDataDir('none').finally(() => engine.close());
+  rmSync(folder, { recursive: true });
+  return dump;
 }
 
 /**
  * One portal with its stand-ins for the tests of a file, usable from `beforeAll` on. `Date` follows
- * its clock, and faults end with each test.
+ * its clock, which starts on a working morning, and faults end with each test.
  */
 export function useWorld(options: Partial<DemoOptions> = {}): World {
   const world = {} as World;
@@ -27,11 +37,12 @@ export function useWorld(options: Partial<DemoOptions> = {}): World {
   beforeAll(async () => {
     database = onPostgres ? await createTestDatabase() : undefined;
     const databaseUrl = database?.url;
-    const embeddedSeed = onPostgres ? undefined : await (emptyCluster ??= dumpEmptyCluster());
+    const embeddedSeed = onPostgres ? undefined : await (emptyDatabase ??= dumpEmptyDatabase());
     Object.assign(
       world,
       await openWorld({ demoPeople: false, databaseUrl, embeddedSeed, ...options }),
     );
+    await world.skipToWorkingMorning();
   });
   afterEach(() => {
     Object.assign(world.faults, noFaults());

@@ -34,8 +34,8 @@ export interface Worker {
   isBusy(): boolean;
   /** Waits until all that was started has ended. */
   finish(): Promise<void>;
-  /** Runs every schedule once, in the features' order. */
-  runSchedules(): Promise<void>;
+  /** Runs the named schedules once, by default all, in the features' order. */
+  runSchedules(names?: string[]): Promise<void>;
   /**
    * Ends every lease and job lock left by a dead server. Only for a database that no other server
    * uses.
@@ -114,8 +114,8 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
     startDue: () => startDue(runners),
     isBusy: () => inProgress().length > 0,
     finish,
-    async runSchedules() {
-      for (const schedule of schedules) {
+    async runSchedules(names) {
+      for (const schedule of schedules.filter(({ name }) => names?.includes(name) ?? true)) {
         let more = true;
         while (more) more = await runSchedule(schedule);
       }
