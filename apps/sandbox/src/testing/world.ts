@@ -4,7 +4,7 @@ import { migrate } from '@portal/server/db/migrate';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, afterEach, beforeAll } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, expect } from 'vitest';
 import type { DemoOptions } from '../demo';
 import { noFaults } from '../faults';
 import { openWorld, type World } from './open-world';
@@ -33,6 +33,7 @@ async function dumpEmptyDatabase() {
 export function useWorld(options: Partial<DemoOptions> = {}): World {
   const world = {} as World;
   let database: Awaited<ReturnType<typeof createTestDatabase>> | undefined;
+  let clock: DateConstructor;
 
   beforeAll(async () => {
     database = onPostgres ? await createTestDatabase() : undefined;
@@ -43,6 +44,11 @@ export function useWorld(options: Partial<DemoOptions> = {}): World {
       await openWorld({ demoPeople: false, databaseUrl, embeddedSeed, ...options }),
     );
     await world.skipToWorkingMorning();
+    clock = Date;
+  });
+  beforeEach(() => {
+    // Undoing a `vi.setSystemTime` that had no `vi.useFakeTimers` puts back the machine's `Date`.
+    expect(Date, 'the world’s clock, after the test before').toBe(clock);
   });
   afterEach(() => {
     Object.assign(world.faults, noFaults());

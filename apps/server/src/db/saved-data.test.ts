@@ -22,7 +22,7 @@ test.each(savedSamples)('data saved as $file opens whole', async (saved) => {
   const database = await emptyDatabase();
   await restoreSample(database, saved);
 
-  vi.setSystemTime(saved.savedAt);
+  vi.useFakeTimers({ toFake: ['Date'], now: new Date(saved.savedAt) });
   onTestFinished(() => void vi.useRealTimers());
   const settings = { ...world.demo.portal.context.settings, secret: saved.secret };
   const replies = await repliesFrom(database, settings, saved);

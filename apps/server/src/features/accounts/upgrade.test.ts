@@ -38,7 +38,7 @@ test('devices that signed in under 0.1.0 stay signed in, and an erasure stays du
     const payload = { userId: leaver.id, personId: leaver.personId };
     jobs.push({ identifier: 'erasure.erase', payload, key: `erasure.erase:${leaver.id}` });
   });
-  vi.setSystemTime(after(saved.savedAt, 29 * DAY_MS));
+  vi.useFakeTimers({ toFake: ['Date'], now: after(saved.savedAt, 29 * DAY_MS) });
   onTestFinished(() => void vi.useRealTimers());
   world.faults.ehealth = 'down';
 

@@ -153,7 +153,7 @@ test('a reminder does not wait for a record that is never answered', async () =>
   const asked = vi.spyOn(gateway(), 'readPerson');
   asked.mockImplementation((id) => held.then(() => readPerson(id)));
   try {
-    vi.setSystemTime(after(visit.start, -HOUR_MS - MINUTE_MS));
+    vi.useFakeTimers({ toFake: ['Date'], now: after(visit.start, -HOUR_MS - MINUTE_MS) });
     await expect.poll(() => asked, { timeout: 10_000 }).toHaveBeenCalled();
     vi.setSystemTime(after(visit.start, -HOUR_MS));
     await expect.poll(noticeKeys, { timeout: 10_000 }).toContain('visitNotices.hourBefore');

@@ -75,7 +75,7 @@ test('after a Bundle gets no answer, requests go alone for a minute', async () =
   calls.mockRejectedValueOnce(new Outage('ehealth', 'no answer (timed out)'));
   await expect(readBoth()).rejects.toBeInstanceOf(Outage);
   await readBoth();
-  vi.setSystemTime(Date.now() + MINUTE_MS);
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + MINUTE_MS });
   onTestFinished(() => void vi.useRealTimers());
   await readBoth();
   expect(calls.mock.calls.map(([{ method }]) => method)).toEqual(['POST', 'GET', 'GET', 'POST']);
