@@ -12,6 +12,7 @@ import {
   expectFlowing,
   received,
   setHidden,
+  slowLink,
   watchMedia,
 } from './support/calls';
 import { test as base, expect, inspect } from './support/fixtures';
@@ -123,6 +124,16 @@ test('the sandbox’s call outlives tokens, reloads, hanging up, the background 
     await theirs.getByRole('switch', { name: 'Mute' }).click();
     await expect(shown(doctors, 'Their microphone is off')).toBeVisible({ timeout: 30_000 });
     await theirs.getByRole('switch', { name: 'Mute' }).click();
+    await expectFlowing(both);
+  });
+  await test.step('a slow link offers sound only, and the picture can come back', async () => {
+    await slowLink(theirs);
+    await expect(shown(theirs, texts.en.call.weak)).toBeVisible();
+    await inspect(theirs, 'call-weak-link');
+    await button(theirs, texts.en.call.soundOnly).click();
+    await expect(shown(theirs, texts.en.call.picturesOff)).toBeVisible();
+    await inspect(theirs, 'call-sound-only');
+    await button(theirs, texts.en.call.videoAgain).click();
     await expectFlowing(both);
   });
   await test.step('each side reloads', async () => {

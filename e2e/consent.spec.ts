@@ -233,6 +233,9 @@ test('a guardian’s act is told to the other under their name; `other` is told 
   await button(sheet(phone), 'Close').click();
   await phone.getByRole('radio', { name: 'Activity' }).click();
   await expect(phone.getByText(`${mother.name} revoked access for ${doctor.name}`)).toBeVisible();
+  await phone.goto(`/consents/private?personId=${child.personId}`);
+  await expect(phone.getByText(texts.en.sharing.private.patientOnly)).toBeVisible();
+  await inspect(phone, 'sharing-private-guardian');
 
   const auntsPhone = await device({ as: aunt });
   await tap(auntsPhone.getByRole('radio', { name: /Davit/ }), button(auntsPhone, /^Consents/));

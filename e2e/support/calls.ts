@@ -70,6 +70,21 @@ export async function expectDevicesClosed(page: Page) {
   await expect.poll(states).toEqual(['ended']);
 }
 
+/** Until the page reloads, its connection reports round trips of two seconds. */
+export function slowLink(page: Page) {
+  return page.evaluate(() => {
+    const connection = window.watched.connections.at(-1)!;
+    const getStats = connection.getStats.bind(connection);
+    connection.getStats = async () => {
+      const slowed = new Map();
+      (await getStats()).forEach((report, id) =>
+        slowed.set(id, { ...report, currentRoundTripTime: 2 }),
+      );
+      return slowed;
+    };
+  });
+}
+
 export function setHidden(page: Page, hidden: boolean) {
   return page.evaluate(
     (value) => {
