@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@portal/contract';
+import { after, MINUTE_MS } from '@portal/contract';
 import { and, inArray, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { persons } from '../../db/tables';
@@ -9,6 +9,9 @@ import { follow } from '../directory';
 import { openedVisitIds } from './opened-visits';
 import { tryRefreshRefusals } from './outside-refusals';
 import { replaceOutdatedReports } from './report';
+
+/** A failed read keeps the mark back, to be tried again. It gives up, since each run reads from there. */
+const RETRY_FOR_MS = 15 * MINUTE_MS;
 
 /** Of these people, or the records that they were merged into, those whom a doctor may be looking at. */
 async function withOpenPage(db: Db, personIds: string[]): Promise<string[]> {
@@ -27,12 +30,17 @@ async function* changesSince(
   context: Context,
   mark: string | null,
 ): AsyncGenerator<Changes<ConsentNews>> {
+  const retriedSince = after(Date.now(), -RETRY_FOR_MS).toISOString();
+  let reached = mark;
+  let heldAt: string | undefined;
   for await (const page of context.ehealth.changedConsents(mark)) {
     const outside = page.items.filter(({ report }) => !report).map(({ personId }) => personId);
     const watched = await withOpenPage(context.db, outside);
     // A merge found on the way is thrown once it is carried out, and the next run has the survivor.
-    await Promise.all(watched.map((personId) => tryRefreshRefusals(context, personId)));
-    yield page;
+    const wereRead = await Promise.all(watched.map((id) => tryRefreshRefusals(context, id)));
+    if (wereRead.includes(false) && reached && reached > retriedSince) heldAt ??= reached;
+    reached = page.mark;
+    yield { ...page, mark: heldAt ?? page.mark };
   }
 }
 

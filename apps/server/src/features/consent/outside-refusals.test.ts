@@ -1,5 +1,5 @@
 import type { Consent, ConsentProvision } from '@medplum/fhirtypes';
-import { after, ALL_PARTS, api, DAY_MS } from '@portal/contract';
+import { after, ALL_PARTS, api, DAY_MS, MINUTE_MS } from '@portal/contract';
 import {
   activity,
   choose,
@@ -63,6 +63,37 @@ test('a page that is open closes at a desk’s refusal, with no further read', a
   await world.sync();
   expect((await doctor.call(api.checkRecord, { params: visit })).open).toBe(false);
   await expect.poll(() => heard).toContainEqual({ kind: 'record', id: visit.id });
+});
+
+test('an open page still closes when the feed’s first reads of the refusal fail', async () => {
+  const { patient, doctor, visit } = await patientWithVisit(world);
+  await readRecord(doctor, visit);
+  await world.sync();
+  const isOpen = async () => (await doctor.call(api.checkRecord, { params: visit })).open;
+  const reads = vi.spyOn(world.demo.portal.context.ehealth, 'readRefusals');
+  reads.mockRejectedValue(new Outage('ehealth', 'status 500'));
+  await world.national.desk.refuseConsent(patient.personId, doctor.doctorId);
+  await world.advance(2 * MINUTE_MS);
+  await world.advance(2 * MINUTE_MS);
+  expect(await isOpen()).toBe(true);
+
+  reads.mockRestore();
+  await world.sync();
+  expect(await isOpen()).toBe(false);
+});
+
+test('a person whose refusals can never be read holds the feed back only for a while', async () => {
+  const { patient, doctor, visit } = await patientWithVisit(world);
+  await readRecord(doctor, visit);
+  await world.sync();
+  const reads = vi.spyOn(world.demo.portal.context.ehealth, 'readRefusals');
+  reads.mockRejectedValue(new Outage('ehealth', 'status 500'));
+  await world.national.desk.refuseConsent(patient.personId, doctor.doctorId);
+  await world.advance(16 * MINUTE_MS);
+
+  reads.mockClear();
+  await world.sync();
+  expect(reads).not.toHaveBeenCalled();
 });
 
 test('only a later grant to the doctor, a later sharing or its own end lifts it', async () => {
