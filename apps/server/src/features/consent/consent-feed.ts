@@ -1,17 +1,17 @@
-import { after, MINUTE_MS } from '@portal/contract';
+import { MINUTE_MS } from '@portal/contract';
 import { and, inArray, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { persons } from '../../db/tables';
-import type { Changes, ConsentNews } from '../../gateways/ehealth';
+import type { ConsentNews } from '../../gateways/ehealth';
 import type { Context } from '../../platform/context';
+import type { JobPayloads } from '../../platform/jobs/catalogue';
 import type { Schedule } from '../../platform/jobs/schedules';
+import type { Tx } from '../../platform/transaction';
 import { follow } from '../directory';
+import { recordOwner } from '../people';
 import { openedVisitIds } from './opened-visits';
-import { tryRefreshRefusals } from './outside-refusals';
+import { refreshRefusals } from './outside-refusals';
 import { replaceOutdatedReports } from './report';
-
-/** A failed read keeps the mark back, to be tried again. It gives up, since each run reads from there. */
-const RETRY_FOR_MS = 15 * MINUTE_MS;
 
 /** Of these people, or the records that they were merged into, those whom a doctor may be looking at. */
 async function withOpenPage(db: Db, personIds: string[]): Promise<string[]> {
@@ -25,23 +25,26 @@ async function withOpenPage(db: Db, personIds: string[]): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
-/** Anybody else's refusals can wait, since they are read again before a record is shown. */
-async function* changesSince(
+/**
+ * A job, so that a failed read is tried again and holds up no other. Anybody without an open page can
+ * wait, since their refusals are read again before a record is shown.
+ */
+export async function refreshForOpenPage(
   context: Context,
-  mark: string | null,
-): AsyncGenerator<Changes<ConsentNews>> {
-  const retriedSince = after(Date.now(), -RETRY_FOR_MS).toISOString();
-  let reached = mark;
-  let heldAt: string | undefined;
-  for await (const page of context.ehealth.changedConsents(mark)) {
-    const outside = page.items.filter(({ report }) => !report).map(({ personId }) => personId);
-    const watched = await withOpenPage(context.db, outside);
-    // A merge found on the way is thrown once it is carried out, and the next run has the survivor.
-    const wereRead = await Promise.all(watched.map((id) => tryRefreshRefusals(context, id)));
-    if (wereRead.includes(false) && reached && reached > retriedSince) heldAt ??= reached;
-    reached = page.mark;
-    yield { ...page, mark: heldAt ?? page.mark };
+  { personId }: JobPayloads['consent.refreshRefusals'],
+): Promise<void> {
+  // A merge found on the way is thrown once it is carried out, and the next try has the survivor.
+  const [ownerId] = await withOpenPage(context.db, [personId]);
+  if (ownerId) await refreshRefusals(context, await recordOwner(context, ownerId));
+}
+
+async function storeNews(tx: Tx, news: ConsentNews[]): Promise<void> {
+  const outside = news.filter(({ report }) => !report).map(({ personId }) => personId);
+  for (const personId of await withOpenPage(tx.db, outside)) {
+    tx.enqueue('consent.refreshRefusals', { personId }, { key: personId });
   }
+  const reports = news.flatMap(({ report }) => report ?? []);
+  await replaceOutdatedReports(tx, reports);
 }
 
 /** Brings refusals recorded elsewhere to pages that are open, and finds our reports stored out of order. */
@@ -50,14 +53,5 @@ export const consentFeed: Schedule = {
   everyMs: MINUTE_MS,
   lane: 'ehealth',
   run: (context) =>
-    follow(
-      context,
-      'consents',
-      (mark) => changesSince(context, mark),
-      (tx, news) =>
-        replaceOutdatedReports(
-          tx,
-          news.flatMap(({ report }) => report ?? []),
-        ),
-    ),
+    follow(context, 'consents', (mark) => context.ehealth.changedConsents(mark), storeNews),
 };

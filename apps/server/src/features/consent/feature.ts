@@ -7,7 +7,7 @@ import { declineRequest, readRequestState, requestAccess } from './access-reques
 import { announceVisitEnd } from './attempt-read';
 import { setConsent } from './change-consent';
 import { checkRecord } from './check-record';
-import { consentFeed } from './consent-feed';
+import { consentFeed, refreshForOpenPage } from './consent-feed';
 import { endingConsents } from './end-dates';
 import { listAccessLog } from './list-access-log';
 import { listConsents, readConsent } from './list-consents';
@@ -72,6 +72,7 @@ export const consentFeature: Feature = {
   schedules: [consentFeed],
   jobs: {
     'consent.followMerge': followMerge,
+    'consent.refreshRefusals': refreshForOpenPage,
     'consent.reportAgain': reportAgain,
     'consent.visitAccessEnds': announceVisitEnd,
   },

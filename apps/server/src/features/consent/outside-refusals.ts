@@ -59,15 +59,13 @@ export async function refreshRefusals(context: Context, owner: RecordOwner): Pro
   if (added.length + lifted.length > 0) await context.transact((tx) => saveReading(tx, reading));
 }
 
-/** The same, but an outage leaves the stored copy as it is, and gives false. */
-export async function tryRefreshRefusals(context: Context, personId: string): Promise<boolean> {
+/** The same, but an outage leaves the stored copy as it is. */
+async function tryRefreshRefusals(context: Context, personId: string): Promise<void> {
   try {
     await refreshRefusals(context, await recordOwner(context, personId));
-    return true;
   } catch (err) {
     if (err instanceof PersonMerged) throw err;
     logFailure(context.log, err, 'reading outside refusals failed');
-    return false;
   }
 }
 

@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import type { Lane } from './lanes';
 
 /**
  * Every one-off job, named after the feature that causes or handles it. An earlier feature enqueues
@@ -18,6 +19,8 @@ export interface JobPayloads {
 
   /** These two people's entries changed in a merge, and need reporting and announcing. */
   'consent.followMerge': { formerId: string; survivorId: string };
+  /** Somebody else wrote a Consent of this person, whose record a doctor may have open. */
+  'consent.refreshRefusals': { personId: string };
   /** A try at reporting this entry failed, and may yet have overwritten a later report. */
   'consent.reportAgain': { reportId: string };
   /** A doctor's access through a visit has ended or narrowed, so their open page must be told. */
@@ -29,9 +32,15 @@ export interface JobPayloads {
 
 export type JobName = keyof JobPayloads;
 
+const OUTSIDE_LANES: Partial<Record<JobName, Lane>> = { 'consent.refreshRefusals': 'ehealth' };
+
+export function laneOfJob(name: string): Lane {
+  return OUTSIDE_LANES[name as JobName] ?? 'local';
+}
+
 /**
- * One-off jobs run in the local lane, so a handler calls no outside system. It must be short and safe
- * to run twice, and must check that its work is still due. One that throws is retried.
+ * A handler calls no outside system but that of its lane. It must be short and safe to run twice, and
+ * must check that its work is still due. One that throws is retried.
  */
 export type JobHandlers = {
   [Name in JobName]?: (context: Context, payload: JobPayloads[Name]) => Promise<void>;

@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import { owedWorkOf, type Feature } from '../feature';
 import { logFailure } from '../log';
 import { waitAtMost } from '../wait';
+import { laneOfJob } from './catalogue';
 import {
   ABANDONED_AFTER_MS,
   createJobRunner,
@@ -67,8 +68,9 @@ export function createWorker(context: Context, pool: pg.Pool, features: Feature[
   }
 
   function tasksOf(lane: Lane): Tasks {
-    const handlers =
-      lane === 'local' ? features.flatMap(({ jobs = {} }) => Object.entries(jobs)) : [];
+    const handlers = features
+      .flatMap(({ jobs = {} }) => Object.entries(jobs))
+      .filter(([name]) => laneOfJob(name) === lane);
     return Object.fromEntries([
       ...handlers.map(([name, handle]) => [name, (payload: never) => handle(context, payload)]),
       ...schedules
