@@ -42,8 +42,11 @@ async function bookAndPay(patient: Page) {
 
 async function openVisit(doctor: Page) {
   const [visit, nextDay] = [button(doctor, PATIENT), button(doctor, /Next visit/i)];
-  await expect(visit.or(nextDay)).toBeVisible();
-  if (await nextDay.isVisible()) await nextDay.click();
+  // At midnight the button can give way to the visit by itself.
+  await expect(async () => {
+    if (await nextDay.isVisible()) await nextDay.click({ timeout: 5000 });
+    await expect(visit).toBeVisible({ timeout: 5000 });
+  }).toPass({ timeout: 60_000 });
   await inspect(doctor, 'main-doctor-day');
   await visit.click();
 }

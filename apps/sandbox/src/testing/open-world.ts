@@ -14,7 +14,7 @@ const SLOT_SCHEDULES = [
   'directory.refreshOfferings',
 ];
 
-/** The next Monday to Friday at 09:00 in Yerevan, or today's until noon. */
+/** 09:00 in Yerevan on the first Monday to Friday whose noon is still ahead. It may have passed. */
 function workingMorning(): Date {
   let morning = after(startOfDay(dayOf(Date.now())), 9 * HOUR_MS);
   const isOver = () => after(morning, 3 * HOUR_MS) <= new Date();

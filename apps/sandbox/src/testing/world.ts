@@ -1,4 +1,5 @@
 import { PGlite } from '@electric-sql/pglite';
+import { after, DAY_MS } from '@portal/contract';
 import { openEmbedded } from '@portal/server/db/embedded';
 import { migrate } from '@portal/server/db/migrate';
 import { mkdtempSync, rmSync } from 'node:fs';
@@ -12,6 +13,11 @@ import { createTestDatabase, onPostgres } from './test-database';
 
 export type { TestDoctor, TestPatient, World } from './open-world';
 export { onPostgres };
+
+interface WorldOptions extends Partial<DemoOptions> {
+  /** For a file that talks to a real server, which has a clock of its own. */
+  realTime?: boolean;
+}
 
 /** Shared by the test files that one process runs. */
 let emptyDatabase: Promise<Blob> | undefined;
@@ -30,7 +36,7 @@ async function dumpEmptyDatabase() {
  * One portal with its stand-ins for the tests of a file, usable from `beforeAll` on. `Date` follows
  * its clock, which starts on a working morning, and faults end with each test.
  */
-export function useWorld(options: Partial<DemoOptions> = {}): World {
+export function useWorld({ realTime = false, ...options }: WorldOptions = {}): World {
   const world = {} as World;
   let database: Awaited<ReturnType<typeof createTestDatabase>> | undefined;
   let clock: DateConstructor;
@@ -43,7 +49,11 @@ export function useWorld(options: Partial<DemoOptions> = {}): World {
       world,
       await openWorld({ demoPeople: false, databaseUrl, embeddedSeed, ...options }),
     );
-    await world.skipToWorkingMorning();
+    if (!realTime) {
+      // A week ahead, so that a test which mixes in the machine's time fails on every day alike.
+      await world.demo.jobs.skipTo(after(Date.now(), 7 * DAY_MS));
+      await world.skipToWorkingMorning();
+    }
     clock = Date;
   });
   beforeEach(() => {

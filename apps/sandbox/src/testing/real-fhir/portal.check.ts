@@ -27,7 +27,7 @@ beforeAll(async () => {
 });
 afterAll(() => sandbox?.close());
 /** Its own national system only invents the people, who are then copied to the server. */
-const world = useWorld({ settings: { ehealth } });
+const world = useWorld({ settings: { ehealth }, realTime: true });
 
 async function publish() {
   await server.copyFrom(world.national);

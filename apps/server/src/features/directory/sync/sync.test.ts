@@ -33,7 +33,8 @@ async function jobsOf(work: (tx: Tx) => Promise<void>) {
 }
 
 let serial = 0;
-const inTwoDays = after(Date.now(), 2 * DAY_MS);
+/** Well ahead of the world's clock, which starts up to ten days from now. */
+const inAMonth = after(Date.now(), 30 * DAY_MS);
 const newDoctor = (post = {}, id = `doctor-${++serial}`): DoctorReading => ({
   id,
   details: { name: 'Dr Test Testyan', languages: [], qualifications: [], translations: {} },
@@ -54,7 +55,7 @@ const newDoctor = (post = {}, id = `doctor-${++serial}`): DoctorReading => ({
 });
 const scheduleOf = (id: string) =>
   ({ id, standing: 'active', postId: `post-of-${id}`, doctorId: null }) as const;
-const newSlot = (scheduleId: string, start = inTwoDays): NationalSlot => ({
+const newSlot = (scheduleId: string, start = inAMonth): NationalSlot => ({
   id: `slot-${++serial}`,
   status: 'free',
   offer: {
@@ -185,7 +186,7 @@ test('an answer that was slow to arrive does not undo a later one', async () => 
 
 test.each([
   ['withdrawn', { status: 'withdrawn' }, true],
-  ['retimed', { start: after(inTwoDays, 1000) }, true],
+  ['retimed', { start: after(inAMonth, 1000) }, true],
   ['put on another schedule', { scheduleId: 'another' }, true],
   ['repriced', { price: 1 }, false],
   ['echoed as busy', { status: 'busy' }, false],
@@ -223,7 +224,7 @@ test('a busy slot is not offered, even one that was ours before', async () => {
 test('visits hear of a change to a post, and not of a new name', async () => {
   const { doctor } = await knownSlot();
   const renamed = { ...doctor, details: { ...doctor.details!, name: 'Dr Other' } };
-  const ending = newDoctor({ endsAt: inTwoDays }, doctor.id);
+  const ending = newDoctor({ endsAt: inAMonth }, doctor.id);
 
   expect(await jobsOf((tx) => storeDoctors(tx, [renamed]))).toEqual([]);
   expect(await jobsOf((tx) => storeDoctors(tx, [ending]))).toEqual([
@@ -252,7 +253,7 @@ test('slots that passed unbooked are swept; recent and once-taken ones stay', as
 
 test.runIf(onPostgres)('two bookings of one doctor do not wait for each other', async () => {
   const { doctor, slot: first } = await knownSlot();
-  const second = newSlot(doctor.id, after(inTwoDays, HOUR_MS));
+  const second = newSlot(doctor.id, after(inAMonth, HOUR_MS));
   await transact((tx) => storeSlots(tx, [second]));
   await world.sync();
 
