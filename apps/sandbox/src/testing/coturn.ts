@@ -66,6 +66,7 @@ export async function startCoturn() {
   await start();
   return {
     secret: SECRET,
+    port,
     urlOver: (transport: 'udp' | 'tcp') => `turn:127.0.0.1:${port}?transport=${transport}`,
     start,
     kill,

@@ -1,14 +1,15 @@
 import { SECOND_MS } from '@portal/contract';
 import { createSocket } from 'node:dgram';
-import { once } from 'node:events';
+import { on, once } from 'node:events';
 import { connect, isIPv6 } from 'node:net';
 import { connect as connectTls } from 'node:tls';
 import { explain, type Causes, type Finding } from '../../platform/config/finding';
 import type { RelaySettings, Settings } from '../../platform/config/settings';
 import { relayLogin } from './login';
-import { ALLOCATE, Attribute, decodeReply, encodeRequest, REFRESH } from './stun';
+import { ALLOCATE, Attribute, decodeReply, encodeRequest, isReplyTo, REFRESH } from './stun';
 
 const TIME_LIMIT_MS = 5 * SECOND_MS;
+const RESEND_EVERY_MS = 500;
 const RELAY_UDP: [number, Buffer] = [Attribute.requestedTransport, Buffer.from([17, 0, 0, 0])];
 const RELEASE: [number, Buffer] = [Attribute.lifetime, Buffer.alloc(4)];
 
@@ -39,10 +40,22 @@ function openChannel(url: string): Channel {
     };
   }
   const socket = createSocket(isIPv6(host) ? 'udp6' : 'udp4');
+  const answered: Buffer[] = [];
   return {
     async ask(request) {
-      socket.send(request, port, host);
-      return (await once(socket, 'message', limit))[0];
+      // A datagram can be lost, so STUN sends it again, and an earlier request's reply may then repeat.
+      const send = (): void => socket.send(request, port, host);
+      const resending = setInterval(send, RESEND_EVERY_MS);
+      try {
+        send();
+        for await (const [reply] of on(socket, 'message', limit)) {
+          if (answered.some((earlier) => isReplyTo(earlier, reply))) continue;
+          answered.push(request);
+          return reply;
+        }
+      } finally {
+        clearInterval(resending);
+      }
     },
     close: () => void socket.close(),
   };

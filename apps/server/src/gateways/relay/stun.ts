@@ -14,6 +14,7 @@ export const Attribute = {
 } as const;
 
 const HEADER_BYTES = 20;
+const TRANSACTION_ID = [8, HEADER_BYTES] as const;
 const MAGIC_COOKIE = 0x2112a442;
 const INTEGRITY_BYTES = 24;
 
@@ -75,4 +76,9 @@ export function decodeReply(message: Buffer): { status: number; attributes: Attr
   }
   const [, , hundreds = 2, rest = 0] = attributes.get(Attribute.errorCode) ?? [];
   return { status: hundreds * 100 + rest, attributes };
+}
+
+/** A reply repeats its request's transaction id. */
+export function isReplyTo(request: Buffer, reply: Buffer): boolean {
+  return reply.subarray(...TRANSACTION_ID).equals(request.subarray(...TRANSACTION_ID));
 }
