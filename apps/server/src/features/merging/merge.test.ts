@@ -390,6 +390,9 @@ test.each(['sharing', 'grant'])(
     await world.national.setPhone(wrong.personId, patient.phone);
     await world.advance(6 * MINUTE_MS);
     await wrong.send(api.getMe);
+    // An account follows a merge only once the survivor's own has been unlinked.
+    await world.settle();
+    expect((await wrong.send(api.getMe)).body.identified).not.toBe(true);
     await link(patient.personId, 'replaced-by', wrong.personId);
     await world.sync();
     if (way === 'sharing') await share(patient, visit, { parts: ALL_PARTS });
